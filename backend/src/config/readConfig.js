@@ -1,0 +1,85 @@
+// The only reader of process.env.
+
+import path from "node:path";
+import { IANAZone } from "luxon";
+import { z } from "zod";
+
+const optionalUrlSchema = z.url().optional();
+const optionalTextSchema = z.string().optional();
+
+const environmentSchema = z.object({
+  HOST: z.string().default("127.0.0.1"),
+  PORT: z.coerce.number().int().min(0).max(65535).default(4000),
+  SIGNING_SECRET: z.string({ error: "is required (32 characters or more)" }).min(32, "must have 32 characters or more"),
+  PUBLIC_URL: optionalUrlSchema,
+  TRUSTED_PROXIES: z.string().default("loopback"),
+  LOG_LEVEL: z.enum(["debug", "info", "warn", "error", "silent"]).default("info"),
+  SCHOOL_NAME: z.string().default("Frontbench"),
+  SCHOOL_TIME_ZONE: z.string().refine(IANAZone.isValidZone, "must be an IANA time zone").default("Asia/Kolkata"),
+  SMS_GATEWAY_URL: optionalUrlSchema,
+  SMS_GATEWAY_TOKEN: optionalTextSchema,
+  SMTP_URL: optionalUrlSchema,
+  MAIL_FROM: optionalTextSchema,
+  PUSH_RELAY_URL: optionalUrlSchema,
+  PUSH_IOS_TOPIC: z.string().default("app.frontbench"),
+  PAYMENT_ORDERS_URL: optionalUrlSchema,
+  PAYMENT_CHECKOUT_URL: optionalUrlSchema,
+  PAYMENT_KEY_ID: optionalTextSchema,
+  PAYMENT_KEY_SECRET: optionalTextSchema,
+  MEDIAMTX_API_URL: optionalUrlSchema,
+  MEDIAMTX_WEBRTC_URL: optionalUrlSchema,
+  MEDIAMTX_RTSP_URL: optionalUrlSchema,
+  MEDIAMTX_RTMP_URL: optionalUrlSchema,
+});
+
+/** Returns an integration's settings, or null when none of its variables is set. A partial set is an error. */
+function readIntegration(variables, variableNames) {
+  const names = Object.values(variableNames);
+  const missingNames = names.filter((name) => variables[name] === undefined);
+  if (missingNames.length === names.length) {
+    return null;
+  }
+  if (missingNames.length > 0) {
+    throw new Error(`Invalid environment: ${names.join(", ")} must be set together; missing ${missingNames.join(", ")}`);
+  }
+  return Object.fromEntries(Object.entries(variableNames).map(([setting, name]) => [setting, variables[name]]));
+}
+
+export function readDataDirectory(environment = process.env) {
+  return path.resolve(environment.DATA_DIRECTORY || "data");
+}
+
+export function readConfig(environment = process.env) {
+  const nonEmptyVariables = Object.fromEntries(Object.entries(environment).filter(([, value]) => value !== ""));
+  const { data: variables, error } = environmentSchema.safeParse(nonEmptyVariables);
+  if (error) {
+    const descriptions = error.issues.map((issue) => `${issue.path[0]} ${issue.message}`);
+    throw new Error(`Invalid environment: ${descriptions.join("; ")}`);
+  }
+  return {
+    host: variables.HOST,
+    port: variables.PORT,
+    dataDirectory: readDataDirectory(environment),
+    signingSecret: variables.SIGNING_SECRET,
+    publicUrl: variables.PUBLIC_URL ? new URL(variables.PUBLIC_URL).origin : null,
+    trustedProxies: variables.TRUSTED_PROXIES,
+    logLevel: variables.LOG_LEVEL,
+    schoolName: variables.SCHOOL_NAME,
+    schoolTimeZone: variables.SCHOOL_TIME_ZONE,
+    sms: variables.SMS_GATEWAY_URL ? { url: variables.SMS_GATEWAY_URL, token: variables.SMS_GATEWAY_TOKEN } : null,
+    mail: readIntegration(variables, { url: "SMTP_URL", from: "MAIL_FROM" }),
+    push: variables.PUSH_RELAY_URL ? { url: variables.PUSH_RELAY_URL, iosTopic: variables.PUSH_IOS_TOPIC } : null,
+    payments: readIntegration(variables, {
+      ordersUrl: "PAYMENT_ORDERS_URL",
+      checkoutUrl: "PAYMENT_CHECKOUT_URL",
+      keyId: "PAYMENT_KEY_ID",
+      keySecret: "PAYMENT_KEY_SECRET",
+    }),
+    mediaServer: readIntegration(variables, {
+      apiUrl: "MEDIAMTX_API_URL",
+      webrtcUrl: "MEDIAMTX_WEBRTC_URL",
+      rtspUrl: "MEDIAMTX_RTSP_URL",
+      rtmpUrl: "MEDIAMTX_RTMP_URL",
+    }),
+  };
+}

@@ -1,0 +1,30 @@
+import { ConnectionRegistry } from "./realtime/ConnectionRegistry.js";
+
+/**
+ * Builds the first argument of every service function: the dependencies, plus the process's in-memory state.
+ * An integration that is not configured is null.
+ */
+export function createContext({
+  config,
+  database,
+  clock,
+  logger,
+  smsGateway = null,
+  mailer = null,
+  pushSender = null,
+  paymentGateway = null,
+  mediaServer = null,
+}) {
+  return {
+    config,
+    database,
+    clock,
+    logger,
+    smsGateway,
+    mailer,
+    pushSender,
+    paymentGateway,
+    mediaServer,
+    connections: new ConnectionRegistry(),
+  };
+}

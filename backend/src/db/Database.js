@@ -1,0 +1,123 @@
+/** A better-sqlite3 connection with a prepared-statement cache, after-commit callbacks and group commit. */
+export class Database {
+  #statements = new Map();
+  #afterCommitCallbacks = [];
+  #queuedWrites = [];
+  #transaction;
+  #logger;
+
+  constructor(connection, logger) {
+    this.connection = connection;
+    this.#logger = logger;
+    this.#transaction = connection.transaction((work) => work());
+  }
+
+  #getStatement(sql) {
+    let statement = this.#statements.get(sql);
+    if (!statement) {
+      statement = this.connection.prepare(sql);
+      this.#statements.set(sql, statement);
+    }
+    return statement;
+  }
+
+  getRow(sql, ...parameters) {
+    return this.#getStatement(sql).pluck(false).get(...parameters);
+  }
+
+  getRows(sql, ...parameters) {
+    return this.#getStatement(sql).pluck(false).all(...parameters);
+  }
+
+  /** Returns the first column of the first row. */
+  getValue(sql, ...parameters) {
+    return this.#getStatement(sql).pluck().get(...parameters);
+  }
+
+  /** Returns the first column of every row. */
+  getValues(sql, ...parameters) {
+    return this.#getStatement(sql).pluck().all(...parameters);
+  }
+
+  /** Returns the number of changed rows. */
+  runStatement(sql, ...parameters) {
+    return this.#getStatement(sql).run(...parameters).changes;
+  }
+
+  /** Runs the synchronous `work` atomically and returns its result. A nested call uses a savepoint. */
+  runInTransaction(work) {
+    const callbackCount = this.#afterCommitCallbacks.length;
+    let result;
+    try {
+      result = this.#transaction.immediate(work);
+    } catch (error) {
+      this.#afterCommitCallbacks.splice(callbackCount);
+      throw error;
+    }
+    this.#runCommittedCallbacks();
+    return result;
+  }
+
+  /** Defers a side effect, such as a broadcast, until the outermost transaction commits. A rollback discards it. */
+  runAfterCommit(callback) {
+    this.#afterCommitCallbacks.push(callback);
+    this.#runCommittedCallbacks();
+  }
+
+  #runCommittedCallbacks() {
+    if (this.connection.inTransaction) {
+      return;
+    }
+    for (const callback of this.#afterCommitCallbacks.splice(0)) {
+      try {
+        callback();
+      } catch (error) {
+        // The write is durable, so its caller must not be told that it failed.
+        this.#logger.error({ err: error }, "after-commit callback failed");
+      }
+    }
+  }
+
+  /**
+   * Like runInTransaction, but all work queued in one event-loop turn shares one commit, and so one fsync.
+   * Work runs in call order, each in its own savepoint. The promise settles after the commit.
+   */
+  runInGroupCommit(work) {
+    return new Promise((resolve, reject) => {
+      if (this.#queuedWrites.length === 0) {
+        setImmediate(() => this.#commitQueuedWrites());
+      }
+      this.#queuedWrites.push({ work, resolve, reject });
+    });
+  }
+
+  #commitQueuedWrites() {
+    const writes = this.#queuedWrites.splice(0);
+    if (writes.length === 0) {
+      return;
+    }
+    try {
+      const outcomes = this.runInTransaction(() => writes.map(({ work }) => this.#runInSavepoint(work)));
+      outcomes.forEach(({ error, result }, index) => (error ? writes[index].reject(error) : writes[index].resolve(result)));
+    } catch (error) {
+      writes.forEach(({ reject }) => reject(error));
+    }
+  }
+
+  #runInSavepoint(work) {
+    try {
+      return { result: this.runInTransaction(work) };
+    } catch (error) {
+      // SQLITE_FULL and I/O errors roll back the outer transaction too, which fails the whole group.
+      if (!this.connection.inTransaction) {
+        throw error;
+      }
+      return { error };
+    }
+  }
+
+  close() {
+    this.#commitQueuedWrites();
+    this.connection.close();
+  }
+}

@@ -1,0 +1,15 @@
+import { DAY_MS, HOUR_MS, SECOND_MS } from "@frontbench/shared/time.js";
+import { deleteExpiredIdempotencyRecords } from "../services/idempotency.service.js";
+import { deleteExpiredCredentials } from "../services/tokens.service.js";
+import { deleteExpiredUploads } from "../services/uploads.service.js";
+
+function checkHeartbeats({ connections }) {
+  connections.checkHeartbeats();
+}
+
+export const CLEANUP_JOBS = [
+  { intervalMs: SECOND_MS, runJob: checkHeartbeats },
+  { intervalMs: HOUR_MS, runJob: deleteExpiredCredentials },
+  { intervalMs: HOUR_MS, runJob: deleteExpiredIdempotencyRecords },
+  { intervalMs: DAY_MS, runJob: deleteExpiredUploads },
+];

@@ -1,0 +1,19 @@
+import { z } from "zod";
+
+/**
+ * Client events by frame type. Each is {roles, schema, isDeduplicated, handleEvent(context, connection, payload)}.
+ * `handleEvent` is synchronous, runs inside a transaction and returns the payload of the `ack`.
+ * With `isDeduplicated`, a repeat of a `requestId` gets the first `ack` again and changes nothing.
+ */
+export const SOCKET_EVENTS = {
+  // The phone's WebSocket API exposes no pong, so the app detects a half-open connection with this event.
+  "connection:ping": {
+    roles: ["student", "parent", "teacher", "admin"],
+    schema: z.object({}),
+    isDeduplicated: false,
+    handleEvent: () => ({}),
+  },
+};
+
+/** Each is called as (context, connection) after a connection has closed. */
+export const DISCONNECT_HANDLERS = [];

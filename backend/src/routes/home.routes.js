@@ -1,0 +1,11 @@
+import { z } from "zod";
+import { idSchema } from "../schemas.js";
+import { getHome } from "../services/home.service.js";
+
+const homeQuerySchema = z.object({ studentId: idSchema.optional() });
+
+export function registerHomeRoutes(router, context) {
+  router.get("/home", (request, response) => {
+    response.json(getHome(context, request.user, homeQuerySchema.parse(request.query)));
+  });
+}

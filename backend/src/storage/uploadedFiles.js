@@ -1,0 +1,89 @@
+import { randomUUID } from "node:crypto";
+import fs from "node:fs/promises";
+import path from "node:path";
+import { LIMITS } from "@frontbench/shared/limits.js";
+import { fileTypeFromFile } from "file-type";
+import sharp from "sharp";
+import { ApiError } from "../errors.js";
+
+const KINDS_BY_MIME_TYPE = {
+  "image/jpeg": "image",
+  "image/png": "image",
+  "image/webp": "image",
+  "application/pdf": "pdf",
+  "video/mp4": "video",
+};
+
+// Each image is read once, so the libvips cache would only hold memory and file descriptors.
+sharp.cache(false);
+
+export function getUploadDirectory(config) {
+  return path.join(config.dataDirectory, "uploads");
+}
+
+/** Holds files that are still being received. It shares a file system with the uploads, so a move is atomic. */
+export function getTemporaryDirectory(config) {
+  return path.join(config.dataDirectory, "temporary");
+}
+
+/** Also removes the partial files that a killed process left. */
+export async function prepareUploadDirectories(config) {
+  await fs.rm(getTemporaryDirectory(config), { recursive: true, force: true });
+  await fs.mkdir(getTemporaryDirectory(config), { recursive: true });
+  await fs.mkdir(getUploadDirectory(config), { recursive: true });
+}
+
+function throwUnreadableImage(error) {
+  throw new ApiError(415, "UNSUPPORTED_FILE_TYPE", `file is not a readable image: ${error.message.split("\n")[0]}`);
+}
+
+/** Re-encoding applies the EXIF orientation and drops all metadata, including the location. */
+async function reencodeImage(filePath) {
+  const { width, height } = await sharp(filePath, { limitInputPixels: false }).metadata().catch(throwUnreadableImage);
+  if (width * height > LIMITS.imagePixelCount) {
+    const limitMegapixels = LIMITS.imagePixelCount / 1_000_000;
+    throw new ApiError(413, "IMAGE_TOO_LARGE", `image is ${width}x${height} pixels; the limit is ${limitMegapixels} megapixels`);
+  }
+  const imageBytes = await sharp(filePath, { failOn: "error" })
+    .autoOrient()
+    .resize(LIMITS.imageLongEdgePixels, LIMITS.imageLongEdgePixels, { fit: "inside", withoutEnlargement: true })
+    .toBuffer()
+    .catch(throwUnreadableImage);
+  await fs.writeFile(filePath, imageBytes);
+}
+
+async function syncToDisk(filePath) {
+  const fileHandle = await fs.open(filePath, "r+");
+  try {
+    await fileHandle.sync();
+  } finally {
+    await fileHandle.close();
+  }
+}
+
+/** Moves the file at `temporaryPath` into storage and returns {fileName, kind}. Its bytes decide its type. */
+export async function storeUploadedFile(config, temporaryPath) {
+  try {
+    const fileType = await fileTypeFromFile(temporaryPath);
+    const kind = KINDS_BY_MIME_TYPE[fileType?.mime];
+    if (!kind) {
+      const message = `file must be JPEG, PNG, WebP, PDF or MP4, got ${fileType?.mime ?? "an unknown type"}`;
+      throw new ApiError(415, "UNSUPPORTED_FILE_TYPE", message);
+    }
+    if (kind === "image") {
+      await reencodeImage(temporaryPath);
+    }
+    const fileName = `${randomUUID()}.${fileType.ext}`;
+    await syncToDisk(temporaryPath);
+    await fs.rename(temporaryPath, path.join(getUploadDirectory(config), fileName));
+    return { fileName, kind };
+  } finally {
+    await fs.rm(temporaryPath, { force: true });
+  }
+}
+
+export async function deleteUploadedFiles(config, fileNames) {
+  for (const fileName of fileNames) {
+    await fs.rm(path.join(getUploadDirectory(config), fileName), { force: true });
+  }
+}
