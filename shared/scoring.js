@@ -38,7 +38,10 @@ export function calculateAnswerHundredths(question, selectedOptionIndexes) {
 
 /** `answers` maps a question id to its selected option indexes. The score is never below 0. */
 export function calculateScoreHundredths(questions, answers) {
-  const sum = questions.reduce((total, question) => total + calculateAnswerHundredths(question, answers[question.id]), 0);
+  const sum = questions.reduce(
+    (total, question) => total + calculateAnswerHundredths(question, answers[question.id]),
+    0,
+  );
   return Math.max(0, sum);
 }
 

@@ -13,7 +13,12 @@ export function createApp(context) {
   app.disable("x-powered-by");
 
   // TLS, and so HSTS and the upgrade of insecure requests, belong to the reverse proxy.
-  app.use(helmet({ strictTransportSecurity: false, contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } } }));
+  app.use(
+    helmet({
+      strictTransportSecurity: false,
+      contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
+    }),
+  );
   app.use((_request, response, next) => {
     response.setHeader("Cache-Control", "no-store");
     // The app derives join windows and countdowns from this header, not from the phone's clock.

@@ -1,4 +1,6 @@
 import { ConnectionRegistry } from "./realtime/ConnectionRegistry.js";
+import { LiveClassRegistry } from "./realtime/LiveClassRegistry.js";
+import { StreamRegistry } from "./streaming/StreamRegistry.js";
 
 /**
  * Builds the first argument of every service function: the dependencies, plus the process's in-memory state.
@@ -26,5 +28,7 @@ export function createContext({
     paymentGateway,
     mediaServer,
     connections: new ConnectionRegistry(),
+    liveClasses: new LiveClassRegistry(),
+    streams: new StreamRegistry(),
   };
 }

@@ -18,7 +18,10 @@ const REQUEST_TIMEOUT_MS = 30 * 60_000;
 export function createServer(dependencies) {
   const context = createContext(dependencies);
   const app = createApp(context);
-  const httpServer = http.createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS, requestTimeout: REQUEST_TIMEOUT_MS }, app);
+  const httpServer = http.createServer(
+    { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS, requestTimeout: REQUEST_TIMEOUT_MS },
+    app,
+  );
   const socketServer = attachSocketServer(httpServer, context);
   const jobScheduler = createJobScheduler(context, JOBS);
 

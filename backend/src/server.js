@@ -1,6 +1,9 @@
 // The production entry point: real adapters, no seed data.
 
 import pino from "pino";
+import { createMediaServer } from "./adapters/mediaServer.js";
+import { createPaymentGateway } from "./adapters/paymentGateway.js";
+import { createPushSender } from "./adapters/pushSender.js";
 import { createSmsGateway } from "./adapters/smsGateway.js";
 import { createSmtpMailer } from "./adapters/smtpMailer.js";
 import { systemClock } from "./adapters/systemClock.js";
@@ -25,6 +28,9 @@ try {
     clock: systemClock,
     smsGateway: config.sms && createSmsGateway(config.sms),
     mailer: config.mail && createSmtpMailer(config.mail),
+    pushSender: config.push && createPushSender(config.push, database),
+    paymentGateway: config.payments && createPaymentGateway(config.payments, database),
+    mediaServer: config.mediaServer && createMediaServer(config.mediaServer),
   });
 } catch (error) {
   logger.fatal(`start-up failed: ${error.message}`);

@@ -5,7 +5,9 @@ import { startSchool } from "./support/school.js";
 test("an admin enrols a user, whose phone number is stored in E.164", async (testContext) => {
   const { admin } = await startSchool(testContext);
 
-  const response = await admin.api.post("/users", { role: "student", name: "Riya Das", phone: "98765 43210" }).expect(201);
+  const response = await admin.api
+    .post("/users", { role: "student", name: "Riya Das", phone: "98765 43210" })
+    .expect(201);
 
   assert.equal(response.body.phone, "+919876543210");
 });
@@ -13,7 +15,9 @@ test("an admin enrols a user, whose phone number is stored in E.164", async (tes
 test("a student cannot take the number of a teacher who has no email", async (testContext) => {
   const { admin, teacher } = await startSchool(testContext);
 
-  const response = await admin.api.post("/users", { role: "student", name: "Riya Iyer", phone: teacher.phone }).expect(409);
+  const response = await admin.api
+    .post("/users", { role: "student", name: "Riya Iyer", phone: teacher.phone })
+    .expect(409);
 
   assert.equal(response.body.code, "STAFF_EMAIL_REQUIRED");
 });
@@ -21,7 +25,12 @@ test("a student cannot take the number of a teacher who has no email", async (te
 test("a batch refuses a student in teacherIds", async (testContext) => {
   const { admin, course, student } = await startSchool(testContext);
 
-  const response = await admin.api.post("/batches", { name: "Class 10 B", courseId: course.id, teacherIds: [student.id], studentIds: [] });
+  const response = await admin.api.post("/batches", {
+    name: "Class 10 B",
+    courseId: course.id,
+    teacherIds: [student.id],
+    studentIds: [],
+  });
 
   assert.equal(response.status, 400);
 });

@@ -40,7 +40,9 @@ test("an unknown email gets 403", async (testContext) => {
 test("parallel sign-ins cannot exceed 10 failures for one account", async (testContext) => {
   const { server } = await startWithTeacher(testContext);
 
-  const responses = await Promise.all(Array.from({ length: 12 }, () => server.api.post("/auth/login", { email, password: "incorrect" })));
+  const responses = await Promise.all(
+    Array.from({ length: 12 }, () => server.api.post("/auth/login", { email, password: "incorrect" })),
+  );
 
   assert.equal(responses.filter((response) => response.status === 429).length, 2);
 });

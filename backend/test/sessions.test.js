@@ -10,7 +10,10 @@ function getTitles(response) {
 test("the schedule is paged in start order", async (testContext) => {
   const school = await startSchool(testContext);
   for (const hourOffset of [3, 1, 2]) {
-    await scheduleSession(school, { title: `Period ${hourOffset}`, startAt: school.server.clock.getTimestamp(hourOffset * HOUR_MS) });
+    await scheduleSession(school, {
+      title: `Period ${hourOffset}`,
+      startAt: school.server.clock.getTimestamp(hourOffset * HOUR_MS),
+    });
   }
 
   const firstPage = await school.student.api.get("/sessions?limit=2");
@@ -51,7 +54,10 @@ test("starting a session sends session:status to the batch", async (testContext)
   assert.deepEqual(await client.waitForEvent("session:status"), { sessionId: session.id, status: "live" });
 });
 
-for (const [elapsedMin, expectedStatus] of [[74, "live"], [75, "ended"]]) {
+for (const [elapsedMin, expectedStatus] of [
+  [74, "live"],
+  [75, "ended"],
+]) {
   test(`a 45-minute session that nobody ends is ${expectedStatus} after ${elapsedMin} minutes`, async (testContext) => {
     const school = await startSchool(testContext);
     const session = await startLiveSession(school, { durationMin: 45 });

@@ -42,7 +42,10 @@ test("the mail adapter delivers over SMTP", async (testContext) => {
   });
   await once(smtpServer.listen(0, "127.0.0.1"), "listening");
   testContext.after(() => smtpServer.close());
-  const mailer = createSmtpMailer({ url: `smtp://127.0.0.1:${smtpServer.server.address().port}`, from: "office@example.com" });
+  const mailer = createSmtpMailer({
+    url: `smtp://127.0.0.1:${smtpServer.server.address().port}`,
+    from: "office@example.com",
+  });
 
   await mailer.sendMail({ to: "meera@example.com", subject: "Reset", text: "Code 12345678" });
 

@@ -19,7 +19,10 @@ async function readStoredMetadata({ server, student }, imageBytes) {
 
 test("a stored photo has no location metadata", async (testContext) => {
   const school = await startSchool(testContext);
-  const photo = await createImage().withExif({ IFD3: { GPSLatitudeRef: "N", GPSLatitude: "28/1 36/1 0/1" } }).jpeg().toBuffer();
+  const photo = await createImage()
+    .withExif({ IFD3: { GPSLatitudeRef: "N", GPSLatitude: "28/1 36/1 0/1" } })
+    .jpeg()
+    .toBuffer();
   assert.ok((await sharp(photo).metadata()).exif);
 
   assert.equal((await readStoredMetadata(school, photo)).exif, undefined);

@@ -1,9 +1,21 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { calculatePercent, calculateScoreHundredths, classifyAnswer, fromHundredths, toHundredths } from "../scoring.js";
+import {
+  calculatePercent,
+  calculateScoreHundredths,
+  classifyAnswer,
+  fromHundredths,
+  toHundredths,
+} from "../scoring.js";
 
 function buildQuestion({ id = "q1", correct = [0], marks = 4, negative = 1, isAwardedToAll = false }) {
-  return { id, correct, marksHundredths: toHundredths(marks), negativeHundredths: toHundredths(negative), isAwardedToAll };
+  return {
+    id,
+    correct,
+    marksHundredths: toHundredths(marks),
+    negativeHundredths: toHundredths(negative),
+    isAwardedToAll,
+  };
 }
 
 test("a right, a wrong and a blank answer score 3 marks", () => {

@@ -5,7 +5,11 @@ const DEFAULT_TIMEOUT_MS = 10_000;
  * Sends `body` as JSON and returns the response text. It throws on a timeout or a status other than 2xx.
  * The error never quotes the URL or the response, either of which can hold a secret or a phone number.
  */
-export async function sendGatewayRequest(gatewayName, url, { method = "POST", headers, body, timeoutMs = DEFAULT_TIMEOUT_MS }) {
+export async function sendGatewayRequest(
+  gatewayName,
+  url,
+  { method = "POST", headers, body, timeoutMs = DEFAULT_TIMEOUT_MS },
+) {
   let response;
   let responseText;
   try {

@@ -1,7 +1,12 @@
 import nodemailer from "nodemailer";
 
 export function createSmtpMailer({ url, from, timeoutMs = 10_000 }) {
-  const transport = nodemailer.createTransport({ url, connectionTimeout: timeoutMs, greetingTimeout: timeoutMs, socketTimeout: timeoutMs });
+  const transport = nodemailer.createTransport({
+    url,
+    connectionTimeout: timeoutMs,
+    greetingTimeout: timeoutMs,
+    socketTimeout: timeoutMs,
+  });
   return {
     async sendMail({ to, subject, text }) {
       try {

@@ -40,7 +40,9 @@ function readIntegration(variables, variableNames) {
     return null;
   }
   if (missingNames.length > 0) {
-    throw new Error(`Invalid environment: ${names.join(", ")} must be set together; missing ${missingNames.join(", ")}`);
+    throw new Error(
+      `Invalid environment: ${names.join(", ")} must be set together; missing ${missingNames.join(", ")}`,
+    );
   }
   return Object.fromEntries(Object.entries(variableNames).map(([setting, name]) => [setting, variables[name]]));
 }

@@ -22,21 +22,29 @@ export class Database {
   }
 
   getRow(sql, ...parameters) {
-    return this.#getStatement(sql).pluck(false).get(...parameters);
+    return this.#getStatement(sql)
+      .pluck(false)
+      .get(...parameters);
   }
 
   getRows(sql, ...parameters) {
-    return this.#getStatement(sql).pluck(false).all(...parameters);
+    return this.#getStatement(sql)
+      .pluck(false)
+      .all(...parameters);
   }
 
   /** Returns the first column of the first row. */
   getValue(sql, ...parameters) {
-    return this.#getStatement(sql).pluck().get(...parameters);
+    return this.#getStatement(sql)
+      .pluck()
+      .get(...parameters);
   }
 
   /** Returns the first column of every row. */
   getValues(sql, ...parameters) {
-    return this.#getStatement(sql).pluck().all(...parameters);
+    return this.#getStatement(sql)
+      .pluck()
+      .all(...parameters);
   }
 
   /** Returns the number of changed rows. */
@@ -98,7 +106,9 @@ export class Database {
     }
     try {
       const outcomes = this.runInTransaction(() => writes.map(({ work }) => this.#runInSavepoint(work)));
-      outcomes.forEach(({ error, result }, index) => (error ? writes[index].reject(error) : writes[index].resolve(result)));
+      outcomes.forEach(({ error, result }, index) =>
+        error ? writes[index].reject(error) : writes[index].resolve(result),
+      );
     } catch (error) {
       writes.forEach(({ reject }) => reject(error));
     }

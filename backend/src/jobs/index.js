@@ -1,4 +1,19 @@
+import { ATTEMPT_JOBS } from "./attempts.jobs.js";
 import { CLEANUP_JOBS } from "./cleanup.jobs.js";
+import { DOUBT_JOBS } from "./doubts.jobs.js";
+import { MEDIA_JOBS } from "./media.jobs.js";
+import { NOTIFICATION_JOBS } from "./notifications.jobs.js";
+import { PAYMENT_JOBS } from "./payments.jobs.js";
+import { RESULT_JOBS } from "./results.jobs.js";
 import { SESSION_JOBS } from "./sessions.jobs.js";
 
-export const JOBS = [...SESSION_JOBS, ...CLEANUP_JOBS];
+export const JOBS = [
+  ...CLEANUP_JOBS,
+  ...SESSION_JOBS,
+  ...MEDIA_JOBS,
+  ...ATTEMPT_JOBS,
+  ...RESULT_JOBS,
+  ...DOUBT_JOBS,
+  ...PAYMENT_JOBS,
+  ...NOTIFICATION_JOBS,
+];

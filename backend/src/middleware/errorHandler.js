@@ -25,7 +25,12 @@ export function createErrorHandler({ logger }) {
   return (error, request, response, _next) => {
     const apiError = toHttpError(error);
     // The route pattern is logged, never the URL, which can hold a signature or a search for a phone number.
-    const logFields = { method: request.method, route: request.route?.path, userId: request.user?.id, code: apiError.code };
+    const logFields = {
+      method: request.method,
+      route: request.route?.path,
+      userId: request.user?.id,
+      code: apiError.code,
+    };
     if (apiError.status >= 500 && apiError !== error) {
       logger.error({ ...logFields, err: error }, "request failed");
     } else {

@@ -1,4 +1,6 @@
 import { z } from "zod";
+import { CHAT_EVENTS } from "./chat.events.js";
+import { handleLiveClassDisconnect, LIVE_CLASS_EVENTS } from "./liveClass.events.js";
 
 /**
  * Client events by frame type. Each is {roles, schema, isDeduplicated, handleEvent(context, connection, payload)}.
@@ -6,6 +8,8 @@ import { z } from "zod";
  * With `isDeduplicated`, a repeat of a `requestId` gets the first `ack` again and changes nothing.
  */
 export const SOCKET_EVENTS = {
+  ...LIVE_CLASS_EVENTS,
+  ...CHAT_EVENTS,
   // The phone's WebSocket API exposes no pong, so the app detects a half-open connection with this event.
   "connection:ping": {
     roles: ["student", "parent", "teacher", "admin"],
@@ -16,4 +20,4 @@ export const SOCKET_EVENTS = {
 };
 
 /** Each is called as (context, connection) after a connection has closed. */
-export const DISCONNECT_HANDLERS = [];
+export const DISCONNECT_HANDLERS = [handleLiveClassDisconnect];

@@ -1,14 +1,26 @@
 import { LIMITS } from "@frontbench/shared/limits.js";
 import { z } from "zod";
 import { emailSchema, idSchema, passwordSchema, phoneSchema } from "../schemas.js";
-import { requestPasswordReset, requestSignInCode, resetPassword, signInWithCode, signInWithPassword } from "../services/auth.service.js";
+import {
+  requestPasswordReset,
+  requestSignInCode,
+  resetPassword,
+  signInWithCode,
+  signInWithPassword,
+} from "../services/auth.service.js";
 import { limitFailuresByAddress } from "../services/signInLimits.service.js";
 import { revokeToken } from "../services/tokens.service.js";
 
-const codeSchema = z.string().trim().regex(/^\d{1,12}$/, "expected digits");
+const codeSchema = z
+  .string()
+  .trim()
+  .regex(/^\d{1,12}$/, "expected digits");
 const codeRequestSchema = z.object({ phone: phoneSchema });
 const codeSignInSchema = z.object({ phone: phoneSchema, code: codeSchema, userId: idSchema.optional() });
-const passwordSignInSchema = z.object({ email: emailSchema, password: z.string().min(1).max(LIMITS.maxPasswordLength) });
+const passwordSignInSchema = z.object({
+  email: emailSchema,
+  password: z.string().min(1).max(LIMITS.maxPasswordLength),
+});
 const resetRequestSchema = z.object({ email: emailSchema });
 const resetSchema = z.object({ email: emailSchema, code: codeSchema, password: passwordSchema });
 

@@ -4,7 +4,10 @@ import { requireRole } from "../middleware/authentication.js";
 import { idSchema, nameSchema, studentPageQuerySchema, subjectSchema, titleSchema } from "../schemas.js";
 import { createBatch, createCourse, listBatches } from "../services/batches.service.js";
 
-const courseSchema = z.object({ title: titleSchema, subjects: z.array(subjectSchema).min(1).max(LIMITS.subjectsPerCourse) });
+const courseSchema = z.object({
+  title: titleSchema,
+  subjects: z.array(subjectSchema).min(1).max(LIMITS.subjectsPerCourse),
+});
 const batchSchema = z.object({
   name: nameSchema,
   courseId: idSchema,

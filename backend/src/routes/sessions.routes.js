@@ -3,7 +3,14 @@ import { z } from "zod";
 import { requireRole } from "../middleware/authentication.js";
 import { runRequestOnce } from "../middleware/idempotency.js";
 import { idSchema, studentPageQuerySchema, timestampSchema, titleSchema } from "../schemas.js";
-import { cancelSession, createSession, endSession, getSession, listSessions, startSession } from "../services/sessions.service.js";
+import {
+  cancelSession,
+  createSession,
+  endSession,
+  getSession,
+  listSessions,
+  startSession,
+} from "../services/sessions.service.js";
 
 const newSessionSchema = z.object({
   batchId: idSchema,

@@ -4,7 +4,10 @@ import { authorizeDownload, createUpload } from "../services/uploads.service.js"
 export function registerPublicUploadRoutes(router, context) {
   router.get("/files/:fileName", (request, response) => {
     const root = authorizeDownload(context, request.params.fileName, request.query);
-    response.sendFile(request.params.fileName, { root, headers: { "Cache-Control": "private, max-age=43200, immutable" } });
+    response.sendFile(request.params.fileName, {
+      root,
+      headers: { "Cache-Control": "private, max-age=43200, immutable" },
+    });
   });
 }
 

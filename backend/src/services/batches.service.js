@@ -18,7 +18,13 @@ export function createBatch(context, { name, courseId, teacherIds, studentIds })
   }
   assertUsersHaveRole(context, "teacherIds", teacherIds, "teacher");
   assertUsersHaveRole(context, "studentIds", studentIds, "student");
-  const batch = { id: randomUUID(), name, courseId, teacherIds: [...new Set(teacherIds)], studentIds: [...new Set(studentIds)] };
+  const batch = {
+    id: randomUUID(),
+    name,
+    courseId,
+    teacherIds: [...new Set(teacherIds)],
+    studentIds: [...new Set(studentIds)],
+  };
   database.runInTransaction(() => insertBatch(database, batch, clock.getTime()));
   return batch;
 }

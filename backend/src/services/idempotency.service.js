@@ -1,6 +1,10 @@
 import { hash } from "node:crypto";
 import { DAY_MS } from "@frontbench/shared/time.js";
-import { deleteIdempotencyRecordsBefore, findIdempotencyRecord, insertIdempotencyRecord } from "../db/queries/idempotency.queries.js";
+import {
+  deleteIdempotencyRecordsBefore,
+  findIdempotencyRecord,
+  insertIdempotencyRecord,
+} from "../db/queries/idempotency.queries.js";
 import { ApiError } from "../errors.js";
 
 const RECORD_LIFETIME_MS = 90 * DAY_MS;

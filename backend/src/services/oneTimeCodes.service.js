@@ -26,12 +26,18 @@ export async function issueCode(context, { recipient, digitCount, lifetimeMin },
   const createdAt = clock.getTime();
   const recipientHash = hashRecipient(config, recipient);
   if (countOneTimeCodes(database, recipientHash, createdAt - RATE_WINDOW_MIN * MINUTE_MS) >= MAX_CODES_PER_WINDOW) {
-    throw new ApiError(429, "TOO_MANY_CODES", `the limit is ${MAX_CODES_PER_WINDOW} codes in ${RATE_WINDOW_MIN} minutes`);
+    throw new ApiError(
+      429,
+      "TOO_MANY_CODES",
+      `the limit is ${MAX_CODES_PER_WINDOW} codes in ${RATE_WINDOW_MIN} minutes`,
+    );
   }
   const code = String(randomInt(10 ** digitCount)).padStart(digitCount, "0");
   const codeHash = createSignature(config.signingSecret, `code|${recipient}|${code}`);
   const expiresAt = createdAt + lifetimeMin * MINUTE_MS;
-  const codeId = database.runInTransaction(() => insertOneTimeCode(database, { recipientHash, codeHash, createdAt, expiresAt }));
+  const codeId = database.runInTransaction(() =>
+    insertOneTimeCode(database, { recipientHash, codeHash, createdAt, expiresAt }),
+  );
   try {
     await deliverCode(code);
   } catch (error) {
@@ -45,9 +51,15 @@ export async function issueCode(context, { recipient, digitCount, lifetimeMin },
 export function verifyCode({ database, clock, config }, recipient, code) {
   const storedCode = findLatestOneTimeCode(database, hashRecipient(config, recipient));
   const isUsable =
-    storedCode?.usedAt === null && storedCode.expiresAt > clock.getTime() && storedCode.failureCount < MAX_FAILURES_PER_CODE;
+    storedCode?.usedAt === null &&
+    storedCode.expiresAt > clock.getTime() &&
+    storedCode.failureCount < MAX_FAILURES_PER_CODE;
   if (!isUsable) {
-    throw new ApiError(401, "CODE_EXPIRED", "code is expired, already used or over its failure limit; request a new one");
+    throw new ApiError(
+      401,
+      "CODE_EXPIRED",
+      "code is expired, already used or over its failure limit; request a new one",
+    );
   }
   if (!isValidSignature(config.signingSecret, `code|${recipient}|${code}`, storedCode.codeHash)) {
     incrementCodeFailureCount(database, storedCode.id);

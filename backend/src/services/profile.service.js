@@ -11,7 +11,11 @@ export function getProfile(context, userId) {
     batchName: child.batchName,
     photoUrl: createFileUrl(context, child.photoFileName),
   }));
-  return { ...serializeUser(context, findUser(context.database, userId)), schoolName: context.config.schoolName, children };
+  return {
+    ...serializeUser(context, findUser(context.database, userId)),
+    schoolName: context.config.schoolName,
+    children,
+  };
 }
 
 /** The app reads the profile at every start, which is when its token is renewed. */

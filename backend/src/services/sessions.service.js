@@ -2,7 +2,12 @@ import { randomUUID } from "node:crypto";
 import { AUTO_END_DELAY_MS } from "@frontbench/shared/sessions.js";
 import { MINUTE_MS, toTimestamp } from "@frontbench/shared/time.js";
 import { selectBatchUserIds } from "../db/queries/access.queries.js";
-import { insertSession, selectSessionPage, selectUnfinishedSessions, updateSessionStatus } from "../db/queries/sessions.queries.js";
+import {
+  insertSession,
+  selectSessionPage,
+  selectUnfinishedSessions,
+  updateSessionStatus,
+} from "../db/queries/sessions.queries.js";
 import { buildPage } from "../pagination.js";
 import { assertCanManageBatch, listVisibleBatchIds } from "./access.service.js";
 import { notifyBatches } from "./notifications.service.js";
@@ -32,7 +37,10 @@ function notifySessionBatch(context, session, type) {
 
 function broadcastStatus({ database, connections }, session, status) {
   database.runAfterCommit(() => {
-    connections.sendToUsers(selectBatchUserIds(database, session.batchId), "session:status", { sessionId: session.id, status });
+    connections.sendToUsers(selectBatchUserIds(database, session.batchId), "session:status", {
+      sessionId: session.id,
+      status,
+    });
   });
 }
 

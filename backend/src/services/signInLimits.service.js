@@ -11,7 +11,11 @@ const MAX_FAILURES_PER_ACCOUNT = 10;
 
 function assertBelowLimit({ database, clock }, limitKey, maxFailureCount) {
   if (countSignInFailures(database, limitKey, clock.getTime() - WINDOW_MIN * MINUTE_MS) >= maxFailureCount) {
-    throw new ApiError(429, "TOO_MANY_FAILURES", `the limit is ${maxFailureCount} failed sign-ins in ${WINDOW_MIN} minutes`);
+    throw new ApiError(
+      429,
+      "TOO_MANY_FAILURES",
+      `the limit is ${maxFailureCount} failed sign-ins in ${WINDOW_MIN} minutes`,
+    );
   }
 }
 

@@ -33,7 +33,9 @@ export function resolveFileUrl(context, user, fileUrl, { fieldName, kinds, isEdi
   }
   const upload = findUpload(context.database, parseFileUrl(fileUrl));
   if (!upload || (upload.ownerId !== user.id && !isEditableFile(upload.fileName))) {
-    throw createFieldError(fieldName, "expected the URL of a file that the caller uploaded", { code: "UPLOAD_NOT_FOUND" });
+    throw createFieldError(fieldName, "expected the URL of a file that the caller uploaded", {
+      code: "UPLOAD_NOT_FOUND",
+    });
   }
   if (!kinds.includes(upload.kind)) {
     const message = `expected a file of kind ${kinds.join(" or ")}, got ${upload.kind}`;
@@ -50,5 +52,7 @@ export async function deleteUnreferencedUploads(context, { createdUntil, ownerId
 }
 
 export function deleteExpiredUploads(context) {
-  return deleteUnreferencedUploads(context, { createdUntil: context.clock.getTime() - UNREFERENCED_UPLOAD_LIFETIME_MS });
+  return deleteUnreferencedUploads(context, {
+    createdUntil: context.clock.getTime() - UNREFERENCED_UPLOAD_LIFETIME_MS,
+  });
 }

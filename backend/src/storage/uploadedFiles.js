@@ -42,7 +42,11 @@ async function reencodeImage(filePath) {
   const { width, height } = await sharp(filePath, { limitInputPixels: false }).metadata().catch(throwUnreadableImage);
   if (width * height > LIMITS.imagePixelCount) {
     const limitMegapixels = LIMITS.imagePixelCount / 1_000_000;
-    throw new ApiError(413, "IMAGE_TOO_LARGE", `image is ${width}x${height} pixels; the limit is ${limitMegapixels} megapixels`);
+    throw new ApiError(
+      413,
+      "IMAGE_TOO_LARGE",
+      `image is ${width}x${height} pixels; the limit is ${limitMegapixels} megapixels`,
+    );
   }
   const imageBytes = await sharp(filePath, { failOn: "error" })
     .autoOrient()

@@ -10,7 +10,11 @@ let phoneCount = 0;
 /** Returns the user with a `token` and an `api` client that sends it. The default phone number is unique. */
 export async function enrolUser(server, fields) {
   phoneCount += 1;
-  const user = await createUser(server.context, { name: `Test ${fields.role}`, phone: `+91${9100000000 + phoneCount}`, ...fields });
+  const user = await createUser(server.context, {
+    name: `Test ${fields.role}`,
+    phone: `+91${9100000000 + phoneCount}`,
+    ...fields,
+  });
   const token = issueToken(server.context, user.id);
   return { ...user, token, api: server.createApiClient(token) };
 }
@@ -23,7 +27,12 @@ export async function enrolParent(server, fields, children) {
 
 export function createTestBatch(server, { name, course, teachers, students }) {
   const getIds = (users) => users.map((user) => user.id);
-  return createBatch(server.context, { name, courseId: course.id, teacherIds: getIds(teachers), studentIds: getIds(students) });
+  return createBatch(server.context, {
+    name,
+    courseId: course.id,
+    teacherIds: getIds(teachers),
+    studentIds: getIds(students),
+  });
 }
 
 /**
@@ -46,15 +55,40 @@ export async function startSchool(testContext, overrides) {
   const otherCourse = createCourse(server.context, { title: "Class 8", subjects: ["Science"] });
   const otherTeacher = await enrolUser(server, { role: "teacher", name: "Rajesh Nair" });
   const otherStudent = await enrolUser(server, { role: "student", name: "Ishita Bose" });
-  const otherBatch = createTestBatch(server, { name: "Class 8 B", course: otherCourse, teachers: [otherTeacher], students: [otherStudent] });
+  const otherBatch = createTestBatch(server, {
+    name: "Class 8 B",
+    course: otherCourse,
+    teachers: [otherTeacher],
+    students: [otherStudent],
+  });
   const otherParent = await enrolParent(server, { name: "Amit Bose" }, [otherStudent]);
 
-  return { server, admin, course, batch, teacher, students, student: students[0], parent, otherCourse, otherBatch, otherTeacher, otherStudent, otherParent };
+  return {
+    server,
+    admin,
+    course,
+    batch,
+    teacher,
+    students,
+    student: students[0],
+    parent,
+    otherCourse,
+    otherBatch,
+    otherTeacher,
+    otherStudent,
+    otherParent,
+  };
 }
 
 /** Schedules a 45-minute session of `school.batch`, starting now unless `fields` says otherwise. */
 export async function scheduleSession({ server, teacher, batch }, fields) {
-  const session = { batchId: batch.id, title: "Laws of motion", startAt: server.clock.getTimestamp(), durationMin: 45, ...fields };
+  const session = {
+    batchId: batch.id,
+    title: "Laws of motion",
+    startAt: server.clock.getTimestamp(),
+    durationMin: 45,
+    ...fields,
+  };
   return (await teacher.api.post("/sessions", session).expect(201)).body;
 }
 

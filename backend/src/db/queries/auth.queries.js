@@ -71,7 +71,11 @@ export function insertSignInFailure(database, limitKey, failedAt) {
 }
 
 export function countSignInFailures(database, limitKey, sinceTime) {
-  return database.getValue("SELECT count(*) FROM sign_in_failures WHERE limit_key = ? AND failed_at > ?", limitKey, sinceTime);
+  return database.getValue(
+    "SELECT count(*) FROM sign_in_failures WHERE limit_key = ? AND failed_at > ?",
+    limitKey,
+    sinceTime,
+  );
 }
 
 export function deleteSignInFailures(database, limitKey) {

@@ -1,5 +1,10 @@
 export function insertCourse(database, { id, title, subjects }) {
-  database.runStatement("INSERT INTO courses (id, title, subjects) VALUES (?, ?, ?)", id, title, JSON.stringify(subjects));
+  database.runStatement(
+    "INSERT INTO courses (id, title, subjects) VALUES (?, ?, ?)",
+    id,
+    title,
+    JSON.stringify(subjects),
+  );
 }
 
 export function findCourse(database, courseId) {

@@ -6,7 +6,10 @@ export function insertUpload(database, upload) {
 }
 
 export function findUpload(database, fileName) {
-  return database.getRow("SELECT file_name AS fileName, owner_id AS ownerId, kind FROM uploads WHERE file_name = ?", fileName);
+  return database.getRow(
+    "SELECT file_name AS fileName, owner_id AS ownerId, kind FROM uploads WHERE file_name = ?",
+    fileName,
+  );
 }
 
 /** Reads the referencing columns from the schema, so that a new table cannot be overlooked and lose its files. */
@@ -16,7 +19,9 @@ function buildReferenceExclusions(database) {
      FROM sqlite_schema AS tables, pragma_foreign_key_list(tables.name) AS foreign_keys
      WHERE tables.type = 'table' AND foreign_keys."table" = 'uploads'`,
   );
-  return references.map(({ tableName, columnName }) => `EXCEPT SELECT ${columnName} FROM ${tableName} WHERE ${columnName} IS NOT NULL`).join(" ");
+  return references
+    .map(({ tableName, columnName }) => `EXCEPT SELECT ${columnName} FROM ${tableName} WHERE ${columnName} IS NOT NULL`)
+    .join(" ");
 }
 
 /** With `ownerId` null, covers every owner. */
@@ -29,5 +34,8 @@ export function selectUnreferencedFileNames(database, { createdUntil, ownerId })
 }
 
 export function deleteUploads(database, fileNames) {
-  database.runStatement("DELETE FROM uploads WHERE file_name IN (SELECT value FROM json_each(?))", JSON.stringify(fileNames));
+  database.runStatement(
+    "DELETE FROM uploads WHERE file_name IN (SELECT value FROM json_each(?))",
+    JSON.stringify(fileNames),
+  );
 }

@@ -45,7 +45,11 @@ export function updateLanguage(database, userId, language) {
 }
 
 export function insertParentLink(database, { parentId, studentId }) {
-  database.runStatement("INSERT OR IGNORE INTO parent_links (parent_id, student_id) VALUES (?, ?)", parentId, studentId);
+  database.runStatement(
+    "INSERT OR IGNORE INTO parent_links (parent_id, student_id) VALUES (?, ?)",
+    parentId,
+    studentId,
+  );
 }
 
 export function selectChildren(database, parentId) {

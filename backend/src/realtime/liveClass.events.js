@@ -1,0 +1,3 @@
+export const LIVE_CLASS_EVENTS = {};
+
+export function handleLiveClassDisconnect() {}

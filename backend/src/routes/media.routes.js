@@ -1,0 +1,2 @@
+export function registerPublicMediaRoutes() {}
+export function registerMediaRoutes() {}

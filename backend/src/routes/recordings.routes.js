@@ -1,0 +1,2 @@
+export function registerPublicRecordingRoutes() {}
+export function registerRecordingRoutes() {}

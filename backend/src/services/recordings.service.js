@@ -1,0 +1,3 @@
+export function describeRecording() {
+  return { recordingStatus: "none", recordingUrl: null };
+}

@@ -1,0 +1,84 @@
+import js from "@eslint/js";
+import expoConfig from "eslint-config-expo/flat.js";
+import { defineConfig, globalIgnores } from "eslint/config";
+import importPlugin from "eslint-plugin-import";
+import globals from "globals";
+
+const APP_FILES = ["mobile/**/*.js", "dev/preview/**/*.js"];
+const PRODUCTION_PATHS = [
+  "backend/src",
+  "backend/scripts",
+  "mobile/app",
+  "mobile/src",
+  "mobile/index.js",
+  "shared/*.js",
+];
+const TOOLING_PATHS = ["dev", "e2e", "bench", "backend/test", "mobile/test", "shared/test"];
+
+/** `layers` is ordered from the top; a directory may not import from a layer above its own. */
+function createLayerZones(rootDirectory, layers) {
+  const toPaths = (directories) => directories.map((directory) => `${rootDirectory}/${directory}`);
+  return layers.slice(1).map((layer, index) => ({
+    target: toPaths(layer),
+    from: toPaths(layers.slice(0, index + 1).flat()),
+  }));
+}
+
+const IMPORT_ZONES = [
+  { target: PRODUCTION_PATHS, from: TOOLING_PATHS },
+  { target: "shared", from: ["backend", "mobile"] },
+  { target: ["mobile/app", "mobile/src"], from: "backend" },
+  { target: "backend/src", from: "mobile" },
+  // Native adapters reach the screens only through the entry point.
+  { target: ["mobile/app", "mobile/src/!(adapters)/**"], from: "mobile/src/adapters" },
+  ...createLayerZones("backend/src", [
+    ["routes", "realtime", "jobs", "middleware"],
+    ["services"],
+    ["db", "streaming", "storage", "importers"],
+  ]),
+  ...createLayerZones("mobile", [["app"], ["src/components"], ["src/hooks"], ["src/store"], ["src/services"]]),
+];
+
+export default defineConfig([
+  globalIgnores(["**/dist", "**/.expo", "data", "dev/.data", "e2e/output", "mobile/android", "mobile/ios"]),
+  js.configs.recommended,
+  { files: APP_FILES, extends: [expoConfig] },
+  {
+    ignores: APP_FILES,
+    plugins: { import: importPlugin },
+    languageOptions: { globals: globals.node },
+  },
+  {
+    files: ["mobile/test/**", "mobile/*.config.js"],
+    languageOptions: { globals: { ...globals.jest, ...globals.node } },
+  },
+  // Callbacks of page.evaluate run in the browser.
+  { files: ["e2e/**", "bench/**"], languageOptions: { globals: globals.browser } },
+  {
+    settings: { "import/ignore": ["node_modules"] },
+    rules: {
+      curly: "error",
+      eqeqeq: "error",
+      "no-nested-ternary": "error",
+      "no-unused-vars": ["error", { argsIgnorePattern: "^_", ignoreRestSiblings: true }],
+      "prefer-const": "error",
+      "import/no-cycle": ["error", { ignoreExternal: true }],
+      "import/no-restricted-paths": ["error", { basePath: import.meta.dirname, zones: IMPORT_ZONES }],
+    },
+  },
+  {
+    files: ["shared/*.js"],
+    rules: { "no-restricted-imports": ["error", { patterns: ["node:*"] }] },
+  },
+  {
+    files: ["shared/*.js", "backend/src/**/*.js"],
+    ignores: ["backend/src/config/**", "backend/src/adapters/systemClock.js"],
+    rules: {
+      "no-restricted-properties": [
+        "error",
+        { object: "Date", property: "now", message: "Read the time from the injected clock." },
+        { object: "process", property: "env", message: "Read settings from context.config." },
+      ],
+    },
+  },
+]);
