@@ -6,13 +6,14 @@ CREATE TABLE tests (
   opens_at INTEGER NOT NULL,
   closes_at INTEGER NOT NULL,
   duration_min INTEGER NOT NULL,
-  published INTEGER NOT NULL,
-  question_count INTEGER NOT NULL,
-  total_marks_hundredths INTEGER NOT NULL,
+  published INTEGER NOT NULL DEFAULT 0,
+  question_count INTEGER NOT NULL DEFAULT 0,
+  total_marks_hundredths INTEGER NOT NULL DEFAULT 0,
   created_at INTEGER NOT NULL,
   ranked_at INTEGER -- set when the ranks are stored, after closes_at
 ) STRICT;
 CREATE INDEX tests_by_batch ON tests (batch_id, closes_at, id);
+CREATE INDEX draft_tests_by_batch ON tests (batch_id, closes_at, id) WHERE published = 0;
 CREATE INDEX tests_awaiting_ranks ON tests (closes_at) WHERE published = 1 AND ranked_at IS NULL;
 
 CREATE TABLE questions (

@@ -1,0 +1,152 @@
+// Writes tests. Times in an input are epoch milliseconds; marks are decimal numbers, as in the API.
+
+import { randomUUID } from "node:crypto";
+import { toHundredths } from "@frontbench/shared/scoring.js";
+import { getLockedTestFields } from "@frontbench/shared/tests.js";
+import { toTimestamp } from "@frontbench/shared/time.js";
+import {
+  deleteTestRow,
+  hasTestAttempts,
+  insertTest,
+  markTestPublished,
+  replaceQuestions,
+  selectQuestionImageBatchIds,
+  selectQuestions,
+  updateTestSettings,
+} from "../db/queries/tests.queries.js";
+import { ApiError, createFieldError } from "../errors.js";
+import { assertCanManageBatch, canManageBatch } from "./access.service.js";
+import { notifyBatches } from "./notifications.service.js";
+import { getManagedTest } from "./testAccess.service.js";
+import { getTest } from "./tests.service.js";
+import { resolveFileUrl } from "./uploads.service.js";
+
+function buildQuestionRows(context, user, questions) {
+  const isEditableFile = (fileName) =>
+    selectQuestionImageBatchIds(context.database, fileName).some((batchId) => canManageBatch(context, user, batchId));
+  return questions.map((question, questionIndex) => ({
+    id: randomUUID(),
+    text: question.text,
+    imageFileName: resolveFileUrl(context, user, question.imageUrl, {
+      fieldName: `questions.${questionIndex}.imageUrl`,
+      kinds: ["image"],
+      isEditableFile,
+    }),
+    options: question.options,
+    correct: question.correct.toSorted((left, right) => left - right),
+    isMultiSelect: question.isMultiSelect ?? question.correct.length > 1,
+    marksHundredths: toHundredths(question.marks),
+    negativeHundredths: toHundredths(question.negative),
+    subject: question.subject ?? null,
+    topic: question.topic ?? null,
+    explanation: question.explanation ?? null,
+  }));
+}
+
+function insertDraft({ database, clock }, settings, questionRows) {
+  const draft = { ...settings, id: randomUUID(), createdAt: clock.getTime() };
+  insertTest(database, draft);
+  replaceQuestions(database, draft.id, questionRows);
+  return draft;
+}
+
+function publishDraft(context, draft) {
+  markTestPublished(context.database, draft.id);
+  const parameters = { title: draft.title, opensAt: toTimestamp(draft.opensAt) };
+  notifyBatches(context, [draft.batchId], { type: "test_published", entityId: draft.id, parameters });
+}
+
+function assertClosesAfterOpening({ opensAt, closesAt }) {
+  if (closesAt <= opensAt) {
+    throw createFieldError("closesAt", `must be after opensAt (${toTimestamp(opensAt)}), got ${toTimestamp(closesAt)}`);
+  }
+}
+
+function assertClosesInFuture({ clock }, { closesAt }) {
+  if (closesAt <= clock.getTime()) {
+    const message = `must be in the future, got ${toTimestamp(closesAt)}`;
+    throw createFieldError("closesAt", message, { status: 409, code: "TEST_WINDOW_PASSED" });
+  }
+}
+
+function assertHasQuestions(questionCount, status) {
+  if (questionCount === 0) {
+    const message = "a published test must have at least one question";
+    throw createFieldError("questions", message, { status, code: "TEST_HAS_NO_QUESTIONS" });
+  }
+}
+
+function assertNoLockedFieldChanges({ database, clock }, test, changes) {
+  const lockCodesByField = getLockedTestFields(
+    { ...test, hasAttempts: hasTestAttempts(database, test.id) },
+    clock.getTime(),
+  );
+  for (const [field, code] of Object.entries(lockCodesByField)) {
+    if (changes[field] !== undefined && changes[field] !== test[field]) {
+      throw createFieldError(field, `cannot change in this state of the test (${code})`, { status: 409, code });
+    }
+  }
+}
+
+export function createTest(context, user, { published, questions, ...settings }) {
+  assertCanManageBatch(context, user, settings.batchId);
+  assertClosesAfterOpening(settings);
+  return context.database.runInTransaction(() => {
+    const draft = insertDraft(context, settings, buildQuestionRows(context, user, questions));
+    if (published) {
+      assertHasQuestions(questions.length, 400);
+      publishDraft(context, draft);
+    }
+    return getTest(context, user, draft.id);
+  });
+}
+
+/** A field that `changes` omits keeps its value. `changes.questions` replaces all questions, under new ids. */
+export function updateTest(context, user, testId, changes) {
+  const test = getManagedTest(context, user, testId);
+  const { questions, ...settings } = changes;
+  const updatedTest = { ...test, ...settings };
+  assertNoLockedFieldChanges(context, test, changes);
+  assertClosesAfterOpening(updatedTest);
+  if (test.published && updatedTest.closesAt !== test.closesAt) {
+    assertClosesInFuture(context, updatedTest);
+  }
+  if (test.published && questions) {
+    assertHasQuestions(questions.length, 400);
+  }
+  context.database.runInTransaction(() => {
+    updateTestSettings(context.database, updatedTest);
+    if (questions) {
+      replaceQuestions(context.database, testId, buildQuestionRows(context, user, questions));
+    }
+  });
+  return getTest(context, user, testId);
+}
+
+/** A repeat returns the test unchanged and notifies nobody. */
+export function publishTest(context, user, testId) {
+  const test = getManagedTest(context, user, testId);
+  if (!test.published) {
+    assertHasQuestions(test.questionCount, 409);
+    assertClosesInFuture(context, test);
+    context.database.runInTransaction(() => publishDraft(context, test));
+  }
+  return getTest(context, user, testId);
+}
+
+/** The copy is a draft with the source's current answer key. A regrade's award of full marks is not copied. */
+export function copyTest(context, user, testId, { batchId }) {
+  const { database } = context;
+  const sourceTest = getManagedTest(context, user, testId);
+  assertCanManageBatch(context, user, batchId);
+  const questionRows = selectQuestions(database, testId).map((question) => ({ ...question, id: randomUUID() }));
+  const draft = database.runInTransaction(() => insertDraft(context, { ...sourceTest, batchId }, questionRows));
+  return getTest(context, user, draft.id);
+}
+
+export function deleteDraftTest(context, user, testId) {
+  if (getManagedTest(context, user, testId).published) {
+    throw new ApiError(409, "TEST_PUBLISHED", "test.published must be false to delete the test, got true");
+  }
+  deleteTestRow(context.database, testId);
+}

@@ -1,0 +1,135 @@
+// Rules for writing a test. The API, the question importer and the app's editor all apply this one copy.
+
+import { LIMITS } from "./limits.js";
+import { fromHundredths, toHundredths } from "./scoring.js";
+
+export const TEST_LIMITS = Object.freeze({
+  durationMin: 24 * 60,
+  questionTextLength: 5000,
+  optionTextLength: 1000,
+  topicLength: 100,
+  explanationLength: 5000,
+  marksPerQuestion: 1000,
+});
+
+const MAX_LENGTHS_BY_FIELD = {
+  text: TEST_LIMITS.questionTextLength,
+  subject: LIMITS.subjectLength,
+  topic: TEST_LIMITS.topicLength,
+  explanation: TEST_LIMITS.explanationLength,
+};
+
+const ATTEMPT_DEPENDENT_FIELDS = ["questions", "subject", "opensAt", "durationMin"];
+
+/** Returns "draft", "upcoming", "open" or "closed". All times are epoch milliseconds. */
+export function getTestStatus({ published, opensAt, closesAt }, currentTime) {
+  if (!published) {
+    return "draft";
+  }
+  if (currentTime < opensAt) {
+    return "upcoming";
+  }
+  return currentTime < closesAt ? "open" : "closed";
+}
+
+/** Maps each field of `test` that can no longer change to the error code that gives the reason. */
+export function getLockedTestFields(test, currentTime) {
+  const lockCodesByField = {};
+  const lockFields = (fields, code) => fields.forEach((field) => (lockCodesByField[field] = code));
+  if (test.published) {
+    lockFields(["batchId"], "TEST_PUBLISHED");
+  }
+  // The answer key is public after closesAt, so a closed test can never open again.
+  if (getTestStatus(test, currentTime) === "closed") {
+    lockFields([...ATTEMPT_DEPENDENT_FIELDS, "closesAt"], "TEST_CLOSED");
+  }
+  if (test.hasAttempts) {
+    lockFields(ATTEMPT_DEPENDENT_FIELDS, "TEST_HAS_ATTEMPTS");
+  }
+  return lockCodesByField;
+}
+
+/** Returns "A" for index 0, "B" for index 1, and so on. */
+export function getOptionLetter(optionIndex) {
+  return String.fromCharCode("A".charCodeAt(0) + optionIndex);
+}
+
+function isValidMarks(marks) {
+  return marks >= 0 && marks <= TEST_LIMITS.marksPerQuestion && fromHundredths(toHundredths(marks)) === marks;
+}
+
+const MARKS_RANGE = `at most ${TEST_LIMITS.marksPerQuestion}, with at most 2 decimals`;
+
+const QUESTION_RULES = [
+  { field: "text", code: "QUESTION_TEXT_MISSING", message: "must not be empty", isMet: ({ text }) => text !== "" },
+  ...Object.entries(MAX_LENGTHS_BY_FIELD).map(([field, maxLength]) => ({
+    field,
+    code: "TEXT_TOO_LONG",
+    message: `must have at most ${maxLength} characters`,
+    isMet: (question) => (question[field] ?? "").length <= maxLength,
+  })),
+  {
+    field: "options",
+    code: "TOO_FEW_OPTIONS",
+    message: `must have at least ${LIMITS.minOptionsPerQuestion} items`,
+    isMet: ({ options }) => options.length >= LIMITS.minOptionsPerQuestion,
+  },
+  {
+    field: "options",
+    code: "TOO_MANY_OPTIONS",
+    message: `must have at most ${LIMITS.maxOptionsPerQuestion} items`,
+    isMet: ({ options }) => options.length <= LIMITS.maxOptionsPerQuestion,
+  },
+  {
+    field: "options",
+    code: "OPTION_TEXT_MISSING",
+    message: "must not hold an empty option",
+    isMet: ({ options }) => !options.includes(""),
+  },
+  {
+    field: "options",
+    code: "TEXT_TOO_LONG",
+    message: `must each have at most ${TEST_LIMITS.optionTextLength} characters`,
+    isMet: ({ options }) => options.every((option) => option.length <= TEST_LIMITS.optionTextLength),
+  },
+  {
+    field: "correct",
+    code: "ANSWER_KEY_MISSING",
+    message: "must hold at least one option index",
+    isMet: ({ correct }) => correct.length > 0,
+  },
+  {
+    field: "correct",
+    code: "ANSWER_KEY_INVALID",
+    message: "must hold distinct indexes below options.length",
+    isMet: ({ correct, options }) =>
+      new Set(correct).size === correct.length && correct.every((optionIndex) => optionIndex in options),
+  },
+  {
+    field: "correct",
+    code: "SINGLE_CHOICE_KEY_CONFLICT",
+    message: "must hold exactly one option index when isMultiSelect is false",
+    isMet: ({ correct, isMultiSelect }) => isMultiSelect !== false || correct.length <= 1,
+  },
+  {
+    field: "marks",
+    code: "MARKS_INVALID",
+    message: `must be greater than 0 and ${MARKS_RANGE}`,
+    isMet: ({ marks }) => marks > 0 && isValidMarks(marks),
+  },
+  {
+    field: "negative",
+    code: "NEGATIVE_MARKS_INVALID",
+    message: `must be at least 0 and ${MARKS_RANGE}`,
+    isMet: ({ negative }) => isValidMarks(negative),
+  },
+];
+
+/** Returns a {field, code, message} for each rule that `question` breaks. Its texts must already be trimmed. */
+export function validateQuestion(question) {
+  return QUESTION_RULES.filter((rule) => !rule.isMet(question)).map(({ field, code, message }) => ({
+    field,
+    code,
+    message,
+  }));
+}
