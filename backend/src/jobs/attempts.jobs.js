@@ -1,1 +1,4 @@
-export const ATTEMPT_JOBS = [];
+import { SECOND_MS } from "@frontbench/shared/time.js";
+import { submitOverdueAttempts } from "../services/attemptSubmission.service.js";
+
+export const ATTEMPT_JOBS = [{ intervalMs: SECOND_MS, runJob: submitOverdueAttempts }];

@@ -21,3 +21,11 @@ CREATE TABLE answers (
   time_spent_ms INTEGER NOT NULL DEFAULT 0,
   PRIMARY KEY (attempt_id, question_id)
 ) STRICT, WITHOUT ROWID;
+
+-- Separate from attempts, because extra time can be granted before the student starts.
+CREATE TABLE extra_time_grants (
+  test_id TEXT NOT NULL REFERENCES tests (id) ON DELETE CASCADE,
+  student_id TEXT NOT NULL REFERENCES users (id),
+  extra_time_min INTEGER NOT NULL,
+  PRIMARY KEY (test_id, student_id)
+) STRICT, WITHOUT ROWID;
