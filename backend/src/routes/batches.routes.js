@@ -1,30 +1,64 @@
 import { LIMITS } from "@frontbench/shared/limits.js";
 import { z } from "zod";
 import { requireRole } from "../middleware/authentication.js";
-import { idSchema, nameSchema, studentPageQuerySchema, subjectSchema, titleSchema } from "../schemas.js";
-import { createBatch, createCourse, listBatches } from "../services/batches.service.js";
+import { runRequestOnce } from "../middleware/idempotency.js";
+import { idSchema, nameSchema, studentPageQuerySchema } from "../schemas.js";
+import {
+  addBatchMembers,
+  createBatch,
+  editBatch,
+  getBatch,
+  listBatches,
+  removeBatch,
+  removeBatchMember,
+} from "../services/batches.service.js";
 
-const courseSchema = z.object({
-  title: titleSchema,
-  subjects: z.array(subjectSchema).min(1).max(LIMITS.subjectsPerCourse),
+function createIdSetSchema(maxLength) {
+  return z
+    .array(idSchema)
+    .max(maxLength)
+    .default([])
+    .transform((ids) => [...new Set(ids)]);
+}
+
+const batchFieldsSchema = z.object({ name: nameSchema, courseId: idSchema });
+const membersSchema = z.object({
+  teacherIds: createIdSetSchema(LIMITS.teachersPerBatch),
+  studentIds: createIdSetSchema(LIMITS.studentsPerBatch),
 });
-const batchSchema = z.object({
-  name: nameSchema,
-  courseId: idSchema,
-  teacherIds: z.array(idSchema).max(LIMITS.teachersPerBatch),
-  studentIds: z.array(idSchema).max(LIMITS.studentsPerBatch),
-});
+const newBatchSchema = batchFieldsSchema.extend(membersSchema.shape);
+const batchChangesSchema = batchFieldsSchema.partial();
 
 export function registerBatchRoutes(router, context) {
-  router.post("/courses", requireRole("admin"), (request, response) => {
-    response.status(201).json(createCourse(context, courseSchema.parse(request.body)));
-  });
-
   router.post("/batches", requireRole("admin"), (request, response) => {
-    response.status(201).json(createBatch(context, batchSchema.parse(request.body)));
+    const input = newBatchSchema.parse(request.body);
+    response.status(201).json(runRequestOnce(context, request, () => createBatch(context, input)));
   });
 
   router.get("/batches", (request, response) => {
     response.json(listBatches(context, request.user, studentPageQuerySchema.parse(request.query)));
+  });
+
+  router.get("/batches/:batchId", requireRole("admin"), (request, response) => {
+    response.json(getBatch(context, request.params.batchId));
+  });
+
+  router.patch("/batches/:batchId", requireRole("admin"), (request, response) => {
+    response.json(editBatch(context, request.params.batchId, batchChangesSchema.parse(request.body)));
+  });
+
+  router.delete("/batches/:batchId", requireRole("admin"), (request, response) => {
+    removeBatch(context, request.params.batchId);
+    response.status(204).end();
+  });
+
+  router.post("/batches/:batchId/members", requireRole("admin"), (request, response) => {
+    addBatchMembers(context, request.params.batchId, membersSchema.parse(request.body));
+    response.status(204).end();
+  });
+
+  router.delete("/batches/:batchId/members/:userId", requireRole("admin"), (request, response) => {
+    removeBatchMember(context, request.params.batchId, request.params.userId);
+    response.status(204).end();
   });
 }

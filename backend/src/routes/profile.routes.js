@@ -1,7 +1,15 @@
+import { LIMITS } from "@frontbench/shared/limits.js";
 import { z } from "zod";
-import { refreshProfile, updateProfile } from "../services/profile.service.js";
+import { fileUrlSchema, nameSchema, passwordSchema } from "../schemas.js";
+import { changePassword, refreshProfile, updateProfile } from "../services/profile.service.js";
 
-const profileChangesSchema = z.object({ language: z.enum(["en", "hi"]) });
+const profileChangesSchema = z
+  .object({ name: nameSchema, photoUrl: fileUrlSchema.nullable(), language: z.enum(["en", "hi"]) })
+  .partial();
+const passwordChangeSchema = z.object({
+  currentPassword: z.string().max(LIMITS.maxPasswordLength).default(""),
+  newPassword: passwordSchema,
+});
 
 export function registerProfileRoutes(router, context) {
   router.get("/me", (request, response) => {
@@ -10,5 +18,9 @@ export function registerProfileRoutes(router, context) {
 
   router.patch("/me", (request, response) => {
     response.json(updateProfile(context, request.user, profileChangesSchema.parse(request.body)));
+  });
+
+  router.put("/me/password", async (request, response) => {
+    response.json(await changePassword(context, request.user, passwordChangeSchema.parse(request.body)));
   });
 }

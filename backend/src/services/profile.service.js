@@ -1,7 +1,11 @@
-import { findUser, selectChildren, updateLanguage } from "../db/queries/users.queries.js";
+import { findUser, selectChildren, updatePasswordHash, updateUser } from "../db/queries/users.queries.js";
+import { ApiError, createFieldError } from "../errors.js";
+import { hashPassword } from "../passwords.js";
 import { createFileUrl } from "../storage/signedUrls.js";
-import { renewToken } from "./tokens.service.js";
-import { serializeUser } from "./users.service.js";
+import { isAccountPassword } from "./signInLimits.service.js";
+import { renewToken, revokeUserTokens } from "./tokens.service.js";
+import { resolveFileUrl } from "./uploads.service.js";
+import { getUserRow, serializeUser } from "./users.service.js";
 
 /** The signed-in user's own record, with a parent's linked children. */
 export function getProfile(context, userId) {
@@ -24,7 +28,31 @@ export function refreshProfile(context, user) {
   return getProfile(context, user.id);
 }
 
-export function updateProfile(context, user, { language }) {
-  updateLanguage(context.database, user.id, language);
+/** A null `photoUrl` removes the photo. */
+export function updateProfile(context, user, { photoUrl, ...changes }) {
+  const account = { ...getUserRow(context, user.id), ...changes };
+  if (photoUrl !== undefined) {
+    account.photoFileName = resolveFileUrl(context, user, photoUrl, { fieldName: "photoUrl", kinds: ["image"] });
+  }
+  updateUser(context.database, account);
+  return getProfile(context, user.id);
+}
+
+/** Sets the caller's password and signs their other devices out. A first password needs no `currentPassword`. */
+export async function changePassword(context, user, { currentPassword, newPassword }) {
+  const account = getUserRow(context, user.id);
+  if (account.email === null) {
+    throw new ApiError(409, "EMAIL_REQUIRED", "user.email must be set before a password can be used");
+  }
+  const isAuthorized = account.passwordHash === null || (await isAccountPassword(context, account, currentPassword));
+  const passwordHash = await hashPassword(newPassword);
+  // The password can be reset while it is being hashed, so the account is read again.
+  if (!isAuthorized || getUserRow(context, user.id).passwordHash !== account.passwordHash) {
+    throw createFieldError("currentPassword", "is incorrect", { code: "CURRENT_PASSWORD_INCORRECT" });
+  }
+  context.database.runInTransaction(() => {
+    updatePasswordHash(context.database, user.id, passwordHash);
+    revokeUserTokens(context, user.id, { exceptTokenHash: user.tokenHash });
+  });
   return getProfile(context, user.id);
 }

@@ -7,7 +7,7 @@ CREATE TABLE users (
   phone TEXT,
   email TEXT UNIQUE,
   password_hash TEXT,
-  admission_number TEXT UNIQUE,
+  admission_number TEXT COLLATE NOCASE UNIQUE,
   photo_file_name TEXT REFERENCES uploads (file_name),
   language TEXT NOT NULL DEFAULT 'en',
   created_at INTEGER NOT NULL,
@@ -16,6 +16,12 @@ CREATE TABLE users (
   deleted_at INTEGER
 ) STRICT;
 CREATE INDEX users_by_phone ON users (phone);
+CREATE INDEX users_by_name ON users (name COLLATE NOCASE, id) WHERE deleted_at IS NULL;
+CREATE INDEX users_by_role ON users (role, name COLLATE NOCASE, id) WHERE deleted_at IS NULL;
+CREATE INDEX users_active_by_role ON users (role) WHERE deactivated_at IS NULL;
+CREATE INDEX users_by_photo ON users (photo_file_name) WHERE photo_file_name IS NOT NULL;
+CREATE INDEX users_awaiting_deletion ON users (deletion_requested_at, id)
+  WHERE deletion_requested_at IS NOT NULL AND deleted_at IS NULL;
 
 CREATE TABLE auth_tokens (
   token_hash TEXT PRIMARY KEY,

@@ -1,3 +1,13 @@
+const BATCH_SELECT = `
+  SELECT batches.id, batches.name, courses.id AS courseId, courses.title AS courseTitle, courses.subjects,
+    (SELECT count(*) FROM batch_students WHERE batch_id = batches.id) AS studentCount,
+    (SELECT count(*) FROM batch_teachers WHERE batch_id = batches.id) AS teacherCount
+  FROM batches JOIN courses ON courses.id = batches.course_id`;
+
+function parseSubjects(row) {
+  return row && { ...row, subjects: JSON.parse(row.subjects) };
+}
+
 export function insertCourse(database, { id, title, subjects }) {
   database.runStatement(
     "INSERT INTO courses (id, title, subjects) VALUES (?, ?, ?)",
@@ -7,34 +17,81 @@ export function insertCourse(database, { id, title, subjects }) {
   );
 }
 
-export function findCourse(database, courseId) {
-  const course = database.getRow("SELECT id, title, subjects FROM courses WHERE id = ?", courseId);
-  return course && { id: course.id, title: course.title, subjects: JSON.parse(course.subjects) };
+export function updateCourse(database, { id, title, subjects }) {
+  database.runStatement("UPDATE courses SET title = ?, subjects = ? WHERE id = ?", title, JSON.stringify(subjects), id);
 }
 
-export function insertBatch(database, { id, name, courseId, teacherIds, studentIds }, joinedAt) {
+export function deleteCourse(database, courseId) {
+  database.runStatement("DELETE FROM courses WHERE id = ?", courseId);
+}
+
+export function findCourse(database, courseId) {
+  return parseSubjects(database.getRow("SELECT id, title, subjects FROM courses WHERE id = ?", courseId));
+}
+
+/** With `batchIds` null, covers every course, including one that has no batch. */
+export function selectCoursePage(database, { batchIds, cursor, limit }) {
+  const rows = database.getRows(
+    `SELECT id, title, subjects FROM courses
+     WHERE (:batchIds IS NULL
+         OR id IN (SELECT course_id FROM batches WHERE batches.id IN (SELECT value FROM json_each(:batchIds))))
+       ${cursor ? "AND (title, id) > (:sortValue, :id)" : ""}
+     ORDER BY title, id LIMIT :limit + 1`,
+    { batchIds: batchIds && JSON.stringify(batchIds), limit, ...cursor },
+  );
+  return rows.map(parseSubjects);
+}
+
+export function insertBatch(database, { id, name, courseId }) {
   database.runStatement("INSERT INTO batches (id, name, course_id) VALUES (?, ?, ?)", id, name, courseId);
-  database.runStatement(
-    "INSERT INTO batch_teachers (batch_id, teacher_id) SELECT ?, value FROM json_each(?)",
-    id,
-    JSON.stringify(teacherIds),
-  );
-  database.runStatement(
-    "INSERT INTO batch_students (batch_id, student_id, joined_at) SELECT ?, value, ? FROM json_each(?)",
-    id,
-    joinedAt,
-    JSON.stringify(studentIds),
-  );
+}
+
+export function updateBatch(database, { id, name, courseId }) {
+  database.runStatement("UPDATE batches SET name = ?, course_id = ? WHERE id = ?", name, courseId, id);
+}
+
+export function deleteBatch(database, batchId) {
+  database.runStatement("DELETE FROM batch_teachers WHERE batch_id = ?", batchId);
+  database.runStatement("DELETE FROM batch_students WHERE batch_id = ?", batchId);
+  database.runStatement("DELETE FROM batches WHERE id = ?", batchId);
+}
+
+export function findBatch(database, batchId) {
+  return parseSubjects(database.getRow(`${BATCH_SELECT} WHERE batches.id = ?`, batchId));
 }
 
 export function selectBatchPage(database, { batchIds, cursor, limit }) {
-  return database.getRows(
-    `SELECT batches.id, batches.name, courses.id AS courseId, courses.title AS courseTitle, courses.subjects,
-       (SELECT count(*) FROM batch_students WHERE batch_id = batches.id) AS studentCount
-     FROM batches JOIN courses ON courses.id = batches.course_id
+  const rows = database.getRows(
+    `${BATCH_SELECT}
      WHERE batches.id IN (SELECT value FROM json_each(:batchIds))
        ${cursor ? "AND (batches.name, batches.id) > (:sortValue, :id)" : ""}
      ORDER BY batches.name, batches.id LIMIT :limit + 1`,
     { batchIds: JSON.stringify(batchIds), limit, ...cursor },
   );
+  return rows.map(parseSubjects);
+}
+
+/** Returns those of `teacherIds` that were not yet in the batch. */
+export function insertBatchTeachers(database, batchId, teacherIds) {
+  return database.getValues(
+    "INSERT OR IGNORE INTO batch_teachers (batch_id, teacher_id) SELECT ?, value FROM json_each(?) RETURNING teacher_id",
+    batchId,
+    JSON.stringify(teacherIds),
+  );
+}
+
+/** Returns those of `studentIds` that were not yet in the batch. */
+export function insertBatchStudents(database, batchId, studentIds, joinedAt) {
+  return database.getValues(
+    `INSERT OR IGNORE INTO batch_students (batch_id, student_id, joined_at)
+     SELECT ?, value, ? FROM json_each(?) RETURNING student_id`,
+    batchId,
+    joinedAt,
+    JSON.stringify(studentIds),
+  );
+}
+
+export function deleteBatchMember(database, batchId, userId) {
+  database.runStatement("DELETE FROM batch_teachers WHERE batch_id = ? AND teacher_id = ?", batchId, userId);
+  database.runStatement("DELETE FROM batch_students WHERE batch_id = ? AND student_id = ?", batchId, userId);
 }

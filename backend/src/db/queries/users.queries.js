@@ -3,10 +3,15 @@ const USER_COLUMNS = `
   photo_file_name AS photoFileName, language, deactivated_at AS deactivatedAt,
   deletion_requested_at AS deletionRequestedAt`;
 
+const BATCH_NAME_COLUMN = `
+  (SELECT group_concat(batches.name, ', ' ORDER BY batches.name)
+   FROM batch_students JOIN batches ON batches.id = batch_students.batch_id
+   WHERE batch_students.student_id = users.id) AS batchName`;
+
 export function insertUser(database, user) {
   database.runStatement(
-    `INSERT INTO users (id, role, name, phone, email, password_hash, created_at)
-     VALUES (:id, :role, :name, :phone, :email, :passwordHash, :createdAt)`,
+    `INSERT INTO users (id, role, name, phone, email, password_hash, admission_number, created_at)
+     VALUES (:id, :role, :name, :phone, :email, :passwordHash, :admissionNumber, :createdAt)`,
     user,
   );
 }
@@ -17,6 +22,10 @@ export function findUser(database, userId) {
 
 export function findUserByEmail(database, email) {
   return database.getRow(`SELECT ${USER_COLUMNS} FROM users WHERE email = ?`, email);
+}
+
+export function findUserByAdmissionNumber(database, admissionNumber) {
+  return database.getRow(`SELECT ${USER_COLUMNS} FROM users WHERE admission_number = ?`, admissionNumber);
 }
 
 export function selectActiveUsersByPhone(database, phone) {
@@ -40,8 +49,59 @@ export function updatePasswordHash(database, userId, passwordHash) {
   database.runStatement("UPDATE users SET password_hash = ? WHERE id = ?", passwordHash, userId);
 }
 
-export function updateLanguage(database, userId, language) {
-  database.runStatement("UPDATE users SET language = ? WHERE id = ?", language, userId);
+export function updateUser(database, user) {
+  database.runStatement(
+    `UPDATE users SET name = :name, phone = :phone, email = :email, password_hash = :passwordHash,
+       admission_number = :admissionNumber, photo_file_name = :photoFileName, language = :language,
+       deactivated_at = :deactivatedAt, deletion_requested_at = :deletionRequestedAt
+     WHERE id = :id`,
+    user,
+  );
+}
+
+const SEARCH_CONDITION = `(
+  instr(lower(name), lower(:search)) OR instr(email, lower(:search))
+  OR instr(lower(admission_number), lower(:search)) OR instr(phone, :phoneDigits))`;
+
+/** `role`, `batchId` (its students) and `search` are optional filters. */
+export function selectUserPage(database, { role, batchId, search, phoneDigits, cursor, limit }) {
+  const conditions = [
+    "deleted_at IS NULL",
+    role && "role = :role",
+    batchId && "id IN (SELECT student_id FROM batch_students WHERE batch_id = :batchId)",
+    search && SEARCH_CONDITION,
+    cursor && "(name, id) > (:sortValue COLLATE NOCASE, :id)",
+  ];
+  return database.getRows(
+    `SELECT ${USER_COLUMNS}, ${BATCH_NAME_COLUMN} FROM users
+     WHERE ${conditions.filter(Boolean).join(" AND ")}
+     ORDER BY name COLLATE NOCASE, id LIMIT :limit + 1`,
+    { role, batchId, search, phoneDigits, limit, ...cursor },
+  );
+}
+
+export function selectActiveUserIds(database, role) {
+  return database.getValues("SELECT id FROM users WHERE role = ? AND deactivated_at IS NULL", role);
+}
+
+/** Counts the active admins that have a phone number or an email address to sign in with. */
+export function countUsableAdmins(database) {
+  return database.getValue(
+    `SELECT count(*) FROM users
+     WHERE role = 'admin' AND deactivated_at IS NULL AND (phone IS NOT NULL OR email IS NOT NULL)`,
+  );
+}
+
+export function selectSchoolCounts(database) {
+  return database.getRow(
+    `SELECT
+       (SELECT count(*) FROM users WHERE role = 'student' AND deactivated_at IS NULL) AS studentCount,
+       (SELECT count(*) FROM users WHERE role = 'teacher' AND deactivated_at IS NULL) AS teacherCount,
+       (SELECT count(*) FROM courses) AS courseCount,
+       (SELECT count(*) FROM batches) AS batchCount,
+       (SELECT count(*) FROM users WHERE deletion_requested_at IS NOT NULL AND deleted_at IS NULL)
+         AS deletionRequestCount`,
+  );
 }
 
 export function insertParentLink(database, { parentId, studentId }) {
@@ -52,15 +112,26 @@ export function insertParentLink(database, { parentId, studentId }) {
   );
 }
 
+export function deleteParentLink(database, { parentId, studentId }) {
+  database.runStatement("DELETE FROM parent_links WHERE parent_id = ? AND student_id = ?", parentId, studentId);
+}
+
 export function selectChildren(database, parentId) {
   return database.getRows(
-    `SELECT users.id, users.name, users.photo_file_name AS photoFileName,
-       (SELECT group_concat(batches.name, ', ' ORDER BY batches.name)
-        FROM batch_students JOIN batches ON batches.id = batch_students.batch_id
-        WHERE batch_students.student_id = users.id) AS batchName
+    `SELECT ${USER_COLUMNS}, ${BATCH_NAME_COLUMN}
      FROM parent_links JOIN users ON users.id = parent_links.student_id
      WHERE parent_links.parent_id = ?
      ORDER BY users.name, users.id`,
     parentId,
+  );
+}
+
+export function selectParents(database, studentId) {
+  return database.getRows(
+    `SELECT ${USER_COLUMNS}
+     FROM parent_links JOIN users ON users.id = parent_links.parent_id
+     WHERE parent_links.student_id = ?
+     ORDER BY users.name, users.id`,
+    studentId,
   );
 }
