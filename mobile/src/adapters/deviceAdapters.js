@@ -1,0 +1,36 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import DateTimePicker from "@react-native-community/datetimepicker";
+import * as NetInfo from "@react-native-community/netinfo";
+import { randomUUID } from "expo-crypto";
+import * as Haptics from "expo-haptics";
+import * as SecureStore from "expo-secure-store";
+import { Alert, AppState, Linking } from "react-native";
+import { WebView } from "react-native-webview";
+import { getServerUrl } from "../config/serverUrl.js";
+import { systemClock } from "./systemClock.js";
+
+const serverUrl = getServerUrl();
+
+// The default checks ask Google, which a school network may block while the school's own server is reachable.
+NetInfo.configure({
+  useNativeReachability: false,
+  reachabilityUrl: `${serverUrl}/health`,
+  reachabilityTest: async (response) => response.ok,
+});
+
+export const deviceAdapters = {
+  serverUrl,
+  clock: systemClock,
+  storage: AsyncStorage,
+  secureStore: SecureStore,
+  netInfo: NetInfo,
+  appState: AppState,
+  haptics: Haptics,
+  httpAdapter: "xhr",
+  createSocket: (url, headers) => new WebSocket(url, null, { headers }),
+  createUuid: randomUUID,
+  showAlert: (title, message, buttons, options) => Alert.alert(title, message, buttons, options),
+  openSettings: () => Linking.openSettings(),
+  DateTimePicker,
+  WebView,
+};

@@ -1,0 +1,4 @@
+export const systemClock = {
+  getTime: () => Date.now(),
+  getMonotonicTime: () => performance.now(),
+};

@@ -1,0 +1,35 @@
+import { useInfiniteQuery, useQuery } from "@tanstack/react-query";
+import { useIsFocused } from "expo-router";
+import { useMemo } from "react";
+import { useAccount } from "./useAccount.js";
+
+/**
+ * GETs `path`, cached under the key [path, params] and refreshed whenever the screen gains focus.
+ * `options` are those of useQuery, plus `isPersisted: false` to keep a response off the phone's storage.
+ */
+export function useApiQuery(path, params = {}, { isPersisted = true, ...options } = {}) {
+  const { httpClient } = useAccount();
+  return useQuery({
+    queryKey: [path, params],
+    queryFn: ({ signal }) => httpClient.get(path, params, { signal }),
+    subscribed: useIsFocused(),
+    meta: { isPersisted },
+    ...options,
+  });
+}
+
+/** Like useApiQuery for an {items, nextCursor} list. The result's `items` holds every loaded page. */
+export function usePagedQuery(path, params = {}, { isPersisted = true, ...options } = {}) {
+  const { httpClient } = useAccount();
+  const query = useInfiniteQuery({
+    queryKey: [path, params, "pages"],
+    queryFn: ({ pageParam, signal }) => httpClient.get(path, { ...params, cursor: pageParam }, { signal }),
+    initialPageParam: null,
+    getNextPageParam: (page) => page.nextCursor,
+    subscribed: useIsFocused(),
+    meta: { isPersisted },
+    ...options,
+  });
+  const items = useMemo(() => query.data?.pages.flatMap((page) => page.items) ?? [], [query.data]);
+  return { ...query, items };
+}

@@ -1,0 +1,29 @@
+import { useEffect } from "react";
+import { useAccount } from "./useAccount.js";
+import { useAppStateChange } from "./useAppStateChange.js";
+import { useIsOnline } from "./useIsOnline.js";
+import { useSocketEvent } from "./useSocketEvent.js";
+
+/** Keeps the account's socket open while the phone is online, and resynchronizes by REST after every connect. */
+export function useSocketConnection() {
+  const { socketClient, queryClient } = useAccount();
+  const isOnline = useIsOnline();
+
+  useSocketEvent("connection:open", () => queryClient.invalidateQueries());
+  useSocketEvent("session:status", () =>
+    queryClient.invalidateQueries({ predicate: ({ queryKey: [path] }) => path === "/home" || path.startsWith("/sessions") }),
+  );
+
+  useEffect(() => {
+    if (isOnline) {
+      socketClient.connect();
+    }
+    return () => socketClient.disconnect();
+  }, [socketClient, isOnline]);
+
+  useAppStateChange((isForeground) => {
+    if (isForeground && isOnline) {
+      socketClient.connect();
+    }
+  });
+}
