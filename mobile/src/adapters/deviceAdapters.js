@@ -4,7 +4,7 @@ import * as NetInfo from "@react-native-community/netinfo";
 import { randomUUID } from "expo-crypto";
 import * as Haptics from "expo-haptics";
 import * as SecureStore from "expo-secure-store";
-import { Alert, AppState, Linking } from "react-native";
+import { Alert, AppState, BackHandler, Linking } from "react-native";
 import { WebView } from "react-native-webview";
 import { getServerUrl } from "../config/serverUrl.js";
 import { systemClock } from "./systemClock.js";
@@ -25,6 +25,7 @@ export const deviceAdapters = {
   secureStore: SecureStore,
   netInfo: NetInfo,
   appState: AppState,
+  backHandler: BackHandler,
   haptics: Haptics,
   httpAdapter: "xhr",
   createSocket: (url, headers) => new WebSocket(url, null, { headers }),

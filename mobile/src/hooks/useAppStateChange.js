@@ -1,10 +1,11 @@
-import { useEffect, useEffectEvent } from "react";
+import { useEffect } from "react";
 import { useAdapters } from "./useApp.js";
+import { useStableCallback } from "./useStableCallback.js";
 
 /** Calls `onChange(isForeground)`. iOS's "inactive" state, such as under a permission prompt, is not a change. */
 export function useAppStateChange(onChange) {
   const { appState } = useAdapters();
-  const handleChange = useEffectEvent(onChange);
+  const handleChange = useStableCallback(onChange);
   useEffect(() => {
     const subscription = appState.addEventListener("change", (state) => {
       if (state !== "inactive") {

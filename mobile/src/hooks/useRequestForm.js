@@ -13,7 +13,8 @@ export function useRequestForm({ defaultValues, sendRequest, onSuccess = () => {
   const getErrorText = useErrorText();
   const form = useForm({ defaultValues });
   const [error, setError] = useState(null);
-  const isSendingRef = useRef(false);
+  // "idle", "sending", or "completing" while onSuccess runs. A ref, because a second tap can precede the next render.
+  const phaseRef = useRef("idle");
 
   function showError(requestError) {
     const fieldPath = requestError.details?.[0]?.path;
@@ -26,19 +27,20 @@ export function useRequestForm({ defaultValues, sendRequest, onSuccess = () => {
   }
 
   async function sendValues(values) {
-    if (isSendingRef.current) {
+    if (phaseRef.current !== "idle") {
       return;
     }
-    isSendingRef.current = true;
+    phaseRef.current = "sending";
     setError(null);
     try {
       const result = await sendRequest(values);
+      phaseRef.current = "completing";
       form.reset(values);
       await onSuccess(result, values);
     } catch (requestError) {
       showError(requestError);
     } finally {
-      isSendingRef.current = false;
+      phaseRef.current = "idle";
     }
   }
 
@@ -46,6 +48,7 @@ export function useRequestForm({ defaultValues, sendRequest, onSuccess = () => {
     ...form,
     submit: () => form.handleSubmit(sendValues)(),
     isSubmitting: form.formState.isSubmitting,
+    isCompleting: () => phaseRef.current === "completing",
     error,
     errorText: error && getErrorText(error),
   };

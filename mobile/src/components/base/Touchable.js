@@ -1,0 +1,19 @@
+import { Pressable, StyleSheet } from "react-native";
+
+/** A Pressable that shows its pressed and disabled states. `onPress` is called with no argument. */
+export function Touchable({ role = "button", disabled = false, onPress, style, ...props }) {
+  return (
+    <Pressable
+      role={role}
+      disabled={disabled}
+      onPress={() => onPress()}
+      style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  pressed: { opacity: 0.65 },
+  disabled: { opacity: 0.45 },
+});

@@ -1,0 +1,70 @@
+import { useState } from "react";
+import { useFormState } from "react-hook-form";
+import { StyleSheet } from "react-native";
+import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useLeaveConfirmation } from "../../hooks/useLeaveConfirmation.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
+import { layout, spacing } from "../../theme/index.js";
+import { Banner, Button } from "../base/index.js";
+import { Screen, ScreenFooter } from "../base/Screen.js";
+
+/**
+ * A screen for the result of useRequestForm or useApiForm. The submit button stays above the keyboard.
+ * Leaving with unsaved input asks first; a form that stores its own draft passes `confirmsDiscard={false}`.
+ */
+export function FormScreen({
+  form,
+  submitLabel,
+  submitTone,
+  isSubmitDisabled,
+  confirmsDiscard = true,
+  children,
+  ...screenProps
+}) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+  const { isDirty, errors } = useFormState({ control: form.control });
+  const errorText = Object.keys(errors).length > 0 ? t("form.checkFields") : form.errorText;
+
+  const discardConfirmation = {
+    title: t("form.discardTitle"),
+    message: t("form.discardMessage"),
+    confirmLabel: t("form.discard"),
+    cancelLabel: t("form.keepEditing"),
+  };
+  useLeaveConfirmation(confirmsDiscard && isDirty, discardConfirmation, form.isCompleting);
+
+  return (
+    <Screen {...screenProps}>
+      <KeyboardAwareScrollView
+        bottomOffset={footerHeight + spacing.xl}
+        keyboardShouldPersistTaps="handled"
+        style={layout.fill}
+        contentContainerStyle={styles.content}
+      >
+        {children}
+      </KeyboardAwareScrollView>
+      <KeyboardStickyView
+        offset={{ opened: insets.bottom }}
+        onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+      >
+        <ScreenFooter>
+          {errorText && <Banner tone="error" text={errorText} />}
+          <Button
+            label={submitLabel}
+            tone={submitTone}
+            isLoading={form.isSubmitting}
+            disabled={isSubmitDisabled}
+            onPress={form.submit}
+          />
+        </ScreenFooter>
+      </KeyboardStickyView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { ...layout.content, gap: spacing.lg },
+});
