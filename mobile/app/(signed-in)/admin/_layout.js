@@ -1,0 +1,5 @@
+import { RoleTabs } from "../../../src/components/shell/RoleTabs.js";
+
+export default function AdminTabs() {
+  return <RoleTabs userRole="admin" tabNames={["index", "people", "batches", "fees"]} />;
+}

@@ -1,0 +1,38 @@
+import { Stack } from "expo-router";
+import { StatusBar } from "expo-status-bar";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { KeyboardProvider } from "react-native-keyboard-controller";
+import { SafeAreaView } from "react-native-safe-area-context";
+import { ErrorState } from "../src/components/base/index.js";
+import { useAuthStore } from "../src/hooks/useApp.js";
+import { layout } from "../src/theme/index.js";
+
+/** expo-router renders this in place of a screen that throws. */
+export function ErrorBoundary({ error, retry }) {
+  return (
+    <SafeAreaView>
+      <ErrorState error={error} onRetry={retry} />
+    </SafeAreaView>
+  );
+}
+
+export default function RootLayout() {
+  const isSignedIn = useAuthStore((state) => state.user !== null);
+  return (
+    <GestureHandlerRootView style={layout.fill}>
+      <KeyboardProvider>
+        <StatusBar style="dark" />
+        <Stack screenOptions={{ headerShown: false }}>
+          <Stack.Protected guard={isSignedIn}>
+            <Stack.Screen name="(signed-in)" />
+          </Stack.Protected>
+          <Stack.Protected guard={!isSignedIn}>
+            <Stack.Screen name="auth/sign-in" />
+            <Stack.Screen name="auth/code" />
+            <Stack.Screen name="auth/password-reset" />
+          </Stack.Protected>
+        </Stack>
+      </KeyboardProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,82 @@
+import { LIMITS } from "@frontbench/shared/limits.js";
+import { useLocalSearchParams } from "expo-router";
+import { useState } from "react";
+import { useApp, useAuthStore } from "../../hooks/useApp.js";
+import { useRequestForm } from "../../hooks/useRequestForm.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
+import { AppText, Button } from "../base/index.js";
+import { FormScreen, PasswordField, TextField } from "../forms/index.js";
+import { EmailField } from "./EmailField.js";
+
+function ResetRequestForm({ email, onCodeSent }) {
+  const { t } = useTranslation();
+  const { publicHttpClient } = useApp();
+  const form = useRequestForm({
+    defaultValues: { email },
+    sendRequest: (values) => publicHttpClient.post("/auth/password-reset/request", values),
+    onSuccess: (_result, values) => onCodeSent(values.email),
+  });
+  return (
+    <FormScreen
+      title={t("auth.resetTitle")}
+      form={form}
+      submitLabel={t("auth.sendCode")}
+      confirmsDiscard={false}
+      hasOfflineBanner={false}
+    >
+      <AppText>{t("auth.resetIntroduction")}</AppText>
+      <EmailField form={form} onSubmitEditing={form.submit} />
+    </FormScreen>
+  );
+}
+
+function NewPasswordForm({ email, onRequestNewCode }) {
+  const { t } = useTranslation();
+  const { publicHttpClient } = useApp();
+  const signIn = useAuthStore((state) => state.signIn);
+  const form = useRequestForm({
+    defaultValues: { code: "", password: "" },
+    sendRequest: (values) => publicHttpClient.post("/auth/password-reset/confirm", { email, ...values }),
+    onSuccess: signIn,
+  });
+  const passwordRule = t("auth.passwordRule", { length: LIMITS.minPasswordLength });
+  return (
+    <FormScreen
+      title={t("auth.resetTitle")}
+      form={form}
+      submitLabel={t("auth.savePassword")}
+      confirmsDiscard={false}
+      hasOfflineBanner={false}
+    >
+      <AppText>{t("auth.resetCodeSent", { email })}</AppText>
+      <TextField
+        form={form}
+        name="code"
+        label={t("auth.resetCode")}
+        isRequired
+        inputMode="numeric"
+        maxLength={LIMITS.passwordResetCodeLength}
+      />
+      <PasswordField
+        form={form}
+        name="password"
+        label={t("auth.newPassword")}
+        hint={passwordRule}
+        validate={(password) => password.length < LIMITS.minPasswordLength && passwordRule}
+        autoComplete="new-password"
+        maxLength={LIMITS.maxPasswordLength}
+      />
+      <Button label={t("auth.resend")} variant="text" onPress={onRequestNewCode} />
+    </FormScreen>
+  );
+}
+
+export function PasswordResetScreen() {
+  const parameters = useLocalSearchParams();
+  const [{ email, isCodeSent }, setStep] = useState({ email: parameters.email ?? "", isCodeSent: false });
+  return isCodeSent ? (
+    <NewPasswordForm email={email} onRequestNewCode={() => setStep({ email, isCodeSent: false })} />
+  ) : (
+    <ResetRequestForm email={email} onCodeSent={(recipient) => setStep({ email: recipient, isCodeSent: true })} />
+  );
+}

@@ -1,0 +1,43 @@
+import { PersistQueryClientProvider } from "@tanstack/react-query-persist-client";
+import { useState } from "react";
+import { AccountContext, UserContext } from "../../hooks/useAccount.js";
+import { useAnswerSynchronization } from "../../hooks/useAnswerSynchronization.js";
+import { useApp } from "../../hooks/useApp.js";
+import { useOutboxProcessing } from "../../hooks/useOutboxProcessing.js";
+import { useProfileSynchronization } from "../../hooks/useProfileSynchronization.js";
+import { usePushNotifications } from "../../hooks/usePushNotifications.js";
+import { useSocketConnection } from "../../hooks/useSocketConnection.js";
+import { createAccount } from "../../services/account.js";
+
+/** Work that continues on every screen. It is a leaf, so that its state changes render nothing else. */
+function BackgroundTasks() {
+  useSocketConnection();
+  useProfileSynchronization();
+  useAnswerSynchronization();
+  useOutboxProcessing();
+  usePushNotifications();
+  return null;
+}
+
+/** Provides one account. The caller keys it by `token`, so that nothing carries over to the next account. */
+export function AccountProvider({ user, token, children }) {
+  const { adapters, serverClock, authStore } = useApp();
+  const [account] = useState(() => {
+    const onUnauthenticated = () => authStore.getState().handleRevokedToken(token).catch(console.warn);
+    return createAccount({ adapters, serverClock, userId: user.id, token, onUnauthenticated });
+  });
+
+  return (
+    <AccountContext value={account}>
+      <UserContext value={user}>
+        <PersistQueryClientProvider
+          client={account.queryClient}
+          persistOptions={account.cachePersistence.persistOptions}
+        >
+          {children}
+          <BackgroundTasks />
+        </PersistQueryClientProvider>
+      </UserContext>
+    </AccountContext>
+  );
+}
