@@ -1,3 +1,4 @@
+import { BroadcastThrottle } from "./realtime/BroadcastThrottle.js";
 import { ConnectionRegistry } from "./realtime/ConnectionRegistry.js";
 import { LiveClassRegistry } from "./realtime/LiveClassRegistry.js";
 import { StreamRegistry } from "./streaming/StreamRegistry.js";
@@ -28,7 +29,8 @@ export function createContext({
     paymentGateway,
     mediaServer,
     connections: new ConnectionRegistry(),
-    liveClasses: new LiveClassRegistry(),
+    broadcasts: new BroadcastThrottle(logger),
+    liveClasses: new LiveClassRegistry(clock),
     streams: new StreamRegistry(),
   };
 }

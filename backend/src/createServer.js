@@ -35,6 +35,7 @@ export function createServer(dependencies) {
 
   /** Gives requests in progress `gracePeriodMs` to finish. The caller closes the database afterwards. */
   async function stopServer({ gracePeriodMs = 0 } = {}) {
+    context.broadcasts.stopBroadcasts();
     const httpClosed = new Promise((resolve) => httpServer.close(resolve));
     const graceTimer = setTimeout(() => httpServer.closeAllConnections(), gracePeriodMs);
     await Promise.all([jobScheduler.stopJobs(), socketServer.closeSockets(), httpClosed]);

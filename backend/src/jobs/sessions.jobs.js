@@ -1,4 +1,13 @@
 import { SECOND_MS } from "@frontbench/shared/time.js";
-import { endOverdueSessions } from "../services/sessions.service.js";
+import { expireDisconnectedHands, reconcilePresence } from "../services/presence.service.js";
+import { endOverdueSessions, sendSessionReminders } from "../services/sessionStatus.service.js";
+import { expireInvitations } from "../services/speaker.service.js";
 
-export const SESSION_JOBS = [{ intervalMs: 5 * SECOND_MS, runJob: endOverdueSessions }];
+// The order matters after a crash: attendance is closed at the last check before an overdue session ends.
+export const SESSION_JOBS = [
+  { intervalMs: 5 * SECOND_MS, runJob: reconcilePresence },
+  { intervalMs: 5 * SECOND_MS, runJob: endOverdueSessions },
+  { intervalMs: 5 * SECOND_MS, runJob: sendSessionReminders },
+  { intervalMs: SECOND_MS, runJob: expireInvitations },
+  { intervalMs: SECOND_MS, runJob: expireDisconnectedHands },
+];

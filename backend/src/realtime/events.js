@@ -1,6 +1,7 @@
 import { z } from "zod";
+import { removeClosedConnection } from "../services/presence.service.js";
 import { CHAT_EVENTS } from "./chat.events.js";
-import { handleLiveClassDisconnect, LIVE_CLASS_EVENTS } from "./liveClass.events.js";
+import { LIVE_CLASS_EVENTS } from "./liveClass.events.js";
 
 /**
  * Client events by frame type. Each is {roles, schema, isDeduplicated, handleEvent(context, connection, payload)}.
@@ -20,4 +21,4 @@ export const SOCKET_EVENTS = {
 };
 
 /** Each is called as (context, connection) after a connection has closed. */
-export const DISCONNECT_HANDLERS = [handleLiveClassDisconnect];
+export const DISCONNECT_HANDLERS = [removeClosedConnection];

@@ -24,7 +24,6 @@ import { registerPublicRecordingRoutes, registerRecordingRoutes } from "./record
 import { registerResultRoutes } from "./results.routes.js";
 import { registerRosterImportRoutes } from "./rosterImports.routes.js";
 import { registerSessionRoutes } from "./sessions.routes.js";
-import { registerSessionSeriesRoutes } from "./sessionSeries.routes.js";
 import { registerTestAnalysisRoutes } from "./testAnalysis.routes.js";
 import { registerTestRoutes } from "./tests.routes.js";
 import { registerPublicUploadRoutes, registerUploadRoutes } from "./uploads.routes.js";
@@ -46,7 +45,6 @@ export const AUTHENTICATED_ROUTE_GROUPS = [
   registerAttemptRoutes,
   registerHomeRoutes,
   registerSessionRoutes,
-  registerSessionSeriesRoutes,
   registerHandRoutes,
   registerAttendanceRoutes,
   registerMediaRoutes,

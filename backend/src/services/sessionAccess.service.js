@@ -23,3 +23,10 @@ export function assertSessionStatus(session, expectedStatus) {
     throw new ApiError(409, ERROR_CODES_BY_EXPECTED_STATUS[expectedStatus], message);
   }
 }
+
+/** Like getVisibleSession, and throws 409 unless the session has `expectedStatus`. */
+export function getSessionWithStatus(context, user, sessionId, expectedStatus) {
+  const session = getVisibleSession(context, user, sessionId);
+  assertSessionStatus(session, expectedStatus);
+  return session;
+}

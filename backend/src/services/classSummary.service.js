@@ -1,0 +1,33 @@
+import { selectSessionAttendanceTotals } from "../db/queries/attendance.queries.js";
+import { getNamedHands, serializeNamedHand } from "./handViews.service.js";
+import { getSessionWithStatus } from "./sessionAccess.service.js";
+
+/** Returns null for an empty list. */
+function calculateMedian(values) {
+  if (values.length === 0) {
+    return null;
+  }
+  const sortedValues = values.toSorted((a, b) => a - b);
+  const middleIndex = (sortedValues.length - 1) / 2;
+  return (sortedValues[Math.floor(middleIndex)] + sortedValues[Math.ceil(middleIndex)]) / 2;
+}
+
+export function getClassSummary(context, user, sessionId) {
+  const session = getSessionWithStatus(context, user, sessionId, "ended");
+  const attendance = selectSessionAttendanceTotals(context.database, { sessionId, currentTime: session.endedAt });
+  const answeredHands = getNamedHands(context, session, { state: "answered" });
+  // A replaced hand and its replacement are one question.
+  const dismissedHands = getNamedHands(context, session, { state: "dismissed" }).filter(
+    (hand) => hand.dismissalReason !== "replaced",
+  );
+  return {
+    studentCount: attendance.studentCount,
+    presentCount: attendance.presentCount,
+    handCount: answeredHands.length + dismissedHands.length,
+    answeredCount: answeredHands.length,
+    medianWaitMs: calculateMedian(answeredHands.map((hand) => (hand.spokeAt ?? hand.closedAt) - hand.raisedAt)),
+    unansweredHands: dismissedHands
+      .filter((hand) => hand.dismissalReason !== "student")
+      .map((hand) => ({ ...serializeNamedHand(hand), dismissalReason: hand.dismissalReason })),
+  };
+}
