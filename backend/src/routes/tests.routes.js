@@ -12,7 +12,7 @@ import {
   timestampSchema,
   titleSchema,
 } from "../schemas.js";
-import { copyTest, createTest, deleteDraftTest, publishTest, updateTest } from "../services/testAuthoring.service.js";
+import { copyTest, createTest, deleteTest, publishTest, updateTest } from "../services/testAuthoring.service.js";
 import { getTest, listTests } from "../services/tests.service.js";
 
 const questionSchema = z
@@ -72,7 +72,7 @@ export function registerTestRoutes(router, context) {
   });
 
   router.delete("/tests/:testId", requireStaff, (request, response) => {
-    deleteDraftTest(context, request.user, request.params.testId);
+    deleteTest(context, request.user, request.params.testId);
     response.status(204).end();
   });
 

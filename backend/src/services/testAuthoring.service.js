@@ -16,6 +16,7 @@ import {
 } from "../db/queries/tests.queries.js";
 import { ApiError, createFieldError } from "../errors.js";
 import { assertCanManageBatch, canManageBatch } from "./access.service.js";
+import { recalculateDeadlines } from "./attemptDeadlines.service.js";
 import { notifyBatches } from "./notifications.service.js";
 import { getManagedTest } from "./testAccess.service.js";
 import { getTest } from "./tests.service.js";
@@ -50,10 +51,14 @@ function insertDraft({ database, clock }, settings, questionRows) {
   return draft;
 }
 
+function notifyTestBatch(context, test, type) {
+  const parameters = { title: test.title, opensAt: toTimestamp(test.opensAt) };
+  notifyBatches(context, [test.batchId], { type, entityId: test.id, parameters });
+}
+
 function publishDraft(context, draft) {
   markTestPublished(context.database, draft.id);
-  const parameters = { title: draft.title, opensAt: toTimestamp(draft.opensAt) };
-  notifyBatches(context, [draft.batchId], { type: "test_published", entityId: draft.id, parameters });
+  notifyTestBatch(context, draft, "test_published");
 }
 
 function assertClosesAfterOpening({ opensAt, closesAt }) {
@@ -76,12 +81,12 @@ function assertHasQuestions(questionCount, status) {
   }
 }
 
-function assertNoLockedFieldChanges({ database, clock }, test, changes) {
-  const lockCodesByField = getLockedTestFields(
-    { ...test, hasAttempts: hasTestAttempts(database, test.id) },
-    clock.getTime(),
-  );
-  for (const [field, code] of Object.entries(lockCodesByField)) {
+function getLockCodesByField({ database, clock }, test) {
+  return getLockedTestFields({ ...test, hasAttempts: hasTestAttempts(database, test.id) }, clock.getTime());
+}
+
+function assertNoLockedFieldChanges(context, test, changes) {
+  for (const [field, code] of Object.entries(getLockCodesByField(context, test))) {
     if (changes[field] !== undefined && changes[field] !== test[field]) {
       throw createFieldError(field, `cannot change in this state of the test (${code})`, { status: 409, code });
     }
@@ -107,6 +112,7 @@ export function updateTest(context, user, testId, changes) {
   const { questions, ...settings } = changes;
   const updatedTest = { ...test, ...settings };
   assertNoLockedFieldChanges(context, test, changes);
+  assertCanManageBatch(context, user, updatedTest.batchId);
   assertClosesAfterOpening(updatedTest);
   if (test.published && updatedTest.closesAt !== test.closesAt) {
     assertClosesInFuture(context, updatedTest);
@@ -118,6 +124,10 @@ export function updateTest(context, user, testId, changes) {
     updateTestSettings(context.database, updatedTest);
     if (questions) {
       replaceQuestions(context.database, testId, buildQuestionRows(context, user, questions));
+    }
+    if (test.published && (updatedTest.opensAt !== test.opensAt || updatedTest.closesAt !== test.closesAt)) {
+      recalculateDeadlines(context, testId);
+      notifyTestBatch(context, updatedTest, "test_moved");
     }
   });
   return getTest(context, user, testId);
@@ -144,9 +154,11 @@ export function copyTest(context, user, testId, { batchId }) {
   return getTest(context, user, draft.id);
 }
 
-export function deleteDraftTest(context, user, testId) {
-  if (getManagedTest(context, user, testId).published) {
-    throw new ApiError(409, "TEST_PUBLISHED", "test.published must be false to delete the test, got true");
+/** A test can be deleted for as long as its questions can change. */
+export function deleteTest(context, user, testId) {
+  const lockCode = getLockCodesByField(context, getManagedTest(context, user, testId)).questions;
+  if (lockCode) {
+    throw new ApiError(409, lockCode, `a test that is closed or has attempts cannot be deleted (${lockCode})`);
   }
   deleteTestRow(context.database, testId);
 }
