@@ -54,8 +54,23 @@ export function getOptionLetter(optionIndex) {
   return String.fromCharCode("A".charCodeAt(0) + optionIndex);
 }
 
-function isValidMarks(marks) {
+/** Reads marks as people type them: "4", "+4", ".5" or "0,5". Any other text gives NaN. */
+export function parseMarks(text) {
+  const number = /^\+?(\d+\.?|\d*\.\d+|\d+,\d{1,2})$/.exec(text.trim())?.[1];
+  return Number(number?.replace(",", "."));
+}
+
+/** Like parseMarks, but returns the magnitude: "1" and "-1" both deduct one mark. */
+export function parseNegativeMarks(text) {
+  return parseMarks(text.trim().replace(/^[-−–]/, ""));
+}
+
+export function isValidNegativeMarks(marks) {
   return marks >= 0 && marks <= TEST_LIMITS.marksPerQuestion && fromHundredths(toHundredths(marks)) === marks;
+}
+
+export function isValidMarks(marks) {
+  return marks > 0 && isValidNegativeMarks(marks);
 }
 
 const MARKS_RANGE = `at most ${TEST_LIMITS.marksPerQuestion}, with at most 2 decimals`;
@@ -115,13 +130,13 @@ const QUESTION_RULES = [
     field: "marks",
     code: "MARKS_INVALID",
     message: `must be greater than 0 and ${MARKS_RANGE}`,
-    isMet: ({ marks }) => marks > 0 && isValidMarks(marks),
+    isMet: ({ marks }) => isValidMarks(marks),
   },
   {
     field: "negative",
     code: "NEGATIVE_MARKS_INVALID",
     message: `must be at least 0 and ${MARKS_RANGE}`,
-    isMet: ({ negative }) => isValidMarks(negative),
+    isMet: ({ negative }) => isValidNegativeMarks(negative),
   },
 ];
 

@@ -62,39 +62,44 @@ function formatCells(values) {
 function findHeader(valueRows, isHeaderRow) {
   const cellRows = valueRows.slice(0, HEADER_SEARCH_ROW_COUNT).map(formatCells);
   const rowIndex = cellRows.findIndex((cells) => cells.length <= MAX_COLUMN_COUNT && isHeaderRow(cells));
-  return rowIndex === -1 ? null : { rowNumber: rowIndex + 1, cells: cellRows[rowIndex] };
+  if (rowIndex === -1) {
+    return null;
+  }
+  return { rowNumber: rowIndex + 1, cells: cellRows[rowIndex], valueCount: valueRows[rowIndex].length };
 }
 
 /** Ignores the rows up to the header, empty rows, and repeats of the header, which printed lists have on each page. */
-function appendRow({ header, rows }, values, rowNumber) {
+function isDataRow(header, { rowNumber, values }) {
   const cells = formatCells(values);
   const isHeaderRepeat = header.cells.every((heading, columnIndex) => heading === cells[columnIndex]);
-  if (rowNumber <= header.rowNumber || cells.length === 0 || isHeaderRepeat) {
-    return;
-  }
-  rows.push({
+  return rowNumber > header.rowNumber && cells.length > 0 && !isHeaderRepeat;
+}
+
+function buildRow(header, { rowNumber, values }, expectedValueCount = values.length) {
+  const cells = formatCells(values);
+  return {
     rowNumber,
     cells: header.cells.map((_heading, columnIndex) => cells[columnIndex] ?? ""),
-    hasExtraCells: cells.length > header.cells.length,
+    hasExtraCells: cells.length > header.cells.length || values.length > expectedValueCount,
     dateColumnIndexes: [...values.keys()].filter((columnIndex) => values[columnIndex] instanceof Date),
-  });
-  assertRowCount(rows.length);
+  };
 }
 
 function findWorkbookTable(sheets, isHeaderRow) {
-  for (const valueRows of sheets) {
-    const header = findHeader(valueRows, isHeaderRow);
-    if (header) {
-      const table = { header, rows: [] };
-      valueRows.forEach((values, rowIndex) => appendRow(table, values, rowIndex + 1));
-      return table;
-    }
+  const [valueRows, ...unreadSheets] = sheets.filter((sheet) => findHeader(sheet, isHeaderRow));
+  if (!valueRows) {
+    return null;
   }
-  return null;
+  const header = findHeader(valueRows, isHeaderRow);
+  const records = valueRows
+    .map((values, rowIndex) => ({ rowNumber: rowIndex + 1, values }))
+    .filter((record) => isDataRow(header, record));
+  assertRowCount(records.length);
+  return { header, rows: records.map((record) => buildRow(header, record)), unreadSheetCount: unreadSheets.length };
 }
 
 function parseDelimitedTable(text, delimiter, header) {
-  const table = { header, rows: [] };
+  const records = [];
   let rowNumber = 0;
   const receiveRow = ({ data: values, errors }) => {
     rowNumber += 1;
@@ -102,10 +107,17 @@ function parseDelimitedTable(text, delimiter, header) {
     if (errors.length > 0) {
       throw new ApiError(400, "IMPORT_QUOTES_UNBALANCED", `row ${rowNumber}: ${errors[0].message}`, { rowNumber });
     }
-    appendRow(table, values, rowNumber);
+    if (isDataRow(header, { rowNumber, values })) {
+      records.push({ rowNumber, values });
+      assertRowCount(records.length);
+    }
   };
   Papa.parse(text, { delimiter, newline: "\n", step: receiveRow });
-  return table;
+
+  // An unquoted delimiter shifts a row's values even when its last value is empty, so empty values count too.
+  // A trailing delimiter that every row has does not count.
+  const expectedValueCount = Math.max(header.valueCount, Math.min(...records.map(({ values }) => values.length)));
+  return { header, rows: records.map((record) => buildRow(header, record, expectedValueCount)), unreadSheetCount: 0 };
 }
 
 /** The delimiter is the one that yields a header row. Counting delimiters fails on title rows and on prose. */
@@ -133,8 +145,9 @@ export function createHeaderNotFoundError(expectedHeadings) {
 }
 
 /**
- * Returns {header: {rowNumber, cells}, rows: [{rowNumber, cells, hasExtraCells, dateColumnIndexes}]}. The header is
- * the first row, on any sheet, for which `isHeaderRow(cells)` is true. A row has one trimmed text per header cell.
+ * Returns {header: {rowNumber, cells}, rows: [{rowNumber, cells, hasExtraCells, dateColumnIndexes}], unreadSheetCount}.
+ * The header is the first row, on any sheet, for which `isHeaderRow(cells)` is true; later sheets that have one are
+ * only counted. A row has one trimmed text per header cell.
  * `expectedHeadings` describes the required columns in the error for a file without a header row.
  */
 export async function readTable(buffer, isHeaderRow, expectedHeadings) {

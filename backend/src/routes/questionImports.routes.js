@@ -1,1 +1,28 @@
-export function registerQuestionImportRoutes() {}
+// A preview reads the file and stores nothing, so these routes have no service.
+
+import { isValidMarks, isValidNegativeMarks } from "@frontbench/shared/tests.js";
+import { z } from "zod";
+import { writeQuestionTemplate } from "../importers/questions/questionTemplate.js";
+import { readQuestions } from "../importers/questions/readQuestions.js";
+import { requireRole } from "../middleware/authentication.js";
+import { receiveImportFile } from "../middleware/multipart.js";
+
+const defaultsSchema = z.object({
+  defaultMarks: z.coerce.number().refine(isValidMarks, "expected valid marks for one question").default(1),
+  defaultNegative: z.coerce
+    .number()
+    .refine(isValidNegativeMarks, "expected valid negative marks for one question")
+    .default(0),
+});
+
+export function registerQuestionImportRoutes(router) {
+  const requireStaff = requireRole("teacher", "admin");
+
+  router.get("/question-imports/template", requireStaff, async (_request, response) => {
+    response.attachment("question-template.xlsx").send(await writeQuestionTemplate());
+  });
+
+  router.post("/question-imports/preview", requireStaff, receiveImportFile(), async (request, response) => {
+    response.json(await readQuestions(request.file.buffer, defaultsSchema.parse(request.body)));
+  });
+}
