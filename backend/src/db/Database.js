@@ -66,6 +66,20 @@ export class Database {
     return result;
   }
 
+  /** A dry run: returns the result of the synchronous `work`, and discards its writes and after-commit callbacks. */
+  runAndRollBack(work) {
+    this.connection.exec("BEGIN IMMEDIATE");
+    try {
+      return work();
+    } finally {
+      this.#afterCommitCallbacks = [];
+      // SQLITE_FULL and I/O errors have already rolled back.
+      if (this.connection.inTransaction) {
+        this.connection.exec("ROLLBACK");
+      }
+    }
+  }
+
   /** Defers a side effect, such as a broadcast, until the outermost transaction commits. A rollback discards it. */
   runAfterCommit(callback) {
     this.#afterCommitCallbacks.push(callback);

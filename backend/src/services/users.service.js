@@ -77,7 +77,7 @@ export function assertAdminRemains({ database }) {
 }
 
 /** Staff cannot sign in by code on a number that a student shares, so they need an email address. */
-function assertStaffCanSignIn({ database }, phone) {
+export function assertStaffCanSignIn({ database }, phone) {
   const accounts = selectActiveUsersByPhone(database, phone);
   const hasStudent = accounts.some((account) => account.role === "student");
   if (hasStudent && accounts.some((account) => isStaff(account) && account.email === null)) {

@@ -95,3 +95,11 @@ export function deleteBatchMember(database, batchId, userId) {
   database.runStatement("DELETE FROM batch_teachers WHERE batch_id = ? AND teacher_id = ?", batchId, userId);
   database.runStatement("DELETE FROM batch_students WHERE batch_id = ? AND student_id = ?", batchId, userId);
 }
+
+export function selectBatchNames(database) {
+  return database.getRows("SELECT id, name FROM batches");
+}
+
+export function findCourseIdByTitle(database, title) {
+  return database.getValue("SELECT id FROM courses WHERE title = ? COLLATE NOCASE", title);
+}

@@ -35,6 +35,18 @@ export function selectActiveUsersByPhone(database, phone) {
   );
 }
 
+export function selectUsersByPhone(database, phone) {
+  return database.getRows(`SELECT ${USER_COLUMNS} FROM users WHERE phone = ?`, phone);
+}
+
+export function selectStudentsWithoutContact(database, name) {
+  return database.getRows(
+    `SELECT ${USER_COLUMNS} FROM users
+     WHERE role = 'student' AND name = ? COLLATE NOCASE AND deleted_at IS NULL AND coalesce(phone, email) IS NULL`,
+    name,
+  );
+}
+
 /** Returns the first of `userIds` that does not identify a user with `role`. */
 export function findIdWithoutRole(database, userIds, role) {
   return database.getValue(
