@@ -144,7 +144,7 @@ function parseFamily(readCell, columns) {
 }
 
 /** `courseTitle` is used only when the batch has to be created. */
-function parseBatch(readCell) {
+function parseBatch(readCell, columns) {
   const classCell = readCell("student.className");
   const sectionCell = readCell("student.section");
   const className = parseText(classCell, LIMITS.nameLength);
@@ -174,6 +174,6 @@ export function parseRosterRow(columns, row) {
     name,
     email: parseEmail(readCell("student.email")),
     ...parseFamily(readCell, columns),
-    ...parseBatch(readCell),
+    ...parseBatch(readCell, columns),
   };
 }
