@@ -1,0 +1,44 @@
+import pino from "pino";
+import { createMediaServer } from "../backend/src/adapters/mediaServer.js";
+import { systemClock } from "../backend/src/adapters/systemClock.js";
+import { readConfig } from "../backend/src/config/readConfig.js";
+import { createServer } from "../backend/src/createServer.js";
+import { getDatabasePath, openDatabase } from "../backend/src/db/openDatabase.js";
+import { createFakeMailer } from "./fakes/fakeMailer.js";
+import { createFakeSmsGateway } from "./fakes/fakeSmsGateway.js";
+import { seedSchool } from "./seed/index.js";
+
+const DEFAULT_ENVIRONMENT = {
+  SIGNING_SECRET: "development-only-signing-secret-0001",
+  SCHOOL_NAME: "Navjeevan Public School",
+  PORT: "0",
+};
+
+/** Starts the real backend with fakes passed in, on a seeded school. `environment.DATA_DIRECTORY` must be empty. */
+export async function startDevBackend({ environment, printLine }) {
+  const config = readConfig({ ...DEFAULT_ENVIRONMENT, ...environment });
+  const logger = pino({ level: "warn" });
+  const dependencies = {
+    config,
+    logger,
+    database: openDatabase(getDatabasePath(config.dataDirectory), logger),
+    clock: systemClock,
+    smsGateway: createFakeSmsGateway({ printLine }),
+    mailer: createFakeMailer({ printLine }),
+    mediaServer: config.mediaServer && createMediaServer(config.mediaServer),
+  };
+  const school = await seedSchool(dependencies);
+  const server = createServer(dependencies);
+  const port = await server.startListening();
+  server.startJobs();
+
+  return {
+    url: `http://127.0.0.1:${port}`,
+    context: server.context,
+    school,
+    async stopBackend() {
+      await server.stopServer();
+      dependencies.database.close();
+    },
+  };
+}

@@ -1,0 +1,14 @@
+// The browser preview's entry point: the phone's screens, with stand-ins for its native modules.
+
+import "@expo/metro-runtime";
+import { registerRootComponent } from "expo";
+import { App } from "../../mobile/src/App.js";
+import { browserDeviceAdapters } from "./browserDeviceAdapters.js";
+import { browserFileAdapters } from "./browserFileAdapters.js";
+
+const adapters = {
+  ...browserDeviceAdapters,
+  ...browserFileAdapters,
+};
+
+registerRootComponent(() => <App adapters={adapters} />);

@@ -1,0 +1,69 @@
+// `npm run screenshots`: captures each entry of e2e/screens/<area>.screens.js on the seeded school.
+// An entry is {name, login, getPath(school), prepare({page, t, preview})}; `login` is a key of school.users.
+
+import fs from "node:fs";
+import path from "node:path";
+import { parseArgs } from "node:util";
+import { startPreview } from "./support/preview.js";
+import { createTranslateFunction } from "./support/translate.js";
+
+const SCREENS_DIRECTORY = path.join(import.meta.dirname, "screens");
+const OUTPUT_DIRECTORY = path.join(import.meta.dirname, "output");
+const ANIMATION_DURATION_MS = 700;
+
+const { values: options } = parseArgs({
+  options: {
+    area: {
+      type: "string",
+      multiple: true,
+      default: fs.readdirSync(SCREENS_DIRECTORY).map((fileName) => fileName.split(".")[0]),
+    },
+    name: { type: "string", default: "" },
+    size: { type: "string", multiple: true, default: ["360x640", "390x844"] },
+    language: { type: "string", multiple: true, default: ["en", "hi"] },
+  },
+});
+
+async function loadScreens() {
+  const screens = [];
+  for (const area of options.area) {
+    const { SCREENS } = await import(`./screens/${area}.screens.js`);
+    screens.push(...SCREENS.map((screen) => ({ ...screen, name: `${area}-${screen.name}` })));
+  }
+  return screens.filter((screen) => new RegExp(options.name).test(screen.name));
+}
+
+async function captureScreen(preview, screen, { size, language }) {
+  const [width, height] = size.split("x").map(Number);
+  const user = preview.school.users[screen.login];
+  const page = await preview.openPage({
+    user,
+    path: await screen.getPath(preview.school),
+    language,
+    viewport: { width, height },
+  });
+  try {
+    await page.getByRole("heading").first().waitFor();
+    await screen.prepare?.({ page, preview, t: createTranslateFunction(language) });
+    await page.locator('[role="progressbar"][aria-busy="true"]:visible').first().waitFor({ state: "hidden" });
+    await page.waitForTimeout(ANIMATION_DURATION_MS);
+  } catch (error) {
+    console.error(`${screen.name} (${language}, ${size}) failed: ${error.message}`);
+    process.exitCode = 1;
+  }
+  await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, `${language}-${size}`, `${screen.name}.png`) });
+  await page.close();
+}
+
+const screens = await loadScreens();
+for (const language of options.language) {
+  for (const size of options.size) {
+    // A `prepare` step may change the school, so each pass gets its own.
+    const preview = await startPreview();
+    for (const screen of screens) {
+      await captureScreen(preview, screen, { size, language });
+    }
+    await preview.stopPreview();
+    console.log(`Captured ${screens.length} screens in ${path.join(OUTPUT_DIRECTORY, `${language}-${size}`)}`);
+  }
+}

@@ -1,0 +1,5 @@
+export const SCREENS = ["student", "newStudent", "parent", "teacher", "admin"].map((login) => ({
+  name: login,
+  login,
+  getPath: () => "/",
+}));

@@ -1,0 +1,36 @@
+// The app shows times in the phone's zone, so the tests fix one.
+process.env.TZ = "Asia/Kolkata";
+
+const UNTRANSPILED_PACKAGES = [
+  "react-native",
+  "@react-native",
+  "expo",
+  "@expo",
+  "standard-navigation",
+  "gifted-charts-core",
+  "@gorhom",
+  "@likashefqet",
+];
+
+function createProject(platform, testMatch) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch,
+    testEnvironment: "<rootDir>/test/support/environment.mjs",
+    resolver: "react-native-worklets/jest/resolver.js",
+    setupFilesAfterEnv: ["<rootDir>/test/support/setup.js"],
+    transformIgnorePatterns: [
+      `/node_modules/(?!(${UNTRANSPILED_PACKAGES.join("|")}))`,
+      "/node_modules/@react-native/babel-preset/",
+    ],
+  };
+}
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    createProject("android", ["<rootDir>/test/**/*.test.js"]),
+    createProject("ios", ["<rootDir>/test/acceptance/*.test.js"]),
+  ],
+};
