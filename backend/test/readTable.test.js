@@ -74,6 +74,14 @@ for (const [description, cell, expectedText] of [
   });
 }
 
+test("an XLSX cell with a formula error is read as the error's text", async () => {
+  const entries = unzipSync(await writeExcelFile([HEADER, ["x", 1234]]).toBuffer());
+  const sheetXml = Buffer.from(entries["xl/worksheets/sheet1.xml"]).toString();
+  entries["xl/worksheets/sheet1.xml"] = Buffer.from(sheetXml.replace("><v>1234</v>", ' t="e"><v>#N/A</v>'));
+
+  assert.deepEqual(await readRowField(zipSync(entries), "cells"), [["x", "#N/A"]]);
+});
+
 test("a written string that looks like a formula is read back as text", async () => {
   const workbook = await writeWorkbook([{ name: "Data", header: HEADER, rows: [["=1+1", "007"]] }]);
 

@@ -6,7 +6,7 @@ import { LIMITS } from "@frontbench/shared/limits.js";
 import { Unzip, UnzipInflate, zipSync } from "fflate";
 import readExcelFile from "read-excel-file/node";
 import { ApiError } from "../errors.js";
-import { convertPercentCells } from "./percentCells.js";
+import { preserveDisplayedText } from "./displayedText.js";
 
 // DEFLATE expands at most about 1,000 times, so one slice inflates to at most about 4 MB.
 const SLICE_BYTES = 4096;
@@ -96,7 +96,7 @@ export async function readWorkbook(archive) {
     const entries = await unpackXmlEntries(archive);
     const cellCount = Object.values(entries).reduce((sum, xml) => sum + countAllocatedCells(xml.toString()), 0);
     assertWithinLimit(cellCount, MAX_CELL_COUNT, "cells");
-    const sheets = await readExcelFile(Buffer.from(zipSync(convertPercentCells(entries), { level: 0 })));
+    const sheets = await readExcelFile(Buffer.from(zipSync(preserveDisplayedText(entries), { level: 0 })));
     // A chart sheet has no data.
     return sheets.map((sheet) => sheet.data ?? []);
   } catch (error) {

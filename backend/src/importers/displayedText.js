@@ -1,5 +1,5 @@
-// A spreadsheet stores a typed "25%" as 0.25 with a percent format, and read-excel-file returns no formats.
-// So such cells are rewritten as text before the library reads them.
+// read-excel-file reads a cell that shows "25%" as 0.25, and one that shows "#N/A" as empty. Both would be imported
+// wrongly without a report, so they are rewritten as text cells before the library reads them.
 
 const STYLES_ENTRY_NAME = "xl/styles.xml";
 const BUILT_IN_PERCENT_FORMAT_IDS = ["9", "10"];
@@ -20,20 +20,25 @@ function findPercentStyleIndexes(stylesXml) {
   return new Set([...styleTags.keys()].filter((index) => formatIds.has(getAttribute(styleTags[index], "numFmtId"))));
 }
 
-/** `entries` maps the names of a workbook's XML entries to their bytes. Returns the converted entries. */
-export function convertPercentCells(entries) {
-  const styleIndexes = findPercentStyleIndexes(entries[STYLES_ENTRY_NAME]?.toString() ?? "");
-  if (styleIndexes.size === 0) {
-    return entries;
-  }
-  const convertCell = (cellXml, tag, value) => {
+function convertPercentCells(xml, percentStyleIndexes) {
+  return xml.replaceAll(NUMBER_CELL_PATTERN, (cellXml, tag, value) => {
     const isNumber = (getAttribute(tag, "t") ?? "n") === "n";
-    if (!isNumber || !styleIndexes.has(Number(getAttribute(tag, "s")))) {
+    if (!isNumber || !percentStyleIndexes.has(Number(getAttribute(tag, "s")))) {
       return cellXml;
     }
     const percent = Number((Number(value) * 100).toPrecision(SIGNIFICANT_DIGITS));
     return `<c r="${getAttribute(tag, "r")}" t="str"><v>${percent}%</v></c>`;
-  };
-  const convertEntry = (xml) => Buffer.from(xml.toString().replaceAll(NUMBER_CELL_PATTERN, convertCell));
+  });
+}
+
+function convertErrorCells(xml) {
+  return xml.replaceAll(/(<c\s[^<>]*)t="e"/g, '$1t="str"');
+}
+
+/** `entries` maps the names of a workbook's XML entries to their bytes. Returns the converted entries. */
+export function preserveDisplayedText(entries) {
+  const percentStyleIndexes = findPercentStyleIndexes(entries[STYLES_ENTRY_NAME]?.toString() ?? "");
+  const convertEntry = (xml) =>
+    Buffer.from(convertErrorCells(convertPercentCells(xml.toString(), percentStyleIndexes)));
   return Object.fromEntries(Object.entries(entries).map(([name, xml]) => [name, convertEntry(xml)]));
 }
