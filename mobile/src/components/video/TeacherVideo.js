@@ -1,0 +1,3 @@
+export function TeacherVideo() {
+  return null;
+}
