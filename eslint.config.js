@@ -52,8 +52,8 @@ export default defineConfig([
     files: ["mobile/test/**", "mobile/*.config.js"],
     languageOptions: { globals: { ...globals.jest, ...globals.node } },
   },
-  // Callbacks of page.evaluate run in the browser.
-  { files: ["e2e/**", "bench/**"], languageOptions: { globals: globals.browser } },
+  // The PDF viewer and the callbacks of page.evaluate run in a browser.
+  { files: ["e2e/**", "bench/**", "backend/public/**"], languageOptions: { globals: globals.browser } },
   {
     settings: { "import/ignore": ["node_modules"] },
     rules: {

@@ -1,0 +1,113 @@
+const SELECT_DOUBTS = `
+  SELECT doubts.id, student_id AS studentId, users.name AS studentName, subject, text, status,
+    image_file_name AS imageFileName, is_unassigned AS isUnassigned, doubts.created_at AS createdAt,
+    reopened_at AS reopenedAt, reopen_text AS reopenText
+  FROM doubts JOIN users ON users.id = student_id`;
+
+const HAS_STATUS = "status IN (SELECT value FROM json_each(:statuses))";
+
+/** The id and created_at of each doubt that :userId may see, read from indexes alone. */
+const VISIBLE_DOUBTS_BY_ROLE = {
+  student: `SELECT id, created_at FROM doubts WHERE student_id = :userId AND ${HAS_STATUS}`,
+  teacher: `
+    SELECT id, created_at FROM doubts
+    WHERE student_id IN (SELECT student_id FROM batch_teachers JOIN batch_students USING (batch_id) WHERE teacher_id = :userId)
+      AND ${HAS_STATUS}
+    UNION
+    SELECT id, created_at FROM doubts WHERE is_unassigned = 1 AND ${HAS_STATUS}`,
+};
+
+const ACTIVE_TEACHERS_OF_STUDENTS = `
+  batch_students JOIN batch_teachers USING (batch_id) JOIN users ON users.id = teacher_id AND deactivated_at IS NULL`;
+
+export function insertDoubt(database, doubt) {
+  database.runStatement(
+    `INSERT INTO doubts (id, student_id, subject, image_file_name, text, created_at)
+     VALUES (:id, :studentId, :subject, :imageFileName, :text, :createdAt)`,
+    doubt,
+  );
+}
+
+export function findDoubt(database, doubtId) {
+  return database.getRow(`${SELECT_DOUBTS} WHERE doubts.id = ?`, doubtId);
+}
+
+export function selectDoubtPage(database, user, { statuses, isOldestFirst, cursor, limit }) {
+  const [comparison, direction] = isOldestFirst ? [">", "ASC"] : ["<", "DESC"];
+  return database.getRows(
+    `${SELECT_DOUBTS}
+     WHERE doubts.id IN (
+       SELECT id FROM (${VISIBLE_DOUBTS_BY_ROLE[user.role]})
+       ${cursor ? `WHERE (created_at, id) ${comparison} (:sortValue, :id)` : ""}
+       ORDER BY created_at ${direction}, id ${direction} LIMIT :limit + 1
+     )
+     ORDER BY doubts.created_at ${direction}, doubts.id ${direction}`,
+    { userId: user.id, statuses: JSON.stringify(statuses), limit, ...cursor },
+  );
+}
+
+export function selectDoubtCount(database, user, status) {
+  return database.getValue(`SELECT count(*) FROM (${VISIBLE_DOUBTS_BY_ROLE[user.role]})`, {
+    userId: user.id,
+    statuses: JSON.stringify([status]),
+  });
+}
+
+export function selectStudentTeacherIds(database, studentId) {
+  return database.getValues(
+    `SELECT DISTINCT teacher_id FROM ${ACTIVE_TEACHERS_OF_STUDENTS} WHERE student_id = ?`,
+    studentId,
+  );
+}
+
+export function updateUnassignedFlag(database, doubtId, isUnassigned) {
+  database.runStatement("UPDATE doubts SET is_unassigned = ? WHERE id = ?", Number(isUnassigned), doubtId);
+}
+
+/** Returns the open doubts whose student has lost their last teacher, or gained a first one, since routing. */
+export function selectMisroutedDoubts(database) {
+  return database.getRows(
+    `${SELECT_DOUBTS}
+     WHERE status = 'open' AND is_unassigned = EXISTS (
+       SELECT 1 FROM ${ACTIVE_TEACHERS_OF_STUDENTS} WHERE batch_students.student_id = doubts.student_id
+     )`,
+  );
+}
+
+/** Also marks the doubt answered. */
+export function insertDoubtAnswer(database, answer) {
+  database.runStatement(
+    `INSERT INTO doubt_answers (doubt_id, teacher_id, text, image_file_name, answered_at)
+     VALUES (:doubtId, :teacherId, :text, :imageFileName, :answeredAt)`,
+    answer,
+  );
+  database.runStatement("UPDATE doubts SET status = 'answered', answered_at = :answeredAt WHERE id = :doubtId", answer);
+}
+
+export function selectDoubtAnswers(database, doubtId) {
+  return database.getRows(
+    `SELECT teacher_id AS teacherId, users.name AS teacherName, text, image_file_name AS imageFileName,
+       answered_at AS answeredAt
+     FROM doubt_answers JOIN users ON users.id = teacher_id
+     WHERE doubt_id = ? ORDER BY doubt_answers.id`,
+    doubtId,
+  );
+}
+
+export function markDoubtReopened(database, change) {
+  database.runStatement(
+    "UPDATE doubts SET status = 'open', reopened_at = :reopenedAt, reopen_text = :reopenText WHERE id = :doubtId",
+    change,
+  );
+}
+
+export function markDoubtClosed(database, doubtId) {
+  database.runStatement("UPDATE doubts SET status = 'closed' WHERE id = ?", doubtId);
+}
+
+export function markAnsweredDoubtsClosed(database, answeredUntil) {
+  database.runStatement(
+    "UPDATE doubts SET status = 'closed' WHERE status = 'answered' AND answered_at <= ?",
+    answeredUntil,
+  );
+}

@@ -1,0 +1,61 @@
+const MATERIAL_COLUMNS =
+  "id, course_id AS courseId, subject, title, kind, file_name AS fileName, updated_at AS updatedAt";
+
+export function insertMaterial(database, material) {
+  database.runStatement(
+    `INSERT INTO materials (id, course_id, subject, title, kind, file_name, note_text, updated_at)
+     VALUES (:id, :courseId, :subject, :title, :kind, :fileName, :noteText, :updatedAt)`,
+    material,
+  );
+}
+
+export function updateMaterial(database, material) {
+  database.runStatement(
+    `UPDATE materials SET subject = :subject, title = :title, kind = :kind, file_name = :fileName,
+       note_text = :noteText, updated_at = :updatedAt
+     WHERE id = :id`,
+    material,
+  );
+}
+
+export function deleteMaterial(database, materialId) {
+  database.runStatement("DELETE FROM materials WHERE id = ?", materialId);
+}
+
+export function findMaterial(database, materialId) {
+  return database.getRow(`SELECT ${MATERIAL_COLUMNS}, note_text AS noteText FROM materials WHERE id = ?`, materialId);
+}
+
+/** Newest first, without the text of notes. */
+export function selectMaterialPage(database, { courseId, subject, cursor, limit }) {
+  return database.getRows(
+    `SELECT ${MATERIAL_COLUMNS} FROM materials
+     WHERE course_id = :courseId ${subject ? "AND subject = :subject" : ""}
+       ${cursor ? "AND (updated_at, id) < (:sortValue, :id)" : ""}
+     ORDER BY updated_at DESC, id DESC LIMIT :limit + 1`,
+    { courseId, subject, limit, ...cursor },
+  );
+}
+
+/** Returns one row for each subject of the course that has a material. */
+export function selectSubjectSummaries(database, courseId) {
+  return database.getRows(
+    `SELECT subject, count(*) AS materialCount, max(updated_at) AS updatedAt
+     FROM materials WHERE course_id = ? GROUP BY subject`,
+    courseId,
+  );
+}
+
+export function selectBatchCourseIds(database, batchIds) {
+  return database.getValues(
+    "SELECT DISTINCT course_id FROM batches WHERE id IN (SELECT value FROM json_each(?))",
+    JSON.stringify(batchIds),
+  );
+}
+
+export function selectCourseStudentIds(database, courseId) {
+  return database.getValues(
+    "SELECT DISTINCT student_id FROM batches JOIN batch_students ON batch_id = batches.id WHERE course_id = ?",
+    courseId,
+  );
+}
