@@ -1,6 +1,7 @@
 import { BroadcastThrottle } from "./realtime/BroadcastThrottle.js";
 import { ConnectionRegistry } from "./realtime/ConnectionRegistry.js";
 import { LiveClassRegistry } from "./realtime/LiveClassRegistry.js";
+import { startFfmpegProcess } from "./streaming/ffmpegProcess.js";
 import { StreamRegistry } from "./streaming/StreamRegistry.js";
 
 /**
@@ -17,6 +18,7 @@ export function createContext({
   pushSender = null,
   paymentGateway = null,
   mediaServer = null,
+  startFfmpeg = startFfmpegProcess,
 }) {
   return {
     config,
@@ -28,6 +30,7 @@ export function createContext({
     pushSender,
     paymentGateway,
     mediaServer,
+    startFfmpeg,
     connections: new ConnectionRegistry(),
     broadcasts: new BroadcastThrottle(logger),
     liveClasses: new LiveClassRegistry(clock),

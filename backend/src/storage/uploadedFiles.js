@@ -56,7 +56,7 @@ async function reencodeImage(filePath) {
   await fs.writeFile(filePath, imageBytes);
 }
 
-async function syncToDisk(filePath) {
+export async function syncToDisk(filePath) {
   const fileHandle = await fs.open(filePath, "r+");
   try {
     await fileHandle.sync();

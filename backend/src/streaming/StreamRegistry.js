@@ -1,1 +1,28 @@
-export class StreamRegistry {}
+const WAITING_STATE = { streamStatus: "waiting", orientation: "landscape", isCameraOn: false, publisherId: null };
+
+/** The SessionStream of each live session. Services reach it as `context.streams`. */
+export class StreamRegistry {
+  streamsBySessionId = new Map();
+  broadcastStatesBySessionId = new Map();
+  isMediaServerReachable = true;
+  isStopped = false;
+  #lastRun = Promise.resolve();
+  #isRunQueued = false;
+
+  getStreamState(sessionId) {
+    const state = this.streamsBySessionId.get(sessionId)?.getState() ?? WAITING_STATE;
+    return this.isMediaServerReachable ? state : { ...state, streamStatus: "unavailable" };
+  }
+
+  /** Runs `reconcile`, which must not reject, after the run in progress. Callers that wait share one run. */
+  queueReconciliation(reconcile) {
+    if (!this.#isRunQueued) {
+      this.#isRunQueued = true;
+      this.#lastRun = this.#lastRun.then(() => {
+        this.#isRunQueued = false;
+        return reconcile();
+      });
+    }
+    return this.#lastRun;
+  }
+}

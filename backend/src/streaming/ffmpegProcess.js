@@ -1,0 +1,53 @@
+import { spawn } from "node:child_process";
+import { createInterface } from "node:readline";
+
+const GLOBAL_ARGUMENTS = ["-hide_banner", "-nostdin", "-nostats", "-y", "-loglevel", "level+info"];
+
+/** The shell's `read` returns when this process dies, even by SIGKILL, so FFmpeg is never left as an orphan. */
+function startWatchdog(child) {
+  const watchdog = spawn("sh", ["-c", `read line; kill -9 ${child.pid}`], { stdio: ["pipe", "ignore", "ignore"] });
+  watchdog.on("error", () => child.kill("SIGKILL"));
+  child.on("exit", () => watchdog.kill("SIGKILL"));
+}
+
+/**
+ * Starts FFmpeg from PATH. `exited` never rejects: it resolves with null after success or `stopProcess`, and with
+ * an Error otherwise. That error's `code` is "ENOENT" when FFmpeg is not installed.
+ */
+export function startFfmpegProcess(ffmpegArguments, { workingDirectory, onLogLine } = {}) {
+  const child = spawn("ffmpeg", [...GLOBAL_ARGUMENTS, ...ffmpegArguments], { cwd: workingDirectory });
+  if (child.pid) {
+    startWatchdog(child);
+  }
+
+  let lastErrorLine = "";
+  createInterface({ input: child.stderr }).on("line", (line) => {
+    if (/\[(error|fatal)\]/.test(line)) {
+      lastErrorLine = line.replace(/token=\S+/g, "token=<redacted>");
+    }
+    onLogLine?.(line);
+  });
+  // A write fails with EPIPE once FFmpeg has exited, which `exited` reports.
+  child.stdin.on("error", () => {});
+
+  const exited = new Promise((resolve) => {
+    child.on("error", (error) => {
+      resolve(Object.assign(new Error(`ffmpeg did not start: ${error.code}`), { code: error.code }));
+    });
+    child.on("close", (exitCode, signal) => {
+      const isExpected = exitCode === 0 || child.killed;
+      resolve(isExpected ? null : new Error(`ffmpeg exited with ${signal ?? `code ${exitCode}`}: ${lastErrorLine}`));
+    });
+  });
+
+  return {
+    stdin: child.stdin,
+    stdout: child.stdout,
+    exited,
+    /** Uses SIGKILL, because FFmpeg defers SIGTERM while it waits for a stalled input. */
+    stopProcess() {
+      child.kill("SIGKILL");
+      return exited;
+    },
+  };
+}

@@ -1,0 +1,28 @@
+// A session's segments are listed in an append-only file beside them, which survives a restart without a database
+// commit every second. An entry is {sequenceNumber, runIndex, runId, fileName, startedAt, durationMs, orientation}.
+
+import fs from "node:fs/promises";
+import path from "node:path";
+
+const INDEX_FILE_NAME = "index.jsonl";
+
+export function getSegmentDirectory(config, sessionId) {
+  return path.join(config.dataDirectory, "segments", sessionId);
+}
+
+/** The leading newline ends a partial entry that a crash or a full disk left. */
+export function appendToSegmentIndex(directory, segment) {
+  return fs.appendFile(path.join(directory, INDEX_FILE_NAME), `\n${JSON.stringify(segment)}`);
+}
+
+/** Creates `directory` if it is missing, and resolves with the complete entries whose files exist. */
+export async function openSegmentIndex(directory) {
+  await fs.mkdir(directory, { recursive: true });
+  const fileNames = new Set(await fs.readdir(directory));
+  const text = await fs.readFile(path.join(directory, INDEX_FILE_NAME), { encoding: "utf8", flag: "a+" });
+  return text
+    .split("\n")
+    .filter((line) => line.endsWith("}"))
+    .map((line) => JSON.parse(line))
+    .filter((segment) => fileNames.has(segment.fileName));
+}
