@@ -6,6 +6,7 @@ import {
   selectStudentAttendancePage,
   selectStudentAttendanceTotals,
 } from "../db/queries/attendance.queries.js";
+import { findUser } from "../db/queries/users.queries.js";
 import { buildPage } from "../pagination.js";
 import { assertCanManageBatch, listVisibleBatchIds } from "./access.service.js";
 import { getVisibleSession } from "./sessionAccess.service.js";
@@ -50,7 +51,7 @@ export function getStudentAttendance(context, user, studentId, { cursor, limit }
     isPresent: session.attendedMs !== null,
     attendedMin: toMinutes(session.attendedMs),
   }));
-  return { ...page, ...getStudentTotals(context, filter) };
+  return { ...page, studentName: findUser(context.database, studentId).name, ...getStudentTotals(context, filter) };
 }
 
 /** Lists a batch's students by name, each with totals over the sessions of that batch. */
