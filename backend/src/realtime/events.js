@@ -4,7 +4,7 @@ import { CHAT_EVENTS } from "./chat.events.js";
 import { LIVE_CLASS_EVENTS } from "./liveClass.events.js";
 
 /**
- * Client events by frame type. Each is {roles, schema, isDeduplicated, handleEvent(context, connection, payload)}.
+ * Client events by frame type: {roles, schema, isDeduplicated, handleEvent(context, connection, payload, requestId)}.
  * `handleEvent` is synchronous, runs inside a transaction and returns the payload of the `ack`.
  * With `isDeduplicated`, a repeat of a `requestId` gets the first `ack` again and changes nothing.
  */

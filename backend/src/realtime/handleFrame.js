@@ -44,7 +44,7 @@ function dispatchFrame(context, connection, frame) {
   const idempotencyKey = event.isDeduplicated && requestId !== undefined ? `socket|${requestId}` : undefined;
   const writeIdentity = { userId: connection.user.id, idempotencyKey, requestContent: [type, input] };
   return context.database.runInGroupCommit(() =>
-    runWriteOnce(context, writeIdentity, () => event.handleEvent(context, connection, input)),
+    runWriteOnce(context, writeIdentity, () => event.handleEvent(context, connection, input, requestId)),
   );
 }
 

@@ -1,23 +1,56 @@
-// Call these inside the transaction of the change that causes the notification.
+// Call the notify functions inside the transaction of the change that causes the notification.
 // A notification is {type, entityId, parameters}; notifyUsers also takes the studentId that it is about.
 
 import { selectBatchStudentIds } from "../db/queries/access.queries.js";
-import { insertStudentNotifications, insertUserNotifications } from "../db/queries/notifications.queries.js";
+import {
+  dequeueNotificationChunk,
+  insertNotificationChunk,
+  insertNotifications,
+  selectFamilyRecipients,
+} from "../db/queries/notifications.queries.js";
+import { NOTIFICATION_TYPES } from "./notificationTypes.js";
 
-function buildNotificationRow({ clock }, { type, entityId, studentId = null, parameters = {} }) {
-  return { type, entityId, studentId, parameters: JSON.stringify(parameters), createdAt: clock.getTime() };
+// Each recipient's row changes another index page, so thousands in one commit would block the event loop.
+const RECIPIENTS_PER_CHUNK = 250;
+
+/** Writes the first chunk of `recipients` to their inboxes, and queues the other chunks for writeQueuedChunk. */
+function storeNotification({ database, clock, pushSender }, recipients, { type, entityId, parameters = {} }) {
+  if (!Object.hasOwn(NOTIFICATION_TYPES, type)) {
+    throw new Error(`notification.type must be a key of NOTIFICATION_TYPES, got ${JSON.stringify(type)}`);
+  }
+  const createdAt = clock.getTime();
+  const pushDueAt = pushSender ? createdAt : null;
+  const columns = { type, entityId, parameters: JSON.stringify(parameters), createdAt, pushDueAt };
+  for (let offset = 0; offset < recipients.length; offset += RECIPIENTS_PER_CHUNK) {
+    const chunk = { ...columns, recipients: JSON.stringify(recipients.slice(offset, offset + RECIPIENTS_PER_CHUNK)) };
+    if (offset === 0) {
+      insertNotifications(database, chunk);
+    } else {
+      insertNotificationChunk(database, chunk);
+    }
+  }
 }
 
-export function notifyUsers(context, userIds, notification) {
-  insertUserNotifications(context.database, userIds, buildNotificationRow(context, notification));
+export function notifyUsers(context, userIds, { studentId = null, ...notification }) {
+  const recipients = userIds.map((userId) => ({ userId, studentId }));
+  storeNotification(context, recipients, notification);
 }
 
 /** Notifies the students and their parents. */
 export function notifyStudents(context, studentIds, notification) {
-  insertStudentNotifications(context.database, studentIds, buildNotificationRow(context, notification));
+  storeNotification(context, selectFamilyRecipients(context.database, studentIds), notification);
 }
 
 /** Notifies the students of the batches and their parents. */
 export function notifyBatches(context, batchIds, notification) {
   notifyStudents(context, selectBatchStudentIds(context.database, batchIds), notification);
+}
+
+export function writeQueuedChunk({ database }) {
+  database.runInTransaction(() => {
+    const chunk = dequeueNotificationChunk(database);
+    if (chunk) {
+      insertNotifications(database, chunk);
+    }
+  });
 }

@@ -5,6 +5,7 @@ import pino from "pino";
 import supertest from "supertest";
 import { createFakeClock } from "../../../dev/fakes/fakeClock.js";
 import { createFakeMailer } from "../../../dev/fakes/fakeMailer.js";
+import { createFakePushSender } from "../../../dev/fakes/fakePushSender.js";
 import { createFakeSmsGateway } from "../../../dev/fakes/fakeSmsGateway.js";
 import { readConfig } from "../../src/config/readConfig.js";
 import { createServer } from "../../src/createServer.js";
@@ -34,6 +35,7 @@ export async function startTestServer(testContext, { environment, ...overrides }
     logger,
     smsGateway: createFakeSmsGateway(),
     mailer: createFakeMailer(),
+    pushSender: createFakePushSender(),
     ...overrides,
   };
   let server = createServer(dependencies);
