@@ -174,6 +174,12 @@ export class Outbox {
     return isRejected;
   }
 
+  async #deleteFiles(entry) {
+    for (const { fileName } of entry.files) {
+      await this.#account.adapters.files.deleteStoredFile(fileName);
+    }
+  }
+
   #updateEntry(entryId, changes) {
     return this.#updateEntries((entries) =>
       entries.map((entry) => (entry.id === entryId ? { ...entry, ...changes } : entry)),
