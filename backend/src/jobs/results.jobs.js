@@ -1,1 +1,4 @@
-export const RESULT_JOBS = [];
+import { SECOND_MS } from "@frontbench/shared/time.js";
+import { rankClosedTests } from "../services/ranking.service.js";
+
+export const RESULT_JOBS = [{ intervalMs: SECOND_MS, runJob: rankClosedTests }];

@@ -1,1 +1,7 @@
-export function registerResultRoutes() {}
+import { getAttemptResult } from "../services/results.service.js";
+
+export function registerResultRoutes(router, context) {
+  router.get("/attempts/:attemptId/result", ({ user, params }, response) => {
+    response.json(getAttemptResult(context, user, params.attemptId));
+  });
+}
