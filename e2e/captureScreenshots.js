@@ -1,5 +1,6 @@
 // `npm run screenshots`: captures each entry of e2e/screens/<area>.screens.js on the seeded school.
 // An entry is {name, login, getPath(school), prepare({page, t, preview})}; `login` is a key of school.users.
+// With `hasVideo`, MediaMTX runs and the live class shows the sample lesson.
 
 import fs from "node:fs";
 import path from "node:path";
@@ -59,7 +60,7 @@ const screens = await loadScreens();
 for (const language of options.language) {
   for (const size of options.size) {
     // A `prepare` step may change the school, so each pass gets its own.
-    const preview = await startPreview();
+    const preview = await startPreview({ hasVideo: screens.some((screen) => screen.hasVideo) });
     for (const screen of screens) {
       await captureScreen(preview, screen, { size, language });
     }

@@ -5,10 +5,12 @@ import { registerRootComponent } from "expo";
 import { App } from "../../mobile/src/App.js";
 import { browserDeviceAdapters } from "./browserDeviceAdapters.js";
 import { browserFileAdapters } from "./browserFileAdapters.js";
+import { browserMediaAdapters } from "./browserMediaAdapters.js";
 
 const adapters = {
   ...browserDeviceAdapters,
   ...browserFileAdapters,
+  ...browserMediaAdapters,
 };
 
 registerRootComponent(() => <App adapters={adapters} />);

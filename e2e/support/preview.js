@@ -9,6 +9,7 @@ import { getProfile } from "../../backend/src/services/profile.service.js";
 import { issueToken } from "../../backend/src/services/tokens.service.js";
 import { startDevBackend } from "../../dev/devBackend.js";
 import { startLoopbackServer } from "../../dev/loopbackServer.js";
+import { startDevBackendWithVideo } from "../../dev/media/devBackendWithVideo.js";
 import { startPreviewProxy } from "../../dev/previewProxy.js";
 
 const PREVIEW_DIRECTORY = path.join(import.meta.dirname, "../../dev/dist");
@@ -40,9 +41,10 @@ function prepareBrowser({ serverUrl, language, token, profile }) {
 }
 
 /** Resolves with {backend, school, openPage, stopPreview}. `environment` adds backend variables. */
-export async function startPreview({ environment, chromiumFlags = [] } = {}) {
+export async function startPreview({ environment, chromiumFlags = [], hasVideo = false } = {}) {
   const dataDirectory = await fs.mkdtemp(path.join(os.tmpdir(), "frontbench-e2e-"));
-  const backend = await startDevBackend({ environment: { DATA_DIRECTORY: dataDirectory, ...environment } });
+  const startBackend = hasVideo ? startDevBackendWithVideo : startDevBackend;
+  const backend = await startBackend({ environment: { DATA_DIRECTORY: dataDirectory, ...environment } });
   const proxy = await startPreviewProxy(backend.url);
   const staticServer = await startStaticServer();
   const browser = await chromium.launch({ executablePath: CHROMIUM_PATH, args: [...CHROMIUM_FLAGS, ...chromiumFlags] });

@@ -96,7 +96,7 @@ export class SessionStream {
   }
 
   #getStatus() {
-    if (this.playlist.text && this.publisher && this.#getElapsedMs(this.#lastSegmentAt ?? 0) <= SEGMENT_TIMEOUT_MS) {
+    if (this.playlist.text && this.#getElapsedMs(this.#lastSegmentAt ?? 0) <= SEGMENT_TIMEOUT_MS) {
       return "live";
     }
     if (this.#processes.encoder.lastError?.code === "ENOENT") {

@@ -11,7 +11,8 @@ export class StreamRegistry {
 
   getStreamState(sessionId) {
     const state = this.streamsBySessionId.get(sessionId)?.getState() ?? WAITING_STATE;
-    return this.isMediaServerReachable ? state : { ...state, streamStatus: "unavailable" };
+    const isAvailable = this.isMediaServerReachable || state.streamStatus === "live";
+    return isAvailable ? state : { ...state, streamStatus: "unavailable" };
   }
 
   /** Runs `reconcile`, which must not reject, after the run in progress. Callers that wait share one run. */

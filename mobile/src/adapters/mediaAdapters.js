@@ -1,1 +1,23 @@
-export const mediaAdapters = {};
+import * as Clipboard from "expo-clipboard";
+import * as KeepAwake from "expo-keep-awake";
+import { useVideoPlayer, VideoView } from "expo-video";
+import InCallManager from "react-native-incall-manager";
+import { mediaDevices, permissions, RTCPeerConnection, RTCView } from "react-native-webrtc";
+
+function StreamView({ stream, ...props }) {
+  return <RTCView streamURL={stream.toURL()} objectFit="contain" {...props} />;
+}
+
+export const mediaAdapters = {
+  clipboard: Clipboard,
+  keepAwake: KeepAwake,
+  inCallManager: InCallManager,
+  useVideoPlayer,
+  VideoView,
+  mediaDevices,
+  mediaPermissions: permissions,
+  // Stopping the tracks would leave the native camera allocated.
+  releaseStream: (stream) => stream.release(),
+  RTCPeerConnection,
+  StreamView,
+};

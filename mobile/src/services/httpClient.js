@@ -68,6 +68,16 @@ export function createHttpClient({ adapters, serverClock, token = null, onUnauth
     return result;
   }
 
+  /** Sends a WHIP or WHEP offer, and resolves with the SDP `answer` and the `connectionUrl` that ends the connection. */
+  async function postSdpOffer(url, offer) {
+    const headers = { "Content-Type": "application/sdp" };
+    const response = await transport.post(url, offer, { headers }).catch(throwTransportError);
+    if (response.status !== 201) {
+      handleResponse({ status: response.status, body: response.data });
+    }
+    return { answer: response.data, connectionUrl: response.headers.location };
+  }
+
   /** Makes a URL from a response absolute. Any other URI is returned unchanged. */
   function resolveUrl(url) {
     return url.startsWith("/") ? adapters.serverUrl + url : url;
@@ -76,6 +86,7 @@ export function createHttpClient({ adapters, serverClock, token = null, onUnauth
   return {
     get: (url, params, { signal } = {}) => sendRequest({ method: "get", url, params, signal }),
     post,
+    postSdpOffer,
     put: (url, data) => sendRequest({ method: "put", url, data }),
     patch: (url, data) => sendRequest({ method: "patch", url, data }),
     delete: (url, params) => sendRequest({ method: "delete", url, params }),
@@ -84,10 +95,13 @@ export function createHttpClient({ adapters, serverClock, token = null, onUnauth
     /** `file` is {uri, mimeType}. `fields` are extra multipart text fields. */
     async uploadFile(file, { path = "/uploads", fields = {}, onProgress = () => {} } = {}) {
       const options = { headers: authorizationHeaders, fields, onProgress };
-      return handleResponse(await adapters.files.uploadFile(file, resolveUrl(path), options).catch(throwTransportError));
+      return handleResponse(
+        await adapters.files.uploadFile(file, resolveUrl(path), options).catch(throwTransportError),
+      );
     },
 
     /** Resolves with the URI of a local copy. */
-    downloadFile: (path, fileName) => adapters.files.downloadFile(resolveUrl(path), fileName, authorizationHeaders).catch(throwTransportError),
+    downloadFile: (path, fileName) =>
+      adapters.files.downloadFile(resolveUrl(path), fileName, authorizationHeaders).catch(throwTransportError),
   };
 }

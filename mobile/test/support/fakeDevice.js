@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { View } from "react-native";
 import { createFakeFiles } from "./fakeFiles.js";
+import { createFakeMedia } from "./fakeMedia.js";
 import { createFakeNetwork } from "./fakeNetwork.js";
 
 function createKeyValueStore() {
@@ -28,7 +29,7 @@ function createEventSource() {
 /** One phone: its `adapters`, and the controls that a test uses. Its clock follows the server's fake clock. */
 export function createFakeDevice(server) {
   const network = createFakeNetwork();
-  const fakes = [network, createFakeFiles(network)];
+  const fakes = [network, createFakeFiles(network), createFakeMedia()];
   const keychain = createKeyValueStore();
   const appState = createEventSource();
   const alerts = [];

@@ -1,0 +1,182 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { buildSdpOffer, startVideoClass } from "./support/media.js";
+import { scheduleSession, startLiveSession, startSchool } from "./support/school.js";
+
+function requestAuthorization(server, connection) {
+  return server.api.post("/media/authorize", connection);
+}
+
+async function getRtmpConnection({ getMedia, teacher }) {
+  const { pathname, search } = new URL((await getMedia(teacher)).rtmpUrl);
+  return { action: "publish", path: pathname.slice(1), query: search.slice(1) };
+}
+
+/** Resolves with a class in which the first student is speaking, and with that student's WHIP connection. */
+async function startClassWithSpeaker(testContext) {
+  const videoClass = await startVideoClass(testContext);
+  const hand = await videoClass.unmuteStudent();
+  await videoClass.sendOffer(videoClass.student, "whip").expect(201);
+  const [connection] = videoClass.mediaServer.connectionsById.values();
+  return { ...videoClass, hand, connection };
+}
+
+for (const [role, expectedNames] of [
+  ["student", ["hlsUrl"]],
+  ["parent", ["hlsUrl"]],
+  ["teacher", ["hlsUrl", "whipUrl", "whepUrl", "rtmpUrl"]],
+]) {
+  test(`a ${role} of the batch gets ${expectedNames.join(", ")}`, async (t) => {
+    const videoClass = await startVideoClass(t);
+
+    const media = await videoClass.getMedia(videoClass[role]);
+
+    assert.deepEqual(
+      Object.keys(media).filter((name) => name.endsWith("Url")),
+      expectedNames,
+    );
+  });
+}
+
+test("users of another batch get no stream address", async (t) => {
+  const { session, otherTeacher, otherStudent, otherParent } = await startVideoClass(t);
+
+  for (const user of [otherTeacher, otherStudent, otherParent]) {
+    await user.api.get(`/sessions/${session.id}/media`).expect(404);
+  }
+});
+
+test("a session that is not live has no stream address", async (t) => {
+  const videoClass = await startVideoClass(t);
+  const session = await scheduleSession(videoClass);
+
+  const { body } = await videoClass.teacher.api.get(`/sessions/${session.id}/media`).expect(409);
+
+  assert.equal(body.code, "SESSION_NOT_LIVE");
+});
+
+test("without a media server, the addresses answer 503", async (t) => {
+  const school = await startSchool(t);
+  const session = await startLiveSession(school);
+
+  const { body } = await school.student.api.get(`/sessions/${session.id}/media`).expect(503);
+
+  assert.equal(body.code, "MEDIA_NOT_CONFIGURED");
+});
+
+test("signing out revokes the HLS address", async (t) => {
+  const { server, student, getMedia, publishFromLaptop, encodeSegments } = await startVideoClass(t);
+  await publishFromLaptop();
+  await encodeSegments(3);
+  const { hlsUrl } = await getMedia(student);
+  await server.api.get(hlsUrl).expect(200);
+
+  await student.api.post("/auth/logout").expect(204);
+
+  await server.api.get(hlsUrl).expect(403);
+  await server.api.get(hlsUrl.replace("index.m3u8", "0.ts")).expect(403);
+});
+
+test("an HLS token does not open another session", async (t) => {
+  const videoClass = await startVideoClass(t);
+  const secondSession = await startLiveSession(videoClass);
+  const { hlsUrl } = await videoClass.getMedia();
+
+  await videoClass.server.api.get(hlsUrl.replace(videoClass.session.id, secondSession.id)).expect(403);
+});
+
+test("the RTMP address publishes only until the class ends", async (t) => {
+  const videoClass = await startVideoClass(t);
+  const connection = await getRtmpConnection(videoClass);
+  await requestAuthorization(videoClass.server, connection).expect(204);
+
+  await videoClass.endClass();
+
+  await requestAuthorization(videoClass.server, connection).expect(403);
+});
+
+test("a teacher's HLS token does not publish", async (t) => {
+  const videoClass = await startVideoClass(t);
+  const connection = await getRtmpConnection(videoClass);
+  const hlsToken = (await videoClass.getMedia(videoClass.teacher)).hlsUrl.split("/").at(-2);
+
+  await requestAuthorization(videoClass.server, { ...connection, query: `token=${hlsToken}` }).expect(403);
+});
+
+test("a connection without a token is refused", async (t) => {
+  const { server, session } = await startVideoClass(t);
+
+  await requestAuthorization(server, { action: "read", path: `${session.id}/teacher`, query: "" }).expect(403);
+});
+
+test("an invited student cannot publish before accepting", async (t) => {
+  const { student, studentClient, teacherClient, sendOffer } = await startVideoClass(t);
+  await teacherClient.sendEvent("hand:unmute", await studentClient.raiseHand());
+
+  await sendOffer(student, "whip").expect(403);
+});
+
+test("a classmate of the speaker cannot publish", async (t) => {
+  const { students, sendOffer } = await startClassWithSpeaker(t);
+
+  await sendOffer(students[1], "whip").expect(403);
+});
+
+test("the speaker cannot publish on the teacher's path", async (t) => {
+  const { server, session, connection } = await startClassWithSpeaker(t);
+  await requestAuthorization(server, connection).expect(204);
+
+  await requestAuthorization(server, { ...connection, path: `${session.id}/teacher` }).expect(403);
+});
+
+test("a mute closes the speaker's connection", async (t) => {
+  const { server, mediaServer, teacherClient, hand } = await startClassWithSpeaker(t);
+  await server.runJobs();
+  assert.equal(mediaServer.connectionsById.size, 1);
+
+  await teacherClient.sendEvent("hand:mute", hand);
+  await server.runJobs();
+
+  assert.equal(mediaServer.connectionsById.size, 0);
+});
+
+test("a mute closes a connection that was opened before the backend restarted", async (t) => {
+  const { server, mediaServer, teacher, joinAs, hand } = await startClassWithSpeaker(t);
+  await server.restartServer();
+
+  await (await joinAs(teacher)).sendEvent("hand:mute", hand);
+  await server.runJobs();
+
+  assert.equal(mediaServer.connectionsById.size, 0);
+});
+
+test("an offer that reaches MediaMTX after the mute is refused", async (t) => {
+  const { server, teacherClient, hand, connection } = await startClassWithSpeaker(t);
+
+  await teacherClient.sendEvent("hand:mute", hand);
+
+  await requestAuthorization(server, connection).expect(403);
+});
+
+test("only its owner can delete a connection", async (t) => {
+  const { teacher, student, sendOffer } = await startVideoClass(t);
+  const { headers } = await sendOffer(teacher, "whip").expect(201);
+
+  await student.api.delete(headers.location).expect(404);
+  await teacher.api.delete(headers.location).expect(204);
+});
+
+for (const [description, offer] of [
+  ["text that is not SDP", "hello"],
+  ["no media section", buildSdpOffer([])],
+  ["two video sections", buildSdpOffer(["video", "video"])],
+  ["a data channel", buildSdpOffer(["audio", "application"])],
+]) {
+  test(`an offer with ${description} gets 400`, async (t) => {
+    const { teacher, sendOffer } = await startVideoClass(t);
+
+    const { body } = await sendOffer(teacher, "whip", offer).expect(400);
+
+    assert.equal(body.code, "SDP_OFFER_INVALID");
+  });
+}

@@ -1,0 +1,1 @@
+export { RecordingScreen as default } from "../../../../src/components/video/RecordingScreen.js";

@@ -1,0 +1,31 @@
+import { ActivityIndicator, StyleSheet, View } from "react-native";
+import { colors, spacing } from "../../theme/index.js";
+import { AppText, Button, Icon } from "../base/index.js";
+
+/** Covers a video with its state. Without `icon`, it shows a spinner. */
+export function VideoNotice({ icon, title, message, actionLabel, onAction }) {
+  return (
+    <View aria-live="polite" style={[StyleSheet.absoluteFill, styles.notice]}>
+      {icon ? <Icon name={icon} tone="inverse" size={28} /> : <ActivityIndicator color={colors.textInverse} />}
+      <AppText variant="bodyStrong" tone="inverse" align="center">
+        {title}
+      </AppText>
+      {Boolean(message) && (
+        <AppText variant="secondary" tone="inverse" align="center">
+          {message}
+        </AppText>
+      )}
+      {onAction && <Button label={actionLabel} variant="tinted" isCompact onPress={onAction} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    alignItems: "center",
+    justifyContent: "center",
+    gap: spacing.sm,
+    padding: spacing.md,
+    backgroundColor: colors.scrim,
+  },
+});

@@ -1,0 +1,109 @@
+// Stand-ins for expo-video and react-native-webrtc. Signalling reaches the real backend; no media flows.
+
+import { EventEmitter } from "node:events";
+import { useEffect, useState } from "react";
+import { View } from "react-native";
+
+export function createFakePlayer() {
+  const events = new EventEmitter();
+  const player = {
+    source: null,
+    currentTime: 0,
+    duration: 2700,
+    play: jest.fn(),
+    seekBy: jest.fn(),
+    replaceAsync: jest.fn(async (source) => {
+      player.source = source;
+      events.emit("statusChange", { status: "readyToPlay" });
+    }),
+    addListener(type, listener) {
+      events.on(type, listener);
+      return { remove: () => events.off(type, listener) };
+    },
+    emitEvent: (type, payload) => void events.emit(type, payload),
+  };
+  return player;
+}
+
+function createPeerConnectionClass(openConnections) {
+  return class FakePeerConnection extends EventEmitter {
+    connectionState = "new";
+    kinds = [];
+    addEventListener = this.on;
+
+    addTransceiver(trackOrKind, { direction }) {
+      this.direction = direction;
+      this.kinds.push(trackOrKind.kind ?? trackOrKind);
+      return {
+        sender: { track: trackOrKind, getParameters: () => ({ encodings: [{}] }), setParameters: async () => {} },
+      };
+    }
+
+    async createOffer() {
+      const mediaSections = this.kinds.map((kind) => `m=${kind} 9 UDP/TLS/RTP/SAVPF 96\r\n`);
+      return { type: "offer", sdp: `v=0\r\n${mediaSections.join("")}` };
+    }
+
+    async setLocalDescription() {}
+
+    async setRemoteDescription() {
+      openConnections.add(this);
+      this.setConnectionState("connected");
+    }
+
+    setConnectionState(connectionState) {
+      this.connectionState = connectionState;
+      this.emit("connectionstatechange");
+    }
+
+    close() {
+      openConnections.delete(this);
+    }
+  };
+}
+
+export function createFakeMedia() {
+  const deniedPermissions = new Set();
+  const openTracks = new Set();
+  const openConnections = new Set();
+  const mountedPlayers = new Set();
+
+  async function getUserMedia({ video }) {
+    if (deniedPermissions.has(video ? "camera" : "microphone")) {
+      throw Object.assign(new Error("Permission denied."), { name: "SecurityError" });
+    }
+    const track = { kind: video ? "video" : "audio", enabled: true, applyConstraints: jest.fn(async () => {}) };
+    openTracks.add(track);
+    return { getTracks: () => [track] };
+  }
+
+  function useVideoPlayer() {
+    const [player] = useState(createFakePlayer);
+    useEffect(() => {
+      mountedPlayers.add(player);
+      return () => void mountedPlayers.delete(player);
+    }, [player]);
+    return player;
+  }
+
+  return {
+    adapters: {
+      clipboard: { setStringAsync: jest.fn(async () => true) },
+      keepAwake: { activateKeepAwakeAsync: jest.fn(async () => {}), deactivateKeepAwake: jest.fn(async () => {}) },
+      inCallManager: { start: jest.fn(), stop: jest.fn() },
+      useVideoPlayer,
+      VideoView: () => <View testID="video-view" />,
+      mediaDevices: { getUserMedia },
+      mediaPermissions: { query: async ({ name }) => (deniedPermissions.has(name) ? "denied" : "granted") },
+      releaseStream: (stream) => stream.getTracks().forEach((track) => openTracks.delete(track)),
+      RTCPeerConnection: createPeerConnectionClass(openConnections),
+      StreamView: () => <View testID="stream-view" />,
+    },
+    /** Holds "camera" or "microphone" while the user denies it. */
+    deniedMediaPermissions: deniedPermissions,
+    getPlayer: () => [...mountedPlayers].at(-1),
+    getOpenTrack: (kind) => [...openTracks].find((track) => track.kind === kind),
+    /** `direction` is "sendonly" or "recvonly". */
+    getPeerConnection: (direction) => [...openConnections].find((connection) => connection.direction === direction),
+  };
+}
