@@ -18,14 +18,20 @@ export function useApiQuery(path, params = {}, { isPersisted = true, ...options 
   });
 }
 
-/** Like useApiQuery for an {items, nextCursor} list. The result's `items` holds every loaded page. */
-export function usePagedQuery(path, params = {}, { isPersisted = true, ...options } = {}) {
-  const { httpClient } = useAccount();
-  const query = useInfiniteQuery({
+export function createPagedQueryOptions(httpClient, path, params) {
+  return {
     queryKey: [path, params, "pages"],
     queryFn: ({ pageParam, signal }) => httpClient.get(path, { ...params, cursor: pageParam }, { signal }),
     initialPageParam: null,
     getNextPageParam: (page) => page.nextCursor,
+  };
+}
+
+/** Like useApiQuery for an {items, nextCursor} list. The result's `items` holds every loaded page. */
+export function usePagedQuery(path, params = {}, { isPersisted = true, ...options } = {}) {
+  const { httpClient } = useAccount();
+  const query = useInfiniteQuery({
+    ...createPagedQueryOptions(httpClient, path, params),
     subscribed: useIsFocused(),
     meta: { isPersisted },
     ...options,

@@ -19,3 +19,8 @@ export function useIsOutboxSending() {
   const outbox = useOutbox();
   return useSyncExternalStore(outbox.subscribe, outbox.getIsSending);
 }
+
+/** Returns the unsent entry for `assignmentId`, if there is one. */
+export function useQueuedSubmission(assignmentId) {
+  return useOutboxEntries("submission").find(({ payload }) => payload.assignmentId === assignmentId);
+}

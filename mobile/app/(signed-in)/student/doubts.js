@@ -1,1 +1,1 @@
-export { HomeScreen as default } from "../../../src/components/home/HomeScreen.js";
+export { StudentDoubtsScreen as default } from "../../../src/components/doubts/StudentDoubtsScreen.js";

@@ -1,1 +1,1 @@
-export { HomeScreen as default } from "../../../src/components/home/HomeScreen.js";
+export { TeacherDoubtsScreen as default } from "../../../src/components/doubts/TeacherDoubtsScreen.js";

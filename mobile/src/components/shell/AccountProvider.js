@@ -3,6 +3,7 @@ import { useState } from "react";
 import { AccountContext, UserContext } from "../../hooks/useAccount.js";
 import { useAnswerSynchronization } from "../../hooks/useAnswerSynchronization.js";
 import { useApp } from "../../hooks/useApp.js";
+import { useDraftRecovery } from "../../hooks/useDraft.js";
 import { useOutboxProcessing } from "../../hooks/useOutboxProcessing.js";
 import { useProfileSynchronization } from "../../hooks/useProfileSynchronization.js";
 import { usePushNotifications } from "../../hooks/usePushNotifications.js";
@@ -15,6 +16,7 @@ function BackgroundTasks() {
   useProfileSynchronization();
   useAnswerSynchronization();
   useOutboxProcessing();
+  useDraftRecovery();
   usePushNotifications();
   return null;
 }

@@ -1,0 +1,1 @@
+export { SubmitAssignmentScreen as default } from "../../../../src/components/assignments/SubmitAssignmentScreen.js";

@@ -1,0 +1,1 @@
+export { AssignmentsScreen as default } from "../../../src/components/assignments/AssignmentsScreen.js";

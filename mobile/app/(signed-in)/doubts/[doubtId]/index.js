@@ -1,0 +1,1 @@
+export { DoubtScreen as default } from "../../../../src/components/doubts/DoubtScreen.js";

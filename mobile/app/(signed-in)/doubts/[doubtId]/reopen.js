@@ -1,0 +1,1 @@
+export { ReopenDoubtScreen as default } from "../../../../src/components/doubts/ReopenDoubtScreen.js";

@@ -1,0 +1,1 @@
+export { NewDoubtScreen as default } from "../../../src/components/doubts/NewDoubtScreen.js";

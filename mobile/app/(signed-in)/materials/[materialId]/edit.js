@@ -1,0 +1,1 @@
+export { EditMaterialScreen as default } from "../../../../src/components/materials/EditMaterialScreen.js";

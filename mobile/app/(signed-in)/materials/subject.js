@@ -1,0 +1,1 @@
+export { SubjectMaterialsScreen as default } from "../../../src/components/materials/SubjectMaterialsScreen.js";

@@ -1,0 +1,1 @@
+export { SubmissionPdfScreen as default } from "../../../../../src/components/assignments/SubmissionPdfScreen.js";

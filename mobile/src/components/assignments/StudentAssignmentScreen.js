@@ -1,0 +1,80 @@
+import { router } from "expo-router";
+import { useUser } from "../../hooks/useAccount.js";
+import { useApiQuery } from "../../hooks/useApiQuery.js";
+import { useAdapters } from "../../hooks/useApp.js";
+import { useQueuedSubmission } from "../../hooks/useOutbox.js";
+import { useSelectedStudent } from "../../hooks/useSelectedStudent.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
+import { AttachmentGrid } from "../attachments/AttachmentGrid.js";
+import { Button, Card, FigureCard, QueryContent, Screen, StudentScope } from "../base/index.js";
+import { OutboxEntryStatus } from "../outbox/OutboxEntryStatus.js";
+import { AssignmentBrief } from "./AssignmentBrief.js";
+import { SubmissionFiles } from "./SubmissionFiles.js";
+import { MissingSubmissionPill } from "./SubmissionPills.js";
+
+function GradeCard({ submission, maxMarks }) {
+  const { t, formatNumber } = useTranslation();
+  return (
+    <FigureCard
+      title={t("assignments.marks")}
+      icon="ribbon-outline"
+      tone="coursework"
+      figure={`${formatNumber(submission.marks)}/${formatNumber(maxMarks)}`}
+      sentence={submission.comment}
+    />
+  );
+}
+
+function QueuedSubmissionCard({ entry }) {
+  const { t } = useTranslation();
+  const { getStoredFileUri } = useAdapters().files;
+  return (
+    <Card title={t("assignments.unsentWork")}>
+      <OutboxEntryStatus entry={entry} />
+      <AttachmentGrid files={entry.files.map(({ fileName, kind }) => ({ uri: getStoredFileUri(fileName), kind }))} />
+    </Card>
+  );
+}
+
+/** One student's view of an assignment. A parent sees the same without the submit button. */
+export function StudentAssignmentScreen({ assignmentId }) {
+  const { t } = useTranslation();
+  const isStudent = useUser().role === "student";
+  const { studentId } = useSelectedStudent();
+  const query = useApiQuery(`/assignments/${assignmentId}`, { studentId });
+  const entry = useQueuedSubmission(assignmentId);
+  const assignment = query.data;
+  const canSubmit = isStudent && assignment && !entry && assignment.submission?.state !== "graded";
+
+  const submitButton = canSubmit && (
+    <Button
+      label={t(assignment.submission ? "assignments.resubmit" : "assignments.addWork")}
+      icon="camera-outline"
+      variant={assignment.submission ? "tinted" : "solid"}
+      onPress={() => router.push(`/assignments/${assignmentId}/submit`)}
+    />
+  );
+  return (
+    <Screen title={t("assignments.assignment")} subtitle={assignment?.batchName} footer={submitButton}>
+      <StudentScope>
+        <QueryContent query={query}>
+          {({ submission, maxMarks, dueAt }) => (
+            <>
+              {submission?.state === "graded" && <GradeCard submission={submission} maxMarks={maxMarks} />}
+              <AssignmentBrief assignment={assignment} />
+              {entry && <QueuedSubmissionCard entry={entry} />}
+              {submission && (
+                <Card title={t("assignments.work")}>
+                  <SubmissionFiles submission={submission} maxMarks={maxMarks} />
+                </Card>
+              )}
+              {!submission && !entry && (
+                <Card title={t("assignments.work")} trailing={<MissingSubmissionPill dueAt={dueAt} />} />
+              )}
+            </>
+          )}
+        </QueryContent>
+      </StudentScope>
+    </Screen>
+  );
+}

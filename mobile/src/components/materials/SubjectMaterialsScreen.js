@@ -1,0 +1,52 @@
+import { router, useLocalSearchParams } from "expo-router";
+import { useUser } from "../../hooks/useAccount.js";
+import { usePagedQuery } from "../../hooks/useApiQuery.js";
+import { useMaterialCatalog } from "../../hooks/useMaterials.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
+import { Button, EmptyState, ListRow, PagedList, Screen } from "../base/index.js";
+import { NewPill } from "./NewPill.js";
+
+const ICONS_BY_KIND = { pdf: "document-text-outline", video: "play-circle-outline", note: "reader-outline" };
+
+function MaterialRow({ material }) {
+  const { t, formatDay } = useTranslation();
+  return (
+    <ListRow
+      icon={ICONS_BY_KIND[material.kind]}
+      tone="coursework"
+      title={material.title}
+      subtitle={`${t(`materialKinds.${material.kind}`)} · ${formatDay(material.updatedAt)}`}
+      trailing={<NewPill updatedAt={material.updatedAt} />}
+      onPress={() => router.push(`/materials/${material.id}`)}
+    />
+  );
+}
+
+export function SubjectMaterialsScreen() {
+  const { t } = useTranslation();
+  const { courseId, subject } = useLocalSearchParams();
+  const isTeacher = useUser().role === "teacher";
+  const course = useMaterialCatalog().data?.courses.find(({ id }) => id === courseId);
+  const query = usePagedQuery("/materials", { courseId, subject });
+  const openForm = () => router.push({ pathname: "/materials/new", params: { courseId, subject } });
+  return (
+    <Screen
+      title={subject}
+      subtitle={course?.title}
+      footer={isTeacher && <Button label={t("materials.add")} icon="add" onPress={openForm} />}
+    >
+      <PagedList
+        query={query}
+        renderItem={(material) => <MaterialRow material={material} />}
+        empty={
+          <EmptyState
+            icon="library-outline"
+            tone="coursework"
+            title={t("materials.empty")}
+            message={t(isTeacher ? "materials.emptyTeacherMessage" : "materials.emptyMessage")}
+          />
+        }
+      />
+    </Screen>
+  );
+}

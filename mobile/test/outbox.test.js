@@ -1,0 +1,157 @@
+import { DAY_MS } from "@frontbench/shared/time.js";
+import { cleanupAsync, screen, waitFor } from "@testing-library/react-native";
+import {
+  backend,
+  launchApp,
+  openPath,
+  pressAlertButton,
+  pressButton,
+  restartApp,
+  startSchool,
+  waitForCachedText,
+} from "./support/app.js";
+import { askDoubt, attachPhoto } from "./support/coursework.js";
+
+const POST_DOUBT = /^POST \/doubts$/;
+
+/** Returns the texts of the doubts on the server, in order of arrival. */
+function listStoredDoubtTexts({ server }) {
+  return [...server.database.getValues("SELECT text FROM doubts ORDER BY rowid")];
+}
+
+function waitForEmptyOutbox() {
+  return waitFor(() => expect(screen.queryAllByText("Discard").length).toBe(0));
+}
+
+function failNextRequest(device, pattern) {
+  device.interceptNextRequest(pattern, () => Promise.reject(new Error("connection was reset")));
+}
+
+async function openDoubtsTab(school) {
+  const device = await launchApp(school, { user: school.student, path: "/student/doubts" });
+  await waitForCachedText(device, "Physics");
+  return device;
+}
+
+/** Offline, queues a resubmission of work that the teacher then grades. */
+async function queueStaleSubmission(school, device) {
+  const assignment = await backend.addAssignment(school);
+  const submission = await backend.submitPhoto(school.student, assignment);
+  await openPath(`/assignments/${assignment.id}`);
+  await pressButton("Submit again");
+  await attachPhoto();
+  device.setOnline(false);
+  await pressButton("Submit");
+  await screen.findByText("Waiting for network");
+  await school.teacher.api.post(`/submissions/${submission.id}/grade`, { marks: 8 }).expect(200);
+}
+
+test("a doubt posted offline arrives once after an app restart and a lost response", async () => {
+  const school = await startSchool();
+  const device = await openDoubtsTab(school);
+  device.setOnline(false);
+  await askDoubt("Why is it inverted?");
+  await restartApp(device);
+  await openPath("/student/doubts");
+  await screen.findByText("Waiting for network");
+
+  device.interceptNextRequest(POST_DOUBT, async (forwardRequest) => {
+    await forwardRequest();
+    device.setOnline(false);
+    throw new Error("response was lost");
+  });
+  device.setOnline(true);
+  await waitFor(() => expect(listStoredDoubtTexts(school)).toHaveLength(1));
+  await screen.findByText("Waiting for network");
+  await restartApp(device);
+  await openPath("/student/doubts");
+  await screen.findByText("Waiting for network");
+  device.setOnline(true);
+  await waitForEmptyOutbox();
+
+  expect(device.requests.filter((request) => POST_DOUBT.test(request))).toHaveLength(2);
+  expect(listStoredDoubtTexts(school)).toEqual(["Why is it inverted?"]);
+});
+
+test("queued writes keep their order when the first one fails once", async () => {
+  const school = await startSchool();
+  const device = await openDoubtsTab(school);
+  failNextRequest(device, POST_DOUBT);
+
+  await askDoubt("First");
+  await screen.findByText("Waiting for network");
+  await askDoubt("Second");
+  await waitForEmptyOutbox();
+
+  expect(listStoredDoubtTexts(school)).toEqual(["First", "Second"]);
+});
+
+test("a waiting write is retried when the app returns to the foreground", async () => {
+  const school = await startSchool();
+  const device = await openDoubtsTab(school);
+  failNextRequest(device, POST_DOUBT);
+  await askDoubt("Why?");
+  await screen.findByText("Waiting for network");
+
+  device.setAppState("active");
+
+  expect(await screen.findByText("Open")).toBeOnTheScreen();
+});
+
+test("a queued write waits for its own account on a shared phone", async () => {
+  const school = await startSchool();
+  const device = await openDoubtsTab(school);
+  device.setOnline(false);
+  await askDoubt("Why?");
+  await cleanupAsync();
+  device.setOnline(true);
+
+  await launchApp(school, { user: school.students[1], path: "/student/doubts", device });
+  await screen.findByText("No doubts yet");
+  expect(listStoredDoubtTexts(school)).toEqual([]);
+
+  await cleanupAsync();
+  await launchApp(school, { user: school.student, path: "/student/doubts", device });
+  expect(await screen.findByText("Open")).toBeOnTheScreen();
+});
+
+test("a rejected write shows its reason until it is discarded", async () => {
+  const school = await startSchool();
+  const device = await launchApp(school, { user: school.student });
+  await queueStaleSubmission(school, device);
+
+  device.setOnline(true);
+
+  expect(await screen.findByText("Your earlier work has been graded, so it cannot be replaced.")).toBeOnTheScreen();
+  await pressButton("Discard");
+  await pressAlertButton(device, "Discard");
+  await waitForEmptyOutbox();
+});
+
+test("a rejected write does not block a later write", async () => {
+  const school = await startSchool();
+  const device = await openDoubtsTab(school);
+  await queueStaleSubmission(school, device);
+  await pressButton("Back");
+  await askDoubt("Why?");
+
+  device.setOnline(true);
+
+  expect(await screen.findByText("Open")).toBeOnTheScreen();
+});
+
+test("Retry uploads a photo again after the server has deleted the first upload", async () => {
+  const school = await startSchool();
+  const device = await openDoubtsTab(school);
+  device.interceptNextRequest(POST_DOUBT, async (forwardRequest) => {
+    school.server.clock.advanceTime(30 * DAY_MS);
+    await school.server.runJobs();
+    return forwardRequest();
+  });
+  await askDoubt("Why?");
+  await screen.findByText("Not sent");
+
+  await pressButton("Retry");
+
+  expect(await screen.findByText("Open")).toBeOnTheScreen();
+});
