@@ -9,7 +9,7 @@ import { createFakePushSender } from "../../../dev/fakes/fakePushSender.js";
 import { createFakeSmsGateway } from "../../../dev/fakes/fakeSmsGateway.js";
 import { readConfig } from "../../src/config/readConfig.js";
 import { createServer } from "../../src/createServer.js";
-import { openDatabase } from "../../src/db/openDatabase.js";
+import { getDatabasePath, openDatabase } from "../../src/db/openDatabase.js";
 import { connectTestSocket } from "./testSocket.js";
 
 // A Monday, 10:00 in India.
@@ -25,12 +25,13 @@ function createApiClient(url, token) {
  * Starts the real backend on an in-memory database with a fake clock, and stops it through `testContext.after`.
  * Jobs run only when the test calls `runJobs`. `overrides` replaces dependencies of createServer.
  */
-export async function startTestServer(testContext, { environment, ...overrides } = {}) {
+export async function startTestServer(testContext, { environment, usesFileDatabase = false, ...overrides } = {}) {
   const dataDirectory = await fs.mkdtemp(path.join(os.tmpdir(), "frontbench-test-"));
   const logger = pino({ level: "error" });
   const dependencies = {
     config: readConfig({ SIGNING_SECRET: "s".repeat(32), DATA_DIRECTORY: dataDirectory, PORT: "0", ...environment }),
-    database: overrides.database ?? openDatabase(":memory:", logger),
+    database:
+      overrides.database ?? openDatabase(usesFileDatabase ? getDatabasePath(dataDirectory) : ":memory:", logger),
     clock: createFakeClock(INITIAL_TIME),
     logger,
     smsGateway: createFakeSmsGateway(),
