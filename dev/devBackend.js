@@ -4,6 +4,7 @@ import { systemClock } from "../backend/src/adapters/systemClock.js";
 import { readConfig } from "../backend/src/config/readConfig.js";
 import { createServer } from "../backend/src/createServer.js";
 import { getDatabasePath, openDatabase } from "../backend/src/db/openDatabase.js";
+import { createFakePaymentGateway } from "../backend/test/fakes/fakePaymentGateway.js";
 import { createFakeMailer } from "./fakes/fakeMailer.js";
 import { createFakeSmsGateway } from "./fakes/fakeSmsGateway.js";
 import { seedSchool } from "./seed/index.js";
@@ -25,18 +26,22 @@ export async function startDevBackend({ environment, printLine }) {
     clock: systemClock,
     smsGateway: createFakeSmsGateway({ printLine }),
     mailer: createFakeMailer({ printLine }),
+    paymentGateway: createFakePaymentGateway(),
     mediaServer: config.mediaServer && createMediaServer(config.mediaServer),
   };
   const school = await seedSchool(dependencies);
   const server = createServer(dependencies);
   const port = await server.startListening();
   server.startJobs();
+  const publicHost = config.publicUrl ? new URL(config.publicUrl).hostname : config.host;
+  const stopCheckoutPage = await dependencies.paymentGateway.serveCheckoutPage(publicHost);
 
   return {
     url: `http://127.0.0.1:${port}`,
     context: server.context,
     school,
     async stopBackend() {
+      stopCheckoutPage();
       await server.stopServer();
       dependencies.database.close();
     },

@@ -1,1 +1,4 @@
-export const PAYMENT_JOBS = [];
+import { SECOND_MS } from "@frontbench/shared/time.js";
+import { reconcilePayments } from "../services/paymentReconciliation.service.js";
+
+export const PAYMENT_JOBS = [{ intervalMs: 5 * SECOND_MS, runJob: reconcilePayments }];

@@ -10,6 +10,7 @@ import { createFakeSmsGateway } from "../../../dev/fakes/fakeSmsGateway.js";
 import { readConfig } from "../../src/config/readConfig.js";
 import { createServer } from "../../src/createServer.js";
 import { getDatabasePath, openDatabase } from "../../src/db/openDatabase.js";
+import { createFakePaymentGateway } from "../fakes/fakePaymentGateway.js";
 import { connectTestSocket } from "./testSocket.js";
 
 // A Monday, 10:00 in India.
@@ -36,6 +37,7 @@ export async function startTestServer(testContext, { environment, usesFileDataba
     logger,
     smsGateway: createFakeSmsGateway(),
     mailer: createFakeMailer(),
+    paymentGateway: createFakePaymentGateway(),
     pushSender: createFakePushSender(),
     ...overrides,
   };
