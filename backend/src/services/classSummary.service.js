@@ -1,3 +1,4 @@
+import { isUnansweredHand } from "@frontbench/shared/hands.js";
 import { selectSessionAttendanceTotals } from "../db/queries/attendance.queries.js";
 import { getNamedHands, serializeNamedHand } from "./handViews.service.js";
 import { getSessionWithStatus } from "./sessionAccess.service.js";
@@ -27,7 +28,7 @@ export function getClassSummary(context, user, sessionId) {
     answeredCount: answeredHands.length,
     medianWaitMs: calculateMedian(answeredHands.map((hand) => (hand.spokeAt ?? hand.closedAt) - hand.raisedAt)),
     unansweredHands: dismissedHands
-      .filter((hand) => hand.dismissalReason !== "student")
+      .filter(isUnansweredHand)
       .map((hand) => ({ ...serializeNamedHand(hand), dismissalReason: hand.dismissalReason })),
   };
 }

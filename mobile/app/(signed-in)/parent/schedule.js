@@ -1,1 +1,1 @@
-export { HomeScreen as default } from "../../../src/components/home/HomeScreen.js";
+export { ScheduleScreen as default } from "../../../src/components/schedule/ScheduleScreen.js";

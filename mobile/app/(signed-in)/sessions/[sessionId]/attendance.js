@@ -1,0 +1,1 @@
+export { SessionAttendanceScreen as default } from "../../../../src/components/attendance/SessionAttendanceScreen.js";

@@ -1,0 +1,1 @@
+export { StudentAttendanceScreen as default } from "../../../../src/components/attendance/StudentAttendanceScreen.js";

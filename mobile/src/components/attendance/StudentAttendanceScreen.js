@@ -1,0 +1,14 @@
+import { useLocalSearchParams } from "expo-router";
+import { useTranslation } from "../../hooks/useTranslation.js";
+import { Screen } from "../base/index.js";
+import { StudentAttendance, useStudentAttendance } from "./StudentAttendance.js";
+
+export function StudentAttendanceScreen() {
+  const { t } = useTranslation();
+  const query = useStudentAttendance(useLocalSearchParams().studentId);
+  return (
+    <Screen title={t("attendance.title")} subtitle={query.data?.pages[0].studentName}>
+      <StudentAttendance query={query} />
+    </Screen>
+  );
+}

@@ -1,0 +1,81 @@
+import { INVITATION_TIMEOUT_MS } from "@frontbench/shared/hands.js";
+import { SECOND_MS } from "@frontbench/shared/time.js";
+import { useEffect } from "react";
+import { Keyboard, Modal, StyleSheet, View } from "react-native";
+import { useStore } from "zustand";
+import { useAdapters } from "../../hooks/useApp.js";
+import { useServerTime } from "../../hooks/useServerTime.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
+import { colors, spacing } from "../../theme/index.js";
+import { Button, Card, EmptyState, ProgressBar } from "../base/index.js";
+
+const VIBRATION_INTERVAL_MS = 2 * SECOND_MS;
+
+function RemainingTime({ store }) {
+  const { t } = useTranslation();
+  const currentTime = useServerTime(SECOND_MS);
+  const expiresAt = useStore(store, ({ hand }) => hand?.invitationExpiresAt);
+  const remainingMs = expiresAt ? Math.max(0, Date.parse(expiresAt) - currentTime) : 0;
+  return (
+    <ProgressBar
+      label={t("hand.timeLeft")}
+      tone="success"
+      fraction={Math.min(1, remainingMs / INVITATION_TIMEOUT_MS)}
+    />
+  );
+}
+
+/** Covers every screen and vibrates until the student responds. It is centred, away from a thumb on Lower hand. */
+export function InvitationPrompt({ store, acceptMutation, declineMutation }) {
+  const { t } = useTranslation();
+  const { haptics } = useAdapters();
+
+  useEffect(() => {
+    const triggerVibration = () => haptics.notificationAsync("warning");
+    Keyboard.dismiss();
+    triggerVibration();
+    const timer = setInterval(triggerVibration, VIBRATION_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, [haptics]);
+
+  return (
+    <Modal transparent statusBarTranslucent onRequestClose={() => declineMutation.mutate()}>
+      <View style={styles.backdrop}>
+        <Card role="alert" style={styles.card}>
+          <EmptyState
+            icon="mic"
+            tone="success"
+            title={t("hand.invitationTitle")}
+            message={t("hand.invitationMessage")}
+          />
+          <RemainingTime store={store} />
+          <Button
+            label={t("hand.speak")}
+            icon="mic"
+            tone="success"
+            isLoading={acceptMutation.isPending}
+            onPress={acceptMutation.mutate}
+          />
+          <Button
+            label={t("hand.notNow")}
+            variant="outlined"
+            tone="neutral"
+            isLoading={declineMutation.isPending}
+            onPress={declineMutation.mutate}
+          />
+        </Card>
+      </View>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: {
+    flex: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    padding: spacing.xl,
+    backgroundColor: colors.scrim,
+  },
+  card: { width: "100%", maxWidth: 400, paddingTop: 0 },
+});

@@ -1,0 +1,39 @@
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { useStore } from "zustand";
+import { useIsOnline } from "../../hooks/useIsOnline.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
+import { layout, spacing } from "../../theme/index.js";
+import { Pill, Screen } from "../base/index.js";
+
+/** The frame of a live class. `children` go under the video, or beside it in a landscape window. */
+export function LiveClassLayout({ store, session, video, headerButtons, children }) {
+  const { t } = useTranslation();
+  const { width, height } = useWindowDimensions();
+  const isOnline = useIsOnline();
+  const isJoined = useStore(store, (state) => state.isJoined);
+  const participantCount = useStore(store, (state) => state.participantCount);
+  const isLandscape = width > height;
+  const connectionText = t(isOnline ? "liveClass.connecting" : "common.offline");
+  const livePill = session.status === "live" && (
+    <Pill tone="live" label={t("schedule.status.live")} style={styles.pill} />
+  );
+
+  return (
+    <Screen
+      title={session.title}
+      subtitle={isJoined ? t("liveClass.participantCount", { count: participantCount }) : connectionText}
+      hasOfflineBanner={false}
+      headerRight={headerButtons ?? livePill}
+    >
+      <View style={[layout.fill, isLandscape && styles.columns]}>
+        <View style={isLandscape && layout.fill}>{video}</View>
+        <View style={layout.fill}>{children}</View>
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: { marginRight: spacing.sm },
+  columns: { flexDirection: "row" },
+});

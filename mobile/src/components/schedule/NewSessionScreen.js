@@ -1,0 +1,135 @@
+import { isValidSeriesRange } from "@frontbench/shared/sessions.js";
+import { DAY_MS, MINUTE_MS, toTimestamp } from "@frontbench/shared/time.js";
+import { useWatch } from "react-hook-form";
+import { useApp } from "../../hooks/useApp.js";
+import { useBatches } from "../../hooks/useBatches.js";
+import { useApiForm } from "../../hooks/useRequestForm.js";
+import { useToast } from "../../hooks/useToast.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
+import { toIsoDate } from "../../i18n/dates.js";
+import { EmptyState, navigateBack, QueryBoundary, Screen } from "../base/index.js";
+import { ChoiceField, DateTimeField, FormScreen, SwitchRow } from "../forms/index.js";
+import { SessionFields } from "./SessionFields.js";
+
+const ISO_WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
+const DEFAULT_DURATION_MIN = 45;
+const DEFAULT_SERIES_DURATION_MS = 12 * 7 * DAY_MS;
+// The default start is inside the join window, so that an unplanned class can begin at once.
+const START_TIME_STEP_MS = 10 * MINUTE_MS;
+
+function getIsoWeekday(time) {
+  return new Date(time).getDay() || 7;
+}
+
+function sendNewSession(httpClient, { batchId, title, startAt, durationMin, isWeekly, weekdays, lastDate }) {
+  const fields = { batchId, title, durationMin: Number(durationMin) };
+  if (!isWeekly) {
+    return httpClient.post("/sessions", { ...fields, startAt: toTimestamp(startAt) });
+  }
+  return httpClient.post("/session-series", {
+    ...fields,
+    weekdays,
+    startTime: new Date(startAt).toTimeString().slice(0, "HH:MM".length),
+    firstDate: toIsoDate(startAt),
+    lastDate: toIsoDate(lastDate),
+  });
+}
+
+function SeriesFields({ form }) {
+  const { t } = useTranslation();
+  const isWeekly = useWatch({ control: form.control, name: "isWeekly" });
+  const weekdayOptions = ISO_WEEKDAYS.map((value) => ({ value, label: t(`schedule.weekdays.${value}`) }));
+
+  function setIsWeekly(value) {
+    form.setValue("isWeekly", value);
+    form.setValue("weekdays", [getIsoWeekday(form.getValues("startAt"))]);
+  }
+
+  function validateLastDate(lastDate, { startAt }) {
+    return !isValidSeriesRange(toIsoDate(startAt), toIsoDate(lastDate)) && t("schedule.invalidLastDate");
+  }
+
+  return (
+    <>
+      <SwitchRow
+        label={t("schedule.repeatWeekly")}
+        hint={t("schedule.repeatHint")}
+        value={isWeekly}
+        onChange={setIsWeekly}
+      />
+      {isWeekly && (
+        <>
+          <ChoiceField
+            form={form}
+            name="weekdays"
+            label={t("schedule.days")}
+            options={weekdayOptions}
+            isMultiple
+            isRequired
+          />
+          <DateTimeField
+            form={form}
+            name="lastDate"
+            label={t("schedule.lastDate")}
+            mode="date"
+            validate={validateLastDate}
+          />
+        </>
+      )}
+    </>
+  );
+}
+
+function NewSessionForm({ batchOptions }) {
+  const { t } = useTranslation();
+  const { serverClock } = useApp();
+  const showToast = useToast();
+  const defaultStartAt = Math.ceil(serverClock.getTime() / START_TIME_STEP_MS) * START_TIME_STEP_MS;
+  const form = useApiForm({
+    defaultValues: {
+      batchId: batchOptions.length === 1 ? batchOptions[0].value : null,
+      title: "",
+      startAt: defaultStartAt,
+      durationMin: String(DEFAULT_DURATION_MIN),
+      isWeekly: false,
+      weekdays: [],
+      lastDate: defaultStartAt + DEFAULT_SERIES_DURATION_MS,
+    },
+    sendRequest: sendNewSession,
+    onSuccess({ sessionCount = 1 }) {
+      showToast(t("schedule.added", { count: sessionCount }));
+      navigateBack();
+    },
+  });
+
+  function validateStartAt(startAt, { durationMin, isWeekly }) {
+    const isOver = startAt + Number(durationMin) * MINUTE_MS < serverClock.getTime();
+    return isOver && !isWeekly && t("errors.START_IN_PAST");
+  }
+
+  return (
+    <FormScreen form={form} title={t("schedule.newClass")} submitLabel={t("schedule.add")}>
+      <ChoiceField form={form} name="batchId" label={t("schedule.batch")} options={batchOptions} isRequired />
+      <SessionFields form={form} validateStartAt={validateStartAt} />
+      <SeriesFields form={form} />
+    </FormScreen>
+  );
+}
+
+export function NewSessionScreen() {
+  const { t } = useTranslation();
+  const batchQuery = useBatches();
+
+  if (batchQuery.options.length > 0) {
+    return <NewSessionForm batchOptions={batchQuery.options} />;
+  }
+  return (
+    <Screen title={t("schedule.newClass")}>
+      <QueryBoundary query={batchQuery}>
+        {() => (
+          <EmptyState icon="school-outline" title={t("schedule.noBatchTitle")} message={t("schedule.noBatchMessage")} />
+        )}
+      </QueryBoundary>
+    </Screen>
+  );
+}

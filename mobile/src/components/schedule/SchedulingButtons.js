@@ -1,0 +1,50 @@
+import { router } from "expo-router";
+import { useApiMutation } from "../../hooks/useApiMutation.js";
+import { useConfirmation } from "../../hooks/useConfirmation.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
+import { Button } from "../base/index.js";
+
+function CancelButton({ session, scope }) {
+  const { t } = useTranslation();
+  const requestConfirmation = useConfirmation();
+  const mutation = useApiMutation((httpClient) => httpClient.post(`/sessions/${session.id}/cancel`, { scope }));
+
+  async function cancelSession() {
+    const confirmation = {
+      title: t(`schedule.cancellation.${scope}.title`),
+      message: t("schedule.cancellation.message"),
+      confirmLabel: t("schedule.cancellation.confirm"),
+      cancelLabel: t("schedule.cancellation.keep"),
+    };
+    if (await requestConfirmation(confirmation)) {
+      mutation.mutate();
+    }
+  }
+
+  return (
+    <Button
+      label={t(`schedule.cancellation.${scope}.action`)}
+      variant="tinted"
+      tone="error"
+      isLoading={mutation.isPending}
+      onPress={cancelSession}
+    />
+  );
+}
+
+/** What a teacher or an admin can do with a scheduled session. */
+export function SchedulingButtons({ session }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Button
+        label={t("schedule.edit")}
+        icon="calendar-outline"
+        variant="outlined"
+        onPress={() => router.push(`/sessions/${session.id}/edit`)}
+      />
+      <CancelButton session={session} scope="single" />
+      {session.seriesId !== null && <CancelButton session={session} scope="following" />}
+    </>
+  );
+}

@@ -1,0 +1,66 @@
+import { router } from "expo-router";
+import { useUser } from "../../hooks/useAccount.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
+import { Banner, Button, Card, DetailRow, ListRow, Screen, ScrollContent } from "../base/index.js";
+import { ClassSummary } from "../liveClass/ClassSummary.js";
+import { UnansweredQuestions } from "../liveClass/UnansweredQuestions.js";
+import { StudentVideo } from "../video/StudentVideo.js";
+import { SchedulingButtons } from "./SchedulingButtons.js";
+import { getDisplayStatus } from "./SessionCard.js";
+
+function SessionOverview({ query }) {
+  const { t, formatDateTime } = useTranslation();
+  const { role } = useUser();
+  const session = query.data;
+  const status = getDisplayStatus(session);
+  const isStaff = role === "teacher" || role === "admin";
+
+  return (
+    <ScrollContent query={query}>
+      <Banner tone={status === "cancelled" ? "warning" : "primary"} text={t(`schedule.statusMessages.${status}`)} />
+      {role === "student" && session.status === "ended" && <UnansweredQuestions session={session} />}
+      <Card title={session.title}>
+        <DetailRow label={t("schedule.batch")} value={session.batchName} />
+        <DetailRow label={t("schedule.start")} value={formatDateTime(session.startAt)} />
+        <DetailRow label={t("schedule.duration")} value={t("common.minutes", { count: session.durationMin })} />
+        {session.seriesId !== null && <DetailRow label={t("schedule.repeats")} value={t("schedule.weekly")} />}
+      </Card>
+      {isStaff && status === "scheduled" && <SchedulingButtons session={session} />}
+      {isStaff && session.startedAt !== null && (
+        <ListRow
+          icon="people-outline"
+          tone="attendance"
+          title={t("attendance.title")}
+          onPress={() => router.push(`/sessions/${session.id}/attendance`)}
+        />
+      )}
+    </ScrollContent>
+  );
+}
+
+export function SessionDetails({ query }) {
+  const { t, formatDateTime } = useTranslation();
+  const { role } = useUser();
+  const session = query.data;
+  const isTeacherAfterClass = role === "teacher" && session.status === "ended";
+  const hasSummary = isTeacherAfterClass && session.startedAt !== null;
+  const hasRecording = session.status === "ended" && session.recordingStatus !== "none";
+  const recordingButton = (hasRecording || isTeacherAfterClass) && (
+    <Button
+      label={t(hasRecording ? "schedule.watchRecording" : "schedule.addRecording")}
+      icon={hasRecording ? "play" : "add"}
+      onPress={() => router.push(`/sessions/${session.id}/recording`)}
+    />
+  );
+
+  return (
+    <Screen
+      title={hasSummary ? session.title : t("schedule.class")}
+      subtitle={hasSummary && `${session.batchName} · ${formatDateTime(session.startAt)}`}
+      footer={recordingButton}
+    >
+      {role === "parent" && session.status === "live" && <StudentVideo sessionId={session.id} />}
+      {hasSummary ? <ClassSummary session={session} /> : <SessionOverview query={query} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,28 @@
+import { LIMITS } from "@frontbench/shared/limits.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
+import { DateTimeField, TextField } from "../forms/index.js";
+
+/** The `title`, `startAt` and `durationMin` fields of a new or edited session. */
+export function SessionFields({ form, validateStartAt }) {
+  const { t } = useTranslation();
+
+  function validateDuration(text) {
+    const durationMin = Number(text);
+    const isValid = Number.isInteger(durationMin) && durationMin >= 1 && durationMin <= LIMITS.sessionDurationMin;
+    return !isValid && t("schedule.invalidDuration", { max: LIMITS.sessionDurationMin });
+  }
+
+  return (
+    <>
+      <TextField form={form} name="title" label={t("schedule.topic")} isRequired maxLength={LIMITS.titleLength} />
+      <DateTimeField form={form} name="startAt" label={t("schedule.start")} validate={validateStartAt} />
+      <TextField
+        form={form}
+        name="durationMin"
+        label={t("schedule.durationMin")}
+        inputMode="numeric"
+        validate={validateDuration}
+      />
+    </>
+  );
+}
