@@ -158,8 +158,9 @@ export class SessionStream {
     }
   }
 
+  /** A run in the wrong orientation is about to be replaced, and its small picture is not shown. */
   #queueSegment(segment) {
-    if (segment.durationMs >= MIN_SEGMENT_DURATION_MS) {
+    if (segment.durationMs >= MIN_SEGMENT_DURATION_MS && segment.orientation === this.#orientation) {
       this.#segmentsStored = this.#segmentsStored
         .then(() => this.#storeSegment(segment))
         .catch((error) => this.#logger.error({ err: error }, "segment was not stored"));
