@@ -3,7 +3,8 @@ import { test } from "node:test";
 import { DAY_MS } from "@frontbench/shared/time.js";
 import { countPendingAssignments } from "../src/services/assignments.service.js";
 import { removeBatchMember } from "../src/services/batches.service.js";
-import { addAssignment, countNotifications, submitPhoto } from "./support/coursework.js";
+import { addAssignment, submitPhoto } from "./support/coursework.js";
+import { getInboxItems } from "./support/messaging.js";
 import { enrolParent, startSchool } from "./support/school.js";
 
 async function listTitles(user, queryString) {
@@ -21,8 +22,8 @@ test("a new assignment notifies the batch's students and their parents", async (
 
   await addAssignment(school);
 
-  assert.equal(countNotifications(school.server, school.student, "assignment_set"), 1);
-  assert.equal(countNotifications(school.server, school.parent, "assignment_set"), 1);
+  assert.equal((await getInboxItems(school.student, "assignment_set")).length, 1);
+  assert.equal((await getInboxItems(school.parent, "assignment_set")).length, 1);
 });
 
 test("the pending filter lists unsubmitted assignments, earliest due date first", async (testContext) => {

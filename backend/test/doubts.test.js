@@ -2,8 +2,9 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { DAY_MS } from "@frontbench/shared/time.js";
 import { addBatchMembers, removeBatchMember } from "../src/services/batches.service.js";
-import { countNotifications, postAnsweredDoubt, postDoubt } from "./support/coursework.js";
+import { postAnsweredDoubt, postDoubt } from "./support/coursework.js";
 import { uploadImage } from "./support/files.js";
+import { getInboxItems } from "./support/messaging.js";
 import { enrolUser, startSchool } from "./support/school.js";
 
 async function listDoubtTexts(user, queryString = "") {
@@ -42,8 +43,8 @@ test("a doubt notifies only the teachers of the student's batches", async (testC
 
   await postDoubt(student);
 
-  assert.equal(countNotifications(server, teacher, "doubt_posted"), 1);
-  assert.equal(countNotifications(server, otherTeacher, "doubt_posted"), 0);
+  assert.equal((await getInboxItems(teacher, "doubt_posted")).length, 1);
+  assert.equal((await getInboxItems(otherTeacher, "doubt_posted")).length, 0);
 });
 
 test("a teacher's queue holds the open doubts of their own students, oldest first", async (testContext) => {

@@ -1,8 +1,9 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { DAY_MS } from "@frontbench/shared/time.js";
-import { addMaterial, countNotifications, uploadPdf } from "./support/coursework.js";
+import { addMaterial, uploadPdf } from "./support/coursework.js";
 import { uploadImage } from "./support/files.js";
+import { getInboxItems } from "./support/messaging.js";
 import { createTestBatch, startSchool } from "./support/school.js";
 import { startTestServer } from "./support/testServer.js";
 
@@ -90,8 +91,8 @@ test("a new material notifies only the students of its course", async (testConte
 
   await addMaterial(school);
 
-  assert.equal(countNotifications(school.server, school.student, "material_added"), 1);
-  assert.equal(countNotifications(school.server, school.otherStudent, "material_added"), 0);
+  assert.equal((await getInboxItems(school.student, "material_added")).length, 1);
+  assert.equal((await getInboxItems(school.otherStudent, "material_added")).length, 0);
 });
 
 test("replacing the file moves updatedAt", async (testContext) => {

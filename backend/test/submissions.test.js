@@ -1,7 +1,8 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { addAssignment, countNotifications, submitPhoto, uploadPdf } from "./support/coursework.js";
+import { addAssignment, submitPhoto, uploadPdf } from "./support/coursework.js";
 import { uploadImage } from "./support/files.js";
+import { getInboxItems } from "./support/messaging.js";
 import { startSchool } from "./support/school.js";
 
 /** Starts a school in which `student` has submitted one photo for a 10-mark assignment. */
@@ -109,7 +110,7 @@ test("a repeated grade notifies the student once", async (testContext) => {
   await postGrade({ marks: 8 }).expect(200);
   await postGrade({ marks: 8 }).expect(200);
 
-  assert.equal(countNotifications(server, student, "assignment_graded"), 1);
+  assert.equal((await getInboxItems(student, "assignment_graded")).length, 1);
 });
 
 test("a grade for work that the student has since replaced is refused", async (testContext) => {

@@ -21,6 +21,10 @@ const CHROMIUM_FLAGS = [
   "--autoplay-policy=no-user-gesture-required",
 ];
 
+export function launchBrowser(chromiumFlags = []) {
+  return chromium.launch({ executablePath: CHROMIUM_PATH, args: [...CHROMIUM_FLAGS, ...chromiumFlags] });
+}
+
 function startStaticServer() {
   const app = express();
   app.use(express.static(PREVIEW_DIRECTORY));
@@ -47,7 +51,7 @@ export async function startPreview({ environment, chromiumFlags = [], hasVideo =
   const backend = await startBackend({ environment: { DATA_DIRECTORY: dataDirectory, ...environment } });
   const proxy = await startPreviewProxy(backend.url);
   const staticServer = await startStaticServer();
-  const browser = await chromium.launch({ executablePath: CHROMIUM_PATH, args: [...CHROMIUM_FLAGS, ...chromiumFlags] });
+  const browser = await launchBrowser(chromiumFlags);
 
   /** Opens `path` on a new phone-sized page, signed in as `user` unless that is omitted. Confirmations are accepted. */
   async function openPage({ user, path: urlPath = "/", language = "en", viewport = { width: 390, height: 844 } } = {}) {

@@ -46,8 +46,3 @@ export async function postAnsweredDoubt({ student, teacher }, fields) {
   const doubt = await postDoubt(student, fields);
   return (await teacher.api.post(`/doubts/${doubt.id}/answer`, { text: "Use the lens formula." }).expect(200)).body;
 }
-
-/** Returns the number of notifications of `type` that are stored for `user`. */
-export function countNotifications(server, user, type) {
-  return server.database.getValue("SELECT count(*) FROM notifications WHERE user_id = ? AND type = ?", user.id, type);
-}
