@@ -6,6 +6,7 @@ import { createServer } from "../backend/src/createServer.js";
 import { getDatabasePath, openDatabase } from "../backend/src/db/openDatabase.js";
 import { createFakePaymentGateway } from "../backend/test/fakes/fakePaymentGateway.js";
 import { createFakeMailer } from "./fakes/fakeMailer.js";
+import { createFakePushSender } from "./fakes/fakePushSender.js";
 import { createFakeSmsGateway } from "./fakes/fakeSmsGateway.js";
 import { seedSchool } from "./seed/index.js";
 
@@ -26,6 +27,7 @@ export async function startDevBackend({ environment, printLine }) {
     clock: systemClock,
     smsGateway: createFakeSmsGateway({ printLine }),
     mailer: createFakeMailer({ printLine }),
+    pushSender: createFakePushSender({ printLine }),
     paymentGateway: createFakePaymentGateway(),
     mediaServer: config.mediaServer && createMediaServer(config.mediaServer),
   };

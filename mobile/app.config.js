@@ -1,6 +1,7 @@
 const { version } = require("./package.json");
 
-const CAMERA_PERMISSION_TEXT = "Frontbench uses the camera to photograph your work and, for teachers, to teach a live class.";
+const CAMERA_PERMISSION_TEXT =
+  "Frontbench uses the camera to photograph your work and, for teachers, to teach a live class.";
 const MICROPHONE_PERMISSION_TEXT = "Frontbench uses the microphone only while you speak in a live class.";
 const PHOTOS_PERMISSION_TEXT = "Frontbench opens your photos when you choose one to send.";
 const PRIMARY_COLOR = "#2563EB";
@@ -18,7 +19,13 @@ module.exports = {
   ios: { bundleIdentifier: "app.frontbench", supportsTablet: true },
   android: {
     package: "app.frontbench",
-    adaptiveIcon: { foregroundImage: "./assets/mark.png", monochromeImage: "./assets/mark.png", backgroundColor: PRIMARY_COLOR },
+    // The Firebase configuration file, without which Android issues no push token.
+    googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
+    adaptiveIcon: {
+      foregroundImage: "./assets/mark.png",
+      monochromeImage: "./assets/mark.png",
+      backgroundColor: PRIMARY_COLOR,
+    },
     // A backup would copy a student's cached data off the phone.
     allowBackup: false,
     blockedPermissions: ["android.permission.SYSTEM_ALERT_WINDOW"],
@@ -27,8 +34,18 @@ module.exports = {
     ["expo-router", { sitemap: false }],
     ["expo-splash-screen", { image: "./assets/mark.png", imageWidth: 200, backgroundColor: PRIMARY_COLOR }],
     ["expo-secure-store", { faceIDPermission: false, configureAndroidBackup: false }],
-    ["expo-image-picker", { cameraPermission: CAMERA_PERMISSION_TEXT, microphonePermission: MICROPHONE_PERMISSION_TEXT, photosPermission: PHOTOS_PERMISSION_TEXT }],
-    ["@config-plugins/react-native-webrtc", { cameraPermission: CAMERA_PERMISSION_TEXT, microphonePermission: MICROPHONE_PERMISSION_TEXT }],
+    [
+      "expo-image-picker",
+      {
+        cameraPermission: CAMERA_PERMISSION_TEXT,
+        microphonePermission: MICROPHONE_PERMISSION_TEXT,
+        photosPermission: PHOTOS_PERMISSION_TEXT,
+      },
+    ],
+    [
+      "@config-plugins/react-native-webrtc",
+      { cameraPermission: CAMERA_PERMISSION_TEXT, microphonePermission: MICROPHONE_PERMISSION_TEXT },
+    ],
     ["expo-notifications", { icon: "./assets/notification-icon.png", color: PRIMARY_COLOR, defaultChannel: "default" }],
     ["expo-localization", { supportedLocales: ["en", "hi"] }],
     "expo-video",

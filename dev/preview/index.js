@@ -5,11 +5,13 @@ import { registerRootComponent } from "expo";
 import { App } from "../../mobile/src/App.js";
 import { browserDeviceAdapters } from "./browserDeviceAdapters.js";
 import { browserFileAdapters } from "./browserFileAdapters.js";
+import { browserNotificationAdapters } from "./browserNotificationAdapters.js";
 import { browserMediaAdapters } from "./browserMediaAdapters.js";
 
 const adapters = {
   ...browserDeviceAdapters,
   ...browserFileAdapters,
+  ...browserNotificationAdapters,
   ...browserMediaAdapters,
 };
 

@@ -1,1 +1,3 @@
-export const notificationAdapters = {};
+import * as Notifications from "expo-notifications";
+
+export const notificationAdapters = { notifications: Notifications };

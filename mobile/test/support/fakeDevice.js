@@ -3,6 +3,7 @@ import { View } from "react-native";
 import { createFakeFiles } from "./fakeFiles.js";
 import { createFakeMedia } from "./fakeMedia.js";
 import { createFakeNetwork } from "./fakeNetwork.js";
+import { createFakeNotifications } from "./fakeNotifications.js";
 
 function createKeyValueStore() {
   const values = new Map();
@@ -29,7 +30,7 @@ function createEventSource() {
 /** One phone: its `adapters`, and the controls that a test uses. Its clock follows the server's fake clock. */
 export function createFakeDevice(server) {
   const network = createFakeNetwork();
-  const fakes = [network, createFakeFiles(network), createFakeMedia()];
+  const fakes = [network, createFakeFiles(network), createFakeNotifications(), createFakeMedia()];
   const keychain = createKeyValueStore();
   const appState = createEventSource();
   const alerts = [];

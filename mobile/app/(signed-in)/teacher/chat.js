@@ -1,1 +1,1 @@
-export { HomeScreen as default } from "../../../src/components/home/HomeScreen.js";
+export { ChatListScreen as default } from "../../../src/components/chat/ChatListScreen.js";

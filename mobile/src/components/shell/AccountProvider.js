@@ -4,6 +4,7 @@ import { AccountContext, UserContext } from "../../hooks/useAccount.js";
 import { useAnswerSynchronization } from "../../hooks/useAnswerSynchronization.js";
 import { useApp } from "../../hooks/useApp.js";
 import { useDraftRecovery } from "../../hooks/useDraft.js";
+import { useChatEvents } from "../../hooks/useChatEvents.js";
 import { useOutboxProcessing } from "../../hooks/useOutboxProcessing.js";
 import { useProfileSynchronization } from "../../hooks/useProfileSynchronization.js";
 import { usePushNotifications } from "../../hooks/usePushNotifications.js";
@@ -17,6 +18,7 @@ function BackgroundTasks() {
   useAnswerSynchronization();
   useOutboxProcessing();
   useDraftRecovery();
+  useChatEvents();
   usePushNotifications();
   return null;
 }

@@ -1,0 +1,1 @@
+export { ChatThreadScreen as default } from "../../../src/components/chat/ChatThreadScreen.js";

@@ -1,0 +1,62 @@
+import { useApiMutation } from "../../hooks/useApiMutation.js";
+import { usePagedQuery } from "../../hooks/useApiQuery.js";
+import { useOpenNotification } from "../../hooks/useOpenNotification.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
+import { AppText, Button, EmptyState, ListRow, PagedList, Pill, Screen } from "../base/index.js";
+
+const APPEARANCE_BY_GROUP = {
+  classes: { icon: "videocam-outline", tone: "classes" },
+  tests: { icon: "document-text-outline", tone: "tests" },
+  coursework: { icon: "book-outline", tone: "coursework" },
+  doubts: { icon: "help-circle-outline", tone: "doubts" },
+  chat: { icon: "chatbubbles-outline", tone: "messages" },
+  announcements: { icon: "megaphone-outline", tone: "messages" },
+  fees: { icon: "wallet-outline", tone: "fees" },
+};
+
+function NotificationRow({ notification, onPress }) {
+  const { t, formatTime } = useTranslation();
+  const { group, title, body, studentName, createdAt, readAt } = notification;
+  const isUnread = readAt === null;
+  return (
+    <ListRow {...APPEARANCE_BY_GROUP[group]} title={title} subtitle={body} onPress={onPress}>
+      {isUnread && <Pill tone="primary" label={t("notifications.unread")} />}
+      <AppText variant="caption">{[studentName, formatTime(createdAt)].filter(Boolean).join(" · ")}</AppText>
+    </ListRow>
+  );
+}
+
+export function InboxScreen() {
+  const { t, formatDay } = useTranslation();
+  const query = usePagedQuery("/notifications");
+  const openNotification = useOpenNotification();
+  const readMutation = useApiMutation((httpClient) => httpClient.post("/notifications/read"));
+
+  const markAllButton = query.items.length > 0 && (
+    <Button
+      label={t("notifications.markAllRead")}
+      variant="text"
+      isCompact
+      disabled={readMutation.isPending}
+      onPress={readMutation.mutate}
+    />
+  );
+  return (
+    <Screen title={t("notifications.title")} headerRight={markAllButton}>
+      <PagedList
+        query={query}
+        getSectionTitle={(notification) => formatDay(notification.createdAt)}
+        renderItem={(notification) => (
+          <NotificationRow notification={notification} onPress={() => openNotification(notification)} />
+        )}
+        empty={
+          <EmptyState
+            icon="notifications-outline"
+            title={t("notifications.emptyTitle")}
+            message={t("notifications.emptyMessage")}
+          />
+        }
+      />
+    </Screen>
+  );
+}

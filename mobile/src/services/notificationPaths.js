@@ -1,0 +1,40 @@
+/** Returns the path of the screen that a notification opens. */
+export function getNotificationPath({ type, entityId }) {
+  switch (type) {
+    case "session_added":
+    case "session_moved":
+    case "session_cancelled":
+    case "session_starting":
+    case "session_live":
+      return `/sessions/${entityId}`;
+    case "series_added":
+    case "batch_joined":
+      return "/sessions";
+    case "test_published":
+    case "test_moved":
+    case "extra_time_granted":
+      return `/tests/${entityId}`;
+    case "rank_available":
+    case "test_regraded":
+      return `/attempts/${entityId}/result`;
+    case "material_added":
+      return `/materials/${entityId}`;
+    case "assignment_set":
+    case "assignment_graded":
+      return `/assignments/${entityId}`;
+    case "doubt_posted":
+    case "doubt_answered":
+    case "doubt_reopened":
+      return `/doubts/${entityId}`;
+    case "chat_message":
+      return `/chat-threads/${entityId}`;
+    case "announcement_posted":
+      return `/announcements/${entityId}`;
+    case "fee_due":
+    case "fee_paid":
+      return "/fee-dues";
+    // A new course has no screen of its own, and a newer server may send a type that this version lacks.
+    default:
+      return "/inbox";
+  }
+}
