@@ -1,3 +1,5 @@
+import { DAY_MS } from "./time.js";
+
 export const ROLES = ["student", "parent", "teacher", "admin"];
 
 export const ACCOUNT_LIMITS = Object.freeze({
@@ -9,3 +11,13 @@ export const ACCOUNT_LIMITS = Object.freeze({
 
 /** An admin must complete a deletion within this many days of its request. */
 export const DELETION_PERIOD_DAYS = 30;
+
+/** Both times are epoch milliseconds. */
+export function getDeletionDeadline(requestedAt) {
+  return requestedAt + DELETION_PERIOD_DAYS * DAY_MS;
+}
+
+/** Formats an Indian E.164 number as "98765 43210", with a no-break space. Any other number is returned unchanged. */
+export function formatPhoneNumber(phone) {
+  return phone.replace(/^\+91(\d{5})(\d{5})$/, "$1\u00A0$2");
+}

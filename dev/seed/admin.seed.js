@@ -1,1 +1,23 @@
-export function seedAdministration() {}
+import { DAY_MS } from "@frontbench/shared/time.js";
+import { requestDeletion } from "../../backend/src/services/deletions.service.js";
+import { createUser, editUser, linkParent } from "../../backend/src/services/users.service.js";
+
+const FIRST_ADMISSION_NUMBER = 412;
+
+/** Gives every student an admission number, and adds a family that has left and asked for deletion. */
+export async function seedAdministration(context, school) {
+  const students = Object.values(school.batches).flatMap((batch) => batch.students);
+  for (const [index, student] of students.entries()) {
+    await editUser(context, student.id, { admissionNumber: `0${FIRST_ADMISSION_NUMBER + index}` });
+  }
+
+  const phone = "+919000003000";
+  const student = await createUser(context, { role: "student", name: "Rohan Verma", phone, admissionNumber: "0388" });
+  const parent = await createUser(context, { role: "parent", name: "Neelam Verma", phone });
+  linkParent(context, { parentId: parent.id, studentId: student.id });
+  context.clock.setTime(school.currentTime - 25 * DAY_MS);
+  requestDeletion(context, student);
+  context.clock.setTime(school.currentTime - 3 * DAY_MS);
+  requestDeletion(context, parent);
+  school.users.formerStudent = student;
+}
