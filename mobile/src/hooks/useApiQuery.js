@@ -1,6 +1,7 @@
+import { LIMITS } from "@frontbench/shared/limits.js";
 import { useInfiniteQuery, useQuery } from "@tanstack/react-query";
 import { useIsFocused } from "expo-router";
-import { useMemo } from "react";
+import { useEffect, useMemo } from "react";
 import { useAccount } from "./useAccount.js";
 
 /**
@@ -38,4 +39,18 @@ export function usePagedQuery(path, params = {}, { isPersisted = true, ...option
   });
   const items = useMemo(() => query.data?.pages.flatMap((page) => page.items) ?? [], [query.data]);
   return { ...query, items };
+}
+
+/** A usePagedQuery that loads every page, for a short list. */
+export function useCompleteList(path) {
+  const query = usePagedQuery(path, { limit: LIMITS.maxPageSize });
+  const { hasNextPage, isFetching, isError, fetchNextPage } = query;
+
+  useEffect(() => {
+    if (hasNextPage && !isFetching && !isError) {
+      fetchNextPage();
+    }
+  }, [hasNextPage, isFetching, isError, fetchNextPage]);
+
+  return query;
 }

@@ -1,1 +1,1 @@
-export { HomeScreen as default } from "../../../src/components/home/HomeScreen.js";
+export { BatchesScreen as default } from "../../../src/components/admin/BatchesScreen.js";

@@ -1,1 +1,1 @@
-export { HomeScreen as default } from "../../../src/components/home/HomeScreen.js";
+export { PeopleScreen as default } from "../../../src/components/admin/PeopleScreen.js";

@@ -5,7 +5,18 @@ import { Card } from "./Card.js";
 import { Icon, IconSquare } from "./Icon.js";
 
 /** One item of a list. `children`, such as pills, wrap under the subtitle. */
-export function ListRow({ title, subtitle, icon, tone, leading, trailing, onPress, children, ...props }) {
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  tone,
+  leading,
+  trailing,
+  onPress,
+  hasChevron = true,
+  children,
+  ...props
+}) {
   return (
     <Card onPress={onPress} style={styles.row} {...props}>
       {icon && <IconSquare name={icon} tone={tone} />}
@@ -22,7 +33,7 @@ export function ListRow({ title, subtitle, icon, tone, leading, trailing, onPres
         {Boolean(children) && <View style={styles.details}>{children}</View>}
       </View>
       {trailing}
-      {onPress && <Icon name="chevron-forward" size={18} />}
+      {onPress && hasChevron && <Icon name="chevron-forward" size={18} />}
     </Card>
   );
 }

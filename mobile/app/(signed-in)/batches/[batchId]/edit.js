@@ -1,0 +1,1 @@
+export { EditBatchScreen as default } from "../../../../src/components/admin/BatchFormScreen.js";

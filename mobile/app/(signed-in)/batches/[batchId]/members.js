@@ -1,0 +1,1 @@
+export { AddBatchMembersScreen as default } from "../../../../src/components/admin/BatchScreen.js";

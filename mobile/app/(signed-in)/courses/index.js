@@ -1,0 +1,1 @@
+export { CoursesScreen as default } from "../../../src/components/admin/CoursesScreen.js";

@@ -1,0 +1,1 @@
+export { DeletionRequestsScreen as default } from "../../src/components/admin/DeletionRequestsScreen.js";

@@ -1,0 +1,1 @@
+export { LinkFamilyScreen as default } from "../../../../src/components/admin/UserFamily.js";

@@ -1,0 +1,1 @@
+export { UserScreen as default } from "../../../../src/components/admin/UserScreen.js";

@@ -1,0 +1,129 @@
+import { ACCOUNT_LIMITS, formatPhoneNumber, ROLES } from "@frontbench/shared/accounts.js";
+import { LIMITS } from "@frontbench/shared/limits.js";
+import { router, useLocalSearchParams } from "expo-router";
+import { useWatch } from "react-hook-form";
+import { useApiQuery } from "../../hooks/useApiQuery.js";
+import { useApiForm } from "../../hooks/useRequestForm.js";
+import { useToast } from "../../hooks/useToast.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
+import { EmailField } from "../auth/EmailField.js";
+import { Banner, navigateBack } from "../base/index.js";
+import { ChoiceField, FormScreen, PasswordField, TextField } from "../forms/index.js";
+import { QueryScreen } from "./QueryScreen.js";
+
+function createRequestBody({ role, name, phone, email, admissionNumber, password }) {
+  return {
+    role,
+    name,
+    phone: phone.trim() || null,
+    email: email.trim() || null,
+    admissionNumber: (role === "student" && admissionNumber.trim()) || null,
+    password: (email.trim() && password) || null,
+  };
+}
+
+function UserFields({ form, passwordHint }) {
+  const { t } = useTranslation();
+  const [role, email] = useWatch({ control: form.control, name: ["role", "email"] });
+  const passwordRule = t("auth.passwordRule", { length: LIMITS.minPasswordLength });
+  return (
+    <>
+      <TextField
+        form={form}
+        name="name"
+        label={t("profile.name")}
+        isRequired
+        autoCapitalize="words"
+        autoCorrect={false}
+        maxLength={LIMITS.nameLength}
+      />
+      {role === "student" && (
+        <TextField
+          form={form}
+          name="admissionNumber"
+          label={t("profile.admissionNumber")}
+          autoCapitalize="characters"
+          autoCorrect={false}
+          maxLength={ACCOUNT_LIMITS.admissionNumberLength}
+        />
+      )}
+      <TextField
+        form={form}
+        name="phone"
+        label={t("auth.phone")}
+        hint={t("people.phoneHint")}
+        inputMode="tel"
+        autoComplete="off"
+      />
+      <EmailField form={form} isRequired={false} autoComplete="off" />
+      {email.trim() !== "" && (
+        <PasswordField
+          form={form}
+          name="password"
+          label={t("auth.password")}
+          hint={passwordHint}
+          validate={(password) => password !== "" && password.length < LIMITS.minPasswordLength && passwordRule}
+          autoComplete="off"
+          maxLength={LIMITS.maxPasswordLength}
+        />
+      )}
+    </>
+  );
+}
+
+export function NewUserScreen() {
+  const { t } = useTranslation();
+  const showToast = useToast();
+  const { role = "student", returnsToPicker } = useLocalSearchParams();
+  const form = useApiForm({
+    defaultValues: { role, name: "", phone: "", email: "", admissionNumber: "", password: "" },
+    sendRequest: (httpClient, values) => httpClient.post("/users", createRequestBody(values)),
+    onSuccess(user) {
+      showToast(t("people.enrolled", { name: user.name }));
+      if (returnsToPicker) {
+        navigateBack();
+      } else {
+        router.replace(`/users/${user.id}`);
+      }
+    },
+  });
+  const roleOptions = ROLES.map((value) => ({ value, label: t(`roles.${value}`) }));
+  return (
+    <FormScreen title={t("people.enrolPerson")} form={form} submitLabel={t("people.enrol")}>
+      <ChoiceField form={form} name="role" label={t("people.role")} options={roleOptions} />
+      <UserFields form={form} passwordHint={t("people.firstPasswordHint")} />
+    </FormScreen>
+  );
+}
+
+function EditUserForm({ user }) {
+  const { t } = useTranslation();
+  const form = useApiForm({
+    defaultValues: {
+      role: user.role,
+      name: user.name,
+      phone: formatPhoneNumber(user.phone ?? ""),
+      email: user.email ?? "",
+      admissionNumber: user.admissionNumber ?? "",
+      password: "",
+    },
+    sendRequest: (httpClient, values) => httpClient.patch(`/users/${user.id}`, createRequestBody(values)),
+    onSuccess: navigateBack,
+  });
+  return (
+    <FormScreen title={t("people.editTitle")} subtitle={user.name} form={form} submitLabel={t("common.save")}>
+      <UserFields form={form} passwordHint={t("people.newPasswordHint")} />
+      <Banner text={t("people.signOutNotice")} />
+    </FormScreen>
+  );
+}
+
+export function EditUserScreen() {
+  const { t } = useTranslation();
+  const query = useApiQuery(`/users/${useLocalSearchParams().userId}`);
+  return (
+    <QueryScreen title={t("people.editTitle")} query={query}>
+      {(user) => <EditUserForm user={user} />}
+    </QueryScreen>
+  );
+}

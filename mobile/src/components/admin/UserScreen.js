@@ -1,0 +1,41 @@
+import { router, useLocalSearchParams } from "expo-router";
+import { useApiQuery } from "../../hooks/useApiQuery.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
+import { Banner, Button, QueryContent, Screen } from "../base/index.js";
+import { IdentityCard } from "../profile/IdentityCard.js";
+import { ActivationButton, DeleteUserButton } from "./UserAccountActions.js";
+import { UserBatchSection } from "./UserBatchSection.js";
+import { FamilySection } from "./UserFamily.js";
+
+function UserDetails({ user }) {
+  const { t, formatDate } = useTranslation();
+  const isDeletionRequested = user.deletionRequestedAt !== null;
+  return (
+    <>
+      <IdentityCard user={user} />
+      {!user.isActive && <Banner tone="warning" text={t("people.deactivatedNotice")} />}
+      {!user.phone && !user.email && <Banner tone="warning" text={t("people.noContactNotice")} />}
+      {isDeletionRequested && (
+        <Banner tone="warning" text={t("deletions.requestedOn", { date: formatDate(user.deletionRequestedAt) })} />
+      )}
+      {(isDeletionRequested || !user.isActive) && <DeleteUserButton user={user} />}
+      {["student", "parent"].includes(user.role) && <FamilySection user={user} />}
+      {["student", "teacher"].includes(user.role) && <UserBatchSection user={user} />}
+      <ActivationButton user={user} />
+    </>
+  );
+}
+
+export function UserScreen() {
+  const { t } = useTranslation();
+  const { userId } = useLocalSearchParams();
+  const query = useApiQuery(`/users/${userId}`);
+  const editButton = (
+    <Button label={t("common.edit")} variant="text" isCompact onPress={() => router.push(`/users/${userId}/edit`)} />
+  );
+  return (
+    <Screen title={t(query.data ? `roles.${query.data.role}` : "tabs.people")} headerRight={query.data && editButton}>
+      <QueryContent query={query}>{(user) => <UserDetails user={user} />}</QueryContent>
+    </Screen>
+  );
+}
