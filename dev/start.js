@@ -6,8 +6,8 @@ import fs from "node:fs/promises";
 import { createRequire } from "node:module";
 import path from "node:path";
 import { parseArgs } from "node:util";
-import { startDevBackend } from "./devBackend.js";
 import { DEV_PASSWORD, LOGINS } from "./logins.js";
+import { startDevBackendWithVideo } from "./media/devBackendWithVideo.js";
 import { startPreviewProxy } from "./previewProxy.js";
 
 const DATA_DIRECTORY = path.join(import.meta.dirname, ".data");
@@ -76,7 +76,7 @@ async function startAll() {
     PORT: String(backendPort),
     PUBLIC_URL: publicUrl,
   };
-  const backend = await startDevBackend({ environment, printLine: console.log });
+  const backend = await startDevBackendWithVideo({ environment, publicHost, printLine: console.log });
   stopFunctions.push(backend.stopBackend);
 
   startMetro("mobile", ["--dev-client", lanAddress ? "--lan" : "--localhost", "--port", metroPort], {

@@ -2,21 +2,22 @@
 
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { startSchool } from "../backend/test/support/school.js";
+import { createFakeClock } from "../dev/fakes/fakeClock.js";
 import { getLatestSequenceNumber, inspectVideo, waitForSegments, waitUntil } from "./support/mediaAnalysis.js";
 import { listProcesses, startMediaPipeline } from "./support/mediaPipeline.js";
 
 /** Resolves once three segments are recorded. */
 async function startStreaming(testContext, sourceOptions) {
-  const pipeline = await startMediaPipeline(testContext);
+  const school = await startSchool(testContext, { usesFileDatabase: true, clock: createFakeClock(Date.now()) });
+  const pipeline = await startMediaPipeline(testContext, school);
   pipeline.publishTestPattern(sourceOptions);
   await waitForSegments(pipeline.hlsUrl, 3);
   return pipeline;
 }
 
 const CRASHES = {
-  FFmpeg(pipeline) {
-    process.kill(pipeline.listBackendChildren().find(({ name }) => name === "ffmpeg").id, "SIGKILL");
-  },
+  FFmpeg: (pipeline) => pipeline.killEncoder(),
   async MediaMTX(pipeline) {
     await pipeline.killMediaMtx();
     await pipeline.startMediaMtx();
@@ -69,10 +70,10 @@ test("a recording has the frame size of the orientation that lasted longest", as
   assert.deepEqual({ frameSizes, decodingErrors }, { frameSizes: ["480x854"], decodingErrors: "" });
 });
 
-test("a source without audio is streamed", async (t) => {
+test("a source without audio is recorded", async (t) => {
   const pipeline = await startStreaming(t, { hasAudio: false });
 
-  const segment = await inspectVideo(await waitForSegments(pipeline.hlsUrl, 1));
+  const recording = await inspectVideo(await pipeline.endClass());
 
-  assert.deepEqual(segment.frameSizes, ["854x480"]);
+  assert.deepEqual(recording.frameSizes, ["854x480"]);
 });

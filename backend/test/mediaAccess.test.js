@@ -7,11 +7,6 @@ function requestAuthorization(server, connection) {
   return server.api.post("/media/authorize", connection);
 }
 
-async function getRtmpConnection({ getMedia, teacher }) {
-  const { pathname, search } = new URL((await getMedia(teacher)).rtmpUrl);
-  return { action: "publish", path: pathname.slice(1), query: search.slice(1) };
-}
-
 /** Resolves with a class in which the first student is speaking, and with that student's WHIP connection. */
 async function startClassWithSpeaker(testContext) {
   const videoClass = await startVideoClass(testContext);
@@ -87,7 +82,7 @@ test("an HLS token does not open another session", async (t) => {
 
 test("the RTMP address publishes only until the class ends", async (t) => {
   const videoClass = await startVideoClass(t);
-  const connection = await getRtmpConnection(videoClass);
+  const connection = await videoClass.getRtmpConnection();
   await requestAuthorization(videoClass.server, connection).expect(204);
 
   await videoClass.endClass();
@@ -97,7 +92,7 @@ test("the RTMP address publishes only until the class ends", async (t) => {
 
 test("a teacher's HLS token does not publish", async (t) => {
   const videoClass = await startVideoClass(t);
-  const connection = await getRtmpConnection(videoClass);
+  const connection = await videoClass.getRtmpConnection();
   const hlsToken = (await videoClass.getMedia(videoClass.teacher)).hlsUrl.split("/").at(-2);
 
   await requestAuthorization(videoClass.server, { ...connection, query: `token=${hlsToken}` }).expect(403);

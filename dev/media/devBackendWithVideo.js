@@ -1,7 +1,6 @@
-import { synchronizeSessionMedia } from "../../backend/src/services/media.service.js";
 import { startDevBackend } from "../devBackend.js";
-import { findMissingMediaPrograms, prepareMediaMtx } from "./mediaMtx.js";
-import { attachSampleRecording, getRtmpUrl, publishSampleLesson } from "./sampleLesson.js";
+import { findFreePorts, findMissingMediaPrograms, prepareMediaMtx } from "./mediaMtx.js";
+import { attachSampleRecording, publishSampleLesson } from "./sampleLesson.js";
 
 /** startDevBackend plus MediaMTX. The seeded live class shows a sample lesson, and an ended one gets its recording. */
 export async function startDevBackendWithVideo({ publicHost, ...options }) {
@@ -11,16 +10,15 @@ export async function startDevBackendWithVideo({ publicHost, ...options }) {
     return startDevBackend(options);
   }
 
+  const backendPort = options.environment.PORT ?? String((await findFreePorts(1))[0]);
   const mediaMtx = await prepareMediaMtx(publicHost);
-  const backend = await startDevBackend({
-    ...options,
-    environment: { ...options.environment, ...mediaMtx.backendEnvironment },
-  });
+  await mediaMtx.startProcess(`http://127.0.0.1:${backendPort}`);
+  const environment = { ...options.environment, ...mediaMtx.backendEnvironment, PORT: backendPort };
+  const backend = await startDevBackend({ ...options, environment });
+
   const { users, sessions } = backend.school;
+  const sampleLesson = await publishSampleLesson(backend.context, users.teacher, sessions.live);
   await attachSampleRecording(backend.context, users.teacher, sessions.ended);
-  await mediaMtx.startProcess(backend.url);
-  await synchronizeSessionMedia(backend.context, sessions.live.id);
-  const sampleLesson = publishSampleLesson(await getRtmpUrl(backend.context, users.teacher, sessions.live));
 
   return {
     ...backend,

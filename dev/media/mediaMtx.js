@@ -14,7 +14,7 @@ export function findMissingMediaPrograms() {
   return Object.keys(VERSION_FLAGS).filter((program) => spawnSync(program, [VERSION_FLAGS[program]]).error);
 }
 
-async function findFreePorts(count) {
+export async function findFreePorts(count) {
   const servers = Array.from({ length: count }, () => net.createServer().listen(0, LOOPBACK));
   await Promise.all(servers.map((server) => once(server, "listening")));
   const ports = servers.map((server) => server.address().port);
@@ -23,14 +23,15 @@ async function findFreePorts(count) {
 }
 
 /**
- * MediaMTX and the backend need each other's address: start the backend with `backendEnvironment`, then call
- * `startProcess`. Only a `publicHost` other than loopback opens the RTMP and ICE ports to the network.
+ * MediaMTX and the backend need each other's address: the backend takes `backendEnvironment`, and
+ * `startProcess` the backend's URL. Only RTMP and ICE listen on `publicHost`.
  */
 export async function prepareMediaMtx(publicHost = LOOPBACK) {
   const [apiPort, webrtcPort, rtspPort, rtmpPort, icePort] = await findFreePorts(5);
   const apiUrl = `http://${LOOPBACK}:${apiPort}`;
   let child;
   let exited;
+  process.once("exit", () => child?.kill("SIGKILL"));
 
   async function startProcess(backendUrl) {
     const settings = {

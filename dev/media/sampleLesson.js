@@ -22,18 +22,15 @@ function buildLessonArguments(extraFilters = "") {
 }
 
 /** Publishes as OBS would. The process ends when another publisher takes over or the class ends. */
-export function publishSampleLesson(rtmpUrl) {
-  return startFfmpegProcess([...buildLessonArguments(",realtime"), "-f", "flv", rtmpUrl]);
-}
-
-export async function getRtmpUrl(context, teacher, session) {
+export async function publishSampleLesson(context, teacher, session) {
   const user = authenticateBearer(context, `Bearer ${issueToken(context, teacher.id)}`);
-  return (await getSessionMedia(context, user, session.id)).rtmpUrl;
+  const { rtmpUrl } = await getSessionMedia(context, user, session.id);
+  return startFfmpegProcess([...buildLessonArguments(",realtime"), "-f", "flv", rtmpUrl]);
 }
 
 export async function attachSampleRecording(context, teacher, session) {
   const filePath = path.join(getTemporaryDirectory(context.config), "sample-lesson.mp4");
-  const error = await startFfmpegProcess([...buildLessonArguments(), "-t", "60", "-movflags", "+faststart", filePath])
+  const error = await startFfmpegProcess([...buildLessonArguments(), "-t", "30", "-movflags", "+faststart", filePath])
     .exited;
   if (error) {
     throw error;

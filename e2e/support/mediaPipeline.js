@@ -1,20 +1,13 @@
 // The production backend as a process of its own, with MediaMTX and a live session.
 
-import { execFileSync, spawn } from "node:child_process";
-import { once } from "node:events";
-import fs from "node:fs/promises";
-import os from "node:os";
+import { execFileSync } from "node:child_process";
 import path from "node:path";
-import { createInterface } from "node:readline";
 import supertest from "supertest";
-import { getDatabasePath } from "../../backend/src/db/openDatabase.js";
 import { startFfmpegProcess } from "../../backend/src/streaming/ffmpegProcess.js";
-import { startLiveSession, startSchool } from "../../backend/test/support/school.js";
-import { createFakeClock } from "../../dev/fakes/fakeClock.js";
+import { startBackendProcess } from "../../backend/test/support/backendProcess.js";
+import { startLiveSession } from "../../backend/test/support/school.js";
 import { prepareMediaMtx } from "../../dev/media/mediaMtx.js";
 import { waitUntil } from "./mediaAnalysis.js";
-
-const SERVER_PATH = path.join(import.meta.dirname, "../../backend/src/server.js");
 
 /** Returns {id, parentId, name} for each process that has not exited. */
 export function listProcesses() {
@@ -25,40 +18,31 @@ export function listProcesses() {
     .map(([id, parentId, , command]) => ({ id: Number(id), parentId: Number(parentId), name: path.basename(command) }));
 }
 
-async function startBackendProcess(environment) {
-  const child = spawn(process.execPath, [SERVER_PATH], {
-    env: { ...process.env, ...environment },
-    stdio: ["ignore", "pipe", "inherit"],
-  });
-  const exited = once(child, "exit");
-  const logEntries = [];
-  createInterface({ input: child.stdout }).on("line", (line) => logEntries.push(JSON.parse(line)));
-  const { port } = await waitUntil(() => logEntries.find((entry) => entry.msg === "server listening"));
-  return {
-    port,
-    listChildren: () => listProcesses().filter(({ parentId }) => parentId === child.pid),
-    killProcess() {
-      child.kill("SIGKILL");
-      return exited;
-    },
-  };
+/** Publishes over RTMP, as OBS does, which replaces any earlier publisher. */
+export function publishTestPattern(
+  testContext,
+  rtmpUrl,
+  { frameSize = "320x180", toneHz = 440, hasAudio = true } = {},
+) {
+  const videoInput = `-re -f lavfi -i testsrc2=size=${frameSize}:rate=15`;
+  const audioInput = hasAudio ? ` -re -f lavfi -i sine=${toneHz}` : "";
+  const options = `${videoInput}${audioInput} -c:v libx264 -preset ultrafast -bf 2 -g 30 -threads 1 -c:a aac -f flv`;
+  testContext.after(startFfmpegProcess([...options.split(" "), rtmpUrl]).stopProcess);
 }
 
-/** Everything that it starts is stopped through `testContext.after`. */
-export async function startMediaPipeline(testContext) {
-  const dataDirectory = await fs.mkdtemp(path.join(os.tmpdir(), "frontbench-media-"));
-  const school = await startSchool(testContext, { clock: createFakeClock(Date.now()) });
+/** `school` needs a file database and a clock at the real time. `nodeFlags` go to the backend process. */
+export async function startMediaPipeline(testContext, school, { nodeFlags } = {}) {
   const session = await startLiveSession(school);
-  await school.server.database.connection.backup(getDatabasePath(dataDirectory));
-
   const mediaMtx = await prepareMediaMtx();
-  const environment = { SIGNING_SECRET: "s".repeat(32), DATA_DIRECTORY: dataDirectory, ...mediaMtx.backendEnvironment };
-  let backend = await startBackendProcess({ ...environment, PORT: "0" });
-  const url = `http://127.0.0.1:${backend.port}`;
-  testContext.after(async () => {
-    await Promise.all([backend.killProcess(), mediaMtx.stopProcess()]);
-    await fs.rm(dataDirectory, { recursive: true, force: true, maxRetries: 3 });
-  });
+  testContext.after(mediaMtx.stopProcess);
+  const startOnPort = (port) =>
+    startBackendProcess(testContext, school.server, {
+      environment: { ...mediaMtx.backendEnvironment, PORT: String(port) },
+      nodeFlags,
+    });
+  let backend = await startOnPort(0);
+  const { url } = backend;
+  const listBackendChildren = () => listProcesses().filter(({ parentId }) => parentId === backend.childProcess.pid);
 
   async function requestAsTeacher(method, subpath) {
     const request = supertest(url)[method](`/sessions/${session.id}${subpath}`);
@@ -75,21 +59,19 @@ export async function startMediaPipeline(testContext) {
   const { hlsUrl, rtmpUrl } = await requestAsTeacher("get", "/media");
 
   return {
+    session,
     hlsUrl: url + hlsUrl,
+    getBackend: () => backend,
+    listBackendChildren,
     startMediaMtx,
     killMediaMtx: mediaMtx.stopProcess,
-    killBackend: () => backend.killProcess(),
-    listBackendChildren: () => backend.listChildren(),
+    killEncoder: () => process.kill(listBackendChildren().find(({ name }) => name === "ffmpeg").id, "SIGKILL"),
+    killBackend: () => backend.stopProcess("SIGKILL"),
     async startBackend() {
-      backend = await startBackendProcess({ ...environment, PORT: String(backend.port) });
+      backend = await startOnPort(backend.port);
       await requestAsTeacher("get", "/media");
     },
-    /** Publishes a test pattern over RTMP, which replaces any earlier publisher. */
-    publishTestPattern({ frameSize = "320x180", hasAudio = true } = {}) {
-      const inputs = `-re -f lavfi -i testsrc2=size=${frameSize}:rate=15${hasAudio ? " -re -f lavfi -i sine=440" : ""}`;
-      const options = `${inputs} -c:v libx264 -preset ultrafast -tune zerolatency -g 30 -c:a aac -f flv`;
-      testContext.after(startFfmpegProcess([...options.split(" "), rtmpUrl]).stopProcess);
-    },
+    publishTestPattern: (options) => publishTestPattern(testContext, rtmpUrl, options),
     /** Resolves with the URL of the recording. */
     async endClass() {
       await requestAsTeacher("post", "/end");

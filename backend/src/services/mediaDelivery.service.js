@@ -14,7 +14,7 @@ import {
 import { assertSessionStatus, getVisibleSession } from "./sessionAccess.service.js";
 
 function createAccessError(message) {
-  return new ApiError(403, "MEDIA_ACCESS_DENIED", message);
+  return new ApiError(403, "FORBIDDEN", message);
 }
 
 function throwMediaServerError(error) {

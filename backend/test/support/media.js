@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import fs from "node:fs/promises";
 import path from "node:path";
 import { setImmediate } from "node:timers/promises";
+import { synchronizeSessionMedia } from "../../src/services/media.service.js";
 import { createFakeFfmpeg } from "../fakes/fakeFfmpeg.js";
 import { createFakeMediaServer } from "../fakes/fakeMediaServer.js";
 import { startLiveClass } from "./liveClass.js";
@@ -13,15 +14,17 @@ export function buildSdpOffer(kinds) {
   return ["v=0", ...kinds.map((kind) => `m=${kind} 9 UDP/TLS/RTP/SAVPF 96`), ""].join("\r\n");
 }
 
-/** startLiveClass with a fake MediaMTX and a fake FFmpeg. Nobody publishes yet. */
-export async function startVideoClass(testContext, overrides) {
-  const mediaServer = createFakeMediaServer();
+/** Returns the overrides of startSchool for a fake MediaMTX and a fake FFmpeg. */
+export function createMediaOverrides() {
   const ffmpeg = createFakeFfmpeg();
-  const liveClass = await startLiveClass(testContext, { mediaServer, startFfmpeg: ffmpeg.startFfmpeg, ...overrides });
-  const { server, session, teacher, student, teacherClient, studentClient } = liveClass;
+  return { mediaServer: createFakeMediaServer(), ffmpeg, startFfmpeg: ffmpeg.startFfmpeg };
+}
+
+/** Drives the stream of a live `session` in a school that was started with createMediaOverrides. */
+export function createStreamControls({ server, teacher, student }, session) {
   const mediaPath = `/sessions/${session.id}/media`;
   const getMedia = async (user = student) => (await user.api.get(mediaPath).expect(200)).body;
-  const getEncoder = () => ffmpeg.findProcess("-f segment");
+  const getEncoder = () => server.ffmpeg.findProcess(`segments/${session.id}`);
   const encodedSecondsByEncoder = new Map();
   let segmentCount = 0;
 
@@ -46,30 +49,43 @@ export async function startVideoClass(testContext, overrides) {
   }
 
   return {
-    ...liveClass,
-    mediaServer,
-    ffmpeg,
     getMedia,
     getEncoder,
     sendOffer,
-    async publishFromPhone(kinds = ["audio", "video"]) {
-      await sendOffer(teacher, "whip", buildSdpOffer(kinds)).expect(201);
-      await server.runJobs();
+    async publishFromPhone() {
+      await sendOffer(teacher, "whip", buildSdpOffer(["audio", "video"])).expect(201);
+      await synchronizeSessionMedia(server.context);
     },
     async publishFromLaptop() {
-      mediaServer.publishersByPath.set(`${session.id}/teacher`, {
-        id: randomUUID(),
-        isWebRtc: false,
-        hasVideo: true,
-        hasAudio: true,
-      });
-      await server.runJobs();
+      const { rtmpUrl } = await getMedia(teacher);
+      const publisher = { id: randomUUID(), isWebRtc: false, hasVideo: true, hasAudio: true };
+      server.mediaServer.publishersByPath.set(new URL(rtmpUrl).pathname.slice(1), publisher);
+      await synchronizeSessionMedia(server.context);
     },
     async encodeSegments(count) {
       for (let index = 0; index < count; index += 1) {
         await encodeSegment();
       }
+      await synchronizeSessionMedia(server.context);
     },
+    /** Resolves with the body that MediaMTX sends to its hook when the teacher publishes over RTMP. */
+    async getRtmpConnection() {
+      const { pathname, search } = new URL((await getMedia(teacher)).rtmpUrl);
+      return { action: "publish", path: pathname.slice(1), query: search.slice(1) };
+    },
+    endClass: () => teacher.api.post(`/sessions/${session.id}/end`).expect(200),
+  };
+}
+
+/** startLiveClass with a fake MediaMTX and a fake FFmpeg. Nobody publishes yet. */
+export async function startVideoClass(testContext, overrides) {
+  const mediaOverrides = createMediaOverrides();
+  const liveClass = await startLiveClass(testContext, { ...mediaOverrides, ...overrides });
+  const { session, teacherClient, studentClient } = liveClass;
+  return {
+    ...liveClass,
+    ...mediaOverrides,
+    ...createStreamControls(liveClass, session),
     /** Raises the first student's hand, invites and accepts. Resolves with {handRaiseId}. */
     async unmuteStudent(questionText) {
       const hand = await studentClient.raiseHand(questionText);
@@ -77,6 +93,5 @@ export async function startVideoClass(testContext, overrides) {
       await studentClient.sendEvent("hand:accept", hand);
       return hand;
     },
-    endClass: () => teacher.api.post(`/sessions/${session.id}/end`).expect(200),
   };
 }

@@ -10,7 +10,9 @@ import { BroadcastControls } from "./BroadcastControls.js";
 import { LaptopSheet } from "./LaptopSheet.js";
 import { VideoNotice } from "./VideoNotice.js";
 
-const WINDOW_HEIGHT_FRACTION = 0.27;
+const PREVIEW_HEIGHT_FRACTION = 0.4;
+// The hand queue needs the rest of the window.
+const LIVE_HEIGHT_FRACTION = 0.24;
 const MIN_STAGE_HEIGHT = 144;
 const STATUS_TONES = {
   preview: "neutral",
@@ -87,9 +89,10 @@ export function TeacherVideo({ sessionId, isLive }) {
       />
     );
   }
+  const height = Math.max(MIN_STAGE_HEIGHT, window.height * (isLive ? LIVE_HEIGHT_FRACTION : PREVIEW_HEIGHT_FRACTION));
   return (
     <View>
-      <View style={[styles.stage, { height: Math.max(MIN_STAGE_HEIGHT, window.height * WINDOW_HEIGHT_FRACTION) }]}>
+      <View style={[styles.stage, { height }]}>
         <CameraPreview broadcast={broadcast} />
         <BroadcastControls broadcast={broadcast} onOpenLaptopSetup={() => setIsLaptopSheetOpen(true)} />
       </View>
