@@ -1,18 +1,15 @@
 // A preview reads the file and stores nothing, so these routes have no service.
 
-import { isValidMarks, isValidNegativeMarks } from "@frontbench/shared/tests.js";
 import { z } from "zod";
 import { writeQuestionTemplate } from "../importers/questions/questionTemplate.js";
 import { readQuestions } from "../importers/questions/readQuestions.js";
 import { requireRole } from "../middleware/authentication.js";
 import { receiveImportFile } from "../middleware/multipart.js";
+import { marksSchema, negativeMarksSchema } from "./tests.routes.js";
 
 const defaultsSchema = z.object({
-  defaultMarks: z.coerce.number().refine(isValidMarks, "expected valid marks for one question").default(1),
-  defaultNegative: z.coerce
-    .number()
-    .refine(isValidNegativeMarks, "expected valid negative marks for one question")
-    .default(0),
+  defaultMarks: z.coerce.number().pipe(marksSchema).default(1),
+  defaultNegative: z.coerce.number().pipe(negativeMarksSchema).default(0),
 });
 
 export function registerQuestionImportRoutes(router) {

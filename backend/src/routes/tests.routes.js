@@ -1,5 +1,5 @@
 import { LIMITS } from "@frontbench/shared/limits.js";
-import { TEST_LIMITS, validateQuestion } from "@frontbench/shared/tests.js";
+import { isValidMarks, isValidNegativeMarks, TEST_LIMITS, validateQuestion } from "@frontbench/shared/tests.js";
 import { z } from "zod";
 import { requireRole } from "../middleware/authentication.js";
 import { runRequestOnce } from "../middleware/idempotency.js";
@@ -14,6 +14,11 @@ import {
 } from "../schemas.js";
 import { copyTest, createTest, deleteTest, publishTest, updateTest } from "../services/testAuthoring.service.js";
 import { getTest, listTests } from "../services/tests.service.js";
+
+export const marksSchema = z.number().refine(isValidMarks, "expected valid marks for one question");
+export const negativeMarksSchema = z
+  .number()
+  .refine(isValidNegativeMarks, "expected valid negative marks for one question");
 
 const questionSchema = z
   .object({
@@ -40,6 +45,8 @@ const testFieldsSchema = z.object({
   opensAt: timestampSchema,
   closesAt: timestampSchema,
   durationMin: z.int().min(1).max(TEST_LIMITS.durationMin),
+  defaultMarks: marksSchema.optional(),
+  defaultNegative: negativeMarksSchema.optional(),
   questions: z.array(questionSchema).max(LIMITS.questionsPerTest),
 });
 const newTestSchema = testFieldsSchema.extend({ published: z.boolean().default(false) });

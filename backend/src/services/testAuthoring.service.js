@@ -10,8 +10,10 @@ import {
   insertTest,
   markTestPublished,
   replaceQuestions,
+  selectDefaultMarks,
   selectQuestionImageBatchIds,
   selectQuestions,
+  updateDefaultMarks,
   updateTestSettings,
 } from "../db/queries/tests.queries.js";
 import { ApiError, createFieldError } from "../errors.js";
@@ -49,6 +51,14 @@ function insertDraft({ database, clock }, settings, questionRows) {
   insertTest(database, draft);
   replaceQuestions(database, draft.id, questionRows);
   return draft;
+}
+
+function storeDefaultMarks({ database }, testId, { defaultMarks, defaultNegative }) {
+  const convertMarks = (marks) => (marks === undefined ? null : toHundredths(marks));
+  updateDefaultMarks(database, testId, {
+    marksHundredths: convertMarks(defaultMarks),
+    negativeHundredths: convertMarks(defaultNegative),
+  });
 }
 
 function notifyTestBatch(context, test, type) {
@@ -98,6 +108,11 @@ export function createTest(context, user, { published, questions, ...settings })
   assertClosesAfterOpening(settings);
   return context.database.runInTransaction(() => {
     const draft = insertDraft(context, settings, buildQuestionRows(context, user, questions));
+    storeDefaultMarks(context, draft.id, {
+      defaultMarks: questions[0]?.marks,
+      defaultNegative: questions[0]?.negative,
+      ...settings,
+    });
     if (published) {
       assertHasQuestions(questions.length, 400);
       publishDraft(context, draft);
@@ -122,6 +137,7 @@ export function updateTest(context, user, testId, changes) {
   }
   context.database.runInTransaction(() => {
     updateTestSettings(context.database, updatedTest);
+    storeDefaultMarks(context, testId, settings);
     if (questions) {
       replaceQuestions(context.database, testId, buildQuestionRows(context, user, questions));
     }
@@ -150,8 +166,11 @@ export function copyTest(context, user, testId, { batchId }) {
   const sourceTest = getManagedTest(context, user, testId);
   assertCanManageBatch(context, user, batchId);
   const questionRows = selectQuestions(database, testId).map((question) => ({ ...question, id: randomUUID() }));
-  const draft = database.runInTransaction(() => insertDraft(context, { ...sourceTest, batchId }, questionRows));
-  return getTest(context, user, draft.id);
+  return database.runInTransaction(() => {
+    const draft = insertDraft(context, { ...sourceTest, batchId }, questionRows);
+    updateDefaultMarks(database, draft.id, selectDefaultMarks(database, testId));
+    return getTest(context, user, draft.id);
+  });
 }
 
 /** A test can be deleted for as long as its questions can change. */

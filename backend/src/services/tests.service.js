@@ -3,8 +3,10 @@
 import { calculatePercent, fromHundredths } from "@frontbench/shared/scoring.js";
 import { getTestStatus } from "@frontbench/shared/tests.js";
 import { toTimestamp } from "@frontbench/shared/time.js";
+import { findExtraTimeMin } from "../db/queries/attempts.queries.js";
 import {
   findAttemptSummary,
+  selectDefaultMarks,
   selectMarkingScheme,
   selectParticipationCounts,
   selectPendingTests,
@@ -91,15 +93,25 @@ function getMarkingScheme({ database }, testId) {
 
 export function getTest(context, user, testId, { studentId } = {}) {
   const test = getVisibleTest(context, user, testId);
+  const attemptOwnerId = resolveOptionalStudentId(context, user, studentId);
   const overview = {
-    ...serializeTestForUser(context, user, test, resolveOptionalStudentId(context, user, studentId)),
+    ...serializeTestForUser(context, user, test, attemptOwnerId),
     markingScheme: getMarkingScheme(context, testId),
   };
   if (!isStaff(user)) {
-    return overview;
+    return {
+      ...overview,
+      extraTimeMin: attemptOwnerId ? findExtraTimeMin(context.database, testId, attemptOwnerId) : 0,
+    };
   }
   const questions = selectQuestions(context.database, testId);
-  return { ...overview, questions: questions.map((question) => serializeQuestionWithAnswerKey(context, question)) };
+  const defaults = selectDefaultMarks(context.database, testId);
+  return {
+    ...overview,
+    defaultMarks: fromHundredths(defaults.marksHundredths),
+    defaultNegative: fromHundredths(defaults.negativeHundredths),
+    questions: questions.map((question) => serializeQuestionWithAnswerKey(context, question)),
+  };
 }
 
 export function listTests(context, user, { studentId, batchId, period, cursor, limit }) {

@@ -6,6 +6,8 @@ CREATE TABLE tests (
   opens_at INTEGER NOT NULL,
   closes_at INTEGER NOT NULL,
   duration_min INTEGER NOT NULL,
+  default_marks_hundredths INTEGER NOT NULL DEFAULT 100, -- what the editor gives a new question
+  default_negative_hundredths INTEGER NOT NULL DEFAULT 0,
   published INTEGER NOT NULL DEFAULT 0,
   question_count INTEGER NOT NULL DEFAULT 0,
   total_marks_hundredths INTEGER NOT NULL DEFAULT 0,

@@ -35,6 +35,24 @@ export function updateTestSettings(database, test) {
   );
 }
 
+/** A null value keeps the stored one. */
+export function updateDefaultMarks(database, testId, { marksHundredths, negativeHundredths }) {
+  database.runStatement(
+    `UPDATE tests SET default_marks_hundredths = coalesce(:marksHundredths, default_marks_hundredths),
+       default_negative_hundredths = coalesce(:negativeHundredths, default_negative_hundredths)
+     WHERE id = :testId`,
+    { testId, marksHundredths, negativeHundredths },
+  );
+}
+
+export function selectDefaultMarks(database, testId) {
+  return database.getRow(
+    `SELECT default_marks_hundredths AS marksHundredths, default_negative_hundredths AS negativeHundredths
+     FROM tests WHERE id = ?`,
+    testId,
+  );
+}
+
 export function markTestPublished(database, testId) {
   database.runStatement("UPDATE tests SET published = 1 WHERE id = ?", testId);
 }

@@ -1,1 +1,1 @@
-export { HomeScreen as default } from "../../../src/components/home/HomeScreen.js";
+export { TeacherTestsScreen as default } from "../../../src/components/testEditor/TeacherTestsScreen.js";

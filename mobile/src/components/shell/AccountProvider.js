@@ -9,6 +9,7 @@ import { useOutboxProcessing } from "../../hooks/useOutboxProcessing.js";
 import { useProfileSynchronization } from "../../hooks/useProfileSynchronization.js";
 import { usePushNotifications } from "../../hooks/usePushNotifications.js";
 import { useSocketConnection } from "../../hooks/useSocketConnection.js";
+import { useTestDraftsStore } from "../../hooks/useTestDraft.js";
 import { createAccount } from "../../services/account.js";
 
 /** Work that continues on every screen. It is a leaf, so that its state changes render nothing else. */
@@ -20,6 +21,7 @@ function BackgroundTasks() {
   useDraftRecovery();
   useChatEvents();
   usePushNotifications();
+  useTestDraftsStore();
   return null;
 }
 

@@ -1,0 +1,87 @@
+import { pressButton } from "../support/preview.js";
+
+const PASTED_TABLE = [
+  "Question,A,B,C,D,Answer,Difficulty",
+  "What is the SI unit of force?,joule,newton,watt,pascal,B,easy",
+  "Which numbers are prime?,11,12,13,14,A;C,easy",
+  "What is 1 + 1?,2,4,6,8,2,easy",
+  "If x = 3, what is 2x?,3,5,6,9,C,easy",
+].join("\n");
+
+async function checkPastedQuestions({ page, t }) {
+  await page.getByLabel(t("questionImport.paste"), { exact: true }).fill(PASTED_TABLE);
+  await pressButton(page, t("questionImport.checkText"));
+  await page.getByText(t("questionErrors.EXTRA_CELLS")).waitFor();
+}
+
+async function addUnfinishedQuestion({ page, t }) {
+  await pressButton(page, t("testEditor.addQuestion"));
+  await page.getByLabel(t("testEditor.fields.text"), { exact: true }).fill("What is tan 45°?");
+  await pressButton(page, t("common.back"));
+}
+
+function defineEditorScreen(name, { testKey = "draft", screenPath = "", prepare } = {}) {
+  return {
+    name,
+    login: "teacher",
+    getPath: (school) => `/tests/${school.tests[testKey].id}/edit${screenPath}`,
+    prepare,
+  };
+}
+
+export const SCREENS = [
+  { name: "list", login: "teacher", getPath: () => "/teacher/tests" },
+  {
+    name: "list-unsaved",
+    login: "teacher",
+    getPath: () => "/teacher/tests",
+    async prepare({ page, t }) {
+      await pressButton(page, t("testEditor.newTest"));
+      await page.getByLabel(t("testEditor.fields.title"), { exact: true }).fill("Magnetism");
+      await pressButton(page, t("common.back"));
+    },
+  },
+  { name: "new", login: "teacher", getPath: () => "/tests/new" },
+  defineEditorScreen("details", { screenPath: "/details" }),
+  defineEditorScreen("editor"),
+  defineEditorScreen("editor-unfinished", {
+    async prepare({ page, t }) {
+      await addUnfinishedQuestion({ page, t });
+      await pressButton(page, t("testEditor.publish"));
+    },
+  }),
+  { name: "editor-closed", login: "teacher", getPath: (school) => `/tests/${school.tests.closed.at(-1).id}/edit` },
+  defineEditorScreen("move", {
+    prepare: ({ page, t }) => pressButton(page, t("testEditor.questionActions", { number: 2 })),
+  }),
+  defineEditorScreen("copy", {
+    async prepare({ page, t }) {
+      await pressButton(page, t("testEditor.testActions"));
+      await pressButton(page, t("testEditor.copyToBatch"));
+    },
+  }),
+  defineEditorScreen("question", { screenPath: "/question?questionIndex=0" }),
+  defineEditorScreen("question-photo", { testKey: "open", screenPath: "/question?questionIndex=0" }),
+  defineEditorScreen("question-errors", {
+    screenPath: "/question?questionIndex=5",
+    prepare: ({ page, t }) => pressButton(page, t("testEditor.addNextQuestion")),
+  }),
+  defineEditorScreen("question-marks", {
+    screenPath: "/question?questionIndex=5",
+    prepare: ({ page, t }) => page.getByText(t("testEditor.topicHint")).scrollIntoViewIfNeeded(),
+  }),
+  defineEditorScreen("preview", { testKey: "open", screenPath: "/preview" }),
+  defineEditorScreen("preview-answer", {
+    screenPath: "/preview?questionIndex=4",
+    prepare: ({ page, t }) => pressButton(page, t("testEditor.showAnswers")),
+  }),
+  defineEditorScreen("import", { screenPath: "/import" }),
+  defineEditorScreen("import-errors", { screenPath: "/import", prepare: checkPastedQuestions }),
+  defineEditorScreen("import-ready", {
+    screenPath: "/import",
+    async prepare({ page, t }) {
+      await checkPastedQuestions({ page, t });
+      await page.getByRole("radio").first().click();
+    },
+  }),
+];

@@ -1,0 +1,1 @@
+export { TestDetailsScreen as default } from "../../../../../src/components/testEditor/TestDetailsScreen.js";

@@ -1,0 +1,1 @@
+export { QuestionImportScreen as default } from "../../../../../src/components/questionImport/QuestionImportScreen.js";

@@ -1,0 +1,1 @@
+export { TestEditorScreen as default } from "../../../../../src/components/testEditor/TestEditorScreen.js";

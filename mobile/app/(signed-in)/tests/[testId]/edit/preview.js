@@ -1,0 +1,1 @@
+export { TestPreviewScreen as default } from "../../../../../src/components/testEditor/TestPreviewScreen.js";

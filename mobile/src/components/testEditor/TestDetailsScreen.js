@@ -1,0 +1,125 @@
+import { LIMITS } from "@frontbench/shared/limits.js";
+import { TEST_LIMITS } from "@frontbench/shared/tests.js";
+import { DAY_MS, HOUR_MS, MINUTE_MS } from "@frontbench/shared/time.js";
+import { router } from "expo-router";
+import { useWatch } from "react-hook-form";
+import { useApp } from "../../hooks/useApp.js";
+import { useBatches } from "../../hooks/useBatches.js";
+import { useFormChanges } from "../../hooks/useFormChanges.js";
+import { useRequestForm } from "../../hooks/useRequestForm.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
+import { findDetailViolations } from "../../services/testDetailRules.js";
+import { Banner, navigateBack, QueryBoundary } from "../base/index.js";
+import { ChoiceField, DateTimeField, FormScreen, TextField } from "../forms/index.js";
+import { DefaultMarksFields } from "./DefaultMarksFields.js";
+import { TestDraftBoundary } from "./TestDraftBoundary.js";
+
+/** A new test opens at the next full hour and stays open for a day. */
+function getInitialDetails({ questions, ...details }, currentTime) {
+  const opensAt = details.opensAt ?? new Date(currentTime + HOUR_MS).setMinutes(0, 0, 0);
+  return { ...details, opensAt, closesAt: details.closesAt ?? opensAt + DAY_MS };
+}
+
+function TestDetailsForm({ draft, onDone, ...screenProps }) {
+  const { t, formatDuration } = useTranslation();
+  const { serverClock } = useApp();
+  const batches = useBatches();
+  const form = useRequestForm({
+    defaultValues: getInitialDetails(draft.values, serverClock.getTime()),
+    sendRequest: onDone,
+  });
+  const { batchId, subject, opensAt, closesAt, durationMin } = useWatch({ control: form.control });
+  const getSubjects = (id) => batches.items.find((batch) => batch.id === id)?.subjects ?? [];
+
+  useFormChanges(form, (details, previousDetails) => {
+    // The form's untouched fields may be older than the server's test, so they are stored only for a new test.
+    const entries = Object.entries(details).filter(([field, value]) => !draft.test || value !== previousDetails[field]);
+    draft.updateValues(Object.fromEntries(entries));
+    if (details.batchId !== previousDetails.batchId && !getSubjects(details.batchId).includes(details.subject)) {
+      form.setValue("subject", null);
+    }
+  });
+
+  function getFieldProps(name) {
+    function validate(_value, details) {
+      const violation = findDetailViolations(details).find(({ field }) => field === name);
+      return violation && t(violation.textKey, TEST_LIMITS);
+    }
+    return { form, name, validate, label: t(`testEditor.fields.${name}`) };
+  }
+
+  const isEditable = (field) => !draft.lockCodesByField[field];
+  const subjects = [...new Set([...getSubjects(batchId), subject])].filter(Boolean);
+  const windowMs = closesAt - opensAt;
+  const isWindowTooShort = windowMs > 0 && windowMs < Number(durationMin) * MINUTE_MS;
+  return (
+    <FormScreen form={form} confirmsDiscard={false} {...screenProps}>
+      {!isEditable("questions") && (
+        <Banner
+          icon="lock-closed-outline"
+          text={t(`testEditor.locks.${isEditable("closesAt") ? "started" : "closed"}`)}
+        />
+      )}
+      <TextField
+        {...getFieldProps("title")}
+        placeholder={t("testEditor.titleExample")}
+        maxLength={LIMITS.titleLength}
+      />
+      {isEditable("batchId") && (
+        <QueryBoundary query={batches}>
+          {() => (
+            <ChoiceField
+              {...getFieldProps("batchId")}
+              options={batches.options}
+              hint={batches.items.length === 0 ? t("testEditor.noBatches") : null}
+            />
+          )}
+        </QueryBoundary>
+      )}
+      {isEditable("subject") && subjects.length > 0 && (
+        <ChoiceField {...getFieldProps("subject")} options={subjects.map((value) => ({ value, label: value }))} />
+      )}
+      {isEditable("opensAt") && <DateTimeField {...getFieldProps("opensAt")} />}
+      {isEditable("closesAt") && <DateTimeField {...getFieldProps("closesAt")} hint={t("testEditor.closesHint")} />}
+      {isEditable("durationMin") && (
+        <TextField {...getFieldProps("durationMin")} keyboardType="number-pad" selectTextOnFocus />
+      )}
+      {isWindowTooShort && (
+        <Banner tone="warning" text={t("testEditor.windowTooShort", { duration: formatDuration(windowMs) })} />
+      )}
+      {isEditable("questions") && <DefaultMarksFields draft={draft} getFieldProps={getFieldProps} />}
+    </FormScreen>
+  );
+}
+
+export function NewTestScreen() {
+  const { t } = useTranslation();
+  return (
+    <TestDraftBoundary>
+      {(draft) => (
+        <TestDetailsForm
+          draft={draft}
+          title={t("testEditor.newTest")}
+          submitLabel={t("testEditor.continueToQuestions")}
+          onDone={() => router.replace(draft.editorPath)}
+        />
+      )}
+    </TestDraftBoundary>
+  );
+}
+
+export function TestDetailsScreen() {
+  const { t } = useTranslation();
+  return (
+    <TestDraftBoundary>
+      {(draft) => (
+        <TestDetailsForm
+          draft={draft}
+          title={t("testEditor.details")}
+          submitLabel={t("common.done")}
+          onDone={navigateBack}
+        />
+      )}
+    </TestDraftBoundary>
+  );
+}
