@@ -9,7 +9,7 @@ export const DAY_COUNTS_BY_PERIOD = Object.freeze({ all: null, month: 30, quarte
 
 /** A topic is called strong or weak only with at least this many questions behind it. */
 export const MIN_TOPIC_QUESTION_COUNT = 3;
-const MIN_STRONG_TOPIC_PERCENT = 70;
+const MIN_STRONG_PERCENT = 70;
 const MAX_LISTED_TOPIC_COUNT = 5;
 
 const MAX_TREND_WINDOW_SIZE = 3;
@@ -85,6 +85,11 @@ export function listAttentionReasons(percents) {
   return reasons;
 }
 
+/** `rightPercent` is the share of right answers in a topic or to a question. */
+export function isStrongPercent(rightPercent) {
+  return rightPercent >= MIN_STRONG_PERCENT;
+}
+
 /**
  * Splits `topicTotals` ({subject, topic, questionCount, answerCount, rightCount}) into the strongest topics, best
  * first, and the weakest, worst first. No topic is in both lists. `answerCount` is questions times students.
@@ -101,11 +106,11 @@ export function rankTopics(topicTotals) {
     }));
   return {
     strongestTopics: topics
-      .filter(({ percent }) => percent >= MIN_STRONG_TOPIC_PERCENT)
+      .filter(({ percent }) => isStrongPercent(percent))
       .sort((first, second) => second.percent - first.percent || second.questionCount - first.questionCount)
       .slice(0, MAX_LISTED_TOPIC_COUNT),
     weakestTopics: topics
-      .filter(({ percent }) => percent < MIN_STRONG_TOPIC_PERCENT)
+      .filter(({ percent }) => !isStrongPercent(percent))
       .sort((first, second) => first.percent - second.percent || second.questionCount - first.questionCount)
       .slice(0, MAX_LISTED_TOPIC_COUNT),
   };

@@ -133,8 +133,8 @@ test("batch performance names the students with falling scores or missed tests",
   assert.deepEqual(
     studentsNeedingAttention.map(({ studentName, reasons }) => [studentName, reasons]),
     [
-      ["Aarav Sharma", [{ type: "falling", change: -33.3, testCount: 1 }]],
       ["Kabir Khan", [{ type: "missed", missedCount: 2, testCount: 2 }]],
+      ["Aarav Sharma", [{ type: "falling", change: -33.3, testCount: 1 }]],
     ],
   );
 });

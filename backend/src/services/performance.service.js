@@ -85,7 +85,7 @@ export function listMissedQuestions(context, user, studentId, query) {
   return buildPage(rows, { limit: query.limit, sortField: "closesAt" }, (row) => serializeMissedQuestion(context, row));
 }
 
-/** Judges each current student on the last tests of `tests`. Students with the most reasons come first. */
+/** Judges each current student on the last tests of `tests`. The lowest average comes first. */
 function listStudentsNeedingAttention({ database }, batchId, tests) {
   const testIds = tests.slice(-ATTENTION_TEST_COUNT).map((test) => test.testId);
   const studentsById = new Map();
@@ -98,13 +98,11 @@ function listStudentsNeedingAttention({ database }, batchId, tests) {
     .map(({ studentId, studentName, percents }) => ({
       studentId,
       studentName,
+      averagePercent: summarizePercents(percents).averagePercent,
       reasons: listAttentionReasons(percents),
     }))
     .filter(({ reasons }) => reasons.length > 0)
-    .sort(
-      (first, second) =>
-        second.reasons.length - first.reasons.length || first.studentName.localeCompare(second.studentName),
-    );
+    .sort((first, second) => (first.averagePercent ?? 0) - (second.averagePercent ?? 0));
 }
 
 export function getBatchPerformance(context, user, batchId, query) {

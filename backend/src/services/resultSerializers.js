@@ -9,7 +9,7 @@ import {
 import { toTimestamp } from "@frontbench/shared/time.js";
 import { createFileUrl } from "../storage/signedUrls.js";
 
-/** Returns null for a missed test, whose `scoreHundredths` is null. */
+/** Returns null when `scoreHundredths` is null, as for a missed test. */
 export function calculateScorePercent(scoreHundredths, totalMarksHundredths) {
   return scoreHundredths === null ? null : calculatePercent(scoreHundredths, totalMarksHundredths);
 }
@@ -29,6 +29,7 @@ export function serializeTestSummary(row) {
       ? calculatePercent(scoreSumHundredths, attemptCount * totalMarksHundredths)
       : null,
     topScore: fromHundredths(row.topScoreHundredths),
+    topPercent: calculateScorePercent(row.topScoreHundredths, totalMarksHundredths),
   };
 }
 

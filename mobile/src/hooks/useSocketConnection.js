@@ -4,6 +4,8 @@ import { useAppStateChange } from "./useAppStateChange.js";
 import { useIsOnline } from "./useIsOnline.js";
 import { useSocketEvent } from "./useSocketEvent.js";
 
+const RESULT_PATH_PATTERN = /^\/(home|tests|students)|\/(result|performance)$/;
+
 /** Keeps the account's socket open while the phone is online, and resynchronizes by REST after every connect. */
 export function useSocketConnection() {
   const { socketClient, queryClient } = useAccount();
@@ -11,7 +13,12 @@ export function useSocketConnection() {
 
   useSocketEvent("connection:open", () => queryClient.invalidateQueries());
   useSocketEvent("session:status", () =>
-    queryClient.invalidateQueries({ predicate: ({ queryKey: [path] }) => path === "/home" || path.startsWith("/sessions") }),
+    queryClient.invalidateQueries({
+      predicate: ({ queryKey: [path] }) => path === "/home" || path.startsWith("/sessions"),
+    }),
+  );
+  useSocketEvent("test:results", () =>
+    queryClient.invalidateQueries({ predicate: ({ queryKey: [path] }) => RESULT_PATH_PATTERN.test(path) }),
   );
 
   useEffect(() => {

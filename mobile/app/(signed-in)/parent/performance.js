@@ -1,1 +1,1 @@
-export { HomeScreen as default } from "../../../src/components/home/HomeScreen.js";
+export { PerformanceScreen as default } from "../../../src/components/performance/PerformanceScreen.js";

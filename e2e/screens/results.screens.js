@@ -1,0 +1,95 @@
+import { startAttempt, submitAttempt } from "../../backend/src/services/attempts.service.js";
+import { pressButton } from "../support/preview.js";
+
+const getLatestTest = (school) => school.tests.closed.at(-1);
+
+const RESULT = { login: "student", getPath: (school) => `/attempts/${school.attempts.at(-1).id}/result` };
+const REVIEW = { login: "student", getPath: (school) => `/attempts/${school.attempts.at(-1).id}/review` };
+const PERFORMANCE = { login: "student", getPath: () => "/student/performance" };
+const ANALYSIS = { login: "teacher", getPath: (school) => `/tests/${getLatestTest(school).id}/analysis` };
+const BATCH = { login: "teacher", getPath: () => "/batch-performance" };
+
+function selectChip(page, name) {
+  return page.getByRole("radio", { name }).click();
+}
+
+function scrollToText(page, text) {
+  return page
+    .getByText(text)
+    .first()
+    .evaluate((element) => element.scrollIntoView());
+}
+
+async function submitOpenTest({ page, preview: { backend, school } }) {
+  const { classmate } = school.users;
+  const { id: testId, title, questions } = school.tests.open;
+  const answers = Object.fromEntries(questions.slice(3).map(({ id, correct }) => [id, correct]));
+  submitAttempt(backend.context, classmate, startAttempt(backend.context, classmate, testId).id, { answers });
+  await page.reload();
+  await page.getByRole("button", { name: `${title}:` }).click();
+}
+
+async function previewRegrade({ page, t }) {
+  await page.getByRole("radio", { checked: false }).first().click();
+  await scrollToText(page, t("regrade.answerKey"));
+}
+
+export const SCREENS = [
+  { name: "result", ...RESULT },
+  {
+    name: "result-regraded",
+    login: "parent",
+    getPath: (school) => `/attempts/${school.attempts.at(-2).id}/result`,
+    prepare: ({ page, t }) => scrollToText(page, t("result.tieRule")),
+  },
+  { name: "result-before-close", ...PERFORMANCE, login: "classmate", prepare: submitOpenTest },
+  { name: "review", ...REVIEW, prepare: ({ page, t }) => selectChip(page, t("outcomes.wrong")) },
+  { name: "performance", ...PERFORMANCE },
+  { name: "performance-empty", ...PERFORMANCE, login: "newStudent" },
+  { name: "performance-parent", login: "parent", getPath: () => "/parent/performance" },
+  {
+    name: "performance-rank",
+    ...PERFORMANCE,
+    async prepare({ page, t }) {
+      await selectChip(page, t("performance.rank"));
+      await pressButton(page, t("chart.showTable"));
+      await scrollToText(page, t("performance.revise"));
+    },
+  },
+  { name: "performance-topics", ...PERFORMANCE, prepare: ({ page, t }) => scrollToText(page, t("chart.showTable")) },
+  { name: "performance-list", ...PERFORMANCE, prepare: ({ page, t }) => scrollToText(page, t("performance.results")) },
+  { name: "performance-filter", ...PERFORMANCE, prepare: ({ page, t }) => pressButton(page, t("performance.filter")) },
+  {
+    name: "performance-filtered",
+    ...PERFORMANCE,
+    async prepare({ page, t }) {
+      await pressButton(page, t("performance.filter"));
+      await selectChip(page, "Physics");
+      await selectChip(page, t("periods.month"));
+      await pressButton(page, t("common.done"));
+    },
+  },
+  { name: "missed-questions", ...PERFORMANCE, prepare: ({ page, t }) => pressButton(page, t("performance.revise")) },
+  { name: "teacher-analysis", ...ANALYSIS },
+  { name: "teacher-histogram", ...ANALYSIS, prepare: ({ page, t }) => scrollToText(page, t("analysis.histogram")) },
+  {
+    name: "teacher-flag",
+    ...ANALYSIS,
+    prepare: ({ page, t }) => page.getByText(t("review.question", { number: 7 })).click(),
+  },
+  { name: "teacher-ranks", ...ANALYSIS, prepare: ({ page, t }) => selectChip(page, t("analysis.ranks")) },
+  { name: "teacher-questions", ...ANALYSIS, prepare: ({ page, t }) => selectChip(page, t("analysis.questions")) },
+  {
+    name: "teacher-regrade",
+    login: "teacher",
+    getPath: (school) =>
+      `/tests/${getLatestTest(school).id}/regrade?questionId=${getLatestTest(school).questions[6].id}`,
+    prepare: previewRegrade,
+  },
+  { name: "teacher-batch", ...BATCH },
+  {
+    name: "teacher-attention",
+    ...BATCH,
+    prepare: ({ page, t }) => scrollToText(page, t("batchPerformance.attention")),
+  },
+];

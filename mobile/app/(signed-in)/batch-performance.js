@@ -1,0 +1,1 @@
+export { BatchPerformanceScreen as default } from "../../src/components/analysis/BatchPerformanceScreen.js";

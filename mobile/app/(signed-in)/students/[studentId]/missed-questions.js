@@ -1,0 +1,1 @@
+export { MissedQuestionsScreen as default } from "../../../../src/components/performance/MissedQuestionsScreen.js";

@@ -1,0 +1,1 @@
+export { StudentPerformanceScreen as default } from "../../../../src/components/performance/PerformanceScreen.js";

@@ -1,0 +1,1 @@
+export { RegradeScreen as default } from "../../../../src/components/analysis/RegradeScreen.js";

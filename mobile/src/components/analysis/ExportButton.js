@@ -1,0 +1,17 @@
+import { useSpreadsheetSharing } from "../../hooks/useSpreadsheetSharing.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
+import { IconButton } from "../base/index.js";
+
+export function ExportButton({ path, fileName }) {
+  const { t } = useTranslation();
+  const sharing = useSpreadsheetSharing(path, fileName);
+  return (
+    <IconButton
+      icon="download-outline"
+      tone="primary"
+      label={t("analysis.export")}
+      disabled={sharing.isPending}
+      onPress={sharing.mutate}
+    />
+  );
+}

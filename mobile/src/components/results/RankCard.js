@@ -1,0 +1,48 @@
+import { SECOND_MS } from "@frontbench/shared/time.js";
+import { useEffect } from "react";
+import { useServerTime } from "../../hooks/useServerTime.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
+import { AppText, Card, FigureCard } from "../base/index.js";
+import { BarRow } from "./BarRow.js";
+
+const RANK_RETRY_INTERVAL_MS = 5 * SECOND_MS;
+
+export function RankCard({ result, ownLabel }) {
+  const { t, formatNumber } = useTranslation();
+  const bars = [
+    { label: ownLabel, marks: result.score, tone: "primary", isEmphasized: true },
+    { label: t("result.batchAverage"), marks: result.batchAverage, tone: "neutral" },
+    { label: t("result.topScore"), marks: result.topScore, tone: "tests" },
+  ];
+  return (
+    <FigureCard figure={t("result.rank", { rank: result.rank, total: result.attemptCount })}>
+      {bars.map(({ marks, ...bar }) => (
+        <BarRow key={bar.tone} value={formatNumber(marks)} fraction={marks / result.totalMarks} {...bar} />
+      ))}
+      <AppText variant="caption">{t("result.tieRule")}</AppText>
+    </FigureCard>
+  );
+}
+
+/** Says when the rank appears. From `closesAt` on, it calls `refetchResult` until the rank replaces it. */
+export function PendingRankCard({ closesAt, refetchResult }) {
+  const { t, formatDateTime } = useTranslation();
+  const hasClosed = useServerTime(SECOND_MS) >= Date.parse(closesAt);
+
+  useEffect(() => {
+    if (!hasClosed) {
+      return undefined;
+    }
+    const requestRank = () => refetchResult({ cancelRefetch: false });
+    requestRank();
+    const timer = setInterval(requestRank, RANK_RETRY_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, [hasClosed, refetchResult]);
+
+  return (
+    <Card icon="hourglass-outline" tone="tests" title={t("result.pendingTitle")}>
+      <AppText variant="title">{formatDateTime(closesAt)}</AppText>
+      <AppText variant="secondary">{t("result.pendingMessage")}</AppText>
+    </Card>
+  );
+}
