@@ -20,3 +20,11 @@ export function calculateAvailableTime({ opensAt, closesAt, durationMin, extraTi
   const startedAt = Math.max(opensAt, currentTime);
   return Math.max(0, calculateDeadline({ startedAt, durationMin, extraTimeMin, closesAt }) - startedAt);
 }
+
+/** Returns the error code that says why `attempt` cannot receive extra time, or null when it can. */
+export function findExtraTimeErrorCode({ submittedAt, isAutoSubmitted, deadlineAt }, closesAt) {
+  if (submittedAt !== null && !isAutoSubmitted) {
+    return "ATTEMPT_SUBMITTED";
+  }
+  return deadlineAt >= closesAt ? "DEADLINE_AT_TEST_CLOSE" : null;
+}

@@ -28,13 +28,9 @@ export function getOwnAttempt({ database }, user, attemptId) {
   return attempt;
 }
 
-export function createAttemptSubmittedError(attempt) {
-  return new ApiError(409, "ATTEMPT_SUBMITTED", `attempt ${attempt.id} is submitted or past its deadlineAt`);
-}
-
 export function assertAttemptInProgress(context, attempt) {
   if (!isAttemptInProgress(context, attempt)) {
-    throw createAttemptSubmittedError(attempt);
+    throw new ApiError(409, "ATTEMPT_SUBMITTED", `attempt ${attempt.id} is submitted or past its deadlineAt`);
   }
 }
 

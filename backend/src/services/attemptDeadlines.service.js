@@ -1,4 +1,4 @@
-import { calculateDeadline } from "@frontbench/shared/attempts.js";
+import { calculateDeadline, findExtraTimeErrorCode } from "@frontbench/shared/attempts.js";
 import { MINUTE_MS, toTimestamp } from "@frontbench/shared/time.js";
 import { isBatchStudent } from "../db/queries/access.queries.js";
 import {
@@ -10,7 +10,7 @@ import {
 } from "../db/queries/attempts.queries.js";
 import { findTest } from "../db/queries/tests.queries.js";
 import { ApiError, createNotFoundError } from "../errors.js";
-import { assertTestStatus, createAttemptSubmittedError } from "./attemptAccess.service.js";
+import { assertTestStatus } from "./attemptAccess.service.js";
 import { notifyUsers } from "./notifications.service.js";
 import { getManagedTest } from "./testAccess.service.js";
 
@@ -38,12 +38,10 @@ export function recalculateDeadlines(context, testId) {
 }
 
 function assertCanExtendAttempt(test, attempt) {
-  if (attempt.submittedAt !== null && !attempt.isAutoSubmitted) {
-    throw createAttemptSubmittedError(attempt);
-  }
-  if (attempt.deadlineAt >= test.closesAt) {
-    const message = `attempt.deadlineAt already equals test.closesAt (${toTimestamp(test.closesAt)})`;
-    throw new ApiError(409, "DEADLINE_AT_TEST_CLOSE", message);
+  const errorCode = findExtraTimeErrorCode(attempt, test.closesAt);
+  if (errorCode) {
+    const message = `attempt ${attempt.id} must end before test.closesAt and must not be submitted by its student`;
+    throw new ApiError(409, errorCode, message);
   }
 }
 

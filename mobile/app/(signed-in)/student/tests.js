@@ -1,1 +1,1 @@
-export { HomeScreen as default } from "../../../src/components/home/HomeScreen.js";
+export { StudentTestsScreen as default } from "../../../src/components/tests/StudentTestsScreen.js";

@@ -1,0 +1,72 @@
+import { MINUTE_MS } from "@frontbench/shared/time.js";
+import { pressButton } from "../support/preview.js";
+
+const getOpenTestPath = ({ tests }) => `/tests/${tests.open.id}`;
+
+/** Starts the attempt, or continues the one that an earlier screen started. */
+async function openAttempt({ page, t }) {
+  await pressButton(page, new RegExp(`${t("tests.start")}|${t("tests.continue")}`));
+  await page.getByRole("timer").waitFor();
+}
+
+async function answerTwoQuestions({ page, t }, optionPattern) {
+  await pressButton(page, optionPattern, { role: "radio" });
+  await pressButton(page, t("attempt.next"));
+  await pressButton(page, optionPattern, { role: "checkbox" });
+}
+
+async function answerOnline(tools) {
+  await openAttempt(tools);
+  await answerTwoQuestions(tools, /^B\./);
+  await pressButton(tools.page, tools.t("attempt.markForReview"));
+}
+
+async function answerOffline(tools) {
+  await openAttempt(tools);
+  await tools.page.locator('img[src^="blob:"]').waitFor();
+  await tools.page.context().setOffline(true);
+  await answerTwoQuestions(tools, /^C\./);
+}
+
+function createAttemptScreen(name, prepareAttempt, buttonKeys = []) {
+  return {
+    name,
+    login: "student",
+    getPath: getOpenTestPath,
+    async prepare(tools) {
+      await prepareAttempt(tools);
+      for (const buttonKey of buttonKeys) {
+        await pressButton(tools.page, tools.t(buttonKey));
+      }
+    },
+  };
+}
+
+export const SCREENS = [
+  { name: "list", login: "student", getPath: () => "/student/tests" },
+  {
+    name: "list-past",
+    login: "student",
+    getPath: () => "/student/tests",
+    prepare: ({ page, t }) => pressButton(page, t("tests.periods.closed"), { role: "radio" }),
+  },
+  { name: "overview", login: "student", getPath: getOpenTestPath },
+  { name: "overview-upcoming", login: "student", getPath: ({ tests }) => `/tests/${tests.upcoming.id}` },
+  createAttemptScreen("question", openAttempt),
+  createAttemptScreen("palette", answerOnline, ["attempt.palette"]),
+  createAttemptScreen("offline", answerOffline),
+  createAttemptScreen("summary", answerOffline, ["attempt.finish"]),
+  createAttemptScreen("submission-pending", answerOffline, ["attempt.finish", "attempt.submit"]),
+  createAttemptScreen("deadline-passed", async (tools) => {
+    await answerOffline(tools);
+    await tools.page.clock.setSystemTime(Date.now() + tools.preview.school.tests.open.durationMin * MINUTE_MS);
+  }),
+  { name: "overview-parent", login: "parent", getPath: getOpenTestPath },
+  { name: "monitor", login: "teacher", getPath: getOpenTestPath },
+  {
+    name: "extra-time",
+    login: "teacher",
+    getPath: getOpenTestPath,
+    prepare: ({ page, preview }) => pressButton(page, preview.school.users.student.name),
+  },
+];

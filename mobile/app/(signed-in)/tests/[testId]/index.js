@@ -1,0 +1,1 @@
+export { TestOverviewScreen as default } from "../../../../src/components/tests/TestOverviewScreen.js";

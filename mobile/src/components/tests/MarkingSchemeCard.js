@@ -1,0 +1,32 @@
+import { Fragment } from "react";
+import { useTranslation } from "../../hooks/useTranslation.js";
+import { AppText, Card, StatisticRow } from "../base/index.js";
+
+export function MarkingSchemeCard({ markingScheme }) {
+  const { t, formatNumber } = useTranslation();
+
+  function getStatistics({ marks, negative }) {
+    return [
+      { label: t("tests.rightAnswer"), value: `+${formatNumber(marks)}`, tone: "success" },
+      negative > 0
+        ? { label: t("tests.wrongAnswer"), value: `−${formatNumber(negative)}`, tone: "error" }
+        : { label: t("tests.wrongAnswer"), value: 0 },
+      { label: t("tests.blankAnswer"), value: 0 },
+    ];
+  }
+
+  return (
+    <Card title={t("tests.markingScheme")} icon="ribbon-outline" tone="tests">
+      {markingScheme.map((group, groupIndex) => (
+        <Fragment key={groupIndex}>
+          <AppText variant="secondary">
+            {t(group.isMultiSelect ? "tests.multipleChoiceGroup" : "tests.singleChoiceGroup", {
+              count: group.questionCount,
+            })}
+          </AppText>
+          <StatisticRow statistics={getStatistics(group)} />
+        </Fragment>
+      ))}
+    </Card>
+  );
+}

@@ -1,0 +1,37 @@
+import { router, useLocalSearchParams } from "expo-router";
+import { useUser } from "../../hooks/useAccount.js";
+import { useApiQuery } from "../../hooks/useApiQuery.js";
+import { useSelectedStudent } from "../../hooks/useSelectedStudent.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
+import { IconButton, QueryBoundary, Screen } from "../base/index.js";
+import { StudentTestOverview } from "./StudentTestOverview.js";
+import { TestMonitor } from "./TestMonitor.js";
+
+export function TestOverviewScreen() {
+  const { testId } = useLocalSearchParams();
+  const { t } = useTranslation();
+  const { role } = useUser();
+  const { student, studentId } = useSelectedStudent();
+  const query = useApiQuery(`/tests/${testId}`, { studentId });
+  const isStaff = role === "teacher" || role === "admin";
+
+  return (
+    <Screen
+      title={t("tests.title")}
+      subtitle={role === "parent" ? student?.name : undefined}
+      headerRight={
+        isStaff && (
+          <IconButton
+            icon="create-outline"
+            label={t("common.edit")}
+            onPress={() => router.push(`/tests/${testId}/edit`)}
+          />
+        )
+      }
+    >
+      <QueryBoundary query={query}>
+        {(test) => (isStaff ? <TestMonitor test={test} /> : <StudentTestOverview test={test} query={query} />)}
+      </QueryBoundary>
+    </Screen>
+  );
+}

@@ -1,0 +1,38 @@
+import { MINUTE_MS } from "@frontbench/shared/time.js";
+import { StyleSheet, View } from "react-native";
+import { useTranslation } from "../../hooks/useTranslation.js";
+import { layout, spacing } from "../../theme/index.js";
+import { AppText, Card } from "../base/index.js";
+
+export function TestSummaryCard({ test, statusPill, children }) {
+  const { t, formatDateTime, formatDuration } = useTranslation();
+  const details = [
+    t("tests.questionCount", { count: test.questionCount }),
+    t("tests.markCount", { count: test.totalMarks }),
+    formatDuration(test.durationMin * MINUTE_MS),
+  ];
+  return (
+    <Card>
+      <View style={styles.summary}>
+        <View style={layout.row}>
+          <AppText
+            variant="captionStrong"
+            tone="tests"
+            style={layout.fill}
+          >{`${test.subject} · ${test.batchName}`}</AppText>
+          {statusPill}
+        </View>
+        <AppText variant="heading" role="heading">
+          {test.title}
+        </AppText>
+        <AppText variant="secondary">{details.join(" · ")}</AppText>
+        <AppText variant="secondary">{`${formatDateTime(test.opensAt)} – ${formatDateTime(test.closesAt)}`}</AppText>
+      </View>
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { gap: spacing.xs },
+});

@@ -1,0 +1,28 @@
+const ATTEMPTS_KEY = "attempts";
+
+// Questions have their own key, so that a choice does not write them again.
+const getQuestionsKey = (attemptId) => `attemptQuestions:${attemptId}`;
+const getImageFileName = (attemptId, questionId) => `question-${attemptId}-${questionId}`;
+
+/** One account's attempts, questions and question images on the phone. */
+export function createAttemptStorage({ storage, httpClient, adapters: { files } }) {
+  return {
+    readAttempts: async () => (await storage.readValue(ATTEMPTS_KEY)) ?? {},
+    writeAttempts: (attemptsById) => storage.writeValue(ATTEMPTS_KEY, attemptsById),
+    readQuestions: (attemptId) => storage.readValue(getQuestionsKey(attemptId)),
+    writeQuestions: (attemptId, questions) => storage.writeValue(getQuestionsKey(attemptId), questions),
+    getImageUri: (attemptId, questionId) => files.getStoredFileUri(getImageFileName(attemptId, questionId)),
+
+    async downloadImage(attemptId, question) {
+      const fileName = getImageFileName(attemptId, question.id);
+      await files.storeFile(await httpClient.downloadFile(question.imageUrl, fileName), fileName);
+    },
+
+    async deleteQuestions({ id, storedImageQuestionIds }) {
+      await storage.removeValue(getQuestionsKey(id));
+      for (const questionId of storedImageQuestionIds) {
+        await files.deleteStoredFile(getImageFileName(id, questionId));
+      }
+    },
+  };
+}
