@@ -54,6 +54,7 @@ export const browserDeviceAdapters = {
   createUuid: () => crypto.randomUUID(),
   showAlert,
   openSettings: () => window.alert("On a phone, this opens the app's settings."),
+  openUrl: async (url) => window.open(url),
   DateTimePicker: BrowserDateTimePicker,
   WebView: BrowserWebView,
 };

@@ -32,6 +32,7 @@ export const deviceAdapters = {
   createUuid: randomUUID,
   showAlert: (title, message, buttons, options) => Alert.alert(title, message, buttons, options),
   openSettings: () => Linking.openSettings(),
+  openUrl: (url) => Linking.openURL(url),
   DateTimePicker,
   WebView,
 };

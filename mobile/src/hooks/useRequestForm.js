@@ -8,7 +8,7 @@ import { useTranslation } from "./useTranslation.js";
  * A react-hook-form whose `submit` validates, awaits `sendRequest(values)` and calls `onSuccess(result, values)`.
  * A server error that names a field is shown beside that field; any other becomes `errorText`.
  */
-export function useRequestForm({ defaultValues, sendRequest, onSuccess = () => {} }) {
+export function useRequestForm({ defaultValues, confirmValues = () => true, sendRequest, onSuccess = () => {} }) {
   const { t } = useTranslation();
   const getErrorText = useErrorText();
   const form = useForm({ defaultValues });
@@ -33,6 +33,9 @@ export function useRequestForm({ defaultValues, sendRequest, onSuccess = () => {
     phaseRef.current = "sending";
     setError(null);
     try {
+      if (!(await confirmValues(values))) {
+        return;
+      }
       const result = await sendRequest(values);
       phaseRef.current = "completing";
       form.reset(values);

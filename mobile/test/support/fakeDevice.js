@@ -55,6 +55,7 @@ export function createFakeDevice(server) {
     createUuid: randomUUID,
     showAlert: (title, message, buttons) => alerts.push({ title, message, buttons }),
     openSettings: jest.fn(),
+    openUrl: jest.fn(async () => {}),
     DateTimePicker: (props) => <View testID="date-time-picker" {...props} />,
     WebView: (props) => <View testID="web-view" {...props} />,
   };

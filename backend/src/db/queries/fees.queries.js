@@ -8,13 +8,9 @@ const SELECT_FEE_DUES = `
   LEFT JOIN payments ON payments.fee_due_id = fee_dues.id AND payments.status = 'captured' AND payments.is_surplus = 0`;
 
 const IS_UNPAID = "fee_dues.status IN ('due', 'pending')";
-const BY_DUE_DATE = {
-  order: "fee_dues.due_date, fee_dues.id",
-  afterCursor: "(fee_dues.due_date, fee_dues.id) > (:sortValue, :id)",
-};
 const LIST_CLAUSES_BY_FILTER = {
-  all: { condition: "fee_dues.status <> 'void'", ...BY_DUE_DATE },
-  unpaid: { condition: IS_UNPAID, ...BY_DUE_DATE },
+  all: { condition: "fee_dues.status <> 'void'", order: "fee_dues.due_date DESC, fee_dues.id DESC", afterCursor: "(fee_dues.due_date, fee_dues.id) < (:sortValue, :id)" },
+  unpaid: { condition: IS_UNPAID, order: "fee_dues.due_date, fee_dues.id", afterCursor: "(fee_dues.due_date, fee_dues.id) > (:sortValue, :id)" },
   paid: {
     condition: "fee_dues.status = 'paid'",
     order: "fee_dues.receipt_number DESC",

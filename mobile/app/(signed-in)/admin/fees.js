@@ -1,1 +1,1 @@
-export { HomeScreen as default } from "../../../src/components/home/HomeScreen.js";
+export { FeesScreen as default } from "../../../src/components/fees/FeesScreen.js";

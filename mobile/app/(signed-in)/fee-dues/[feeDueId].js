@@ -1,0 +1,1 @@
+export { FeeDueScreen as default } from "../../../src/components/fees/FeeDueScreen.js";

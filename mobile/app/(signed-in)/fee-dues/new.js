@@ -1,0 +1,1 @@
+export { NewFeeScreen as default } from "../../../src/components/fees/NewFeeScreen.js";

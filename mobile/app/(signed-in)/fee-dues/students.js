@@ -1,0 +1,1 @@
+export { FeeStudentSearchScreen as default } from "../../../src/components/fees/FeeStudentSearchScreen.js";

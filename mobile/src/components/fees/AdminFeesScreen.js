@@ -1,0 +1,75 @@
+import { router, useLocalSearchParams } from "expo-router";
+import { useState } from "react";
+import { useApiQuery, usePagedQuery } from "../../hooks/useApiQuery.js";
+import { useBatches } from "../../hooks/useBatches.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
+import { Button, ChipBar, ChipGroup, EmptyState, IconButton, PagedList, Screen, Sheet } from "../base/index.js";
+import { FeeDueRow } from "./FeeDueRow.js";
+
+function FeeDueList({ studentId, batchId }) {
+  const { t } = useTranslation();
+  const [filter, setFilter] = useState("unpaid");
+  const query = usePagedQuery("/fee-dues", { filter, studentId, batchId });
+  const filterOptions = [
+    { value: "unpaid", label: t("fees.unpaid") },
+    { value: "paid", label: t("fees.receipts") },
+  ];
+  return (
+    <>
+      <ChipBar options={filterOptions} value={filter} onChange={setFilter} />
+      <PagedList
+        query={query}
+        renderItem={(feeDue) => <FeeDueRow feeDue={feeDue} showsStudent={!studentId} />}
+        empty={<EmptyState icon="wallet-outline" tone="fees" title={t(`fees.adminEmpty.${filter}.title`)} message={t(`fees.adminEmpty.${filter}.message`)} />}
+      />
+    </>
+  );
+}
+
+function AddFeeButton({ params }) {
+  const { t } = useTranslation();
+  return <Button label={t("fees.add")} icon="add" tone="fees" onPress={() => router.push({ pathname: "/fee-dues/new", params })} />;
+}
+
+function StudentAccountScreen({ studentId }) {
+  const { t } = useTranslation();
+  const { data: student } = useApiQuery(`/users/${studentId}`);
+  return (
+    <Screen title={t("tabs.fees")} subtitle={student?.name} footer={<AddFeeButton params={{ studentId }} />}>
+      <FeeDueList studentId={studentId} />
+    </Screen>
+  );
+}
+
+function SchoolFeesScreen() {
+  const { t } = useTranslation();
+  const batches = useBatches();
+  const [batchId, setBatchId] = useState();
+  const [isFilterOpen, setIsFilterOpen] = useState(false);
+  const batchOptions = [{ value: undefined, label: t("fees.allBatches") }, ...batches.options];
+
+  function selectBatch(selectedBatchId) {
+    setBatchId(selectedBatchId);
+    setIsFilterOpen(false);
+  }
+
+  const headerButtons = (
+    <>
+      <IconButton icon="search-outline" label={t("fees.findStudent")} onPress={() => router.push("/fee-dues/students")} />
+      <IconButton icon="funnel-outline" label={t("fees.filterByBatch")} onPress={() => setIsFilterOpen(true)} />
+    </>
+  );
+  return (
+    <Screen title={t("tabs.fees")} subtitle={batchOptions.find((option) => option.value === batchId)?.label} headerRight={headerButtons} footer={<AddFeeButton />}>
+      <FeeDueList batchId={batchId} />
+      <Sheet isOpen={isFilterOpen} title={t("fees.filterByBatch")} onClose={() => setIsFilterOpen(false)}>
+        <ChipGroup options={batchOptions} value={batchId} onChange={selectBatch} />
+      </Sheet>
+    </Screen>
+  );
+}
+
+export function AdminFeesScreen() {
+  const { studentId } = useLocalSearchParams();
+  return studentId ? <StudentAccountScreen studentId={studentId} /> : <SchoolFeesScreen />;
+}

@@ -1,0 +1,31 @@
+import { usePagedQuery } from "../../hooks/useApiQuery.js";
+import { useConfirmedMutation } from "../../hooks/useConfirmedMutation.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
+import { Banner, Button, DetailRow, EmptyState, FigureCard, PagedList, Screen } from "../base/index.js";
+
+function SurplusPaymentCard({ payment }) {
+  const { t, formatMoney, formatDateTime } = useTranslation();
+  const confirmation = { title: t("fees.markRefunded"), message: t("fees.markRefundedMessage"), confirmLabel: t("fees.markRefunded"), isDestructive: false };
+  const refund = useConfirmedMutation(confirmation, (httpClient) => httpClient.post(`/surplus-payments/${payment.id}/refund`));
+  return (
+    <FigureCard title={payment.studentName} figure={formatMoney(payment.amountPaise)} sentence={`${payment.label} · ${formatDateTime(payment.paidAt)}`}>
+      <DetailRow label={t("fees.reference")} value={payment.gatewayPaymentId} />
+      <Button label={t("fees.markRefunded")} variant="tinted" tone="fees" isLoading={refund.isPending} onPress={refund.confirmAndMutate} />
+    </FigureCard>
+  );
+}
+
+export function RefundsScreen() {
+  const { t } = useTranslation();
+  const query = usePagedQuery("/surplus-payments");
+  return (
+    <Screen title={t("fees.refunds")}>
+      <PagedList
+        query={query}
+        header={query.items.length > 0 && <Banner tone="warning" text={t("fees.refundsNote")} />}
+        renderItem={(payment) => <SurplusPaymentCard payment={payment} />}
+        empty={<EmptyState icon="checkmark-circle-outline" tone="fees" title={t("fees.noRefundsTitle")} message={t("fees.noRefundsMessage")} />}
+      />
+    </Screen>
+  );
+}
