@@ -1,6 +1,53 @@
-import { listSessions } from "./sessions.service.js";
+import { selectUnpaidFeeSummary } from "../db/queries/fees.queries.js";
+import { countSurplusPayments } from "../db/queries/payments.queries.js";
+import { selectSchoolCounts } from "../db/queries/users.queries.js";
+import { resolveStudentId } from "./access.service.js";
+import { countUnreadAnnouncements } from "./announcements.service.js";
+import { countPendingAssignments } from "./assignments.service.js";
+import { countUnreadChats } from "./chatThreads.service.js";
+import { countOpenDoubts } from "./doubts.service.js";
+import { countUnreadNotifications } from "./inbox.service.js";
+import { getLatestResult } from "./results.service.js";
+import { getNextSession, listTodaySessions } from "./sessions.service.js";
+import { countUngradedSubmissions } from "./submissions.service.js";
+import { listPendingTests } from "./tests.service.js";
+
+function getStudentHome(context, user, requestedStudentId) {
+  const studentId = resolveStudentId(context, user, requestedStudentId);
+  const pendingTests = listPendingTests(context, studentId);
+  return {
+    nextSession: getNextSession(context, user, studentId),
+    pendingTests,
+    openTestCount: pendingTests.filter((test) => test.status === "open").length,
+    latestResult: getLatestResult(context, studentId),
+    pendingAssignmentCount: countPendingAssignments(context, user, studentId),
+    unreadAnnouncementCount: countUnreadAnnouncements(context, user, studentId),
+    unpaidFees: selectUnpaidFeeSummary(context.database, studentId),
+  };
+}
+
+/** Without `studentId`, as for a parent with no linked child, there is no child's part. */
+function getParentHome(context, parent, studentId) {
+  return { ...(studentId && getStudentHome(context, parent, studentId)), unreadChatCount: countUnreadChats(context, parent) };
+}
+
+function getTeacherHome(context, teacher) {
+  return {
+    todaySessions: listTodaySessions(context, teacher),
+    nextSession: getNextSession(context, teacher),
+    ungradedSubmissionCount: countUngradedSubmissions(context, teacher),
+    openDoubtCount: countOpenDoubts(context, teacher),
+    unreadChatCount: countUnreadChats(context, teacher),
+    unreadAnnouncementCount: countUnreadAnnouncements(context, teacher),
+  };
+}
+
+function getAdminHome({ database }) {
+  return { ...selectSchoolCounts(database), surplusPaymentCount: countSurplusPayments(database) };
+}
+
+const HOME_GETTERS_BY_ROLE = { student: getStudentHome, parent: getParentHome, teacher: getTeacherHome, admin: getAdminHome };
 
 export function getHome(context, user, { studentId }) {
-  const { items } = listSessions(context, user, { studentId, period: "upcoming", limit: 50 });
-  return { nextSession: items.find((session) => session.status !== "cancelled") ?? null };
+  return { ...HOME_GETTERS_BY_ROLE[user.role](context, user, studentId), unreadNotificationCount: countUnreadNotifications(context, user) };
 }

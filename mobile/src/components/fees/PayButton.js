@@ -10,7 +10,8 @@ function PaymentSummary({ feeDue, onStarted }) {
   const { t, formatMoney } = useTranslation();
   const getErrorText = useErrorText();
   const isOnline = useIsOnline();
-  const start = useApiMutation((httpClient) => httpClient.post(`/fee-dues/${feeDue.id}/payments`), { onSuccess: onStarted });
+  const [error, setError] = useState(null);
+  const start = useApiMutation((httpClient) => httpClient.post(`/fee-dues/${feeDue.id}/payments`), { onSuccess: onStarted, onError: setError });
   return (
     <>
       <AppText variant="figure">{formatMoney(feeDue.amountPaise)}</AppText>
@@ -18,7 +19,7 @@ function PaymentSummary({ feeDue, onStarted }) {
       <DetailRow label={t("roles.student")} value={feeDue.studentName} />
       <Banner tone="fees" icon="lock-closed-outline" text={t("fees.secureNote")} />
       {!isOnline && <Banner tone="warning" icon="cloud-offline-outline" text={t("common.offline")} />}
-      {isOnline && start.isError && <Banner tone="error" text={getErrorText(start.error)} />}
+      {isOnline && error && <Banner tone="error" text={getErrorText(error)} />}
       <Button label={t("fees.continueToPayment")} tone="fees" disabled={!isOnline} isLoading={start.isPending} onPress={start.mutate} />
     </>
   );

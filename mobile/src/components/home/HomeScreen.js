@@ -1,17 +1,45 @@
+import { router } from "expo-router";
 import { useUser } from "../../hooks/useAccount.js";
 import { useHome } from "../../hooks/useHome.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
-import { Card, QueryContent, Screen, StudentScope } from "../base/index.js";
+import { TOUCH_TARGET_SIZE } from "../../theme/index.js";
+import { Avatar, IconButton, QueryContent, Screen, StudentScope, Touchable } from "../base/index.js";
+import { NotificationPermissionBanner } from "../notifications/NotificationPermissionBanner.js";
+import { AdminHome } from "./AdminHome.js";
+import { StudentHome } from "./StudentHome.js";
+import { TeacherHome } from "./TeacherHome.js";
+
+const HOME_COMPONENTS_BY_ROLE = { student: StudentHome, parent: StudentHome, teacher: TeacherHome, admin: AdminHome };
+
+/** Skips initials and titles, so that "Dr. K S Lakshmi" gives "Lakshmi". */
+function getGivenName(name) {
+  return name.split(" ").find((word) => word.length > 1 && !word.endsWith(".")) ?? name;
+}
 
 export function HomeScreen() {
   const { t } = useTranslation();
   const user = useUser();
   const query = useHome();
+  const RoleHome = HOME_COMPONENTS_BY_ROLE[user.role];
+
+  const headerButtons = (
+    <>
+      <IconButton icon="notifications-outline" label={t("home.inbox")} badgeCount={query.data?.unreadNotificationCount} onPress={() => router.push("/inbox")} />
+      <Touchable aria-label={t("home.profile")} onPress={() => router.push("/profile")}>
+        <Avatar name={user.name} photoUrl={user.photoUrl} size={TOUCH_TARGET_SIZE} />
+      </Touchable>
+    </>
+  );
   return (
-    <Screen title={t("home.greeting", { name: user.name.split(" ")[0] })} subtitle={user.schoolName}>
+    <Screen title={t("home.greeting", { name: getGivenName(user.name) })} subtitle={user.schoolName} headerRight={headerButtons}>
       <StudentScope>
         <QueryContent query={query}>
-          {(home) => <Card title={home.nextSession?.title ?? t("home.noSessions")} />}
+          {(home) => (
+            <>
+              <NotificationPermissionBanner />
+              <RoleHome home={home} />
+            </>
+          )}
         </QueryContent>
       </StudentScope>
     </Screen>

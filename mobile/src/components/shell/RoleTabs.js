@@ -16,7 +16,7 @@ const TAB_BAR_HEIGHT = 58;
 const TABS = {
   index: { icon: "home" },
   schedule: { icon: "calendar" },
-  tests: { icon: "document-text", countName: "pendingTestCount" },
+  tests: { icon: "document-text", countName: "openTestCount" },
   performance: { icon: "stats-chart" },
   doubts: { icon: "help-circle", countName: "openDoubtCount" },
   chat: { icon: "chatbubbles", countName: "unreadChatCount" },

@@ -1,0 +1,25 @@
+import { pressButton } from "../support/preview.js";
+
+async function openCheckout({ page, t }) {
+  await page.getByRole("button", { name: t("fees.pay"), exact: true }).first().click();
+  await pressButton(page, t("fees.continueToPayment"));
+  await page.frameLocator("iframe").getByText("Test checkout").waitFor();
+}
+
+async function finishCheckout(tools, buttonName) {
+  await openCheckout(tools);
+  await tools.page.frameLocator("iframe").getByRole("button", { name: buttonName }).click();
+}
+
+export const SCREENS = [
+  { name: "parent", login: "parent", getPath: () => "/parent/fees" },
+  { name: "empty", login: "newStudent", getPath: () => "/fee-dues" },
+  { name: "admin", login: "admin", getPath: () => "/admin/fees" },
+  { name: "admin-due", login: "admin", getPath: ({ feeDues }) => `/fee-dues/${feeDues.unpaid.id}` },
+  { name: "admin-new", login: "admin", getPath: () => "/fee-dues/new" },
+  { name: "admin-search", login: "admin", getPath: () => "/fee-dues/students" },
+  { name: "admin-refunds", login: "admin", getPath: () => "/fee-dues/refunds" },
+  { name: "sheet", login: "student", getPath: () => "/fee-dues", prepare: ({ page, t }) => pressButton(page, t("fees.pay")) },
+  { name: "failed", login: "student", getPath: () => "/fee-dues", prepare: (tools) => finishCheckout(tools, "Fail") },
+  { name: "receipt", login: "student", getPath: () => "/fee-dues", prepare: (tools) => finishCheckout(tools, "Pay") },
+];

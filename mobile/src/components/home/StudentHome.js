@@ -1,0 +1,56 @@
+import { router } from "expo-router";
+import { useUser } from "../../hooks/useAccount.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
+import { FigureCard, ListRow, Pill, SectionTitle } from "../base/index.js";
+import { SessionCard } from "../schedule/SessionCard.js";
+import { NoSessionsRow } from "./NoSessionsRow.js";
+import { Tile, TileGrid } from "./Tiles.js";
+
+const MAX_TEST_COUNT = 3;
+
+function PendingTestRow({ test }) {
+  const { t, formatDateTime } = useTranslation();
+  const subtitle = test.status === "open" ? t("home.testCloses", { time: formatDateTime(test.closesAt) }) : t("home.testOpens", { time: formatDateTime(test.opensAt) });
+  return <ListRow icon="document-text-outline" tone={test.status === "open" ? "tests" : "neutral"} title={test.title} subtitle={subtitle} onPress={() => router.push(`/tests/${test.id}`)} />;
+}
+
+function LatestResultCard({ result }) {
+  const { t } = useTranslation();
+  return (
+    <FigureCard
+      title={t("home.latestResult")}
+      icon="trophy-outline"
+      tone="tests"
+      trailing={result.rank !== null && <Pill label={t("home.rank", result)} tone="tests" />}
+      figure={`${result.percent.toFixed(1)}%`}
+      sentence={result.title}
+      onPress={() => router.push(`/attempts/${result.attemptId}/result`)}
+    />
+  );
+}
+
+/** Home of a student, and of a parent for the selected child. */
+export function StudentHome({ home }) {
+  const { t, formatMoney } = useTranslation();
+  const isStudent = useUser().role === "student";
+  const { nextSession, pendingTests, latestResult, unpaidFees } = home;
+  return (
+    <>
+      <SectionTitle>{t("home.nextClass")}</SectionTitle>
+      {nextSession ? <SessionCard session={nextSession} showsDay /> : <NoSessionsRow />}
+      {pendingTests.length > 0 && <SectionTitle>{t("home.pendingTests")}</SectionTitle>}
+      {pendingTests.slice(0, MAX_TEST_COUNT).map((test) => (
+        <PendingTestRow key={test.id} test={test} />
+      ))}
+      {latestResult && <LatestResultCard result={latestResult} />}
+      <TileGrid>
+        <Tile area="assignments" caption={t("home.pendingAssignments", { count: home.pendingAssignmentCount })} />
+        <Tile area="announcements" caption={t("home.unread", { count: home.unreadAnnouncementCount })} />
+        <Tile area="fees" caption={unpaidFees.amountPaise > 0 ? t("home.feeDue", { amount: formatMoney(unpaidFees.amountPaise) }) : t("home.noFeeDue")} />
+        <Tile area="attendance" />
+        {isStudent && <Tile area="materials" />}
+        {isStudent && <Tile area="newDoubt" />}
+      </TileGrid>
+    </>
+  );
+}
