@@ -50,7 +50,7 @@ test("a socket write that a full disk refused succeeds once when it is repeated"
 
 test("an upload to a full disk gets 507", async (testContext) => {
   const { student } = await startSilentSchool(testContext);
-  const failWrite = (_chunk, _encoding, callback) => callback(Object.assign(new Error("no space left"), { code: "ENOSPC" }));
+  const failWrite = (_chunk, _encoding, callback) => callback(Object.assign(new Error("no space left"), { code: "ENOSPC", syscall: "write" }));
   testContext.mock.method(fs, "createWriteStream", () => new Writable({ write: failWrite }));
 
   const response = await uploadFile(student, await createImage().jpeg().toBuffer(), "photo.jpg");
