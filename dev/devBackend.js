@@ -17,14 +17,14 @@ const DEFAULT_ENVIRONMENT = {
 };
 
 /** Starts the real backend with fakes passed in, on a seeded school. `environment.DATA_DIRECTORY` must be empty. */
-export async function startDevBackend({ environment, printLine }) {
+export async function startDevBackend({ environment, printLine, clock = systemClock }) {
   const config = readConfig({ ...DEFAULT_ENVIRONMENT, ...environment });
   const logger = pino({ level: "warn" });
   const dependencies = {
     config,
     logger,
     database: openDatabase(getDatabasePath(config.dataDirectory), logger),
-    clock: systemClock,
+    clock,
     smsGateway: createFakeSmsGateway({ printLine }),
     mailer: createFakeMailer({ printLine }),
     pushSender: createFakePushSender({ printLine }),

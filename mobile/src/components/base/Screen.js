@@ -76,7 +76,7 @@ const styles = StyleSheet.create({
   header: {
     ...layout.row,
     gap: spacing.xs,
-    minHeight: 58,
+    minHeight: 64,
     paddingLeft: spacing.xs,
     paddingRight: spacing.sm,
     paddingVertical: spacing.xs,
