@@ -1,5 +1,6 @@
 // Writes the tables that are derived from a closed test's attempts.
 // Selections and answer keys are stored as ascending JSON arrays, so equal sets are equal text.
+// CROSS JOIN fixes the loop order, so that answers are read one attempt at a time, as they are stored.
 
 export function selectUnrankedClosedTestIds(database, currentTime) {
   return database.getValues(
@@ -49,15 +50,15 @@ export function replaceTopicResults(database, { id, subject }, topics) {
   const isAffected = "test_id = :id AND topic IN (SELECT value FROM json_each(:topics))";
   database.runStatement(`DELETE FROM topic_results WHERE ${isAffected}`, parameters);
   database.runStatement(
-    `WITH answer_keys AS MATERIALIZED (
-       SELECT id, coalesce(subject, :subject) AS subject, topic, correct
-       FROM questions WHERE ${isAffected} AND is_awarded_to_all = 0)
+    `WITH topics AS MATERIALIZED (
+       SELECT coalesce(subject, :subject) AS topic_subject, topic, count(*) AS question_count,
+         json_group_object(id, correct) AS answer_keys
+       FROM questions WHERE ${isAffected} AND is_awarded_to_all = 0 GROUP BY topic_subject, topic)
      INSERT INTO topic_results (test_id, student_id, subject, topic, question_count, right_count)
-     SELECT :id, student_id, subject, topic, count(*), count(*) FILTER (WHERE selected = correct)
-     FROM attempts CROSS JOIN answer_keys
-     LEFT JOIN answers ON answers.attempt_id = attempts.id AND answers.question_id = answer_keys.id
-     WHERE attempts.test_id = :id
-     GROUP BY student_id, subject, topic`,
+     SELECT :id, student_id, topic_subject, topic, question_count,
+       (SELECT count(*) FROM json_each(answer_keys) AS answer_key CROSS JOIN answers
+        WHERE attempt_id = attempts.id AND question_id = answer_key.key AND selected = answer_key.value)
+     FROM attempts CROSS JOIN topics WHERE attempts.test_id = :id`,
     parameters,
   );
 }
