@@ -14,17 +14,19 @@ const CIRCLE_PROPS = { cx: CENTER, cy: CENTER, r: RADIUS, strokeWidth: STROKE_WI
 export function PercentRing({ percent }) {
   return (
     <View style={styles.ring}>
-      <Svg width={SIZE} height={SIZE} style={styles.drawing}>
-        <Circle {...CIRCLE_PROPS} stroke={colors.border} />
-        {percent > 0 && (
-          <Circle
-            {...CIRCLE_PROPS}
-            stroke={colors.primary}
-            strokeLinecap="round"
-            strokeDasharray={[(CIRCUMFERENCE * percent) / 100, CIRCUMFERENCE]}
-          />
-        )}
-      </Svg>
+      <View style={styles.drawing}>
+        <Svg width={SIZE} height={SIZE}>
+          <Circle {...CIRCLE_PROPS} stroke={colors.border} />
+          {percent > 0 && (
+            <Circle
+              {...CIRCLE_PROPS}
+              stroke={colors.primary}
+              strokeLinecap="round"
+              strokeDasharray={[(CIRCUMFERENCE * percent) / 100, CIRCUMFERENCE]}
+            />
+          )}
+        </Svg>
+      </View>
       <AppText variant="bodyStrong" allowFontScaling={false}>
         {formatPercent(percent)}
       </AppText>
