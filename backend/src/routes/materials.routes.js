@@ -21,7 +21,8 @@ const newMaterialSchema = materialSchema.and(z.object({ courseId: idSchema }));
 const materialQuerySchema = pageQuerySchema.extend({ courseId: idSchema, subject: subjectSchema.optional() });
 
 export function registerMaterialRoutes(router, context) {
-  router.get("/material-catalog", (request, response) => {
+  // The catalog is not paged, so it is not served to an admin, who can see every course.
+  router.get("/material-catalog", requireRole("student", "parent", "teacher"), (request, response) => {
     response.json(getMaterialCatalog(context, request.user));
   });
 

@@ -37,8 +37,12 @@ function listVisibleCourseIds(context, user) {
   return selectBatchCourseIds(context.database, listVisibleBatchIds(context, user));
 }
 
+function canViewCourse(context, user, courseId) {
+  return user.role === "admin" || listVisibleCourseIds(context, user).includes(courseId);
+}
+
 function assertCanViewCourse(context, user, courseId) {
-  if (!listVisibleCourseIds(context, user).includes(courseId)) {
+  if (!canViewCourse(context, user, courseId)) {
     throw createNotFoundError("course", courseId);
   }
 }
@@ -51,7 +55,7 @@ function assertCourseSubject(context, courseId, subject) {
 
 function getVisibleMaterial(context, user, materialId) {
   const material = findMaterial(context.database, materialId);
-  if (!material || !listVisibleCourseIds(context, user).includes(material.courseId)) {
+  if (!material || !canViewCourse(context, user, material.courseId)) {
     throw createNotFoundError("material", materialId);
   }
   return material;

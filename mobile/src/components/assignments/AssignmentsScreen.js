@@ -2,12 +2,11 @@ import { router, useLocalSearchParams } from "expo-router";
 import { useState } from "react";
 import { useUser } from "../../hooks/useAccount.js";
 import { usePagedQuery } from "../../hooks/useApiQuery.js";
-import { useQueuedSubmission } from "../../hooks/useOutbox.js";
+import { useOutboxEntries, useQueuedSubmission } from "../../hooks/useOutbox.js";
 import { useSelectedStudent } from "../../hooks/useSelectedStudent.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
-import { Button, ChipBar, EmptyState, ListRow, PagedList, Pill, Screen, StudentScope } from "../base/index.js";
-import { OutboxEntryPill } from "../outbox/OutboxEntryStatus.js";
-import { RejectedSubmissions } from "./RejectedSubmissions.js";
+import { Button, Card, ChipBar, EmptyState, ListRow, PagedList, Pill, Screen, StudentScope } from "../base/index.js";
+import { OutboxEntryPill, OutboxEntryStatus } from "../outbox/OutboxEntryStatus.js";
 import { MissingSubmissionPill, SubmissionPills } from "./SubmissionPills.js";
 
 function StudentStatus({ assignment }) {
@@ -35,6 +34,15 @@ function BatchStatus({ assignment }) {
   );
 }
 
+/** Shown above the list, because the assignment of a rejected submission may have been deleted. */
+function renderRejectedEntry(entry) {
+  return (
+    <Card key={entry.id} title={entry.payload.title}>
+      <OutboxEntryStatus entry={entry} />
+    </Card>
+  );
+}
+
 function AssignmentList({ isTeacher }) {
   const { t, formatDateTime } = useTranslation();
   const { studentId } = useSelectedStudent();
@@ -42,6 +50,7 @@ function AssignmentList({ isTeacher }) {
   const { filter: initialFilter } = useLocalSearchParams();
   const [filter, setFilter] = useState(filters.includes(initialFilter) ? initialFilter : "all");
   const query = usePagedQuery("/assignments", { studentId, filter });
+  const rejectedEntries = useOutboxEntries("submission").filter((entry) => entry.errorCode !== null);
 
   function renderAssignment(assignment) {
     const dueText = t("assignments.dueAt", { time: formatDateTime(assignment.dueAt) });
@@ -67,7 +76,7 @@ function AssignmentList({ isTeacher }) {
       />
       <PagedList
         query={query}
-        header={<RejectedSubmissions />}
+        header={rejectedEntries.length > 0 && rejectedEntries.map(renderRejectedEntry)}
         renderItem={renderAssignment}
         empty={
           <EmptyState

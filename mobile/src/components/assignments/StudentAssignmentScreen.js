@@ -5,8 +5,9 @@ import { useAdapters } from "../../hooks/useApp.js";
 import { useQueuedSubmission } from "../../hooks/useOutbox.js";
 import { useSelectedStudent } from "../../hooks/useSelectedStudent.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
+import { hasReadableData } from "../../services/queryCache.js";
 import { AttachmentGrid } from "../attachments/AttachmentGrid.js";
-import { Button, Card, FigureCard, QueryContent, Screen, StudentScope } from "../base/index.js";
+import { Button, Card, EmptyState, FigureCard, QueryContent, Screen, StudentScope } from "../base/index.js";
 import { OutboxEntryStatus } from "../outbox/OutboxEntryStatus.js";
 import { AssignmentBrief } from "./AssignmentBrief.js";
 import { SubmissionFiles } from "./SubmissionFiles.js";
@@ -36,6 +37,41 @@ function QueuedSubmissionCard({ entry }) {
   );
 }
 
+function AssignmentContent({ query, entry }) {
+  const { t } = useTranslation();
+  const { student } = useSelectedStudent();
+  // A parent can switch to a child in another batch.
+  if (query.error?.code === "NOT_FOUND") {
+    return (
+      <EmptyState
+        icon="clipboard-outline"
+        tone="coursework"
+        title={t("assignments.notSetFor", { name: student.name })}
+        message={t("assignments.notSetMessage")}
+      />
+    );
+  }
+  return (
+    <QueryContent query={query}>
+      {({ submission, maxMarks, dueAt }) => (
+        <>
+          {submission?.state === "graded" && <GradeCard submission={submission} maxMarks={maxMarks} />}
+          <AssignmentBrief assignment={query.data} />
+          {entry && <QueuedSubmissionCard entry={entry} />}
+          {submission && (
+            <Card title={t("assignments.work")}>
+              <SubmissionFiles submission={submission} maxMarks={maxMarks} />
+            </Card>
+          )}
+          {!submission && !entry && (
+            <Card title={t("assignments.work")} trailing={<MissingSubmissionPill dueAt={dueAt} />} />
+          )}
+        </>
+      )}
+    </QueryContent>
+  );
+}
+
 /** One student's view of an assignment. A parent sees the same without the submit button. */
 export function StudentAssignmentScreen({ assignmentId }) {
   const { t } = useTranslation();
@@ -43,7 +79,7 @@ export function StudentAssignmentScreen({ assignmentId }) {
   const { studentId } = useSelectedStudent();
   const query = useApiQuery(`/assignments/${assignmentId}`, { studentId });
   const entry = useQueuedSubmission(assignmentId);
-  const assignment = query.data;
+  const assignment = hasReadableData(query) ? query.data : null;
   const canSubmit = isStudent && assignment && !entry && assignment.submission?.state !== "graded";
 
   const submitButton = canSubmit && (
@@ -57,23 +93,7 @@ export function StudentAssignmentScreen({ assignmentId }) {
   return (
     <Screen title={t("assignments.assignment")} subtitle={assignment?.batchName} footer={submitButton}>
       <StudentScope>
-        <QueryContent query={query}>
-          {({ submission, maxMarks, dueAt }) => (
-            <>
-              {submission?.state === "graded" && <GradeCard submission={submission} maxMarks={maxMarks} />}
-              <AssignmentBrief assignment={assignment} />
-              {entry && <QueuedSubmissionCard entry={entry} />}
-              {submission && (
-                <Card title={t("assignments.work")}>
-                  <SubmissionFiles submission={submission} maxMarks={maxMarks} />
-                </Card>
-              )}
-              {!submission && !entry && (
-                <Card title={t("assignments.work")} trailing={<MissingSubmissionPill dueAt={dueAt} />} />
-              )}
-            </>
-          )}
-        </QueryContent>
+        <AssignmentContent query={query} entry={entry} />
       </StudentScope>
     </Screen>
   );

@@ -71,8 +71,8 @@ function Roster({ assignment, refetchAssignment }) {
   const options = [
     { value: undefined, label: t("assignmentFilters.all") },
     { value: "submitted", label: `${t("assignmentFilters.ungraded")} (${assignment.ungradedCount})` },
-    { value: "missing", label: `${t("assignments.notSubmitted")} (${assignment.missingCount})` },
     { value: "graded", label: `${t("assignments.graded")} (${assignment.gradedCount})` },
+    { value: "missing", label: `${t("assignments.notSubmitted")} (${assignment.missingCount})` },
   ];
   return (
     <>

@@ -25,7 +25,7 @@ function SubjectField({ form }) {
 }
 
 function DoubtForm({ defaultValues }) {
-  const { t } = useTranslation();
+  const { t, formatNumber } = useTranslation();
   const outbox = useOutbox();
   const form = useDraftForm(SCREEN_PATH, {
     defaultValues,
@@ -40,7 +40,7 @@ function DoubtForm({ defaultValues }) {
         form={form}
         name="text"
         label={t("doubts.text")}
-        hint={t("doubts.textHint", { limit: LIMITS.doubtTextLength })}
+        hint={t("doubts.textHint", { limit: formatNumber(LIMITS.doubtTextLength) })}
         multiline
         maxLength={LIMITS.doubtTextLength}
       />

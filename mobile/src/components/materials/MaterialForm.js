@@ -37,7 +37,7 @@ function FileField({ form, kind }) {
       {file && <ListRow icon="attach-outline" tone="coursework" title={file.name ?? t("materials.currentFile")} />}
       <Button
         label={t(file ? "materials.replaceFile" : "materials.chooseFile")}
-        icon="folder-open-outline"
+        icon="document-attach-outline"
         variant="outlined"
         isCompact
         onPress={chooseFile}
