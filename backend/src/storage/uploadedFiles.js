@@ -56,6 +56,15 @@ async function reencodeImage(filePath) {
   await fs.writeFile(filePath, imageBytes);
 }
 
+let lastReencoding = Promise.resolve();
+
+/** Images are re-encoded one at a time, which bounds memory and leaves the thread pool free for file reads. */
+function enqueueReencoding(filePath) {
+  const reencoding = lastReencoding.then(() => reencodeImage(filePath));
+  lastReencoding = Promise.allSettled([reencoding]);
+  return reencoding;
+}
+
 export async function syncToDisk(filePath) {
   const fileHandle = await fs.open(filePath, "r+");
   try {
@@ -75,7 +84,7 @@ export async function storeUploadedFile(config, temporaryPath) {
       throw new ApiError(415, "UNSUPPORTED_FILE_TYPE", message);
     }
     if (kind === "image") {
-      await reencodeImage(temporaryPath);
+      await enqueueReencoding(temporaryPath);
     }
     const fileName = `${randomUUID()}.${fileType.ext}`;
     await syncToDisk(temporaryPath);
