@@ -3,6 +3,7 @@ import * as ImagePicker from "expo-image-picker";
 import { compressImage } from "../../mobile/src/adapters/compressImage.js";
 
 // A file is a blob URL here, so unlike on a phone a stored file does not survive a reload.
+// A downloaded file is then read from its source URL instead.
 const storedUrisByName = new Map();
 const fileNamesByUri = new Map();
 
@@ -32,10 +33,14 @@ const files = {
     return { status: response.status, body: await response.text() };
   },
 
-  downloadFile: async (url, fileName, headers) => createFileUri(await fetchBlob(url, { headers }), fileName),
+  async downloadFile(url, fileName, headers) {
+    localStorage.setItem(`sourceUrl:${fileName}`, url);
+    return createFileUri(await fetchBlob(url, { headers }), fileName);
+  },
   writeTextFile: async (fileName, text) => createFileUri(new Blob([text]), fileName),
   storeFile: async (uri, fileName) => storedUrisByName.set(fileName, uri),
-  getStoredFileUri: (fileName) => storedUrisByName.get(fileName) ?? "data:,",
+  getStoredFileUri: (fileName) =>
+    storedUrisByName.get(fileName) ?? localStorage.getItem(`sourceUrl:${fileName}`) ?? "data:,",
   deleteStoredFile: async (fileName) => storedUrisByName.delete(fileName),
 
   async shareFile(uri) {

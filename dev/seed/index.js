@@ -1,6 +1,7 @@
 import { createContext } from "../../backend/src/createContext.js";
 import { createFakeClock } from "../fakes/fakeClock.js";
 import { seedAdministration } from "./admin.seed.js";
+import { seedAttempts } from "./attempts.seed.js";
 import { seedCoursework } from "./coursework.seed.js";
 import { seedFees } from "./fees.seed.js";
 import { seedMessaging } from "./messaging.seed.js";
@@ -14,6 +15,7 @@ const SEED_STEPS = [
   seedSessions,
   seedTests,
   seedResults,
+  seedAttempts,
   seedCoursework,
   seedFees,
   seedAdministration,

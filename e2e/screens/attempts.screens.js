@@ -1,4 +1,5 @@
 import { MINUTE_MS } from "@frontbench/shared/time.js";
+import { startAttempt, submitAttempt } from "../../backend/src/services/attempts.service.js";
 import { pressButton } from "../support/preview.js";
 
 const getOpenTestPath = ({ tests }) => `/tests/${tests.open.id}`;
@@ -26,6 +27,16 @@ async function answerOffline(tools) {
   await tools.page.locator('img[src^="blob:"]').waitFor();
   await tools.page.context().setOffline(true);
   await answerTwoQuestions(tools, /^C\./);
+}
+
+/** A second device submits while this one is offline. */
+async function answerAfterSubmission(tools) {
+  const { backend, school } = tools.preview;
+  await answerOffline(tools);
+  const attempt = startAttempt(backend.context, school.users.student, school.tests.open.id);
+  submitAttempt(backend.context, school.users.student, attempt.id);
+  await tools.page.context().setOffline(false);
+  await tools.page.getByText(tools.t("attempt.alreadySubmitted")).waitFor();
 }
 
 function createAttemptScreen(name, prepareAttempt, buttonKeys = []) {
@@ -69,4 +80,5 @@ export const SCREENS = [
     getPath: getOpenTestPath,
     prepare: ({ page, preview }) => pressButton(page, preview.school.users.student.name),
   },
+  createAttemptScreen("late-answers", answerAfterSubmission),
 ];

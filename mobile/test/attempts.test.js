@@ -1,6 +1,8 @@
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from "@frontbench/shared/time.js";
-import { act, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { Image } from "expo-image";
+import { AttemptScreen } from "../src/components/attempts/AttemptScreen.js";
+import { AppText } from "../src/components/base/index.js";
 import { backend, launchApp, pressAlertButton, pressButton, restartApp, startSchool } from "./support/app.js";
 import { chooseOption, launchAttempt, submitTest } from "./support/attempts.js";
 
@@ -174,6 +176,47 @@ describe("during the attempt", () => {
     await waitForServerAttempt(school, {
       timeSpentMs: { [attempt.questions[0].id]: 20_000, [attempt.questions[1].id]: 7000 },
     });
+  });
+});
+
+describe("rendering", () => {
+  const getTextProps = () =>
+    screen
+      .UNSAFE_getByType(AttemptScreen)
+      .findAllByType(AppText)
+      .map((element) => element.props);
+
+  /** An element keeps its props object until its parent renders again. */
+  function getRerenderedTexts(previousProps) {
+    return getTextProps()
+      .filter((props) => !previousProps.includes(props))
+      .map((props) => props.children);
+  }
+
+  test("choosing an option re-renders neither the question, the other options, the header nor the footer", async () => {
+    await launchAttempt();
+    const previousProps = getTextProps();
+
+    fireEvent.press(screen.getByRole("radio", { name: "B. joule" }));
+
+    expect(getRerenderedTexts(previousProps)).toEqual([
+      "Saving…",
+      "Choose one option",
+      "B",
+      "joule",
+      "Mark for review",
+      "Clear response",
+    ]);
+  });
+
+  test("a countdown tick re-renders only the countdown", async () => {
+    const { server } = await launchAttempt();
+    const previousProps = getTextProps();
+
+    server.clock.advanceTime(SECOND_MS);
+    await screen.findByText("29:59");
+
+    expect(getRerenderedTexts(previousProps)).toEqual(["29:59"]);
   });
 });
 

@@ -25,7 +25,9 @@ const QuestionPrompt = memo(function QuestionPrompt({ question, questionIndex, q
       <AppText variant="heading" style={styles.questionText}>
         {question.text}
       </AppText>
-      {Boolean(question.imageUrl) && <ZoomableImage url={question.imageUrl} label={t("attempt.zoomImage")} />}
+      {Boolean(question.imageUrl) && (
+        <ZoomableImage url={question.imageUrl} label={t("attempt.zoomImage")} style={styles.image} />
+      )}
     </Card>
   );
 });
@@ -89,6 +91,7 @@ export function QuestionView({ question, questionIndex, questionCount, selection
 const styles = StyleSheet.create({
   marks: { ...layout.row, gap: spacing.xs },
   questionText: { fontWeight: "500", lineHeight: 26 },
+  image: { height: 170, backgroundColor: colors.surface },
   options: { gap: spacing.sm },
   option: {
     ...layout.row,

@@ -21,10 +21,12 @@ function getStateLabel(t, state, isClosed) {
 }
 
 function MonitoredStudentRow({ student, questionCount, isClosed, onPress }) {
-  const { t, formatTime } = useTranslation();
+  const { t, formatDateTime, formatTime } = useTranslation();
   const details = student.attemptId && [
     t("monitor.answeredCount", { answeredCount: student.answeredCount, questionCount }),
-    student.submittedAt ? formatTime(student.submittedAt) : t("tests.endsAt", { time: formatTime(student.deadlineAt) }),
+    student.submittedAt
+      ? formatDateTime(student.submittedAt)
+      : t("tests.endsAt", { time: formatTime(student.deadlineAt) }),
   ];
   return (
     <ListRow
