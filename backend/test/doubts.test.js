@@ -39,7 +39,7 @@ for (const [textLength, expectedStatus] of [
 }
 
 test("a doubt notifies only the teachers of the student's batches", async (testContext) => {
-  const { server, student, teacher, otherTeacher } = await startSchool(testContext);
+  const { student, teacher, otherTeacher } = await startSchool(testContext);
 
   await postDoubt(student);
 

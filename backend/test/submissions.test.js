@@ -105,7 +105,7 @@ test("a teacher can correct a grade", async (testContext) => {
 });
 
 test("a repeated grade notifies the student once", async (testContext) => {
-  const { server, student, postGrade } = await startSchoolWithSubmission(testContext);
+  const { student, postGrade } = await startSchoolWithSubmission(testContext);
 
   await postGrade({ marks: 8 }).expect(200);
   await postGrade({ marks: 8 }).expect(200);

@@ -50,6 +50,19 @@ describe("materials", () => {
     expect(await screen.findByText("P = VI")).toBeOnTheScreen();
   });
 
+  test("a material that a teacher deletes leaves the list", async () => {
+    const school = await startSchool();
+    await backend.addMaterial(school, { title: "Motion" });
+    const device = await launchApp(school, { user: school.teacher, path: "/materials" });
+    await pressButton(/Physics/);
+    await pressButton(/Motion/);
+
+    await pressButton("Delete");
+    await pressAlertButton(device, "Delete");
+
+    expect(await screen.findByText("No materials yet")).toBeOnTheScreen();
+  });
+
   test("only a material from the last 7 days is marked New", async () => {
     const school = await startSchool();
     await backend.addMaterial(school, { title: "Motion" });

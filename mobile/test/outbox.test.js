@@ -98,6 +98,40 @@ test("a waiting write is retried when the app returns to the foreground", async 
   expect(await screen.findByText("Open")).toBeOnTheScreen();
 });
 
+test("a waiting write is retried by the 30-second timer", async () => {
+  const setIntervalSpy = jest.spyOn(globalThis, "setInterval");
+  const device = await openDoubtsTab(await startSchool());
+  const timerCalls = setIntervalSpy.mock.calls.filter(([, intervalMs]) => intervalMs === 30_000);
+  setIntervalSpy.mockRestore();
+  failNextRequest(device, POST_DOUBT);
+  await askDoubt("Why?");
+  await screen.findByText("Waiting for network");
+
+  timerCalls.forEach(([onInterval]) => onInterval());
+
+  expect(await screen.findByText("Open")).toBeOnTheScreen();
+});
+
+test("a write that causes three server errors stops blocking later writes", async () => {
+  const school = await startSchool();
+  const device = await openDoubtsTab(school);
+  const serverErrorResponse = { status: 500, headers: {}, data: '{"code":"INTERNAL_ERROR"}' };
+
+  // Each new write retries the first one.
+  for (const text of ["First", "Second", "Third"]) {
+    const failed = new Promise((resolve) => {
+      device.interceptNextRequest(POST_DOUBT, () => {
+        resolve();
+        return serverErrorResponse;
+      });
+    });
+    await askDoubt(text);
+    await failed;
+  }
+
+  await waitFor(() => expect(listStoredDoubtTexts(school)).toEqual(["Second", "Third"]));
+});
+
 test("a queued write waits for its own account on a shared phone", async () => {
   const school = await startSchool();
   const device = await openDoubtsTab(school);
