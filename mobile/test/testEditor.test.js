@@ -1,5 +1,5 @@
 import { HOUR_MS } from "@frontbench/shared/time.js";
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, cleanupAsync, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import {
   backend,
   launchApp,
@@ -31,6 +31,17 @@ async function saveDraft() {
 async function editFirstQuestion(text) {
   await pressButton(/First\?/);
   await typeText("Question", text);
+}
+
+async function pickTime(label, time) {
+  await pressButton(new RegExp(`^${label}: \\d`));
+  fireEvent(screen.getByTestId("date-time-picker"), "valueChange", {}, new Date(time));
+}
+
+async function checkPastedQuestions() {
+  await pressButton("Import");
+  await typeText("Or paste questions", AIKEN_TEXT);
+  await pressButton("Check pasted questions");
 }
 
 async function fetchTests(user) {
@@ -122,18 +133,23 @@ describe("editing", () => {
     await backend.startTestAttempt(student, schoolTest);
 
     await pressButton(/Laws of motion/);
-    await pressButton(/^Closes: \d/);
-    fireEvent(
-      screen.getByTestId("date-time-picker"),
-      "valueChange",
-      {},
-      new Date(server.clock.getTime() + 3 * HOUR_MS),
-    );
+    await screen.findByText(/only the title and closing time can change/);
+    await pickTime("Closes", server.clock.getTime() + 3 * HOUR_MS);
     await pressButton("Done");
     await pressButton("Save changes");
     await screen.findByText("Test saved");
 
     expect((await fetchTest()).closesAt).toBe("2027-01-11T07:30:00.000Z");
+  });
+
+  test("a test that is moved past its closing time keeps the length of its window", async () => {
+    const { server } = await openEditor();
+
+    await pressButton(/Laws of motion/);
+    await pickTime("Opens", server.clock.getTime() + 5 * HOUR_MS);
+    await pressButton("Done");
+
+    expect(await screen.findByText(/3:00\spm – 5:00\spm/)).toBeOnTheScreen();
   });
 
   test("a test is copied to another batch as a draft", async () => {
@@ -173,6 +189,18 @@ describe("unsaved changes", () => {
     await pressButton("Continue");
 
     expect(await screen.findByText("Half a sente")).toBeOnTheScreen();
+  });
+
+  test("another teacher on the same phone does not see them", async () => {
+    const school = await openEditor();
+    await editFirstQuestion("Reworded?");
+    await screen.findByText("Changes kept on this phone", { includeHiddenElements: true });
+    await cleanupAsync();
+
+    await launchApp(school, { user: school.otherTeacher, device: school.device, path: "/teacher/tests" });
+    await screen.findByText("No tests yet");
+
+    expect(screen.queryByText(/unsaved changes/)).toBeNull();
   });
 
   test("a photo added offline is uploaded by a later save", async () => {
@@ -221,9 +249,7 @@ describe("import", () => {
   test("the selected pasted questions are added with the test's default marks", async () => {
     const { fetchTest } = await openEditor({ questions: [], defaultMarks: 3 });
 
-    await pressButton("Import");
-    await typeText("Or paste questions", AIKEN_TEXT);
-    await pressButton("Check pasted questions");
+    await checkPastedQuestions();
     await pressButton(/Unit of work/, { role: "checkbox" });
     await pressButton("Add 1 question");
     await saveDraft();
@@ -231,11 +257,17 @@ describe("import", () => {
     expect((await fetchTest()).questions).toMatchObject([{ text: "Unit of power?", correct: [1], marks: 3 }]);
   });
 
+  test("a question that is already in the test is not selected", async () => {
+    await openEditor({ questions: [backend.buildQuestion({ text: "Unit of work?", options: ["joule", "newton"] })] });
+
+    await checkPastedQuestions();
+
+    expect(await screen.findByRole("checkbox", { name: /Unit of work/ })).not.toBeChecked();
+  });
+
   test("going back from the preview keeps the pasted text", async () => {
     await openEditor();
-    await pressButton("Import");
-    await typeText("Or paste questions", AIKEN_TEXT);
-    await pressButton("Check pasted questions");
+    await checkPastedQuestions();
     await screen.findByText("Add 2 questions");
 
     await pressButton("Back");

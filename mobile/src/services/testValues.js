@@ -88,6 +88,13 @@ export function findQuestionViolations(question) {
   return validateQuestion(toQuestionInput(question));
 }
 
+/** Returns the `importedQuestions` whose text and options match none of the editor's `questions`. */
+export function selectNewQuestions(importedQuestions, questions) {
+  const serializeContent = ({ text, options }) => JSON.stringify([text, options]);
+  const existingContents = new Set(questions.map(toQuestionInput).map(serializeContent));
+  return importedQuestions.filter((question) => !existingContents.has(serializeContent(question)));
+}
+
 /** Unreadable marks count as 0. */
 export function calculateTotalMarks(questions) {
   return fromHundredths(questions.reduce((total, { marks }) => total + toHundredths(parseMarks(marks) || 0), 0));

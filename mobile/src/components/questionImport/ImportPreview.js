@@ -6,17 +6,20 @@ import { FlatList, StyleSheet, View } from "react-native";
 import { useAdapters } from "../../hooks/useApp.js";
 import { useToast } from "../../hooks/useToast.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
-import { toQuestionValues } from "../../services/testValues.js";
+import { selectNewQuestions, toQuestionValues } from "../../services/testValues.js";
 import { layout, spacing } from "../../theme/index.js";
 import { Banner, Button, ChipBar, EmptyState, navigateBack, Screen } from "../base/index.js";
 import { ImportedQuestionCard, RowErrorCard } from "./ImportCards.js";
 
-function ImportNotices({ preview, capacity }) {
+function ImportNotices({ preview, newQuestionCount, capacity }) {
   const { t } = useTranslation();
   const { questions, ignoredHeadings, unreadSheetCount } = preview;
   return (
     <View style={styles.notices}>
-      {questions.length > capacity && (
+      {newQuestionCount < questions.length && (
+        <Banner text={t("questionImport.alreadyAdded", { count: questions.length - newQuestionCount })} />
+      )}
+      {newQuestionCount > capacity && (
         <Banner tone="warning" text={t("questionImport.overCapacity", { limit: LIMITS.questionsPerTest, capacity })} />
       )}
       {unreadSheetCount > 0 && <Banner tone="warning" text={t("questionImport.unreadSheets")} />}
@@ -35,7 +38,9 @@ export function ImportPreview({ draft, preview, onClose }) {
   const showToast = useToast();
   const { questions, errors } = preview;
   const [capacity] = useState(LIMITS.questionsPerTest - draft.values.questions.length);
-  const createFullSelection = () => new Set(questions.slice(0, capacity));
+  // A corrected file is usually imported again as a whole.
+  const [newQuestions] = useState(() => selectNewQuestions(questions, draft.values.questions));
+  const createFullSelection = () => new Set(newQuestions.slice(0, capacity));
   const [selection, setSelection] = useState(createFullSelection);
   const [isShowingErrors, setIsShowingErrors] = useState(errors.length > 0);
   const isAddedRef = useRef(false);
@@ -104,7 +109,9 @@ export function ImportPreview({ draft, preview, onClose }) {
             />
           )
         }
-        ListHeaderComponent={<ImportNotices preview={preview} capacity={capacity} />}
+        ListHeaderComponent={
+          <ImportNotices preview={preview} newQuestionCount={newQuestions.length} capacity={capacity} />
+        }
         ListEmptyComponent={
           <EmptyState
             icon="document-outline"

@@ -60,7 +60,7 @@ export function OptionsField({ form, name, label, validate }) {
     const isLast = optionIndex === options.length - 1;
     const removeButton = options.length > LIMITS.minOptionsPerQuestion && (
       <IconButton
-        icon="close"
+        icon="remove-circle-outline"
         label={t("testEditor.removeOption", { letter })}
         onPress={() => removeOption(optionIndex)}
       />

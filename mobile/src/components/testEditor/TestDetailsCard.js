@@ -20,9 +20,10 @@ function DetailLine({ icon, text }) {
 }
 
 export function TestDetailsCard({ draft }) {
-  const { t, formatDateTime, formatDuration } = useTranslation();
+  const { t, formatDateTime, formatDay, formatDuration, formatTime } = useTranslation();
   const { title, batchId, subject, opensAt, closesAt, durationMin } = draft.values;
   const batchName = useBatches().items.find((batch) => batch.id === batchId)?.name;
+  const closingText = formatDay(closesAt) === formatDay(opensAt) ? formatTime(closesAt) : formatDateTime(closesAt);
 
   return (
     <Card
@@ -39,7 +40,7 @@ export function TestDetailsCard({ draft }) {
             icon="people-outline"
             text={[batchName, subject, formatDuration(Number(durationMin) * MINUTE_MS)].filter(Boolean).join(" · ")}
           />
-          <DetailLine icon="calendar-outline" text={`${formatDateTime(opensAt)} – ${formatDateTime(closesAt)}`} />
+          <DetailLine icon="calendar-outline" text={`${formatDateTime(opensAt)} – ${closingText}`} />
         </>
       )}
     </Card>

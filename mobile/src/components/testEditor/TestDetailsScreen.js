@@ -38,6 +38,10 @@ function TestDetailsForm({ draft, onDone, ...screenProps }) {
     if (details.batchId !== previousDetails.batchId && !getSubjects(details.batchId).includes(details.subject)) {
       form.setValue("subject", null);
     }
+    // A test that is moved past its closing time keeps the length of its window.
+    if (details.opensAt !== previousDetails.opensAt && details.opensAt >= details.closesAt) {
+      form.setValue("closesAt", details.closesAt + details.opensAt - previousDetails.opensAt);
+    }
   });
 
   function getFieldProps(name) {
