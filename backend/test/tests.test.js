@@ -33,6 +33,18 @@ for (const role of ["student", "parent"]) {
   });
 }
 
+for (const userKey of ["otherStudent", "otherParent", "otherTeacher"]) {
+  test(`${userKey} can neither list nor read another batch's test`, async (testContext) => {
+    const school = await startSchool(testContext);
+    const schoolTest = await createOpenTest(school);
+    assert.deepEqual(await fetchTitles(school.student), ["Laws of motion"]);
+
+    const { status } = await school[userKey].api.get(`/tests/${schoolTest.id}`);
+
+    assert.deepEqual([await fetchTitles(school[userKey]), status], [[], 404]);
+  });
+}
+
 test("a student's list has no drafts, even with period=draft", async (testContext) => {
   const school = await startSchool(testContext);
   await createOpenTest(school, { title: "Draft", published: false });

@@ -43,6 +43,9 @@ function findOptionsByText(text, options) {
 
 /** Splits "A,C", "A; C", "A and C", "A C" and "AC". Letters out of order, as in "BAD", are a word and not a list. */
 function splitList(key) {
+  if (key.length > TEST_LIMITS.optionTextLength) {
+    return [];
+  }
   if (/^[A-Z]+$/.test(key) && [...key].sort().join("") === key) {
     return [...key];
   }
@@ -76,13 +79,13 @@ export function findLetterReadings(keyText, options) {
 
 /** Returns the distinct readings of `keyText` as letters, 1-based numbers, column names or option texts. */
 export function findReadings(keyText, optionTexts) {
-  if (keyText === "" || keyText.length > TEST_LIMITS.optionTextLength) {
+  if (keyText === "") {
     return [];
   }
   const key = normalizeSpaces(keyText);
   const options = optionTexts.map(normalizeSpaces);
   const items = splitList(key);
-  const textMatches = items.map((item) => findOptionsByText(item, options));
+  const textMatches = items.length > options.length ? [] : items.map((item) => findOptionsByText(item, options));
   const candidates = [
     items.map(parseOptionLetter),
     items.map(parseOptionNumber),
