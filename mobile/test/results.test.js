@@ -39,6 +39,22 @@ describe("Result", () => {
     expect(screen.getByText("8 / 12")).toBeOnTheScreen();
   });
 
+  test("extra time leads from an open screen back into the test", async () => {
+    const school = await startSchool();
+    const schoolTest = await backend.createOpenTest(school, { durationMin: 1 });
+    const attempt = await backend.startTestAttempt(school.student, schoolTest);
+    school.server.clock.advanceTime(60_000);
+    await launchApp(school, { user: school.student, path: `/attempts/${attempt.id}/result` });
+    await screen.findByText("Time ran out, so the saved answers were submitted.");
+
+    await school.teacher.api
+      .post(`/tests/${schoolTest.id}/extra-time`, { studentId: school.student.id, durationMin: 10 })
+      .expect(200);
+    await pressButton("Continue the test");
+
+    expect(await screen.findByRole("radio", { name: "A. newton" })).toBeOnTheScreen();
+  });
+
   test("the review can be filtered to wrong answers", async () => {
     const school = await startSchool();
     const { attempts } = await backend.createClosedTest(school, ["AB-"], { questions: buildOpticsQuestions() });

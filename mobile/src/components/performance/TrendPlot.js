@@ -6,6 +6,7 @@ import { Icon } from "../base/index.js";
 export const Y_AXIS_WIDTH = 40;
 export const MISSED_ICON = "close-circle-outline";
 const PLOT_HEIGHT = 140;
+const DOT_RADIUS = 4.5;
 
 /** The chart leaves a gap at an undefined value. */
 function buildSeries(points, field) {
@@ -27,7 +28,7 @@ export function TrendPlot({ points, axis, width }) {
           // The chart draws a series with no value at all as zeros.
           color1={hasValues("value") ? colors.primary : "transparent"}
           dataPointsColor1={colors.primary}
-          dataPointsRadius1={4.5}
+          dataPointsRadius1={DOT_RADIUS}
           thickness1={2.5}
           zIndex1={2}
           color2={colors.textCaption}

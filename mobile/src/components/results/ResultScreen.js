@@ -2,7 +2,8 @@ import { router, useLocalSearchParams } from "expo-router";
 import { useUser } from "../../hooks/useAccount.js";
 import { useAttemptResult } from "../../hooks/useAttemptResult.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
-import { Banner, Button, IconButton, QueryContent, Screen } from "../base/index.js";
+import { LateAnswersBanner } from "../attempts/LateAnswersBanner.js";
+import { Banner, Button, EmptyState, IconButton, QueryContent, Screen, Skeleton } from "../base/index.js";
 import { BreakdownCard } from "./BreakdownCard.js";
 import { PendingRankCard, RankCard } from "./RankCard.js";
 import { RegradeCard } from "./RegradeCard.js";
@@ -37,6 +38,7 @@ function ResultCards({ result, refetchResult }) {
   return (
     <>
       {result.isAutoSubmitted && <Banner icon="timer-outline" text={t("result.autoSubmitted")} />}
+      <LateAnswersBanner attemptId={result.attemptId} />
       {isRegraded && <Banner icon="create-outline" text={t("result.regraded")} />}
       <ScoreCard result={result} />
       {result.rank === null ? (
@@ -47,6 +49,33 @@ function ResultCards({ result, refetchResult }) {
       {result.review && <ReviewCards review={result.review} />}
       {result.rank !== null && !result.review && <Banner tone="neutral" text={t("result.reviewNeedsNetwork")} />}
     </>
+  );
+}
+
+/** Extra time can reopen an attempt while its result is on screen. */
+function InProgressState({ attemptId }) {
+  const { t } = useTranslation();
+  const canContinue = useUser().role === "student";
+  return (
+    <EmptyState
+      icon="timer-outline"
+      tone="tests"
+      title={t("result.inProgress")}
+      message={t("errors.ATTEMPT_IN_PROGRESS")}
+      actionLabel={t("result.continueTest")}
+      onAction={canContinue ? () => router.replace(`/attempts/${attemptId}`) : undefined}
+    />
+  );
+}
+
+function ResultContent({ attemptId, query }) {
+  if (query.error?.code === "ATTEMPT_IN_PROGRESS") {
+    return query.isFetching ? <Skeleton /> : <InProgressState attemptId={attemptId} />;
+  }
+  return (
+    <QueryContent query={query}>
+      {(result) => <ResultCards result={result} refetchResult={query.refetch} />}
+    </QueryContent>
   );
 }
 
@@ -69,9 +98,7 @@ export function ResultScreen() {
       headerRight={review && <IconButton {...performanceAction} />}
       footer={studentId && <Button {...(review ? reviewAction : performanceAction)} />}
     >
-      <QueryContent query={query}>
-        {(result) => <ResultCards result={result} refetchResult={query.refetch} />}
-      </QueryContent>
+      <ResultContent attemptId={attemptId} query={query} />
     </Screen>
   );
 }
