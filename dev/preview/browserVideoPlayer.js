@@ -63,6 +63,10 @@ class BrowserVideoPlayer {
     this.element.play().catch((error) => console.info(`Playback did not start: ${error.name}`));
   }
 
+  pause() {
+    this.element.pause();
+  }
+
   seekBy(seconds) {
     this.element.currentTime += seconds;
   }

@@ -18,6 +18,12 @@ export function listProcesses() {
     .map(([id, parentId, , command]) => ({ id: Number(id), parentId: Number(parentId), name: path.basename(command) }));
 }
 
+/** Kills the FFmpeg child of a backend that has one class and no speaker. */
+export function killEncoderOf(backendProcessId) {
+  const encoder = listProcesses().find(({ parentId, name }) => parentId === backendProcessId && name === "ffmpeg");
+  process.kill(encoder.id, "SIGKILL");
+}
+
 /** Publishes over RTMP, as OBS does, which replaces any earlier publisher. */
 export function publishTestPattern(
   testContext,
@@ -65,7 +71,7 @@ export async function startMediaPipeline(testContext, school, { nodeFlags } = {}
     listBackendChildren,
     startMediaMtx,
     killMediaMtx: mediaMtx.stopProcess,
-    killEncoder: () => process.kill(listBackendChildren().find(({ name }) => name === "ffmpeg").id, "SIGKILL"),
+    killEncoder: () => killEncoderOf(backend.childProcess.pid),
     killBackend: () => backend.stopProcess("SIGKILL"),
     async startBackend() {
       backend = await startOnPort(backend.port);

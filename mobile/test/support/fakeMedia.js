@@ -4,13 +4,14 @@ import { EventEmitter } from "node:events";
 import { useEffect, useState } from "react";
 import { View } from "react-native";
 
-export function createFakePlayer() {
+function createFakePlayer() {
   const events = new EventEmitter();
   const player = {
     source: null,
     currentTime: 0,
     duration: 2700,
     play: jest.fn(),
+    pause: jest.fn(),
     seekBy: jest.fn(),
     replaceAsync: jest.fn(async (source) => {
       player.source = source;

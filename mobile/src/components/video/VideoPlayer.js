@@ -1,3 +1,4 @@
+import { useIsFocused } from "expo-router";
 import { useEffect, useImperativeHandle, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useAccount } from "../../hooks/useAccount.js";
@@ -33,6 +34,13 @@ export function VideoPlayer({ url, positionKey, ref }) {
       setHasFailed(false);
     };
   }, [player, uri, storage, positionKey, retryCount]);
+
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    if (!isFocused) {
+      player.pause();
+    }
+  }, [player, isFocused]);
 
   useImperativeHandle(ref, () => ({ seekTo: (positionSeconds) => playFromPosition(player, positionSeconds) }), [
     player,
