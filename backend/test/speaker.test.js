@@ -132,3 +132,20 @@ test("a second Next for the same speaker is refused", async (testContext) => {
 
   assert.equal(await teacherClient.getErrorCode("hand:next", payload), "SPEAKER_CHANGED");
 });
+
+test("Next answers a student who was muted after speaking", async (testContext) => {
+  const { teacherClient, studentClient, hands } = await startSpeaking(testContext);
+  await teacherClient.sendEvent("hand:mute", hands[0]);
+
+  await teacherClient.sendEvent("hand:next", { speakerHandRaiseId: null });
+
+  assert.equal((await studentClient.waitForHand((hand) => hand.closedAt)).state, "answered");
+});
+
+test("Dismiss all does not interrupt the speaker", async (testContext) => {
+  const { teacherClient, getStudentStates } = await startSpeaking(testContext);
+
+  await teacherClient.sendEvent("hand:dismissAll");
+
+  assert.deepEqual(await getStudentStates(), ["speaking", "closed", "closed"]);
+});

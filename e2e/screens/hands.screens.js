@@ -60,7 +60,7 @@ export const SCREENS = [
     },
   },
   { name: "live-student-waiting", login: "student", getPath: getStartingSoonPath },
-  { name: "live-student-idle", login: "student", getPath: getLivePath },
+  { name: "live-student-idle", login: "student", hasVideo: true, getPath: getLivePath },
   { name: "live-teacher-start", login: "teacher", getPath: getStartingSoonPath },
   { name: "live-teacher-empty", login: "teacher", getPath: getLivePath },
   { name: "live-teacher-queue", login: "teacher", getPath: getLivePath, prepare: raiseClassmateHands },

@@ -1,6 +1,6 @@
 // The state changes of a raised hand, each with its broadcasts. Callers hold the transaction.
 
-import { findHand, markHandClosed, selectRaisedHands, updateHandSpeakerState } from "../db/queries/hands.queries.js";
+import { findHand, markHandClosed, updateHandSpeakerState } from "../db/queries/hands.queries.js";
 import { findSession } from "../db/queries/sessions.queries.js";
 import { ApiError, createNotFoundError } from "../errors.js";
 import { canViewBatch } from "./access.service.js";
@@ -54,17 +54,11 @@ export function closeAsDismissed(context, session, hand, dismissalReason) {
   closeHand(context, session, hand, { state: "dismissed", dismissalReason });
 }
 
-/** Dismisses the hand, unless its student is speaking: that student was called on, so the hand is answered. */
+/** Dismisses the hand, unless its student has spoken: that student was called on, so the hand is answered. */
 export function removeFromQueue(context, session, hand, dismissalReason) {
-  if (hand.speakerState === "speaking") {
+  if (hand.spokeAt !== null) {
     closeAsAnswered(context, session, hand);
   } else {
     closeAsDismissed(context, session, hand, dismissalReason);
-  }
-}
-
-export function closeAllHands(context, session, dismissalReason) {
-  for (const hand of selectRaisedHands(context.database, session.id)) {
-    removeFromQueue(context, session, hand, dismissalReason);
   }
 }

@@ -46,6 +46,7 @@ export function serializeNamedHand(hand) {
     calledOnCount: hand.calledOnCount,
     isReconnecting: hand.disconnectedAt !== null,
     wasInvited: hand.invitedAt !== null,
+    hasSpoken: hand.spokeAt !== null,
   };
 }
 

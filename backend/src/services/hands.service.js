@@ -1,11 +1,10 @@
 // Socket events that add hands to the queue and remove them. Each runs inside the transaction of its frame.
 
 import { randomUUID } from "node:crypto";
-import { findLatestHand, insertHand, updateHandQuestion } from "../db/queries/hands.queries.js";
+import { findLatestHand, insertHand, selectRaisedHands, updateHandQuestion } from "../db/queries/hands.queries.js";
 import { updateHandsPaused } from "../db/queries/sessions.queries.js";
 import { ApiError } from "../errors.js";
 import {
-  closeAllHands,
   closeAsAnswered,
   closeAsDismissed,
   removeFromQueue,
@@ -56,8 +55,12 @@ export function dismissHand(context, { user }, { handRaiseId }) {
   closeAsDismissed(context, session, hand, "teacher");
 }
 
+/** A student who is speaking is not interrupted. */
 export function dismissAllHands(context, { user }, { sessionId }) {
-  closeAllHands(context, getSessionWithStatus(context, user, sessionId, "live"), "teacher");
+  const session = getSessionWithStatus(context, user, sessionId, "live");
+  selectRaisedHands(context.database, sessionId)
+    .filter((hand) => hand.speakerState !== "speaking")
+    .forEach((hand) => removeFromQueue(context, session, hand, "teacher"));
 }
 
 /** A pause refuses new hands and keeps the raised ones. */

@@ -15,11 +15,12 @@ import {
 import {
   findLatestHand,
   selectHandsDisconnectedBefore,
+  selectRaisedHands,
   updateHandDisconnectTime,
 } from "../db/queries/hands.queries.js";
 import { findSession, selectJoinableSessions, updatePresenceCheckTime } from "../db/queries/sessions.queries.js";
 import { ApiError } from "../errors.js";
-import { closeAllHands, removeFromQueue } from "./handTransitions.service.js";
+import { removeFromQueue } from "./handTransitions.service.js";
 import { broadcastParticipantCount, broadcastQueue, sendSessionSnapshot } from "./liveClassBroadcasts.service.js";
 import { getVisibleSession } from "./sessionAccess.service.js";
 
@@ -94,7 +95,9 @@ export function startAttendance({ database, liveClasses }, session, startedAt) {
 /** Call when `session`, the row before the change, stops being joinable. */
 export function removeAllParticipants(context, session, removedAt) {
   if (session.status === "live") {
-    closeAllHands(context, session, "session_ended");
+    for (const hand of selectRaisedHands(context.database, session.id)) {
+      removeFromQueue(context, session, hand, "session_ended");
+    }
     closeSessionAttendance(context.database, session.id, removedAt);
   } else {
     deleteSessionAttendance(context.database, session.id);

@@ -1,35 +1,38 @@
 // One student speaks at a time, and only after accepting the teacher's invitation.
 
 import { INVITATION_TIMEOUT_MS } from "@frontbench/shared/hands.js";
-import { findHand, findNextHandId, findSpeakerHand, selectHandsInvitedBefore } from "../db/queries/hands.queries.js";
+import {
+  findHand,
+  findNextHandId,
+  findSpeakerHand,
+  selectCalledHands,
+  selectHandsInvitedBefore,
+} from "../db/queries/hands.queries.js";
 import { findSession } from "../db/queries/sessions.queries.js";
 import { ApiError } from "../errors.js";
 import { changeSpeakerState, closeAsAnswered, getRaisedHand } from "./handTransitions.service.js";
 import { getSessionWithStatus } from "./sessionAccess.service.js";
 
-function inviteSpeaker(context, session, hand) {
-  changeSpeakerState(context, session, hand, { speakerState: "invited", invitedAt: context.clock.getTime() });
-}
-
-/** A student who spoke is answered; one who was only invited keeps the position. */
-function finishSpeaker(context, session, speakerHand) {
-  if (speakerHand.speakerState === "speaking") {
-    closeAsAnswered(context, session, speakerHand);
-  } else {
-    changeSpeakerState(context, session, speakerHand, { speakerState: null });
+/** A student who has spoken is answered; one who was only invited keeps the position. `nextHand` may be undefined. */
+function replaceSpeaker(context, session, nextHand) {
+  const previousHands = selectCalledHands(context.database, session.id).filter((hand) => hand.id !== nextHand?.id);
+  for (const hand of previousHands) {
+    if (hand.spokeAt === null) {
+      changeSpeakerState(context, session, hand, { speakerState: null });
+    } else {
+      closeAsAnswered(context, session, hand);
+    }
+  }
+  if (nextHand) {
+    changeSpeakerState(context, session, nextHand, { speakerState: "invited", invitedAt: context.clock.getTime() });
   }
 }
 
 export function unmuteHand(context, { user }, { handRaiseId }) {
   const { session, hand } = getRaisedHand(context, user, handRaiseId);
-  if (hand.speakerState !== null) {
-    return;
+  if (hand.speakerState === null) {
+    replaceSpeaker(context, session, hand);
   }
-  const speakerHand = findSpeakerHand(context.database, session.id);
-  if (speakerHand) {
-    finishSpeaker(context, session, speakerHand);
-  }
-  inviteSpeaker(context, session, hand);
 }
 
 /** `speakerHandRaiseId` is the speaker on the caller's screen, so two simultaneous requests advance the queue once. */
@@ -41,13 +44,7 @@ export function inviteNextHand(context, { user }, { sessionId, speakerHandRaiseI
     const message = `speakerHandRaiseId ${JSON.stringify(speakerHandRaiseId)} is not the current speaker`;
     throw new ApiError(409, "SPEAKER_CHANGED", message);
   }
-  const nextHandRaiseId = findNextHandId(database, sessionId);
-  if (speakerHand) {
-    finishSpeaker(context, session, speakerHand);
-  }
-  if (nextHandRaiseId) {
-    inviteSpeaker(context, session, findHand(database, nextHandRaiseId));
-  }
+  replaceSpeaker(context, session, findHand(database, findNextHandId(database, sessionId)));
 }
 
 /** Closes the microphone or withdraws the invitation. The hand keeps its position. */
@@ -73,7 +70,8 @@ export function acceptInvitation(context, { user }, { handRaiseId }) {
 /** Also undoes an acceptance, for a student whose microphone did not open. */
 export function declineInvitation(context, { user }, { handRaiseId }) {
   const { session, hand } = getInvitedHand(context, user, handRaiseId);
-  changeSpeakerState(context, session, hand, { speakerState: null, spokeAt: null });
+  const spokeAt = hand.speakerState === "speaking" ? null : hand.spokeAt;
+  changeSpeakerState(context, session, hand, { speakerState: null, spokeAt });
 }
 
 export function expireInvitations(context) {

@@ -39,10 +39,19 @@ export function findSpeakerHand(database, sessionId) {
   return database.getRow(`${SELECT_HANDS} WHERE session_id = ? AND speaker_state IS NOT NULL`, sessionId);
 }
 
+/** Returns the raised hands that are invited, speaking, or muted after speaking. */
+export function selectCalledHands(database, sessionId) {
+  return database.getRows(
+    `${SELECT_HANDS} WHERE session_id = ? AND state = 'raised' AND (speaker_state IS NOT NULL OR spoke_at IS NOT NULL)`,
+    sessionId,
+  );
+}
+
 /** Returns the id of the oldest connected hand that was never invited, or else of the one invited longest ago. */
 export function findNextHandId(database, sessionId) {
   const selectWaitingIds = `SELECT id FROM hand_raises
-    WHERE session_id = :sessionId AND state = 'raised' AND speaker_state IS NULL AND disconnected_at IS NULL`;
+    WHERE session_id = :sessionId AND state = 'raised'
+      AND speaker_state IS NULL AND spoke_at IS NULL AND disconnected_at IS NULL`;
   return database.getValue(
     `SELECT coalesce(
        (${selectWaitingIds} AND invited_at IS NULL ORDER BY sequence_number LIMIT 1),

@@ -15,12 +15,12 @@ function isHandWaiting({ isJoined, queue }, handRaiseId) {
 }
 
 /** Returns the most useful fact about the hand. It is one line, so that a change does not move the rows below. */
-function describeHand(t, { isReconnecting, wasInvited, calledOnCount }) {
+function describeHand(t, { isReconnecting, wasInvited, hasSpoken, calledOnCount }) {
   if (isReconnecting) {
     return { text: t("queue.reconnecting"), tone: "warning" };
   }
   if (wasInvited) {
-    return { text: t("queue.invitedEarlier"), tone: "neutral" };
+    return { text: t(hasSpoken ? "queue.muted" : "queue.invitedEarlier"), tone: "neutral" };
   }
   return calledOnCount === 0
     ? { text: t("queue.notCalledOn"), tone: "success" }

@@ -12,13 +12,13 @@ import { InvitationPrompt } from "./InvitationPrompt.js";
 import { LiveClassLayout } from "./LiveClassLayout.js";
 
 function WaitingRoom({ session }) {
-  const { t, formatDateTime } = useTranslation();
+  const { t, formatTime } = useTranslation();
   return (
     <ScrollContent>
       <EmptyState
         icon="hourglass-outline"
         title={t("liveClass.waitingTitle")}
-        message={t("liveClass.waitingMessage", { time: formatDateTime(session.startAt) })}
+        message={t("liveClass.waitingMessage", { time: formatTime(session.startAt) })}
       />
     </ScrollContent>
   );

@@ -13,12 +13,12 @@ import { HandQueue } from "./HandQueue.js";
 import { LiveClassLayout } from "./LiveClassLayout.js";
 
 function StartClassPanel({ session }) {
-  const { t, formatDateTime } = useTranslation();
+  const { t, formatTime } = useTranslation();
   const startMutation = useApiMutation((httpClient) => httpClient.post(`/sessions/${session.id}/start`));
   return (
     <>
       <ScrollContent>
-        <Banner text={t("liveClass.startHint", { time: formatDateTime(session.startAt) })} />
+        <Banner text={t("liveClass.startHint", { time: formatTime(session.startAt) })} />
         <SchedulingButtons session={session} />
       </ScrollContent>
       <ScreenFooter>
