@@ -2,7 +2,10 @@
 
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
+import { synchronizeSessionMedia } from "../backend/src/services/media.service.js";
 import { getRecording } from "../backend/src/services/recordings.service.js";
+import { issueToken } from "../backend/src/services/tokens.service.js";
+import { buildSdpOffer } from "../backend/test/support/media.js";
 import { detectTone, inspectVideo, waitForSegments, waitUntil } from "./support/mediaAnalysis.js";
 import {
   isReceivingTone,
@@ -157,3 +160,39 @@ test("a class from OBS", async (t) => {
     waitUntil(() => isReceivingTone(teacherPage, STUDENT_TONE_HZ)),
   );
 });
+
+test("a mute closes a connection that is still in its handshake", async (t) => {
+  const { session, teacherPage, studentPage, inviteStudent } = await startClassInBrowser(t, preview);
+  const isStudentPublisher = ({ action, path }) => action === "publish" && path === `${session.id}/student-audio`;
+  const hasStudentPublisher = async () =>
+    (await preview.backend.context.mediaServer.listConnections()).some(isStudentPublisher);
+  // The offer reaches MediaMTX, and its answer never reaches the student.
+  await studentPage.route("**/media/whip", (route) => route.fetch());
+  await inviteStudent();
+  await pressButton(studentPage, "Speak");
+  await waitUntil(hasStudentPublisher);
+
+  await pressButton(teacherPage, /^Mute/);
+  await studentPage.getByText("Your teacher muted you").waitFor();
+  await synchronizeSessionMedia(preview.backend.context);
+
+  assert.equal(await hasStudentPublisher(), false);
+});
+
+for (const protocol of ["whip", "whep"]) {
+  test(`a ${protocol} offer that only MediaMTX finds malformed gets 400`, async () => {
+    const { context, url, school } = preview.backend;
+    const headers = {
+      Authorization: `Bearer ${issueToken(context, school.users.teacher.id)}`,
+      "Content-Type": "application/sdp",
+    };
+
+    const response = await fetch(`${url}/sessions/${school.sessions.live.id}/media/${protocol}`, {
+      method: "POST",
+      headers,
+      body: buildSdpOffer(["audio"]),
+    });
+
+    assert.equal(response.status, 400);
+  });
+}

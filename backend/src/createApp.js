@@ -5,12 +5,16 @@ import helmet from "helmet";
 import { requireUser } from "./middleware/authentication.js";
 import { createErrorHandler, rejectUnknownRoute } from "./middleware/errorHandler.js";
 import { AUTHENTICATED_ROUTE_GROUPS, PUBLIC_ROUTE_GROUPS } from "./routes/index.js";
+import { registerHlsRoutes } from "./routes/media.routes.js";
 
 export function createApp(context) {
   const app = express();
   app.set("trust proxy", context.config.trustedProxies);
   app.disable("etag");
   app.disable("x-powered-by");
+
+  // Each viewer requests video twice a second, and needs none of the middleware below.
+  registerHlsRoutes(app.router, context);
 
   // TLS, and so HSTS and the upgrade of insecure requests, belong to the reverse proxy.
   app.use(

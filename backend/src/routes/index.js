@@ -29,7 +29,7 @@ import { registerTestRoutes } from "./tests.routes.js";
 import { registerPublicUploadRoutes, registerUploadRoutes } from "./uploads.routes.js";
 import { registerUserRoutes } from "./users.routes.js";
 
-// Express tries routes in order, so the most frequent requests, video segments and autosaves, come first.
+// Express tries routes in order, so the most frequent requests, autosaves, come first.
 
 /** Routes that take no bearer token. Each is open, or checks its own credential, such as a URL signature. */
 export const PUBLIC_ROUTE_GROUPS = [

@@ -13,17 +13,25 @@ import {
 const hookSchema = z.object({ action: z.enum(["publish", "read"]), path: z.string(), query: z.string().default("") });
 const readSdpBody = express.text({ type: "application/sdp", limit: "64kb" });
 
-export function registerPublicMediaRoutes(router, context) {
+export function registerHlsRoutes(router, context) {
   router.get("/live/:sessionId/:token/index.m3u8", (request, response) => {
     const text = getPlaylistText(context, request.params);
-    response.setHeader("Content-Type", "application/vnd.apple.mpegurl").end(text);
+    response
+      .setHeader("Cache-Control", "no-store")
+      .setHeader("Content-Type", "application/vnd.apple.mpegurl")
+      .end(text);
   });
 
   router.get("/live/:sessionId/:token/:sequenceNumber.ts", (request, response) => {
     const bytes = getSegmentBytes(context, request.params);
-    response.setHeader("Cache-Control", "private, max-age=30, immutable").type("video/mp2t").send(bytes);
+    response
+      .setHeader("Cache-Control", "private, max-age=30, immutable")
+      .setHeader("Content-Type", "video/mp2t")
+      .end(bytes);
   });
+}
 
+export function registerPublicMediaRoutes(router, context) {
   router.post("/media/authorize", (request, response) => {
     authorizeMediaConnection(context, hookSchema.parse(request.body));
     response.status(204).end();
