@@ -4,7 +4,7 @@ import path from "node:path";
 import { test } from "node:test";
 import { getDatabasePath, openDatabase } from "../src/db/openDatabase.js";
 import { createBackup, restoreBackup } from "../src/storage/backups.js";
-import { createTemporaryDirectory } from "./support/serverProcess.js";
+import { createTemporaryDirectory } from "./support/temporaryDirectory.js";
 
 const RECORDING_PATH = "recordings/session.mp4";
 

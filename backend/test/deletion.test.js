@@ -3,14 +3,13 @@ import fs from "node:fs";
 import path from "node:path";
 import { test } from "node:test";
 import { DAY_MS } from "@frontbench/shared/time.js";
-import { getDatabasePath, openDatabase } from "../src/db/openDatabase.js";
+import { getDatabasePath } from "../src/db/openDatabase.js";
 import { completeAttempt } from "./support/attempts.js";
 import { addAssignment, addMaterial, postDoubt, submitPhoto, uploadPdf } from "./support/coursework.js";
 import { uploadImage } from "./support/files.js";
 import { joinSession } from "./support/liveClass.js";
 import { openThread, sendTexts } from "./support/messaging.js";
 import { startLiveSession, startSchool } from "./support/school.js";
-import { createTemporaryDirectory } from "./support/serverProcess.js";
 import { createOpenTest } from "./support/tests.js";
 
 async function deleteOnRequest({ admin }, user) {
@@ -25,9 +24,9 @@ async function listRemainingDays(admin) {
 
 /** `findStoredTexts` searches the bytes of the database file and its write-ahead log, so it covers every table. */
 async function startSchoolOnDisk(testContext) {
-  const directory = createTemporaryDirectory(testContext);
-  const school = await startSchool(testContext, { database: openDatabase(getDatabasePath(directory), console) });
-  const readFiles = () => fs.readdirSync(directory).map((fileName) => fs.readFileSync(path.join(directory, fileName)));
+  const school = await startSchool(testContext, { usesFileDatabase: true });
+  const databasePath = getDatabasePath(school.server.config.dataDirectory);
+  const readFiles = () => [databasePath, `${databasePath}-wal`].map((filePath) => fs.readFileSync(filePath));
   const findStoredTexts = (texts) => texts.filter((text) => readFiles().some((bytes) => bytes.includes(text)));
   return { ...school, findStoredTexts };
 }

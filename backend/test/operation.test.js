@@ -7,9 +7,10 @@ import http from "node:http";
 import path from "node:path";
 import { test } from "node:test";
 import supertest from "supertest";
+import { startBackendProcess } from "./support/backendProcess.js";
 import { createImage } from "./support/files.js";
 import { startMockHttpServer } from "./support/mockHttpServer.js";
-import { createTemporaryDirectory, startServerProcess } from "./support/serverProcess.js";
+import { createTemporaryDirectory } from "./support/temporaryDirectory.js";
 
 const CREDENTIALS = { email: "office@school.example", password: "correct horse" };
 
@@ -24,16 +25,18 @@ async function signInAsAdmin({ url }) {
   return { token, user, client: supertest.agent(url).auth(token, { type: "bearer" }) };
 }
 
+function startBackendOn(testContext, dataDirectory, environment) {
+  const config = { dataDirectory, signingSecret: "s".repeat(32) };
+  return startBackendProcess(testContext, { config }, { environment });
+}
+
 async function startNewSchool(testContext, environment) {
   const dataDirectory = createTemporaryDirectory(testContext);
   runScript("createAdmin.js", ["--name", "Lata Menon", "--email", CREDENTIALS.email], {
     dataDirectory,
     input: CREDENTIALS.password,
   });
-  return {
-    dataDirectory,
-    ...(await startServerProcess(testContext, { DATA_DIRECTORY: dataDirectory, ...environment })),
-  };
+  return { dataDirectory, ...(await startBackendOn(testContext, dataDirectory, environment)) };
 }
 
 test("the admin signs in to a restored backup of a running server and gets their photo", async (testContext) => {
@@ -46,21 +49,24 @@ test("the admin signs in to a restored backup of a running server and gets their
   const backupDirectory = runScript("backup.js", ["--output", createTemporaryDirectory(testContext)], server);
   runScript("restore.js", ["--from", backupDirectory], { dataDirectory });
 
-  const admin = await signInAsAdmin(await startServerProcess(testContext, { DATA_DIRECTORY: dataDirectory }));
+  const admin = await signInAsAdmin(await startBackendOn(testContext, dataDirectory));
   await admin.client.get(admin.user.photoUrl).expect(200).expect("Content-Type", "image/jpeg");
 });
 
 test("SIGTERM lets a request in progress finish before the server exits with code 0", async (testContext) => {
-  const server = await startServerProcess(testContext, { DATA_DIRECTORY: createTemporaryDirectory(testContext) });
+  const server = await startBackendOn(testContext, createTemporaryDirectory(testContext));
   const headers = { "Content-Type": "application/json", Expect: "100-continue" };
   const request = http.request(`${server.url}/auth/login`, { method: "POST", headers, agent: false });
   await once(request, "continue");
 
-  const exitCode = server.stopProcess("SIGTERM");
-  await server.waitForLogEntry("server stopping");
+  const exited = server.stopProcess("SIGTERM");
+  while (!server.logEntries.some((entry) => entry.msg === "server stopping")) {
+    await once(server.childProcess.stdout, "data");
+  }
   const [response] = await once(request.end(JSON.stringify(CREDENTIALS)), "response");
+  const [exitCode] = await exited;
 
-  assert.deepEqual([response.resume().statusCode, await exitCode], [403, 0]);
+  assert.deepEqual([response.statusCode, exitCode], [403, 0]);
 });
 
 test("the debug log holds no token, code, password, phone number or email address", async (testContext) => {

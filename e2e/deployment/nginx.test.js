@@ -10,7 +10,7 @@ import { test } from "node:test";
 import { LIMITS } from "@frontbench/shared/limits.js";
 import supertest from "supertest";
 import { startSchool } from "../../backend/test/support/school.js";
-import { createTemporaryDirectory } from "../../backend/test/support/serverProcess.js";
+import { createTemporaryDirectory } from "../../backend/test/support/temporaryDirectory.js";
 import { connectTestSocket } from "../../backend/test/support/testSocket.js";
 import { startLoopbackServer } from "../../dev/loopbackServer.js";
 

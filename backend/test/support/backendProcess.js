@@ -12,7 +12,7 @@ export async function startServerProcess(testContext, entryUrl, { environment, n
     execArgv: nodeFlags,
     stdio: ["ignore", "pipe", "inherit", "ipc"],
   });
-  const exited = once(childProcess, "exit");
+  const exited = once(childProcess, "close");
 
   function stopProcess(signal) {
     childProcess.kill(signal);
@@ -20,10 +20,12 @@ export async function startServerProcess(testContext, entryUrl, { environment, n
   }
 
   testContext.after(() => stopProcess("SIGTERM"));
+  const logEntries = [];
   const port = await new Promise((resolve, reject) => {
     exited.then(([exitCode]) => reject(new Error(`server process exited with code ${exitCode} before it listened`)));
     createInterface(childProcess.stdout).on("line", (line) => {
       const entry = JSON.parse(line);
+      logEntries.push(entry);
       if (entry.level >= PINO_ERROR_LEVEL) {
         console.error(line);
       } else if (entry.port) {
@@ -31,7 +33,7 @@ export async function startServerProcess(testContext, entryUrl, { environment, n
       }
     });
   });
-  return { childProcess, port, url: `http://127.0.0.1:${port}`, stopProcess };
+  return { childProcess, port, url: `http://127.0.0.1:${port}`, logEntries, stopProcess };
 }
 
 /** Runs the production entry point on the data directory of a test `server` that has `usesFileDatabase`. */
