@@ -52,7 +52,7 @@ const EXPECTED_STUDENT = {
   phone: "+919876543210",
   parents: [{ name: "Arun Das", phone: "+919876543210" }],
   batchName: "10 A",
-  courseTitle: "Class 10",
+  courseTitle: "10",
 };
 const HEADER = "Adm No,Name,Class,Section,Father,Father mobile";
 const ROW = "007,Riya Das,10,A,Arun Das,98765 43210";

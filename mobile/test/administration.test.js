@@ -61,6 +61,16 @@ describe("People", () => {
     expect((await student.api.get("/me").expect(200)).body.name).toBe("Aarav K Sharma");
   });
 
+  test("changing a parent's number warns that a child keeps the old one", async () => {
+    const school = await startSchool();
+    await school.admin.api.patch(`/users/${school.student.id}`, { phone: school.parent.phone }).expect(200);
+    await launchApp(school, { user: school.admin, path: `/users/${school.parent.id}/edit` });
+
+    await typeText("Mobile number", "98765 43210");
+
+    expect(await screen.findByText(/The old number stays on the account of Aarav Sharma/)).toBeOnTheScreen();
+  });
+
   test("an admin links a second parent", async () => {
     await launchAsAdmin(({ student }) => `/users/${student.id}`);
     await pressButton("Link a parent");
@@ -118,6 +128,14 @@ describe("Batches", () => {
     await pressButton("Add 1 person");
 
     expect(await screen.findByText("Students (1)")).toBeOnTheScreen();
+  });
+
+  test("Class 8 is listed before Class 10", async () => {
+    await launchAsAdmin(() => "/admin/batches");
+
+    const [firstBatchName] = await screen.findAllByText(/^Class \d+ [AB]$/);
+
+    expect(firstBatchName).toHaveTextContent("Class 8 B");
   });
 
   test("a deleted batch leaves the list", async () => {

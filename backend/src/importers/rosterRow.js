@@ -13,7 +13,6 @@ const EMPTY_CONTACT_PATTERN = /^(?:0*|nil|no)$/i;
 const SCIENTIFIC_NOTATION_PATTERN = /^\d(?:[.,]\d+e\+?|e\+)\d+$/i;
 const FORMULA_ERROR_PATTERN = /^#(?:#+|[A-Z/0]+[!?])$/;
 const TOTAL_ROW_PATTERN = /^(?:grand |sub)?total\b/i;
-const BARE_CLASS_PATTERN = /^(?:\d+(?:st|nd|rd|th)?|[ivx]+)$/i;
 
 /** Names are compared without letter case, spaces and punctuation. */
 export function createNameKey(name) {
@@ -154,10 +153,9 @@ function parseBatch(readCell, columns) {
   if (columns.has("student.className") && batchName === sectionCell.text) {
     throw createCellError("CLASS_MISSING", classCell, "a class for the row's section");
   }
-  const classTitle = BARE_CLASS_PATTERN.test(classCell.text) ? `Class ${className}` : className;
   return {
     batchName,
-    courseTitle: parseText(readCell("student.course"), LIMITS.titleLength) ?? classTitle ?? batchName,
+    courseTitle: parseText(readCell("student.course"), LIMITS.titleLength) ?? className ?? batchName,
   };
 }
 

@@ -16,6 +16,11 @@ function createBatchKey(name) {
   return text.match(/[\p{L}\p{M}]+|\p{N}+|\+/gu)?.join(" ") ?? name;
 }
 
+/** "9 A" and "IX" become "Class 9 A" and "Class IX". Any other name is returned unchanged. */
+function addClassPrefix(name) {
+  return /^(?:\d\d?(?:st|nd|rd|th)?|[ivx]{1,4})(?:[ -]+\w{1,20})?$/i.test(name) ? `Class ${name}` : name;
+}
+
 /** The stored batches, and those that the roster adds. Nothing is written until saveBatches. */
 export function loadBatches({ database }) {
   return selectBatchNames(database).map(({ id, name }) => ({
@@ -53,8 +58,8 @@ export function resolveBatch(batches, { batchName, courseTitle }) {
   }
   const batch = {
     id: randomUUID(),
-    name: batchName,
-    courseTitle,
+    name: addClassPrefix(batchName),
+    courseTitle: addClassPrefix(courseTitle),
     key,
     isNew: true,
     studentIds: new Set(),

@@ -41,8 +41,14 @@ export function usePagedQuery(path, params = {}, { isPersisted = true, ...option
   return { ...query, items };
 }
 
-/** A usePagedQuery that loads every page, for a short list. */
-export function useCompleteList(path) {
+/** Numbers compare by value, so "Class 8" comes before "Class 10". */
+function sortNaturally(items, field) {
+  const getSortKey = (item) => item[field].toLowerCase().replace(/\d+/g, (digits) => digits.padStart(10, "0"));
+  return [...items].sort((first, second) => (getSortKey(first) < getSortKey(second) ? -1 : 1));
+}
+
+/** A usePagedQuery that loads every page of a short list, and orders its items by `sortField`. */
+export function useCompleteList(path, sortField) {
   const query = usePagedQuery(path, { limit: LIMITS.maxPageSize });
   const { hasNextPage, isFetching, isError, fetchNextPage } = query;
 
@@ -52,5 +58,6 @@ export function useCompleteList(path) {
     }
   }, [hasNextPage, isFetching, isError, fetchNextPage]);
 
-  return query;
+  const items = useMemo(() => sortNaturally(query.items, sortField), [query.items, sortField]);
+  return { ...query, items };
 }

@@ -10,7 +10,7 @@ import { QueryScreen } from "./QueryScreen.js";
 
 function BatchFields({ form }) {
   const { t } = useTranslation();
-  const courseQuery = useCompleteList("/courses");
+  const courseQuery = useCompleteList("/courses", "title");
   const courseOptions = courseQuery.items.map((course) => ({ value: course.id, label: course.title }));
   return (
     <>

@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import { usePagedQuery } from "../../hooks/useApiQuery.js";
+import { useCompleteList } from "../../hooks/useApiQuery.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { Button, EmptyState, ListRow, PagedList, Screen } from "../base/index.js";
 
@@ -17,7 +17,7 @@ function CourseRow({ course }) {
 
 export function CoursesScreen() {
   const { t } = useTranslation();
-  const query = usePagedQuery("/courses");
+  const query = useCompleteList("/courses", "title");
   return (
     <Screen
       title={t("courses.title")}

@@ -1,7 +1,7 @@
 import { ACCOUNT_LIMITS, formatPhoneNumber, ROLES } from "@frontbench/shared/accounts.js";
 import { LIMITS } from "@frontbench/shared/limits.js";
 import { router, useLocalSearchParams } from "expo-router";
-import { useWatch } from "react-hook-form";
+import { useFormState, useWatch } from "react-hook-form";
 import { useApiQuery } from "../../hooks/useApiQuery.js";
 import { useApiForm } from "../../hooks/useRequestForm.js";
 import { useToast } from "../../hooks/useToast.js";
@@ -96,6 +96,22 @@ export function NewUserScreen() {
   );
 }
 
+/** Each account stores its own copy of a family's number, so a change does not reach the relatives. */
+function SharedPhoneWarning({ form, user }) {
+  const { t } = useTranslation();
+  const { dirtyFields } = useFormState({ control: form.control });
+  const relatives = [...user.parents, ...user.children].filter(({ phone }) => phone !== null && phone === user.phone);
+  if (!dirtyFields.phone || relatives.length === 0) {
+    return null;
+  }
+  return (
+    <Banner
+      tone="warning"
+      text={t("people.sharedPhoneWarning", { names: relatives.map(({ name }) => name).join(", ") })}
+    />
+  );
+}
+
 function EditUserForm({ user }) {
   const { t } = useTranslation();
   const form = useApiForm({
@@ -113,6 +129,7 @@ function EditUserForm({ user }) {
   return (
     <FormScreen title={t("people.editTitle")} subtitle={user.name} form={form} submitLabel={t("common.save")}>
       <UserFields form={form} passwordHint={t("people.newPasswordHint")} />
+      <SharedPhoneWarning form={form} user={user} />
       <Banner text={t("people.signOutNotice")} />
     </FormScreen>
   );

@@ -1,7 +1,7 @@
 import { router, useLocalSearchParams } from "expo-router";
 import { useApiQuery } from "../../hooks/useApiQuery.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
-import { Banner, Button, QueryContent, Screen } from "../base/index.js";
+import { Banner, Button, ListRow, QueryContent, Screen } from "../base/index.js";
 import { IdentityCard } from "../profile/IdentityCard.js";
 import { ActivationButton, DeleteUserButton } from "./UserAccountActions.js";
 import { UserBatchSection } from "./UserBatchSection.js";
@@ -21,6 +21,14 @@ function UserDetails({ user }) {
       {(isDeletionRequested || !user.isActive) && <DeleteUserButton user={user} />}
       {["student", "parent"].includes(user.role) && <FamilySection user={user} />}
       {["student", "teacher"].includes(user.role) && <UserBatchSection user={user} />}
+      {user.role === "student" && (
+        <ListRow
+          icon="wallet-outline"
+          tone="fees"
+          title={t("tabs.fees")}
+          onPress={() => router.push(`/fee-dues?studentId=${user.id}`)}
+        />
+      )}
       <ActivationButton user={user} />
     </>
   );

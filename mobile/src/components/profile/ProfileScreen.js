@@ -3,6 +3,7 @@ import { useUser } from "../../hooks/useAccount.js";
 import { useSignOut } from "../../hooks/useSignOut.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { Button, Card, LanguagePicker, ListRow, Screen, ScrollContent } from "../base/index.js";
+import { NotificationSettings } from "../notifications/NotificationSettings.js";
 import { DeletionRequestCard } from "./DeletionRequestCard.js";
 import { IdentityCard } from "./IdentityCard.js";
 
@@ -24,6 +25,7 @@ export function ProfileScreen() {
         <Card title={t("profile.language")} icon="language-outline">
           <LanguagePicker />
         </Card>
+        <NotificationSettings />
         {user.email !== null && (
           <ListRow
             icon="key-outline"
