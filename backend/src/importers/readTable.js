@@ -9,6 +9,7 @@ const ZIP_SIGNATURE = Buffer.from([0x50, 0x4b, 0x03, 0x04]);
 const DELIMITERS = [",", ";", "\t", "|"];
 const HEADER_SEARCH_ROW_COUNT = 50;
 const MAX_COLUMN_COUNT = 256;
+const MAX_HEADING_LENGTH = 1000;
 const SPREADSHEET_SIGNIFICANT_DIGITS = 15;
 
 export function isWorkbook(buffer) {
@@ -60,8 +61,12 @@ function formatCells(values) {
 }
 
 function findHeader(valueRows, isHeaderRow) {
-  const cellRows = valueRows.slice(0, HEADER_SEARCH_ROW_COUNT).map(formatCells);
-  const rowIndex = cellRows.findIndex((cells) => cells.length <= MAX_COLUMN_COUNT && isHeaderRow(cells));
+  const cellRows = valueRows
+    .slice(0, HEADER_SEARCH_ROW_COUNT)
+    .map((values) => formatCells(values.slice(0, MAX_COLUMN_COUNT)));
+  const rowIndex = cellRows.findIndex(
+    (cells) => cells.every((cell) => cell.length <= MAX_HEADING_LENGTH) && isHeaderRow(cells),
+  );
   if (rowIndex === -1) {
     return null;
   }

@@ -14,9 +14,11 @@ const defaultsSchema = z.object({
 
 export function registerQuestionImportRoutes(router) {
   const requireStaff = requireRole("teacher", "admin");
+  let template;
 
   router.get("/question-imports/template", requireStaff, async (_request, response) => {
-    response.attachment("question-template.xlsx").send(await writeQuestionTemplate());
+    template ??= await writeQuestionTemplate();
+    response.attachment("question-template.xlsx").send(template);
   });
 
   router.post("/question-imports/preview", requireStaff, receiveImportFile(), async (request, response) => {

@@ -11,7 +11,10 @@ const OPTION_NAME_PATTERN = /^(?:option|opt|op|choice|answer|ans|विकल्
 const LIST_SEPARATOR_PATTERN = /[,;|&]| and | और /i;
 
 function normalizeSpaces(text) {
-  return text.normalize("NFC").replaceAll(/\s+/g, " ").trim();
+  return text
+    .normalize("NFC")
+    .replaceAll(/\s{2,}|[^\S ]/g, " ")
+    .trim();
 }
 
 /** Returns 1 for "B", "b", "(b)" or "B.", and null for any other form. */
