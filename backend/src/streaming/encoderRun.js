@@ -27,7 +27,8 @@ export function startEncoderRun(
   { settings, directory, readStudentAudio, onSegment, onLogLine },
 ) {
   const runId = randomUUID();
-  const segmentPathPattern = path.join(directory, `${runId}-%d.ts`);
+  // Under `npm run dev`, Expo would take a .ts file for TypeScript and write a tsconfig.json.
+  const segmentPathPattern = path.join(directory, `${runId}-%d.mpegts`);
   const encoder = startFfmpeg(buildEncoderArguments({ ...settings, segmentPathPattern }), { onLogLine });
   let timelineStartedAt = clock.getTime();
   let pcmTimer = null;

@@ -100,7 +100,15 @@ export function buildRelayArguments({ sourceUrl, targetUrl, orientation }) {
 
 /** Re-encodes the picture of a run into a frame of another orientation. */
 export function buildReframeArguments({ inputFileName, orientation, outputFileName }) {
-  return ["-i", inputFileName, "-vf", buildFitFilter(orientation), ...VIDEO_ENCODING, "-c:a", "copy", outputFileName];
+  return [
+    "-i",
+    inputFileName,
+    "-vf",
+    buildFitFilter(orientation),
+    ...VIDEO_ENCODING,
+    ...splitOptions("-c:a copy -f mpegts"),
+    outputFileName,
+  ];
 }
 
 export function buildConcatenationArguments({ listFileName, outputFileName }) {

@@ -43,12 +43,12 @@ async function* readFiles(directory, fileNames) {
 
 /** Writes `run` as one file and resolves with its name. An MP4 track has one frame size, hence `orientation`. */
 async function joinRun(context, directory, run, orientation) {
-  const joinedFileName = `${run.runId}.ts`;
+  const joinedFileName = `${run.runId}.mpegts`;
   await fs.writeFile(path.join(directory, joinedFileName), readFiles(directory, run.fileNames));
   if (run.orientation === orientation) {
     return joinedFileName;
   }
-  const outputFileName = `${run.runId}-${orientation}.ts`;
+  const outputFileName = `${run.runId}-${orientation}.mpegts`;
   await runFfmpeg(
     context,
     buildReframeArguments({ inputFileName: joinedFileName, orientation, outputFileName }),
