@@ -7,8 +7,9 @@ import { useApiForm } from "../../hooks/useRequestForm.js";
 import { useToast } from "../../hooks/useToast.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { EmailField } from "../auth/EmailField.js";
+import { NewPasswordField } from "../auth/NewPasswordField.js";
 import { Banner, navigateBack } from "../base/index.js";
-import { ChoiceField, FormScreen, PasswordField, TextField } from "../forms/index.js";
+import { ChoiceField, FormScreen, TextField } from "../forms/index.js";
 import { QueryScreen } from "./QueryScreen.js";
 
 function createRequestBody({ role, name, phone, email, admissionNumber, password }) {
@@ -25,7 +26,6 @@ function createRequestBody({ role, name, phone, email, admissionNumber, password
 function UserFields({ form, passwordHint }) {
   const { t } = useTranslation();
   const [role, email] = useWatch({ control: form.control, name: ["role", "email"] });
-  const passwordRule = t("auth.passwordRule", { length: LIMITS.minPasswordLength });
   return (
     <>
       <TextField
@@ -57,14 +57,13 @@ function UserFields({ form, passwordHint }) {
       />
       <EmailField form={form} isRequired={false} autoComplete="off" />
       {email.trim() !== "" && (
-        <PasswordField
+        <NewPasswordField
           form={form}
           name="password"
           label={t("auth.password")}
           hint={passwordHint}
-          validate={(password) => password !== "" && password.length < LIMITS.minPasswordLength && passwordRule}
+          isOptional
           autoComplete="off"
-          maxLength={LIMITS.maxPasswordLength}
         />
       )}
     </>

@@ -5,8 +5,9 @@ import { useApp, useAuthStore } from "../../hooks/useApp.js";
 import { useRequestForm } from "../../hooks/useRequestForm.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { AppText, Button } from "../base/index.js";
-import { FormScreen, PasswordField, TextField } from "../forms/index.js";
+import { FormScreen, TextField } from "../forms/index.js";
 import { EmailField } from "./EmailField.js";
+import { NewPasswordField } from "./NewPasswordField.js";
 
 function ResetRequestForm({ email, onCodeSent }) {
   const { t } = useTranslation();
@@ -39,7 +40,6 @@ function NewPasswordForm({ email, onRequestNewCode }) {
     sendRequest: (values) => publicHttpClient.post("/auth/password-reset/confirm", { email, ...values }),
     onSuccess: signIn,
   });
-  const passwordRule = t("auth.passwordRule", { length: LIMITS.minPasswordLength });
   return (
     <FormScreen
       title={t("auth.resetTitle")}
@@ -57,15 +57,7 @@ function NewPasswordForm({ email, onRequestNewCode }) {
         inputMode="numeric"
         maxLength={LIMITS.passwordResetCodeLength}
       />
-      <PasswordField
-        form={form}
-        name="password"
-        label={t("auth.newPassword")}
-        hint={passwordRule}
-        validate={(password) => password.length < LIMITS.minPasswordLength && passwordRule}
-        autoComplete="new-password"
-        maxLength={LIMITS.maxPasswordLength}
-      />
+      <NewPasswordField form={form} name="password" />
       <Button label={t("auth.resend")} variant="text" onPress={onRequestNewCode} />
     </FormScreen>
   );

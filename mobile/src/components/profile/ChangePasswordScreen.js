@@ -3,6 +3,7 @@ import { useUser } from "../../hooks/useAccount.js";
 import { useApiForm } from "../../hooks/useRequestForm.js";
 import { useToast } from "../../hooks/useToast.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
+import { NewPasswordField } from "../auth/NewPasswordField.js";
 import { AppText, navigateBack } from "../base/index.js";
 import { FormScreen, PasswordField } from "../forms/index.js";
 
@@ -18,7 +19,6 @@ export function ChangePasswordScreen() {
       navigateBack();
     },
   });
-  const passwordRule = t("auth.passwordRule", { length: LIMITS.minPasswordLength });
   return (
     <FormScreen
       title={t(hasPassword ? "profile.changePassword" : "profile.setPassword")}
@@ -35,15 +35,7 @@ export function ChangePasswordScreen() {
           maxLength={LIMITS.maxPasswordLength}
         />
       )}
-      <PasswordField
-        form={form}
-        name="newPassword"
-        label={t("auth.newPassword")}
-        hint={passwordRule}
-        validate={(password) => password.length < LIMITS.minPasswordLength && passwordRule}
-        autoComplete="new-password"
-        maxLength={LIMITS.maxPasswordLength}
-      />
+      <NewPasswordField form={form} name="newPassword" />
       <AppText variant="secondary">{t("profile.passwordNotice")}</AppText>
     </FormScreen>
   );
