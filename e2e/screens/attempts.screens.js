@@ -7,7 +7,8 @@ const getOpenTestPath = ({ tests }) => `/tests/${tests.open.id}`;
 /** Starts the attempt, or continues the one that an earlier screen started. */
 async function openAttempt({ page, t }) {
   await pressButton(page, new RegExp(`${t("tests.start")}|${t("tests.continue")}`));
-  await page.getByRole("timer").waitFor();
+  // The first question's image has a blob URL once it is stored.
+  await page.locator('img[src^="blob:"]').waitFor();
 }
 
 async function answerTwoQuestions({ page, t }, optionPattern) {
@@ -24,7 +25,6 @@ async function answerOnline(tools) {
 
 async function answerOffline(tools) {
   await openAttempt(tools);
-  await tools.page.locator('img[src^="blob:"]').waitFor();
   await tools.page.context().setOffline(true);
   await answerTwoQuestions(tools, /^C\./);
 }
@@ -64,6 +64,14 @@ export const SCREENS = [
   { name: "overview", login: "student", getPath: getOpenTestPath },
   { name: "overview-upcoming", login: "student", getPath: ({ tests }) => `/tests/${tests.upcoming.id}` },
   createAttemptScreen("question", openAttempt),
+  createAttemptScreen(
+    "image-after-restart",
+    async (tools) => {
+      await openAttempt(tools);
+      await tools.page.reload();
+    },
+    ["attempt.zoomImage"],
+  ),
   createAttemptScreen("palette", answerOnline, ["attempt.palette"]),
   createAttemptScreen("offline", answerOffline),
   createAttemptScreen("summary", answerOffline, ["attempt.finish"]),

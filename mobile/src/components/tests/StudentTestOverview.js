@@ -65,7 +65,7 @@ function StartButton({ test, state, attempt }) {
   const openAttempt = (attemptId) => router.replace(`/attempts/${attemptId}`);
 
   if (state === "upcoming") {
-    return <Button label={t("tests.opensAt", { time: formatDateTime(test.opensAt) })} disabled />;
+    return <Banner icon="time-outline" text={t("tests.opensAt", { time: formatDateTime(test.opensAt) })} />;
   }
   return (
     <Button
