@@ -95,11 +95,11 @@ export function seedSessions(context, school) {
     const ended = simulateSession(
       context,
       batches.class10A,
-      scheduleSession("Physics: spherical mirrors", -DAY_MS),
+      scheduleSession("Physics: force and inertia", -DAY_MS),
       getRandom,
     );
     const startingSoon = scheduleSession("Mathematics: doubt-clearing class", 8 * MINUTE_MS);
-    const { id, startAt } = scheduleSession("Physics: refraction of light", -10 * MINUTE_MS, 90);
+    const { id, startAt } = scheduleSession("Physics: Newton's second law", -10 * MINUTE_MS, 90);
     context.clock.setTime(Date.parse(startAt));
     school.sessions = { live: startSession(context, users.teacher, id), startingSoon, ended };
   });

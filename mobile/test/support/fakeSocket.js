@@ -10,7 +10,7 @@ export function installFakeSocket(device) {
 
   const deliverFrame = (frame) => socket.onmessage?.({ data: JSON.stringify(frame) });
 
-  function send(frameText) {
+  function recordFrame(frameText) {
     const frame = JSON.parse(frameText);
     sentFrames.push(frame);
     if (frame.type.startsWith("session:")) {
@@ -19,7 +19,7 @@ export function installFakeSocket(device) {
   }
 
   device.adapters.createSocket = () => {
-    socket = { send, close() {} };
+    socket = { send: recordFrame, close() {} };
     queueMicrotask(() => socket.onopen?.());
     return socket;
   };

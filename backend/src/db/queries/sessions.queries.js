@@ -29,8 +29,10 @@ export function findSession(database, sessionId) {
 /** Past sessions come newest first; the other periods come oldest first. */
 export function selectSessionPage(database, { batchIds, period, cursor, ...parameters }) {
   const [comparison, direction] = period === "past" ? ["<", "DESC"] : [">", "ASC"];
+  // Without the hint, SQLite chooses sessions_by_status and reads every ended session of the school.
+  const indexName = period === "past" ? "sessions_finished_by_batch" : "sessions_by_batch";
   return database.getRows(
-    `${SELECT_SESSIONS}
+    `${SELECT_SESSIONS} INDEXED BY ${indexName}
      WHERE ${IS_IN_BATCHES} AND ${PERIOD_CONDITIONS[period]}
        ${cursor ? `AND (start_at, id) ${comparison} (:sortValue, :id)` : ""}
      ORDER BY start_at ${direction}, id ${direction} LIMIT :limit + 1`,

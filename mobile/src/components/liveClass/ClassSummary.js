@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import { useApiQuery } from "../../hooks/useApiQuery.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
-import { AppText, Card, FigureCard, PagedList, Pill, StatisticRow } from "../base/index.js";
+import { AppText, Card, DetailRow, FigureCard, PagedList, Pill, StatisticRow } from "../base/index.js";
 
 function SummaryFigures({ session, summary }) {
   const { t, formatDuration } = useTranslation();
@@ -9,7 +9,6 @@ function SummaryFigures({ session, summary }) {
   const statistics = [
     { label: t("classSummary.raised"), value: handCount },
     { label: t("classSummary.answered"), value: answeredCount, tone: "success" },
-    { label: t("classSummary.medianWait"), value: medianWaitMs === null ? "–" : formatDuration(medianWaitMs) },
   ];
   return (
     <>
@@ -23,6 +22,9 @@ function SummaryFigures({ session, summary }) {
       />
       <Card title={t("classSummary.hands")} icon="hand-left-outline">
         <StatisticRow statistics={statistics} />
+        {medianWaitMs !== null && (
+          <DetailRow label={t("classSummary.medianWait")} value={formatDuration(medianWaitMs)} />
+        )}
       </Card>
     </>
   );

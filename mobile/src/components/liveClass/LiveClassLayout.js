@@ -2,7 +2,7 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useStore } from "zustand";
 import { useIsOnline } from "../../hooks/useIsOnline.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
-import { layout, spacing } from "../../theme/index.js";
+import { colors, layout, spacing } from "../../theme/index.js";
 import { Pill, Screen } from "../base/index.js";
 
 /** The frame of a live class. `children` go under the video, or beside it in a landscape window. */
@@ -12,7 +12,7 @@ export function LiveClassLayout({ store, session, video, headerButtons, children
   const isOnline = useIsOnline();
   const isJoined = useStore(store, (state) => state.isJoined);
   const participantCount = useStore(store, (state) => state.participantCount);
-  const isLandscape = width > height;
+  const hasColumns = width > height && Boolean(video);
   const connectionText = t(isOnline ? "liveClass.connecting" : "common.offline");
   const livePill = session.status === "live" && (
     <Pill tone="live" label={t("schedule.status.live")} style={styles.pill} />
@@ -25,8 +25,8 @@ export function LiveClassLayout({ store, session, video, headerButtons, children
       hasOfflineBanner={false}
       headerRight={headerButtons ?? livePill}
     >
-      <View style={[layout.fill, isLandscape && styles.columns]}>
-        <View style={isLandscape && layout.fill}>{video}</View>
+      <View style={[layout.fill, hasColumns && styles.columns]}>
+        <View style={hasColumns && styles.videoColumn}>{video}</View>
         <View style={layout.fill}>{children}</View>
       </View>
     </Screen>
@@ -36,4 +36,5 @@ export function LiveClassLayout({ store, session, video, headerButtons, children
 const styles = StyleSheet.create({
   pill: { marginRight: spacing.sm },
   columns: { flexDirection: "row" },
+  videoColumn: { flex: 1.5, borderRightWidth: 1, borderColor: colors.border },
 });
