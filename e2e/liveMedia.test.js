@@ -26,13 +26,13 @@ async function isToneInNextSegment(hlsUrl, frequencyHz) {
   return (await detectTone(await waitForSegments(hlsUrl, 2), frequencyHz)).includes(true);
 }
 
-test("a class in which a student speaks", async (t) => {
-  const { session, teacherPage, studentPage, hlsUrl, inviteStudent } = await startClassInBrowser(t, preview);
+test("a class in which a student speaks", async (testContext) => {
+  const { session, teacherPage, studentPage, hlsUrl, inviteStudent } = await startClassInBrowser(testContext, preview);
   let recordingUrl;
 
-  await t.test("the student plays the teacher's frames", () => waitForNewFrame(studentPage));
+  await testContext.test("the student plays the teacher's frames", () => waitForNewFrame(studentPage));
 
-  await t.test("the teacher hears the student who accepts", async () => {
+  await testContext.test("the teacher hears the student who accepts", async () => {
     await inviteStudent();
     assert.equal(await isReceivingTone(teacherPage, STUDENT_TONE_HZ), false);
 
@@ -41,15 +41,17 @@ test("a class in which a student speaks", async (t) => {
     await waitUntil(() => isReceivingTone(teacherPage, STUDENT_TONE_HZ));
   });
 
-  await t.test("the speaker hears the teacher in real time", () =>
+  await testContext.test("the speaker hears the teacher in real time", () =>
     waitUntil(() => isReceivingTone(studentPage, TEACHER_TONE_HZ)),
   );
 
-  await t.test("the speaker sees the teacher", () => waitForNewFrame(studentPage));
+  await testContext.test("the speaker sees the teacher", () => waitForNewFrame(studentPage));
 
-  await t.test("the class hears the speaker", () => waitUntil(() => isToneInNextSegment(hlsUrl, STUDENT_TONE_HZ)));
+  await testContext.test("the class hears the speaker", () =>
+    waitUntil(() => isToneInNextSegment(hlsUrl, STUDENT_TONE_HZ)),
+  );
 
-  await t.test("a mute silences a student whose app keeps sending", async () => {
+  await testContext.test("a mute silences a student whose app keeps sending", async () => {
     await studentPage.route("**/media/connections/*", (route) => route.abort());
     await studentPage.evaluate(() => {
       RTCPeerConnection.prototype.close = () => {};
@@ -61,13 +63,13 @@ test("a class in which a student speaks", async (t) => {
     await waitUntil(async () => !(await isReceivingTone(teacherPage, STUDENT_TONE_HZ)));
   });
 
-  await t.test("the muted student returns to HLS", async () => {
+  await testContext.test("the muted student returns to HLS", async () => {
     await studentPage.getByRole("button", { name: "Full screen" }).waitFor();
 
     await waitForNewFrame(studentPage);
   });
 
-  await t.test("ending the class makes a recording that decodes", async () => {
+  await testContext.test("ending the class makes a recording that decodes", async () => {
     await pressButton(teacherPage, /^End/);
 
     const { context, url, school } = preview.backend;
@@ -75,28 +77,28 @@ test("a class in which a student speaks", async (t) => {
     assert.equal((await inspectVideo(recordingUrl)).decodingErrors, "");
   });
 
-  await t.test("the recording holds both voices", async () => {
+  await testContext.test("the recording holds both voices", async () => {
     assert.ok((await detectTone(recordingUrl, TEACHER_TONE_HZ)).includes(true));
     assert.ok((await detectTone(recordingUrl, STUDENT_TONE_HZ)).includes(true));
   });
 
-  await t.test("the recording's last second, after the mute, lacks the student", async () => {
+  await testContext.test("the recording's last second, after the mute, lacks the student", async () => {
     assert.deepEqual((await detectTone(recordingUrl, STUDENT_TONE_HZ)).slice(-10), Array(10).fill(false));
   });
 
-  await t.test("the student plays the recording", async () => {
+  await testContext.test("the student plays the recording", async () => {
     await studentPage.goto(`/sessions/${session.id}/recording`);
 
     await studentPage.waitForFunction(() => document.querySelector("video")?.currentTime > 1);
   });
 });
 
-test("a class from an upright phone, with interruptions", async (t) => {
-  const { teacherPage, studentPage, hlsUrl } = await startClassInBrowser(t, preview, {
+test("a class from an upright phone, with interruptions", async (testContext) => {
+  const { teacherPage, studentPage, hlsUrl } = await startClassInBrowser(testContext, preview, {
     frameSize: { width: 360, height: 640 },
   });
 
-  await t.test("the student gets a portrait picture", async () => {
+  await testContext.test("the student gets a portrait picture", async () => {
     await waitForNewFrame(studentPage);
 
     assert.deepEqual(
@@ -105,33 +107,33 @@ test("a class from an upright phone, with interruptions", async (t) => {
     );
   });
 
-  await t.test("audio continues while the camera is off", async () => {
+  await testContext.test("audio continues while the camera is off", async () => {
     await pressButton(teacherPage, "Turn camera off");
 
     await studentPage.getByText("The teacher's camera is off").waitFor();
     await waitUntil(() => isToneInNextSegment(hlsUrl, TEACHER_TONE_HZ));
   });
 
-  await t.test("the picture returns with the camera", async () => {
+  await testContext.test("the picture returns with the camera", async () => {
     await pressButton(teacherPage, "Turn camera on");
 
     await waitForNewFrame(studentPage);
   });
 
-  await t.test("audio continues when the camera stops delivering frames", async () => {
+  await testContext.test("audio continues when the camera stops delivering frames", async () => {
     await teacherPage.evaluate(() => (window.isCameraFrozen = true));
 
     await studentPage.getByText("The teacher's camera is off").waitFor();
     await waitUntil(() => isToneInNextSegment(hlsUrl, TEACHER_TONE_HZ));
   });
 
-  await t.test("the picture returns with the frames", async () => {
+  await testContext.test("the picture returns with the frames", async () => {
     await teacherPage.evaluate(() => (window.isCameraFrozen = false));
 
     await waitForNewFrame(studentPage);
   });
 
-  await t.test("the app republishes by itself after MediaMTX is killed", async () => {
+  await testContext.test("the app republishes by itself after MediaMTX is killed", async () => {
     await preview.backend.mediaMtx.stopProcess();
     await preview.backend.mediaMtx.startProcess(preview.backend.url);
 
@@ -139,30 +141,30 @@ test("a class from an upright phone, with interruptions", async (t) => {
   });
 });
 
-test("a class from OBS", async (t) => {
-  const { teacherPage, studentPage, rtmpUrl, inviteStudent } = await startClassInBrowser(t, preview);
+test("a class from OBS", async (testContext) => {
+  const { teacherPage, studentPage, rtmpUrl, inviteStudent } = await startClassInBrowser(testContext, preview);
   await teacherPage.getByText("On air").waitFor();
 
-  await t.test("the phone gives way to the laptop", async () => {
-    publishTestPattern(t, rtmpUrl, { toneHz: 880 });
+  await testContext.test("the phone gives way to the laptop", async () => {
+    publishTestPattern(testContext, rtmpUrl, { toneHz: 880 });
 
     await teacherPage.getByText("The class is watching video from another device.").waitFor();
   });
 
-  await t.test("the speaker hears the laptop", async () => {
+  await testContext.test("the speaker hears the laptop", async () => {
     await inviteStudent();
     await pressButton(studentPage, "Speak");
 
     await waitUntil(() => isReceivingTone(studentPage, 880));
   });
 
-  await t.test("the teacher's phone plays the speaker", () =>
+  await testContext.test("the teacher's phone plays the speaker", () =>
     waitUntil(() => isReceivingTone(teacherPage, STUDENT_TONE_HZ)),
   );
 });
 
-test("a mute closes a connection that is still in its handshake", async (t) => {
-  const { session, teacherPage, studentPage, inviteStudent } = await startClassInBrowser(t, preview);
+test("a mute closes a connection that is still in its handshake", async (testContext) => {
+  const { session, teacherPage, studentPage, inviteStudent } = await startClassInBrowser(testContext, preview);
   const isStudentPublisher = ({ action, path }) => action === "publish" && path === `${session.id}/student-audio`;
   const hasStudentPublisher = async () =>
     (await preview.backend.context.mediaServer.listConnections()).some(isStudentPublisher);

@@ -30,8 +30,8 @@ const CRASHES = {
 };
 
 for (const [program, crashProgram] of Object.entries(CRASHES)) {
-  test(`the recording holds the class before and after ${program} is killed`, async (t) => {
-    const pipeline = await startStreaming(t);
+  test(`the recording holds the class before and after ${program} is killed`, async (testContext) => {
+    const pipeline = await startStreaming(testContext);
 
     await crashProgram(pipeline);
     await waitForSegments(pipeline.hlsUrl, 4);
@@ -46,8 +46,8 @@ for (const [program, crashProgram] of Object.entries(CRASHES)) {
   });
 }
 
-test("a killed backend leaves no child process", async (t) => {
-  const pipeline = await startStreaming(t);
+test("a killed backend leaves no child process", async (testContext) => {
+  const pipeline = await startStreaming(testContext);
   const childIds = pipeline.listBackendChildren().map(({ id }) => id);
   assert.notEqual(childIds.length, 0);
 
@@ -56,8 +56,8 @@ test("a killed backend leaves no child process", async (t) => {
   await waitUntil(() => !listProcesses().some(({ id }) => childIds.includes(id)));
 });
 
-test("a recording has the frame size of the orientation that lasted longest", async (t) => {
-  const pipeline = await startStreaming(t);
+test("a recording has the frame size of the orientation that lasted longest", async (testContext) => {
+  const pipeline = await startStreaming(testContext);
 
   pipeline.publishTestPattern({ frameSize: "180x320" });
   await waitUntil(
@@ -70,8 +70,8 @@ test("a recording has the frame size of the orientation that lasted longest", as
   assert.deepEqual({ frameSizes, decodingErrors }, { frameSizes: ["480x854"], decodingErrors: "" });
 });
 
-test("a source without audio is recorded", async (t) => {
-  const pipeline = await startStreaming(t, { hasAudio: false });
+test("a source without audio is recorded", async (testContext) => {
+  const pipeline = await startStreaming(testContext, { hasAudio: false });
 
   const recording = await inspectVideo(await pipeline.endClass());
 

@@ -19,8 +19,8 @@ async function startStreamingClass(testContext) {
   return videoClass;
 }
 
-test("the stream is waiting until it has three segments", async (t) => {
-  const { getMedia, publishFromLaptop, encodeSegments } = await startVideoClass(t);
+test("the stream is waiting until it has three segments", async (testContext) => {
+  const { getMedia, publishFromLaptop, encodeSegments } = await startVideoClass(testContext);
   await publishFromLaptop();
 
   await encodeSegments(2);
@@ -28,8 +28,8 @@ test("the stream is waiting until it has three segments", async (t) => {
   assert.equal((await getMedia()).streamStatus, "waiting");
 });
 
-test("students are told when the stream is live", async (t) => {
-  const { server, session, studentClient } = await startStreamingClass(t);
+test("students are told when the stream is live", async (testContext) => {
+  const { server, session, studentClient } = await startStreamingClass(testContext);
 
   await server.runJobs();
 
@@ -37,16 +37,16 @@ test("students are told when the stream is live", async (t) => {
   assert.equal(event.sessionId, session.id);
 });
 
-test("a segment is served relative to the playlist", async (t) => {
-  const { server, getMedia } = await startStreamingClass(t);
+test("a segment is served relative to the playlist", async (testContext) => {
+  const { server, getMedia } = await startStreamingClass(testContext);
 
   const response = await fetch(new URL("2.ts", server.url + (await getMedia()).hlsUrl));
 
   assert.equal(await response.text(), "segment 2");
 });
 
-test("the playlist slides over the latest 10 segments", async (t) => {
-  const videoClass = await startStreamingClass(t);
+test("the playlist slides over the latest 10 segments", async (testContext) => {
+  const videoClass = await startStreamingClass(testContext);
 
   await videoClass.encodeSegments(9);
 
@@ -60,8 +60,8 @@ for (const [description, interruptStream] of [
   ["the encoder writes nothing for 21 s", (videoClass) => videoClass.server.clock.advanceTime(21_000)],
   ["the backend restarts", (videoClass) => videoClass.server.restartServer()],
 ]) {
-  test(`the playlist continues after a discontinuity when ${description}`, async (t) => {
-    const videoClass = await startStreamingClass(t);
+  test(`the playlist continues after a discontinuity when ${description}`, async (testContext) => {
+    const videoClass = await startStreamingClass(testContext);
 
     await interruptStream(videoClass);
     await videoClass.server.runJobs();
@@ -71,16 +71,16 @@ for (const [description, interruptStream] of [
   });
 }
 
-test("the stream is reconnecting after 6 s without a segment", async (t) => {
-  const { server, getMedia } = await startStreamingClass(t);
+test("the stream is reconnecting after 6 s without a segment", async (testContext) => {
+  const { server, getMedia } = await startStreamingClass(testContext);
 
   server.clock.advanceTime(6000);
 
   assert.equal((await getMedia()).streamStatus, "reconnecting");
 });
 
-test("the stream is unavailable while MediaMTX is down", async (t) => {
-  const { server, mediaServer, getMedia } = await startStreamingClass(t);
+test("the stream is unavailable while MediaMTX is down", async (testContext) => {
+  const { server, mediaServer, getMedia } = await startStreamingClass(testContext);
 
   mediaServer.stopServer();
   server.clock.advanceTime(6000);
@@ -89,8 +89,8 @@ test("the stream is unavailable while MediaMTX is down", async (t) => {
   assert.equal((await getMedia()).streamStatus, "unavailable");
 });
 
-test("the stream is unavailable when FFmpeg is not installed", async (t) => {
-  const { getMedia, getEncoder, publishFromLaptop } = await startVideoClass(t);
+test("the stream is unavailable when FFmpeg is not installed", async (testContext) => {
+  const { getMedia, getEncoder, publishFromLaptop } = await startVideoClass(testContext);
   await publishFromLaptop();
 
   await getEncoder().exitProcess(Object.assign(new Error("ffmpeg did not start"), { code: "ENOENT" }));
@@ -98,8 +98,8 @@ test("the stream is unavailable when FFmpeg is not installed", async (t) => {
   assert.equal((await getMedia()).streamStatus, "unavailable");
 });
 
-test("a live session's paths are created again after MediaMTX restarts", async (t) => {
-  const { server, session, mediaServer } = await startStreamingClass(t);
+test("a live session's paths are created again after MediaMTX restarts", async (testContext) => {
+  const { server, session, mediaServer } = await startStreamingClass(testContext);
 
   mediaServer.stopServer();
   mediaServer.startServer();
@@ -108,8 +108,8 @@ test("a live session's paths are created again after MediaMTX restarts", async (
   assert.ok(mediaServer.publishersByPath.has(`${session.id}/teacher`));
 });
 
-test("ending the class leaves no process and no path", async (t) => {
-  const { server, mediaServer, ffmpeg, unmuteStudent, endClass } = await startStreamingClass(t);
+test("ending the class leaves no process and no path", async (testContext) => {
+  const { server, mediaServer, ffmpeg, unmuteStudent, endClass } = await startStreamingClass(testContext);
   await unmuteStudent();
 
   await endClass();
@@ -119,8 +119,8 @@ test("ending the class leaves no process and no path", async (t) => {
   assert.equal(mediaServer.publishersByPath.size, 0);
 });
 
-test("a portrait camera is encoded in a portrait frame", async (t) => {
-  const { server, getEncoder, publishFromPhone } = await startVideoClass(t);
+test("a portrait camera is encoded in a portrait frame", async (testContext) => {
+  const { server, getEncoder, publishFromPhone } = await startVideoClass(testContext);
   await publishFromPhone();
 
   getEncoder().logFrame("540x960");
@@ -129,8 +129,8 @@ test("a portrait camera is encoded in a portrait frame", async (t) => {
   assert.match(getEncoder().commandLine, /scale=480:854/);
 });
 
-test("the encoder reads only audio after a phone sends no frame for 6 s", async (t) => {
-  const { server, getEncoder, publishFromPhone } = await startVideoClass(t);
+test("the encoder reads only audio after a phone sends no frame for 6 s", async (testContext) => {
+  const { server, getEncoder, publishFromPhone } = await startVideoClass(testContext);
   await publishFromPhone();
 
   server.clock.advanceTime(6000);
@@ -139,8 +139,8 @@ test("the encoder reads only audio after a phone sends no frame for 6 s", async 
   assert.match(getEncoder().commandLine, /-allowed_media_types audio/);
 });
 
-test("the encoder reads video again when a phone's frames return", async (t) => {
-  const { server, ffmpeg, getEncoder, publishFromPhone } = await startVideoClass(t);
+test("the encoder reads video again when a phone's frames return", async (testContext) => {
+  const { server, ffmpeg, getEncoder, publishFromPhone } = await startVideoClass(testContext);
   await publishFromPhone();
   server.clock.advanceTime(6000);
   await server.runJobs();
@@ -151,8 +151,8 @@ test("the encoder reads video again when a phone's frames return", async (t) => 
   assert.match(getEncoder().commandLine, /-allowed_media_types video\+audio/);
 });
 
-test("a speaker receives an RTMP teacher through the relay", async (t) => {
-  const { session, student, mediaServer, unmuteStudent, sendOffer } = await startStreamingClass(t);
+test("a speaker receives an RTMP teacher through the relay", async (testContext) => {
+  const { session, student, mediaServer, unmuteStudent, sendOffer } = await startStreamingClass(testContext);
   await unmuteStudent();
 
   await sendOffer(student, "whep").expect(201);
@@ -161,8 +161,8 @@ test("a speaker receives an RTMP teacher through the relay", async (t) => {
   assert.equal(connection.path, `${session.id}/teacher-relay`);
 });
 
-test("a mute stops the student's audio from reaching the class even while MediaMTX does not answer", async (t) => {
-  const { server, mediaServer, ffmpeg, teacherClient, unmuteStudent } = await startStreamingClass(t);
+test("a mute stops the student's audio from reaching the class even while MediaMTX does not answer", async (testContext) => {
+  const { server, mediaServer, ffmpeg, teacherClient, unmuteStudent } = await startStreamingClass(testContext);
   const hand = await unmuteStudent();
   await server.runJobs();
   assert.ok(ffmpeg.findProcess("student-audio"));

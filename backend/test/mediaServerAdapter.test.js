@@ -10,10 +10,15 @@ for (const [mediaServerStatus, expectedStatus, expectedCode] of [
   [404, 409, "STREAM_NOT_PUBLISHED"],
   [500, 503, "MEDIA_UNAVAILABLE"],
 ]) {
-  test(`an offer that MediaMTX answers with ${mediaServerStatus} gets ${expectedCode}`, async (t) => {
-    const { url } = await startMockHttpServer(t, (response) => response.writeHead(mediaServerStatus).end("{}"));
+  test(`an offer that MediaMTX answers with ${mediaServerStatus} gets ${expectedCode}`, async (testContext) => {
+    const { url } = await startMockHttpServer(testContext, (response) =>
+      response.writeHead(mediaServerStatus).end("{}"),
+    );
     const mediaServer = createMediaServer({ apiUrl: url, webrtcUrl: url });
-    const { teacher, sendOffer } = await startVideoClass(t, { mediaServer, logger: pino({ level: "silent" }) });
+    const { teacher, sendOffer } = await startVideoClass(testContext, {
+      mediaServer,
+      logger: pino({ level: "silent" }),
+    });
 
     const { body } = await sendOffer(teacher, "whep").expect(expectedStatus);
 

@@ -27,24 +27,24 @@ async function uploadVideo(user) {
   return (await uploadFile(user, MP4_HEADER_BYTES, "lesson.mp4").expect(201)).body.url;
 }
 
-test("a class in which nobody published has no recording", async (t) => {
-  const { endClass } = await startVideoClass(t);
+test("a class in which nobody published has no recording", async (testContext) => {
+  const { endClass } = await startVideoClass(testContext);
 
   const { body: session } = await endClass();
 
   assert.equal(session.recordingStatus, "none");
 });
 
-test("a recording is preparing when the class ends", async (t) => {
-  const { endClass } = await startRecordedClass(t);
+test("a recording is preparing when the class ends", async (testContext) => {
+  const { endClass } = await startRecordedClass(testContext);
 
   const { body: session } = await endClass();
 
   assert.equal(session.recordingStatus, "preparing");
 });
 
-test("an ended session's recordingUrl answers a range request", async (t) => {
-  const { server, session, parent, endAndAssemble } = await startRecordedClass(t);
+test("an ended session's recordingUrl answers a range request", async (testContext) => {
+  const { server, session, parent, endAndAssemble } = await startRecordedClass(testContext);
   await endAndAssemble();
 
   const { body } = await parent.api.get(`/sessions/${session.id}`).expect(200);
@@ -52,23 +52,23 @@ test("an ended session's recordingUrl answers a range request", async (t) => {
   await server.api.get(body.recordingUrl).set("Range", "bytes=0-8").expect(206).expect("Content-Length", "9");
 });
 
-test("a recording is not served without its signature", async (t) => {
-  const { server, session, endAndAssemble } = await startRecordedClass(t);
+test("a recording is not served without its signature", async (testContext) => {
+  const { server, session, endAndAssemble } = await startRecordedClass(testContext);
   await endAndAssemble();
 
   await server.api.get(`/recordings/${session.id}.mp4`).expect(403);
 });
 
-test("the segments are deleted once the recording exists", async (t) => {
-  const { server, endAndAssemble } = await startRecordedClass(t);
+test("the segments are deleted once the recording exists", async (testContext) => {
+  const { server, endAndAssemble } = await startRecordedClass(testContext);
 
   await endAndAssemble();
 
   assert.deepEqual(await fs.readdir(path.join(server.config.dataDirectory, "segments")), []);
 });
 
-test("a failed assembly is retried after 5 minutes", async (t) => {
-  const { server, ffmpeg, getRecording, endAndAssemble } = await startRecordedClass(t, {
+test("a failed assembly is retried after 5 minutes", async (testContext) => {
+  const { server, ffmpeg, getRecording, endAndAssemble } = await startRecordedClass(testContext, {
     logger: pino({ level: "silent" }),
   });
   ffmpeg.failNextConversion();
@@ -81,8 +81,8 @@ test("a failed assembly is retried after 5 minutes", async (t) => {
   assert.equal((await getRecording()).recordingStatus, "ready");
 });
 
-test("a partial index entry left by a crash does not lose the recording", async (t) => {
-  const { server, session, encodeSegments, getRecording, endAndAssemble } = await startRecordedClass(t);
+test("a partial index entry left by a crash does not lose the recording", async (testContext) => {
+  const { server, session, encodeSegments, getRecording, endAndAssemble } = await startRecordedClass(testContext);
   await fs.appendFile(path.join(server.config.dataDirectory, "segments", session.id, "index.jsonl"), '\n{"sequenceNu');
   await encodeSegments(1);
 
@@ -91,8 +91,8 @@ test("a partial index entry left by a crash does not lose the recording", async 
   assert.equal((await getRecording()).recordingStatus, "ready");
 });
 
-test("a question's position omits the time that the teacher was disconnected", async (t) => {
-  const videoClass = await startRecordedClass(t);
+test("a question's position omits the time that the teacher was disconnected", async (testContext) => {
+  const videoClass = await startRecordedClass(testContext);
   videoClass.server.clock.advanceTime(10_000);
   await videoClass.publishFromLaptop();
   await videoClass.encodeSegments(8);
@@ -108,8 +108,9 @@ test("a question's position omits the time that the teacher was disconnected", a
   );
 });
 
-test("a classmate's question is not listed", async (t) => {
-  const { students, teacherClient, unmuteStudent, getRecording, endAndAssemble } = await startRecordedClass(t);
+test("a classmate's question is not listed", async (testContext) => {
+  const { students, teacherClient, unmuteStudent, getRecording, endAndAssemble } =
+    await startRecordedClass(testContext);
   await teacherClient.sendEvent("hand:answer", await unmuteStudent());
   await endAndAssemble();
 
@@ -117,8 +118,8 @@ test("a classmate's question is not listed", async (t) => {
   assert.equal((await getRecording(students[1])).questions.length, 0);
 });
 
-test("an uploaded video is played instead of the assembled recording", async (t) => {
-  const { teacher, attachFile, getRecording, endAndAssemble } = await startRecordedClass(t);
+test("an uploaded video is played instead of the assembled recording", async (testContext) => {
+  const { teacher, attachFile, getRecording, endAndAssemble } = await startRecordedClass(testContext);
   await endAndAssemble();
   const fileUrl = await uploadVideo(teacher);
 
@@ -127,8 +128,8 @@ test("an uploaded video is played instead of the assembled recording", async (t)
   assert.equal((await getRecording()).recordingUrl, fileUrl);
 });
 
-test("removing the uploaded video restores the assembled recording", async (t) => {
-  const { teacher, attachFile, getRecording, endAndAssemble } = await startRecordedClass(t);
+test("removing the uploaded video restores the assembled recording", async (testContext) => {
+  const { teacher, attachFile, getRecording, endAndAssemble } = await startRecordedClass(testContext);
   await endAndAssemble();
   await attachFile(await uploadVideo(teacher)).expect(200);
 
@@ -137,8 +138,8 @@ test("removing the uploaded video restores the assembled recording", async (t) =
   assert.match((await getRecording()).recordingUrl, /^\/recordings\//);
 });
 
-test("an image cannot be attached as a recording", async (t) => {
-  const { teacher, attachFile, endAndAssemble } = await startRecordedClass(t);
+test("an image cannot be attached as a recording", async (testContext) => {
+  const { teacher, attachFile, endAndAssemble } = await startRecordedClass(testContext);
   await endAndAssemble();
 
   const { body } = await attachFile(await uploadImage(teacher)).expect(400);

@@ -45,10 +45,10 @@ function prepareBrowser({ serverUrl, language, token, profile }) {
 }
 
 /** Resolves with {backend, school, openPage, stopPreview}. `environment` adds backend variables. */
-export async function startPreview({ environment, chromiumFlags = [], hasVideo = false } = {}) {
+export async function startPreview({ environment, clock, chromiumFlags = [], hasVideo = false } = {}) {
   const dataDirectory = await fs.mkdtemp(path.join(os.tmpdir(), "frontbench-e2e-"));
   const startBackend = hasVideo ? startDevBackendWithVideo : startDevBackend;
-  const backend = await startBackend({ environment: { DATA_DIRECTORY: dataDirectory, ...environment } });
+  const backend = await startBackend({ environment: { DATA_DIRECTORY: dataDirectory, ...environment }, clock });
   const proxy = await startPreviewProxy(backend.url);
   const staticServer = await startStaticServer();
   const browser = await launchBrowser(chromiumFlags);

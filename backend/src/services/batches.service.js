@@ -81,7 +81,7 @@ export function listCourses(context, user, { studentId, cursor, limit }) {
   return buildPage(rows, { limit, sortField: "title" }, serializeCourse);
 }
 
-export function getBatchRow({ database }, batchId) {
+function getBatchRow({ database }, batchId) {
   const batch = findBatch(database, batchId);
   if (!batch) {
     throw createNotFoundError("batch", batchId);

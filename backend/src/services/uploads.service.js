@@ -44,15 +44,9 @@ export function resolveFileUrl(context, user, fileUrl, { fieldName, kinds, isEdi
   return upload.fileName;
 }
 
-/** Deletes the uploads created up to `createdUntil` that no row refers to, optionally for one `ownerId`. */
-export async function deleteUnreferencedUploads(context, { createdUntil, ownerId = null }) {
-  const fileNames = selectUnreferencedFileNames(context.database, { createdUntil, ownerId });
-  deleteUploads(context.database, fileNames);
-  await deleteUploadedFiles(context.config, fileNames);
-}
-
-export function deleteExpiredUploads(context) {
-  return deleteUnreferencedUploads(context, {
-    createdUntil: context.clock.getTime() - UNREFERENCED_UPLOAD_LIFETIME_MS,
-  });
+export async function deleteExpiredUploads({ database, clock, config }) {
+  const createdUntil = clock.getTime() - UNREFERENCED_UPLOAD_LIFETIME_MS;
+  const fileNames = selectUnreferencedFileNames(database, { createdUntil, ownerId: null });
+  deleteUploads(database, fileNames);
+  await deleteUploadedFiles(config, fileNames);
 }

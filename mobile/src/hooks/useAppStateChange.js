@@ -13,5 +13,5 @@ export function useAppStateChange(onChange) {
       }
     });
     return () => subscription.remove();
-  }, [appState]);
+  }, [appState, handleChange]);
 }

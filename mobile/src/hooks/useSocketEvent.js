@@ -6,5 +6,5 @@ import { useStableCallback } from "./useStableCallback.js";
 export function useSocketEvent(type, onEvent) {
   const { socketClient } = useAccount();
   const handleEvent = useStableCallback(onEvent);
-  useEffect(() => socketClient.subscribe(type, (payload) => handleEvent(payload)), [socketClient, type]);
+  useEffect(() => socketClient.subscribe(type, (payload) => handleEvent(payload)), [socketClient, type, handleEvent]);
 }

@@ -14,7 +14,7 @@ export { QueryBoundary, QueryContent, ScrollContent } from "./QueryContent.js";
 export { RemoteImage } from "./RemoteImage.js";
 export { navigateBack, Screen } from "./Screen.js";
 export { Sheet } from "./Sheet.js";
-export { EmptyState, ErrorState, OfflineState, Skeleton } from "./States.js";
+export { EmptyState, ErrorState, Skeleton } from "./States.js";
 export { StudentScope } from "./StudentScope.js";
 export { Touchable } from "./Touchable.js";
 export { ZoomableImage } from "./ZoomableImage.js";

@@ -1,0 +1,60 @@
+import assert from "node:assert/strict";
+import fs from "node:fs";
+import os from "node:os";
+import path from "node:path";
+import { test } from "node:test";
+import { gunzipSync } from "node:zlib";
+import SqliteConnection from "better-sqlite3";
+import { openDatabase } from "../src/db/openDatabase.js";
+
+const FIXTURES_DIRECTORY = path.join(import.meta.dirname, "fixtures");
+const FIXTURE_NAMES = fs.readdirSync(FIXTURES_DIRECTORY).filter((fileName) => fileName.endsWith(".sqlite.gz"));
+
+function copyFixture(testContext, fixtureName) {
+  const directory = fs.mkdtempSync(path.join(os.tmpdir(), "frontbench-migration-"));
+  testContext.after(() => fs.rmSync(directory, { recursive: true }));
+  const filePath = path.join(directory, "stored.sqlite");
+  fs.writeFileSync(filePath, gunzipSync(fs.readFileSync(path.join(FIXTURES_DIRECTORY, fixtureName))));
+  return filePath;
+}
+
+/** Returns one query for each table, which reads the columns that the table has now. */
+function listTableQueries(connection) {
+  const tableNames = connection.prepare("SELECT name FROM sqlite_schema WHERE type = 'table'").pluck().all();
+  return tableNames.map((tableName) => {
+    const columnNames = connection.pragma(`table_info(${tableName})`).map((column) => column.name);
+    return `SELECT ${columnNames.join()} FROM ${tableName} ORDER BY ${columnNames.join()}`;
+  });
+}
+
+const runQueries = (connection, queries) => queries.map((sql) => connection.prepare(sql).all());
+
+for (const fixtureName of FIXTURE_NAMES) {
+  test(`${fixtureName} keeps every row through the migrations`, (testContext) => {
+    const filePath = copyFixture(testContext, fixtureName);
+    const storedConnection = new SqliteConnection(filePath);
+    const queries = listTableQueries(storedConnection);
+    const expectedRows = runQueries(storedConnection, queries);
+    storedConnection.close();
+
+    const { connection } = openDatabase(filePath, console);
+
+    assert.notEqual(expectedRows.flat().length, 0);
+    assert.deepEqual(runQueries(connection, queries), expectedRows);
+  });
+
+  test(`${fixtureName} ends with the schema of a new database`, (testContext) => {
+    const schemaSql = "SELECT sql FROM sqlite_schema ORDER BY name";
+
+    const database = openDatabase(copyFixture(testContext, fixtureName), console);
+
+    assert.deepEqual(database.getValues(schemaSql), openDatabase(":memory:", console).getValues(schemaSql));
+  });
+}
+
+test("a database from a newer release is refused", (testContext) => {
+  const filePath = copyFixture(testContext, "schema-1.sqlite.gz");
+  new SqliteConnection(filePath).exec("PRAGMA user_version = 999").close();
+
+  assert.throws(() => openDatabase(filePath, console), /schema version 999 is newer/);
+});
