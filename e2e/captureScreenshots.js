@@ -25,6 +25,12 @@ const { values: options } = parseArgs({
   },
 });
 
+/** A running clock that starts at 11:00 in India today, so that the seeded class is live during school hours. */
+function createSchoolHoursClock() {
+  const offsetMs = new Date().setUTCHours(5, 30, 0, 0) - Date.now();
+  return { getTime: () => Date.now() + offsetMs };
+}
+
 async function loadScreens() {
   const screens = [];
   for (const area of options.area) {
@@ -60,7 +66,10 @@ const screens = await loadScreens();
 for (const language of options.language) {
   for (const size of options.size) {
     // A `prepare` step may change the school, so each pass gets its own.
-    const preview = await startPreview({ hasVideo: screens.some((screen) => screen.hasVideo) });
+    const preview = await startPreview({
+      clock: createSchoolHoursClock(),
+      hasVideo: screens.some((screen) => screen.hasVideo),
+    });
     for (const screen of screens) {
       await captureScreen(preview, screen, { size, language });
     }

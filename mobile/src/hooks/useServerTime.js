@@ -11,7 +11,7 @@ export function useServerTime(intervalMs) {
   useEffect(() => {
     const updateTime = () => setTime(serverClock.getTime());
     const timer = setInterval(updateTime, intervalMs);
-    const unsubscribe = serverClock.subscribe(updateTime);
+    const unsubscribe = serverClock.subscribeToCorrections(updateTime);
     return () => {
       clearInterval(timer);
       unsubscribe();

@@ -53,13 +53,13 @@ export function createHttpClient({ adapters, serverClock, token = null, onUnauth
     const startTime = adapters.clock.getTime();
     const response = await transport.request(config).catch(throwTransportError);
     if (response.headers["x-server-time"]) {
-      serverClock.synchronize(Number(response.headers["x-server-time"]), adapters.clock.getTime() - startTime);
+      serverClock.synchronizeTime(Number(response.headers["x-server-time"]), adapters.clock.getTime() - startTime);
     }
     return handleResponse({ status: response.status, body: response.data });
   }
 
   /** A POST that is repeated after a lost response reuses its Idempotency-Key, so the server applies it once. */
-  async function post(url, data = {}, { idempotencyKey } = {}) {
+  async function postOnce(url, data = {}, { idempotencyKey } = {}) {
     const requestIdentity = JSON.stringify([url, data]);
     const key = idempotencyKey ?? unconfirmedIdempotencyKeys.get(requestIdentity) ?? adapters.createUuid();
     unconfirmedIdempotencyKeys.set(requestIdentity, key);
@@ -85,7 +85,7 @@ export function createHttpClient({ adapters, serverClock, token = null, onUnauth
 
   return {
     get: (url, params, { signal } = {}) => sendRequest({ method: "get", url, params, signal }),
-    post,
+    post: postOnce,
     postSdpOffer,
     put: (url, data) => sendRequest({ method: "put", url, data }),
     patch: (url, data) => sendRequest({ method: "patch", url, data }),

@@ -13,12 +13,15 @@ export function createServerClock({ clock, storage }) {
 
   function getTime() {
     // The wall clock can be set back, and the monotonic clock stops while the phone sleeps.
-    const elapsedMs = Math.max(clock.getTime() - reference.wallTime, clock.getMonotonicTime() - reference.monotonicTime);
+    const elapsedMs = Math.max(
+      clock.getTime() - reference.wallTime,
+      clock.getMonotonicTime() - reference.monotonicTime,
+    );
     return reference.serverTime + Math.round(elapsedMs);
   }
 
   /** The server wrote `responseTime` during the round trip, so its time now is at most `roundTripMs` later. */
-  function synchronize(responseTime, roundTripMs) {
+  function synchronizeTime(responseTime, roundTripMs) {
     const estimatedTime = getTime();
     setReference(Math.max(responseTime, Math.min(estimatedTime, responseTime + roundTripMs)));
     if (Math.abs(reference.serverTime - estimatedTime) >= SECOND_MS) {
@@ -34,11 +37,11 @@ export function createServerClock({ clock, storage }) {
   }
 
   /** `listener` is called when the time is corrected by a second or more. */
-  function subscribe(listener) {
+  function subscribeToCorrections(listener) {
     listeners.add(listener);
     return () => listeners.delete(listener);
   }
 
   setReference(clock.getTime());
-  return { getTime, synchronize, restoreOffset, subscribe };
+  return { getTime, synchronizeTime, restoreOffset, subscribeToCorrections };
 }

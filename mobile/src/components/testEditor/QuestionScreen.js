@@ -40,11 +40,11 @@ function QuestionForm({ draft, questionIndex }) {
   useFormChanges(form, (question) => draft.updateQuestions((list) => list.splice(questionIndex, 1, question)));
 
   function getFieldProps(name) {
-    function validate(_value, question) {
+    function validateField(_value, question) {
       const violation = findQuestionViolations(question).find(({ field }) => field === name);
       return violation && t(`questionErrors.${violation.code}`, TEST_LIMITS);
     }
-    return { form, name, validate, label: t(`testEditor.fields.${name}`) };
+    return { form, name, validate: validateField, label: t(`testEditor.fields.${name}`) };
   }
 
   const isUntouched = questionIndex >= questions.length;

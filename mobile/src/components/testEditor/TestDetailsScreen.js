@@ -45,11 +45,11 @@ function TestDetailsForm({ draft, onDone, ...screenProps }) {
   });
 
   function getFieldProps(name) {
-    function validate(_value, details) {
+    function validateField(_value, details) {
       const violation = findDetailViolations(details).find(({ field }) => field === name);
       return violation && t(violation.textKey, TEST_LIMITS);
     }
-    return { form, name, validate, label: t(`testEditor.fields.${name}`) };
+    return { form, name, validate: validateField, label: t(`testEditor.fields.${name}`) };
   }
 
   const isEditable = (field) => !draft.lockCodesByField[field];
