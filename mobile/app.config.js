@@ -4,6 +4,11 @@ const CAMERA_PERMISSION_TEXT =
   "Frontbench uses the camera to photograph your work and, for teachers, to teach a live class.";
 const MICROPHONE_PERMISSION_TEXT = "Frontbench uses the microphone only while you speak in a live class.";
 const PHOTOS_PERMISSION_TEXT = "Frontbench opens your photos when you choose one to send.";
+const HINDI_PERMISSION_TEXTS = {
+  NSCameraUsageDescription: "Frontbench आपके काम की फ़ोटो लेने और शिक्षकों की लाइव क्लास के लिए कैमरा इस्तेमाल करता है।",
+  NSMicrophoneUsageDescription: "Frontbench माइक का इस्तेमाल तभी करता है जब आप लाइव क्लास में बोलते हैं।",
+  NSPhotoLibraryUsageDescription: "जब आप भेजने के लिए फ़ोटो चुनते हैं, तब Frontbench आपकी फ़ोटो खोलता है।",
+};
 const PRIMARY_COLOR = "#2563EB";
 
 module.exports = {
@@ -16,7 +21,13 @@ module.exports = {
   icon: "./assets/icon.png",
   // The origin of the school's backend, fixed when the app is built.
   extra: { serverUrl: process.env.SERVER_URL },
-  ios: { bundleIdentifier: "app.frontbench", supportsTablet: true },
+  locales: { hi: { ios: HINDI_PERMISSION_TEXTS } },
+  ios: {
+    bundleIdentifier: "app.frontbench",
+    supportsTablet: true,
+    // Cleartext only to the local network, where a development server runs.
+    infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true } },
+  },
   android: {
     package: "app.frontbench",
     // The Firebase configuration file, without which Android issues no push token.
@@ -28,7 +39,8 @@ module.exports = {
     },
     // A backup would copy a student's cached data off the phone.
     allowBackup: false,
-    blockedPermissions: ["android.permission.SYSTEM_ALERT_WINDOW"],
+    // Added by libraries for features that the app does not use. Storage stays: Android 9's camera requires it.
+    blockedPermissions: ["android.permission.SYSTEM_ALERT_WINDOW", "android.permission.RECEIVE_BOOT_COMPLETED"],
   },
   plugins: [
     ["expo-router", { sitemap: false }],

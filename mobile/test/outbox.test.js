@@ -93,6 +93,7 @@ test("a waiting write is retried when the app returns to the foreground", async 
   await askDoubt("Why?");
   await screen.findByText("Waiting for network");
 
+  device.setAppState("background");
   device.setAppState("active");
 
   expect(await screen.findByText("Open")).toBeOnTheScreen();

@@ -71,11 +71,22 @@ describe("a teacher", () => {
     await pressButton("Turn my mic off");
     const firstTrack = device.getOpenTrack("audio");
 
+    await act(async () => device.setAppState("background"));
     await act(async () => device.setAppState("active"));
 
     await findPublisher(device);
     expect(device.getOpenTrack("audio")).not.toBe(firstTrack);
     expect(device.getOpenTrack("audio").enabled).toBe(false);
+  });
+
+  test("keeps its microphone open while iOS reports the app as inactive", async () => {
+    const { device } = await startPublishing();
+    const firstTrack = device.getOpenTrack("audio");
+
+    await act(async () => device.setAppState("inactive"));
+    await act(async () => device.setAppState("active"));
+
+    expect(device.getOpenTrack("audio")).toBe(firstTrack);
   });
 
   test("republishes after the connection drops", async () => {

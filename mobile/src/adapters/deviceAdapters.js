@@ -1,29 +1,22 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import DateTimePicker from "@react-native-community/datetimepicker";
-import * as NetInfo from "@react-native-community/netinfo";
 import { randomUUID } from "expo-crypto";
 import * as Haptics from "expo-haptics";
 import * as SecureStore from "expo-secure-store";
 import { Alert, AppState, BackHandler, Linking } from "react-native";
 import { WebView } from "react-native-webview";
 import { getServerUrl } from "../config/serverUrl.js";
+import { createNetInfo } from "./createNetInfo.js";
 import { systemClock } from "./systemClock.js";
 
 const serverUrl = getServerUrl();
-
-// The default checks ask Google, which a school network may block while the school's own server is reachable.
-NetInfo.configure({
-  useNativeReachability: false,
-  reachabilityUrl: `${serverUrl}/health`,
-  reachabilityTest: async (response) => response.ok,
-});
 
 export const deviceAdapters = {
   serverUrl,
   clock: systemClock,
   storage: AsyncStorage,
   secureStore: SecureStore,
-  netInfo: NetInfo,
+  netInfo: createNetInfo(serverUrl),
   appState: AppState,
   backHandler: BackHandler,
   haptics: Haptics,

@@ -7,9 +7,12 @@ export function useAppStateChange(onChange) {
   const { appState } = useAdapters();
   const handleChange = useStableCallback(onChange);
   useEffect(() => {
+    let wasForeground = appState.currentState !== "background";
     const subscription = appState.addEventListener("change", (state) => {
-      if (state !== "inactive") {
-        handleChange(state === "active");
+      const isForeground = state === "active";
+      if (state !== "inactive" && isForeground !== wasForeground) {
+        wasForeground = isForeground;
+        handleChange(isForeground);
       }
     });
     return () => subscription.remove();

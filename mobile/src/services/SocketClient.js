@@ -32,7 +32,9 @@ export class SocketClient {
       return;
     }
     const { adapters, token } = this.#options;
-    const socket = adapters.createSocket(`${adapters.serverUrl.replace(/^http/, "ws")}/ws`, { Authorization: `Bearer ${token}` });
+    const socket = adapters.createSocket(`${adapters.serverUrl.replace(/^http/, "ws")}/ws`, {
+      Authorization: `Bearer ${token}`,
+    });
     socket.onopen = () => this.#handleOpen();
     socket.onmessage = (event) => this.#handleFrame(JSON.parse(event.data));
     socket.onclose = (event) => this.#handleClose(event.code);
@@ -44,8 +46,11 @@ export class SocketClient {
 
   disconnect() {
     clearTimeout(this.#timer);
-    if (this.#socket) {
-      Object.assign(this.#socket, { onopen: null, onmessage: null, onclose: null }).close();
+    const socket = this.#socket;
+    if (socket) {
+      // Android ignores close() during the handshake, and the socket then opens anyway.
+      Object.assign(socket, { onopen: () => socket.close(), onmessage: null, onclose: null });
+      socket.close();
       this.#socket = null;
     }
     const wasConnected = this.isConnected;

@@ -23,6 +23,7 @@ function CheckoutPage({ checkoutUrl, onReturn }) {
   const { WebView, openUrl } = useAdapters();
   const showToast = useToast();
   const [hasLoadFailed, setHasLoadFailed] = useState(false);
+  const reportFailure = () => setHasLoadFailed(true);
 
   function shouldLoadUrl({ url }) {
     if (url.startsWith(PAYMENT_RETURN_URL)) {
@@ -38,7 +39,17 @@ function CheckoutPage({ checkoutUrl, onReturn }) {
   }
   return (
     <KeyboardAvoidingView behavior="padding" automaticOffset style={layout.fill}>
-      <WebView source={{ uri: checkoutUrl }} originWhitelist={["*"]} onShouldStartLoadWithRequest={shouldLoadUrl} onError={() => setHasLoadFailed(true)} startInLoadingState />
+      <WebView
+        source={{ uri: checkoutUrl }}
+        originWhitelist={["*"]}
+        onShouldStartLoadWithRequest={shouldLoadUrl}
+        onError={reportFailure}
+        onRenderProcessGone={reportFailure}
+        onContentProcessDidTerminate={reportFailure}
+        // The gateway's cookies would show one parent's saved details to the next on a shared phone.
+        incognito
+        startInLoadingState
+      />
     </KeyboardAvoidingView>
   );
 }
@@ -50,7 +61,12 @@ function PaymentConfirmation({ completion }) {
     <ScrollContent>
       <EmptyState icon="time-outline" tone="fees" title={t("fees.confirming")} message={t("fees.pendingNote")} />
       {completion.isError ? (
-        <Banner tone="error" text={getErrorText(completion.error)} actionLabel={t("common.retry")} onAction={() => completion.mutate(completion.variables)} />
+        <Banner
+          tone="error"
+          text={getErrorText(completion.error)}
+          actionLabel={t("common.retry")}
+          onAction={() => completion.mutate(completion.variables)}
+        />
       ) : (
         <ActivityIndicator color={colors.primary} />
       )}
@@ -63,20 +79,35 @@ function completePayment(httpClient, paymentId, returnParameters) {
   if (returnParameters?.get("status") !== "paid") {
     return httpClient.post(`/payments/${paymentId}/cancel`);
   }
-  return httpClient.post(`/payments/${paymentId}/verify`, { gatewayPaymentId: returnParameters.get("paymentId"), signature: returnParameters.get("signature") });
+  return httpClient.post(`/payments/${paymentId}/verify`, {
+    gatewayPaymentId: returnParameters.get("paymentId"),
+    signature: returnParameters.get("signature"),
+  });
 }
 
 export function CheckoutScreen() {
   const { t, formatMoney } = useTranslation();
   const { paymentId } = useLocalSearchParams();
-  const query = useApiQuery(`/payments/${paymentId}`, {}, { isPersisted: false, refetchInterval: STATUS_REFRESH_INTERVAL_MS });
-  const completion = useApiMutation((httpClient, returnParameters) => completePayment(httpClient, paymentId, returnParameters), {
-    // PaymentConfirmation shows the error.
-    onError: () => {},
-  });
+  const query = useApiQuery(
+    `/payments/${paymentId}`,
+    {},
+    { isPersisted: false, refetchInterval: STATUS_REFRESH_INTERVAL_MS },
+  );
+  const completion = useApiMutation(
+    (httpClient, returnParameters) => completePayment(httpClient, paymentId, returnParameters),
+    {
+      // PaymentConfirmation shows the error.
+      onError: () => {},
+    },
+  );
   const isOpen = query.data?.status === "created";
 
-  const cancelConfirmation = { title: t("fees.cancelTitle"), message: t("fees.cancelMessage"), confirmLabel: t("fees.cancelPayment"), cancelLabel: t("fees.keepPaying") };
+  const cancelConfirmation = {
+    title: t("fees.cancelTitle"),
+    message: t("fees.cancelMessage"),
+    confirmLabel: t("fees.cancelPayment"),
+    cancelLabel: t("fees.keepPaying"),
+  };
   useLeaveConfirmation(isOpen && completion.isIdle, { ...cancelConfirmation, onLeave: () => completion.mutate() });
 
   function renderPayment(payment) {
@@ -84,13 +115,30 @@ export function CheckoutScreen() {
       return <Redirect href={`/fee-dues/${payment.feeDueId}`} />;
     }
     if (payment.status === "failed") {
-      return <EmptyState icon="close-circle-outline" tone="error" title={t("fees.notCompleted")} message={t("fees.cancelMessage")} actionLabel={t("fees.backToFees")} onAction={navigateBack} />;
+      return (
+        <EmptyState
+          icon="close-circle-outline"
+          tone="error"
+          title={t("fees.notCompleted")}
+          message={t("fees.cancelMessage")}
+          actionLabel={t("fees.backToFees")}
+          onAction={navigateBack}
+        />
+      );
     }
-    return completion.isIdle ? <CheckoutPage checkoutUrl={payment.checkoutUrl} onReturn={completion.mutate} /> : <PaymentConfirmation completion={completion} />;
+    return completion.isIdle ? (
+      <CheckoutPage checkoutUrl={payment.checkoutUrl} onReturn={completion.mutate} />
+    ) : (
+      <PaymentConfirmation completion={completion} />
+    );
   }
 
   return (
-    <Screen title={t("fees.payTitle")} subtitle={query.data && `${query.data.label} · ${formatMoney(query.data.amountPaise)}`} headerRight={isOpen && <FeeStatusPill status="pending" />}>
+    <Screen
+      title={t("fees.payTitle")}
+      subtitle={query.data && `${query.data.label} · ${formatMoney(query.data.amountPaise)}`}
+      headerRight={isOpen && <FeeStatusPill status="pending" />}
+    >
       <QueryBoundary query={query}>{renderPayment}</QueryBoundary>
     </Screen>
   );

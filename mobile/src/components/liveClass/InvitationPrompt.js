@@ -39,7 +39,12 @@ export function InvitationPrompt({ store, acceptMutation, declineMutation }) {
   }, [haptics]);
 
   return (
-    <Modal transparent statusBarTranslucent onRequestClose={() => declineMutation.mutate()}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      supportedOrientations={["portrait", "landscape"]}
+      onRequestClose={() => declineMutation.mutate()}
+    >
       <View style={styles.backdrop}>
         <Card role="alert" style={styles.card}>
           <EmptyState
