@@ -147,7 +147,7 @@ test("a teacher who has left the batch cannot read the thread", async (testConte
 
 test("a message that arrives between two history pages causes no gap or duplicate", async (testContext) => {
   const chat = await startChat(testContext);
-  await sendTexts(chat, chat.parent, chat.thread, ["1", "2", "3"]);
+  sendTexts(chat, chat.parent, chat.thread, ["1", "2", "3"]);
   const firstPage = await getMessagePage(chat.teacher, chat.thread, "limit=2");
 
   await chat.sendAsParent({ text: "4" });
@@ -165,7 +165,7 @@ test("a teacher's list omits a thread with no message", async (testContext) => {
 test("threads are listed by their latest message", async (testContext) => {
   const chat = await startChat(testContext);
   const secondParent = await enrolParent(chat.server, {}, [chat.students[1]]);
-  await sendTexts(chat, secondParent, await openThread({ ...chat, parent: secondParent, student: chat.students[1] }), [
+  sendTexts(chat, secondParent, await openThread({ ...chat, parent: secondParent, student: chat.students[1] }), [
     "Earlier",
   ]);
   chat.server.clock.advanceTime(1);
@@ -189,7 +189,7 @@ test("a thread counts as unread only for the recipient", async (testContext) => 
 
 test("a read receipt leaves later messages unread", async (testContext) => {
   const chat = await startChat(testContext);
-  await sendTexts(chat, chat.parent, chat.thread, ["1", "2", "3"]);
+  sendTexts(chat, chat.parent, chat.thread, ["1", "2", "3"]);
 
   await chat.teacher.api.post(`/chat-threads/${chat.thread.id}/read`, { sequenceNumber: 2 }).expect(204);
 
@@ -223,7 +223,7 @@ test("the push for a message names the sender and the child, and omits the text"
 test("several messages in a thread make one inbox item", async (testContext) => {
   const chat = await startChat(testContext);
 
-  await sendTexts(chat, chat.parent, chat.thread, ["1", "2"]);
+  sendTexts(chat, chat.parent, chat.thread, ["1", "2"]);
 
   assert.equal((await getInboxItems(chat.teacher, "chat_message")).length, 1);
 });

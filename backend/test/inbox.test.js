@@ -45,6 +45,12 @@ test("an inbox item names the child for the parent but not for the student", asy
   assert.deepEqual([parentItem.studentName, studentItem.studentName], ["Aarav Sharma", null]);
 });
 
+test("the inbox is written in the requested language", async (testContext) => {
+  const { student } = await startSchool(testContext);
+
+  assert.equal((await student.api.get("/notifications?language=hi")).body.items[0].title, "नया कोर्स");
+});
+
 test("a class time is written in the school's time zone", async (testContext) => {
   const school = await startSchool(testContext);
 

@@ -6,6 +6,7 @@ import { getNotificationSettings, registerPushToken, updateNotificationSettings 
 
 const MAX_DEVICE_TOKEN_LENGTH = 4096;
 
+const inboxQuerySchema = pageQuerySchema.extend({ language: z.enum(["en", "hi"]).optional() });
 const pushTokenSchema = z.object({
   platform: z.enum(["android", "ios"]),
   deviceToken: createTextSchema(MAX_DEVICE_TOKEN_LENGTH),
@@ -17,7 +18,7 @@ function createSettingsSchema(role) {
 
 export function registerNotificationRoutes(router, context) {
   router.get("/notifications", (request, response) => {
-    response.json(listNotifications(context, request.user, pageQuerySchema.parse(request.query)));
+    response.json(listNotifications(context, request.user, inboxQuerySchema.parse(request.query)));
   });
 
   router.post("/notifications/read", (request, response) => {

@@ -30,9 +30,12 @@ function serializeNotification(context, notification) {
   };
 }
 
-export function listNotifications(context, user, { cursor, limit }) {
+/** `language` overrides the stored one, which lags behind the app's for a moment after a change. */
+export function listNotifications(context, user, { language, cursor, limit }) {
   const rows = selectNotificationPage(context.database, { userId: user.id, cursor, limit });
-  return buildPage(rows, { limit, sortField: "id" }, (row) => serializeNotification(context, row));
+  return buildPage(rows, { limit, sortField: "id" }, (row) =>
+    serializeNotification(context, { ...row, language: language ?? row.language }),
+  );
 }
 
 export function countUnreadNotifications({ database }, user) {

@@ -3,7 +3,8 @@
 
 import { selectBatchStudentIds } from "../db/queries/access.queries.js";
 import {
-  dequeueNotificationChunk,
+  deleteNotificationChunk,
+  findOldestNotificationChunk,
   insertNotificationChunk,
   insertNotifications,
   selectFamilyRecipients,
@@ -47,10 +48,11 @@ export function notifyBatches(context, batchIds, notification) {
 }
 
 export function writeQueuedChunk({ database }) {
-  database.runInTransaction(() => {
-    const chunk = dequeueNotificationChunk(database);
-    if (chunk) {
+  const chunk = findOldestNotificationChunk(database);
+  if (chunk) {
+    database.runInTransaction(() => {
       insertNotifications(database, chunk);
-    }
-  });
+      deleteNotificationChunk(database, chunk.id);
+    });
+  }
 }

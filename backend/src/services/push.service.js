@@ -71,10 +71,10 @@ async function attemptPush(context, notification) {
 
 export async function deliverDuePushes(context) {
   const { database, clock, pushSender } = context;
-  if (!pushSender) {
+  const notifications = pushSender ? selectNotificationsDueForPush(database, clock.getTime(), MAX_PUSHES_PER_RUN) : [];
+  if (notifications.length === 0) {
     return;
   }
-  const notifications = selectNotificationsDueForPush(database, clock.getTime(), MAX_PUSHES_PER_RUN);
   const pushStates = await Promise.all(notifications.map((notification) => attemptPush(context, notification)));
   database.runInTransaction(() => pushStates.forEach((pushState) => updatePushState(database, pushState)));
 }

@@ -1,3 +1,4 @@
+import { useEffect, useState } from "react";
 import { useAccount } from "./useAccount.js";
 import { usePagedQuery } from "./useApiQuery.js";
 import { useOutboxEntries } from "./useOutbox.js";
@@ -15,10 +16,29 @@ function buildUnsentMessage({ adapters, userId }, entry) {
   };
 }
 
+/**
+ * Returns a function that requests one more page of `query`. A page fetch and a reload cancel each other, so the
+ * request waits until the query is idle, and is repeated until the page has arrived.
+ */
+function useNextPageRequest({ data, dataUpdatedAt, fetchStatus, isError, hasNextPage, fetchNextPage }) {
+  const [requestedPageCount, setRequestedPageCount] = useState(0);
+  const pageCount = data?.pages.length ?? 0;
+  const shouldFetchPage = pageCount < requestedPageCount && hasNextPage && fetchStatus === "idle" && !isError;
+
+  useEffect(() => {
+    if (shouldFetchPage) {
+      fetchNextPage({ cancelRefetch: false });
+    }
+  }, [shouldFetchPage, fetchNextPage, dataUpdatedAt]);
+
+  return () => setRequestedPageCount(pageCount + 1);
+}
+
 /** Returns a thread's `query`, and its unsent and stored `messages`, newest first. Marks received ones as read. */
 export function useThreadMessages(threadId) {
   const account = useAccount();
   const query = usePagedQuery(`/chat-threads/${threadId}/messages`);
+  const loadOlderMessages = useNextPageRequest(query);
   const entries = useOutboxEntries("message");
 
   const newestReceivedMessage = query.items.find((message) => message.senderId !== account.userId);
@@ -34,5 +54,5 @@ export function useThreadMessages(threadId) {
     .filter((entry) => entry.payload.threadId === threadId && !storedRequestIds.has(entry.id))
     .map((entry) => buildUnsentMessage(account, entry))
     .reverse();
-  return { query, messages: [...unsentMessages, ...query.items] };
+  return { query, messages: [...unsentMessages, ...query.items], loadOlderMessages };
 }

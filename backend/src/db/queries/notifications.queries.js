@@ -38,12 +38,15 @@ export function insertNotificationChunk(database, chunk) {
   );
 }
 
-/** Deletes and returns the oldest chunk. */
-export function dequeueNotificationChunk(database) {
+export function findOldestNotificationChunk(database) {
   return database.getRow(
-    `DELETE FROM notification_chunks WHERE id = (SELECT min(id) FROM notification_chunks)
-     RETURNING recipients, type, entity_id AS entityId, parameters, created_at AS createdAt, push_due_at AS pushDueAt`,
+    `SELECT id, recipients, type, entity_id AS entityId, parameters, created_at AS createdAt, push_due_at AS pushDueAt
+     FROM notification_chunks ORDER BY id LIMIT 1`,
   );
+}
+
+export function deleteNotificationChunk(database, chunkId) {
+  database.runStatement("DELETE FROM notification_chunks WHERE id = ?", chunkId);
 }
 
 export function selectNotificationPage(database, { userId, cursor, limit }) {

@@ -5,7 +5,8 @@ import { colors, layout, radii, spacing, tones } from "../../theme/index.js";
 import { AppText, Icon, ZoomableImage } from "../base/index.js";
 import { OutboxEntryPill, OutboxEntryStatus } from "../outbox/OutboxEntryStatus.js";
 
-const IMAGE_WIDTH = 220;
+const IMAGE_WIDTH = 240;
+const IMAGE_HEIGHT = 180;
 
 function MessageStatus({ message: { outboxEntry, sentAt, readAt }, isOwn }) {
   const { t, formatTime } = useTranslation();
@@ -57,7 +58,7 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  image: { minWidth: IMAGE_WIDTH },
+  image: { minWidth: IMAGE_WIDTH, height: IMAGE_HEIGHT },
   text: { paddingHorizontal: spacing.sm, paddingVertical: spacing.xs },
   status: { ...layout.row, gap: spacing.xs },
 });

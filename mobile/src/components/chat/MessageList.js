@@ -9,7 +9,7 @@ import { MessageBubble } from "./MessageBubble.js";
 /** An inverted list: index 0 is the newest message, at the bottom, and scrolling up loads older pages. */
 export function MessageList({ threadId, listRef }) {
   const { t, formatDay } = useTranslation();
-  const { query, messages } = useThreadMessages(threadId);
+  const { query, messages, loadOlderMessages } = useThreadMessages(threadId);
 
   function renderMessage({ item: message, index }) {
     const day = formatDay(message.sentAt);
@@ -20,12 +20,6 @@ export function MessageList({ threadId, listRef }) {
         <MessageBubble message={message} />
       </View>
     );
-  }
-
-  function loadOlderMessages() {
-    if (query.hasNextPage && !query.isFetching) {
-      query.fetchNextPage();
-    }
   }
 
   if (messages.length === 0) {

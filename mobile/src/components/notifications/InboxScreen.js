@@ -27,8 +27,8 @@ function NotificationRow({ notification, onPress }) {
 }
 
 export function InboxScreen() {
-  const { t, formatDay } = useTranslation();
-  const query = usePagedQuery("/notifications");
+  const { t, language, formatDay } = useTranslation();
+  const query = usePagedQuery("/notifications", { language });
   const openNotification = useOpenNotification();
   const readMutation = useApiMutation((httpClient) => httpClient.post("/notifications/read"));
 
