@@ -1,0 +1,43 @@
+import { pressButton } from "../support/preview.js";
+
+const getThreadPath = (school) => `/chat-threads/${school.chatThread.id}`;
+
+export const SCREENS = [
+  { name: "inbox", login: "parent", getPath: () => "/inbox" },
+  { name: "chats-parent", login: "parent", getPath: () => "/parent/chat" },
+  { name: "chats-teacher", login: "teacher", getPath: () => "/teacher/chat" },
+  {
+    name: "choose-teacher",
+    login: "parent",
+    getPath: () => "/parent/chat",
+    prepare: ({ page, t }) => pressButton(page, t("chat.messageTeacher")),
+  },
+  { name: "thread", login: "parent", getPath: getThreadPath },
+  {
+    name: "thread-offline",
+    login: "teacher",
+    getPath: getThreadPath,
+    async prepare({ page, t }) {
+      await page.getByLabel(t("chat.messageLabel")).fill("Please ask him to bring this notebook.");
+      await page.evaluate(() => window.dispatchEvent(new Event("offline")));
+      await pressButton(page, t("chat.send"));
+      await pressButton(page, t("chat.addPhoto"));
+    },
+  },
+  { name: "announcements", login: "parent", getPath: () => "/announcements" },
+  { name: "announcements-empty", login: "newStudent", getPath: () => "/announcements" },
+  { name: "announcement", login: "student", getPath: (school) => `/announcements/${school.announcement.id}` },
+  { name: "announcement-new", login: "admin", getPath: () => "/announcements/new" },
+  {
+    name: "permission-denied",
+    login: "parent",
+    getPath: () => "/profile",
+    async prepare({ page, t }) {
+      await page.evaluate(() => sessionStorage.setItem("notificationPermission", "denied"));
+      await page.reload();
+      await page
+        .getByLabel(t("notifications.groups.coursework"))
+        .evaluate((element) => element.scrollIntoView({ block: "center" }));
+    },
+  },
+];
