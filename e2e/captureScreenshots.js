@@ -31,12 +31,9 @@ function createSchoolHoursClock() {
   return { getTime: () => Date.now() + offsetMs };
 }
 
-async function loadScreens() {
-  const screens = [];
-  for (const area of options.area) {
-    const { SCREENS } = await import(`./screens/${area}.screens.js`);
-    screens.push(...SCREENS.map((screen) => ({ ...screen, name: `${area}-${screen.name}` })));
-  }
+async function loadScreens(area) {
+  const { SCREENS } = await import(`./screens/${area}.screens.js`);
+  const screens = SCREENS.map((screen) => ({ ...screen, name: `${area}-${screen.name}` }));
   return screens.filter((screen) => new RegExp(options.name).test(screen.name));
 }
 
@@ -62,18 +59,27 @@ async function captureScreen(preview, screen, { size, language }) {
   await page.close();
 }
 
-const screens = await loadScreens();
+/** A `prepare` step may change the school, so each area gets its own. */
+async function captureArea(area, { size, language }) {
+  const screens = await loadScreens(area);
+  if (screens.length === 0) {
+    return;
+  }
+  const preview = await startPreview({
+    clock: createSchoolHoursClock(),
+    hasVideo: screens.some((screen) => screen.hasVideo),
+  });
+  for (const screen of screens) {
+    await captureScreen(preview, screen, { size, language });
+  }
+  await preview.stopPreview();
+  console.log(`Captured ${screens.length} ${area} screens in ${path.join(OUTPUT_DIRECTORY, `${language}-${size}`)}`);
+}
+
 for (const language of options.language) {
   for (const size of options.size) {
-    // A `prepare` step may change the school, so each pass gets its own.
-    const preview = await startPreview({
-      clock: createSchoolHoursClock(),
-      hasVideo: screens.some((screen) => screen.hasVideo),
-    });
-    for (const screen of screens) {
-      await captureScreen(preview, screen, { size, language });
+    for (const area of options.area) {
+      await captureArea(area, { size, language });
     }
-    await preview.stopPreview();
-    console.log(`Captured ${screens.length} screens in ${path.join(OUTPUT_DIRECTORY, `${language}-${size}`)}`);
   }
 }
