@@ -7,6 +7,7 @@ import { browserDeviceAdapters } from "./browserDeviceAdapters.js";
 import { browserFileAdapters } from "./browserFileAdapters.js";
 import { browserNotificationAdapters } from "./browserNotificationAdapters.js";
 import { browserMediaAdapters } from "./browserMediaAdapters.js";
+import "./preview.css";
 
 const adapters = {
   ...browserDeviceAdapters,

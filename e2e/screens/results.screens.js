@@ -29,6 +29,15 @@ async function submitOpenTest({ page, preview: { backend, school } }) {
   await page.getByRole("button", { name: `${title}:` }).click();
 }
 
+async function submitBlankTest({ page, preview: { backend, school }, t }) {
+  const { student } = school.users;
+  const attempt = startAttempt(backend.context, student, school.tests.open.id);
+  submitAttempt(backend.context, student, attempt.id, { answers: {} });
+  await page.reload();
+  await page.getByRole("button", { name: `${school.tests.open.title}:` }).waitFor();
+  await scrollToText(page, t("performance.revise"));
+}
+
 async function previewRegrade({ page, t }) {
   await page.getByRole("radio", { checked: false }).first().click();
   await scrollToText(page, t("regrade.answerKey"));
@@ -92,4 +101,5 @@ export const SCREENS = [
     ...BATCH,
     prepare: ({ page, t }) => scrollToText(page, t("batchPerformance.attention")),
   },
+  { name: "performance-zero-score", ...PERFORMANCE, prepare: submitBlankTest },
 ];

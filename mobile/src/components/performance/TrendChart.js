@@ -2,14 +2,12 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useChartWidth } from "../../hooks/useChartWidth.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
-import { layout, spacing } from "../../theme/index.js";
+import { layout, spacing, TOUCH_TARGET_SIZE } from "../../theme/index.js";
 import { AppText, Icon, IconButton } from "../base/index.js";
 import { ChartTable } from "./ChartTable.js";
 import { MISSED_ICON, TrendPlot, Y_AXIS_WIDTH } from "./TrendPlot.js";
 
 export const PERCENT_AXIS = { maxValue: 100, labels: ["0", "25", "50", "75", "100"] };
-
-const MIN_COLUMN_WIDTH = 24;
 
 function LegendItem({ icon, tone, label }) {
   return (
@@ -31,7 +29,7 @@ export function TrendChart({ points, axis, seriesLabels }) {
   const { t, formatDate } = useTranslation();
   const { width, updateWidth } = useChartWidth();
   const [pageIndex, setPageIndex] = useState(0);
-  const pageSize = Math.floor((width - Y_AXIS_WIDTH) / MIN_COLUMN_WIDTH);
+  const pageSize = Math.floor((width - Y_AXIS_WIDTH) / TOUCH_TARGET_SIZE);
   const startIndex = Math.max(0, points.length - (pageIndex + 1) * pageSize);
   const visiblePoints = points.slice(startIndex, startIndex + pageSize).map((point) => ({
     ...point,

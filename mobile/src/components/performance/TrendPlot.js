@@ -3,7 +3,7 @@ import { LineChart } from "react-native-gifted-charts";
 import { colors, radii, spacing, typography } from "../../theme/index.js";
 import { Icon } from "../base/index.js";
 
-export const Y_AXIS_WIDTH = 40;
+export const Y_AXIS_WIDTH = 30;
 export const MISSED_ICON = "close-circle-outline";
 const PLOT_HEIGHT = 140;
 const DOT_RADIUS = 4.5;

@@ -23,7 +23,7 @@ export function ReviewScreen() {
 
   const options = OUTCOME_FILTERS.map((value) => ({
     value,
-    label: `${t(`outcomes.${value}`)} ${filterQuestions(value).length}`,
+    label: `${t(`outcomes.${value}`)} (${filterQuestions(value).length})`,
   }));
   const emptyContent = review ? (
     <EmptyState
