@@ -7,9 +7,9 @@ import {
   Avatar,
   Banner,
   ChipBar,
-  EmptyState,
   FigureCard,
   ListRow,
+  NoBatchesState,
   PagedList,
   Pill,
   QueryBoundary,
@@ -137,15 +137,7 @@ export function BatchPerformanceScreen() {
       headerRight={headerActions}
     >
       {batchId === undefined ? (
-        <QueryBoundary query={batches}>
-          {() => (
-            <EmptyState
-              icon="people-outline"
-              title={t("batchPerformance.noBatches")}
-              message={t("batchPerformance.noBatchesMessage")}
-            />
-          )}
-        </QueryBoundary>
+        <QueryBoundary query={batches}>{() => <NoBatchesState />}</QueryBoundary>
       ) : (
         <>
           <ChipBar options={batches.options} value={batchId} onChange={setSelectedBatchId} />

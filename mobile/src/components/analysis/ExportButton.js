@@ -8,7 +8,6 @@ export function ExportButton({ path, fileName }) {
   return (
     <IconButton
       icon="download-outline"
-      tone="primary"
       label={t("analysis.export")}
       disabled={sharing.isPending}
       onPress={sharing.mutate}

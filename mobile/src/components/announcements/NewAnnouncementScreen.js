@@ -5,7 +5,7 @@ import { useBatches } from "../../hooks/useBatches.js";
 import { useApiForm } from "../../hooks/useRequestForm.js";
 import { useToast } from "../../hooks/useToast.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
-import { EmptyState, navigateBack, QueryBoundary, Screen } from "../base/index.js";
+import { navigateBack, NoBatchesState, QueryBoundary, Screen } from "../base/index.js";
 import { ChoiceField, FormScreen, SwitchField, TextField } from "../forms/index.js";
 
 function AnnouncementForm({ batchOptions }) {
@@ -78,15 +78,7 @@ export function NewAnnouncementScreen() {
   }
   return (
     <Screen title={t("announcements.new")}>
-      <QueryBoundary query={batchesQuery}>
-        {() => (
-          <EmptyState
-            icon="school-outline"
-            title={t("announcements.noBatchTitle")}
-            message={t("announcements.noBatchMessage")}
-          />
-        )}
-      </QueryBoundary>
+      <QueryBoundary query={batchesQuery}>{() => <NoBatchesState />}</QueryBoundary>
     </Screen>
   );
 }

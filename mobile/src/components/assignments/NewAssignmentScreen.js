@@ -5,7 +5,7 @@ import { useApp } from "../../hooks/useApp.js";
 import { useBatches } from "../../hooks/useBatches.js";
 import { useApiForm } from "../../hooks/useRequestForm.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
-import { EmptyState, navigateBack, QueryBoundary, Screen } from "../base/index.js";
+import { navigateBack, NoBatchesState, QueryBoundary, Screen } from "../base/index.js";
 import { ChoiceField, DateTimeField, FormScreen, TextField } from "../forms/index.js";
 
 const DEFAULT_DUE_DELAY_MS = 7 * DAY_MS;
@@ -73,15 +73,7 @@ export function NewAssignmentScreen() {
   }
   return (
     <Screen title={t("assignments.new")}>
-      <QueryBoundary query={batches}>
-        {() => (
-          <EmptyState
-            icon="school-outline"
-            title={t("assignments.noBatches")}
-            message={t("assignments.noBatchesMessage")}
-          />
-        )}
-      </QueryBoundary>
+      <QueryBoundary query={batches}>{() => <NoBatchesState />}</QueryBoundary>
     </Screen>
   );
 }

@@ -11,6 +11,7 @@ import {
   ChipBar,
   EmptyState,
   ListRow,
+  NoBatchesState,
   PagedList,
   QueryBoundary,
   Screen,
@@ -45,19 +46,12 @@ function BatchAttendance({ batchId }) {
 }
 
 function StaffAttendance() {
-  const { t } = useTranslation();
   const batchQuery = useBatches();
   const [selectedBatchId, setSelectedBatchId] = useState(null);
   const batchId = selectedBatchId ?? batchQuery.items[0]?.id;
 
   if (!batchId) {
-    return (
-      <QueryBoundary query={batchQuery}>
-        {() => (
-          <EmptyState icon="school-outline" title={t("schedule.noBatchTitle")} message={t("schedule.noBatchMessage")} />
-        )}
-      </QueryBoundary>
-    );
+    return <QueryBoundary query={batchQuery}>{() => <NoBatchesState />}</QueryBoundary>;
   }
   return (
     <>

@@ -54,6 +54,11 @@ export function OfflineState() {
   );
 }
 
+export function NoBatchesState() {
+  const { t } = useTranslation();
+  return <EmptyState icon="school-outline" title={t("common.noBatchesTitle")} message={t("common.noBatchesMessage")} />;
+}
+
 export function Skeleton() {
   const { t } = useTranslation();
   return (

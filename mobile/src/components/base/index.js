@@ -1,6 +1,7 @@
 export { AppText, SectionTitle } from "./AppText.js";
 export { Avatar } from "./Avatar.js";
 export { Banner } from "./Banner.js";
+export { BatchFilterButton } from "./BatchFilterButton.js";
 export { Button, IconButton } from "./Button.js";
 export { Card, FigureCard } from "./Card.js";
 export { ChipBar, ChipGroup } from "./Chips.js";
@@ -14,7 +15,7 @@ export { QueryBoundary, QueryContent, ScrollContent } from "./QueryContent.js";
 export { RemoteImage } from "./RemoteImage.js";
 export { navigateBack, Screen } from "./Screen.js";
 export { Sheet } from "./Sheet.js";
-export { EmptyState, ErrorState, Skeleton } from "./States.js";
+export { EmptyState, ErrorState, NoBatchesState, Skeleton } from "./States.js";
 export { StudentScope } from "./StudentScope.js";
 export { Touchable } from "./Touchable.js";
 export { ZoomableImage } from "./ZoomableImage.js";

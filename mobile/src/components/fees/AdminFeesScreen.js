@@ -3,7 +3,7 @@ import { useState } from "react";
 import { useApiQuery, usePagedQuery } from "../../hooks/useApiQuery.js";
 import { useBatches } from "../../hooks/useBatches.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
-import { Button, ChipBar, ChipGroup, EmptyState, IconButton, PagedList, Screen, Sheet } from "../base/index.js";
+import { BatchFilterButton, Button, ChipBar, EmptyState, IconButton, PagedList, Screen } from "../base/index.js";
 import { FeeDueRow } from "./FeeDueRow.js";
 
 function FeeDueList({ studentId, batchId }) {
@@ -20,7 +20,14 @@ function FeeDueList({ studentId, batchId }) {
       <PagedList
         query={query}
         renderItem={(feeDue) => <FeeDueRow feeDue={feeDue} showsStudent={!studentId} />}
-        empty={<EmptyState icon="wallet-outline" tone="fees" title={t(`fees.adminEmpty.${filter}.title`)} message={t(`fees.adminEmpty.${filter}.message`)} />}
+        empty={
+          <EmptyState
+            icon="wallet-outline"
+            tone="fees"
+            title={t(`fees.adminEmpty.${filter}.title`)}
+            message={t(`fees.adminEmpty.${filter}.message`)}
+          />
+        }
       />
     </>
   );
@@ -28,7 +35,7 @@ function FeeDueList({ studentId, batchId }) {
 
 function AddFeeButton({ params }) {
   const { t } = useTranslation();
-  return <Button label={t("fees.add")} icon="add" tone="fees" onPress={() => router.push({ pathname: "/fee-dues/new", params })} />;
+  return <Button label={t("fees.add")} icon="add" onPress={() => router.push({ pathname: "/fee-dues/new", params })} />;
 }
 
 function StudentAccountScreen({ studentId }) {
@@ -45,26 +52,25 @@ function SchoolFeesScreen() {
   const { t } = useTranslation();
   const batches = useBatches();
   const [batchId, setBatchId] = useState();
-  const [isFilterOpen, setIsFilterOpen] = useState(false);
-  const batchOptions = [{ value: undefined, label: t("fees.allBatches") }, ...batches.options];
-
-  function selectBatch(selectedBatchId) {
-    setBatchId(selectedBatchId);
-    setIsFilterOpen(false);
-  }
 
   const headerButtons = (
     <>
-      <IconButton icon="search-outline" label={t("fees.findStudent")} onPress={() => router.push("/fee-dues/students")} />
-      <IconButton icon="funnel-outline" label={t("fees.filterByBatch")} onPress={() => setIsFilterOpen(true)} />
+      <IconButton
+        icon="search-outline"
+        label={t("fees.findStudent")}
+        onPress={() => router.push("/fee-dues/students")}
+      />
+      <BatchFilterButton options={batches.options} value={batchId} onChange={setBatchId} />
     </>
   );
   return (
-    <Screen title={t("tabs.fees")} subtitle={batchOptions.find((option) => option.value === batchId)?.label} headerRight={headerButtons} footer={<AddFeeButton />}>
+    <Screen
+      title={t("tabs.fees")}
+      subtitle={batches.items.find((batch) => batch.id === batchId)?.name ?? t("common.allBatches")}
+      headerRight={headerButtons}
+      footer={<AddFeeButton />}
+    >
       <FeeDueList batchId={batchId} />
-      <Sheet isOpen={isFilterOpen} title={t("fees.filterByBatch")} onClose={() => setIsFilterOpen(false)}>
-        <ChipGroup options={batchOptions} value={batchId} onChange={selectBatch} />
-      </Sheet>
     </Screen>
   );
 }

@@ -11,18 +11,37 @@ function OfficeActions({ feeDue }) {
   const { t, formatMoney } = useTranslation();
   const details = { name: feeDue.studentName, amount: formatMoney(feeDue.amountPaise) };
   const officePayment = useConfirmedMutation(
-    { title: t("fees.recordPayment"), message: t("fees.recordMessage", details), confirmLabel: t("fees.record"), isDestructive: false },
+    {
+      title: t("fees.recordPayment"),
+      message: t("fees.recordMessage", details),
+      confirmLabel: t("fees.record"),
+      isDestructive: false,
+    },
     (httpClient) => httpClient.post(`/fee-dues/${feeDue.id}/office-payment`),
   );
-  const voiding = useConfirmedMutation({ title: t("fees.voidTitle"), message: t("fees.voidMessage", details), confirmLabel: t("fees.void") }, (httpClient) => httpClient.post(`/fee-dues/${feeDue.id}/void`));
+  const voiding = useConfirmedMutation(
+    { title: t("fees.voidTitle"), message: t("fees.voidMessage", details), confirmLabel: t("fees.void") },
+    (httpClient) => httpClient.post(`/fee-dues/${feeDue.id}/void`),
+  );
 
   if (feeDue.status === "pending") {
     return <Banner text={t("errors.FEE_PAYMENT_PENDING")} />;
   }
   return (
     <>
-      <Button label={t("fees.recordPayment")} tone="fees" isLoading={officePayment.isPending} onPress={officePayment.confirmAndMutate} />
-      <Button label={t("fees.void")} variant="text" tone="error" isCompact isLoading={voiding.isPending} onPress={voiding.confirmAndMutate} />
+      <Button
+        label={t("fees.recordPayment")}
+        isLoading={officePayment.isPending}
+        onPress={officePayment.confirmAndMutate}
+      />
+      <Button
+        label={t("fees.void")}
+        variant="text"
+        tone="error"
+        isCompact
+        isLoading={voiding.isPending}
+        onPress={voiding.confirmAndMutate}
+      />
     </>
   );
 }
@@ -31,10 +50,19 @@ function FeeDueDetails({ feeDue }) {
   const { t, formatMoney, formatDate, formatTime } = useTranslation();
   const { schoolName } = useUser();
   const { receipt } = feeDue;
-  const sentence = receipt ? t(`fees.paidBy.${receipt.method}`, { date: `${formatDate(receipt.paidAt)}, ${formatTime(receipt.paidAt)}` }) : t("fees.payBy", { date: formatDate(feeDue.dueAt) });
+  const sentence = receipt
+    ? t(`fees.paidBy.${receipt.method}`, { date: `${formatDate(receipt.paidAt)}, ${formatTime(receipt.paidAt)}` })
+    : t("fees.payBy", { date: formatDate(feeDue.dueAt) });
   return (
     <>
-      <FigureCard title={feeDue.label} icon={receipt ? "receipt-outline" : "wallet-outline"} tone="fees" trailing={<FeeStatusPill status={feeDue.status} dueAt={feeDue.dueAt} />} figure={formatMoney(feeDue.amountPaise)} sentence={sentence} />
+      <FigureCard
+        title={feeDue.label}
+        icon={receipt ? "receipt-outline" : "wallet-outline"}
+        tone="fees"
+        trailing={<FeeStatusPill status={feeDue.status} dueAt={feeDue.dueAt} />}
+        figure={formatMoney(feeDue.amountPaise)}
+        sentence={sentence}
+      />
       <Card>
         <DetailRow label={t("fees.school")} value={schoolName} />
         <DetailRow label={t("roles.student")} value={feeDue.studentName} />
@@ -54,7 +82,10 @@ export function FeeDueScreen() {
   const receipt = query.data?.receipt;
   const isUnpaid = ["due", "pending"].includes(query.data?.status);
   return (
-    <Screen title={receipt ? t("fees.receiptNumber", { number: receipt.number }) : t("fees.fee")} footer={isUnpaid && <Actions feeDue={query.data} />}>
+    <Screen
+      title={receipt ? t("fees.receiptNumber", { number: receipt.number }) : t("fees.fee")}
+      footer={isUnpaid && <Actions feeDue={query.data} />}
+    >
       <QueryContent query={query}>{(feeDue) => <FeeDueDetails feeDue={feeDue} />}</QueryContent>
     </Screen>
   );

@@ -11,7 +11,10 @@ function PaymentSummary({ feeDue, onStarted }) {
   const getErrorText = useErrorText();
   const isOnline = useIsOnline();
   const [error, setError] = useState(null);
-  const start = useApiMutation((httpClient) => httpClient.post(`/fee-dues/${feeDue.id}/payments`), { onSuccess: onStarted, onError: setError });
+  const start = useApiMutation((httpClient) => httpClient.post(`/fee-dues/${feeDue.id}/payments`), {
+    onSuccess: onStarted,
+    onError: setError,
+  });
   return (
     <>
       <AppText variant="figure">{formatMoney(feeDue.amountPaise)}</AppText>
@@ -20,7 +23,12 @@ function PaymentSummary({ feeDue, onStarted }) {
       <Banner tone="fees" icon="lock-closed-outline" text={t("fees.secureNote")} />
       {!isOnline && <Banner tone="warning" icon="cloud-offline-outline" text={t("common.offline")} />}
       {isOnline && error && <Banner tone="error" text={getErrorText(error)} />}
-      <Button label={t("fees.continueToPayment")} tone="fees" disabled={!isOnline} isLoading={start.isPending} onPress={start.mutate} />
+      <Button
+        label={t("fees.continueToPayment")}
+        disabled={!isOnline}
+        isLoading={start.isPending}
+        onPress={start.mutate}
+      />
     </>
   );
 }
@@ -39,7 +47,11 @@ export function PayButton({ feeDue }) {
   return (
     <>
       {isPending && <AppText variant="secondary">{t("fees.pendingNote")}</AppText>}
-      <Button label={t(isPending ? "fees.resumePayment" : "fees.pay")} tone="fees" variant={isPending ? "tinted" : "solid"} onPress={() => setIsSheetOpen(true)} />
+      <Button
+        label={t(isPending ? "fees.resumePayment" : "fees.pay")}
+        variant={isPending ? "tinted" : "solid"}
+        onPress={() => setIsSheetOpen(true)}
+      />
       <Sheet isOpen={isSheetOpen} title={t("fees.payTitle")} onClose={() => setIsSheetOpen(false)}>
         <PaymentSummary feeDue={feeDue} onStarted={openCheckout} />
       </Sheet>

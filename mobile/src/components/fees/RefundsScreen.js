@@ -5,12 +5,28 @@ import { Banner, Button, DetailRow, EmptyState, FigureCard, PagedList, Screen } 
 
 function SurplusPaymentCard({ payment }) {
   const { t, formatMoney, formatDateTime } = useTranslation();
-  const confirmation = { title: t("fees.markRefunded"), message: t("fees.markRefundedMessage"), confirmLabel: t("fees.markRefunded"), isDestructive: false };
-  const refund = useConfirmedMutation(confirmation, (httpClient) => httpClient.post(`/surplus-payments/${payment.id}/refund`));
+  const confirmation = {
+    title: t("fees.markRefunded"),
+    message: t("fees.markRefundedMessage"),
+    confirmLabel: t("fees.markRefunded"),
+    isDestructive: false,
+  };
+  const refund = useConfirmedMutation(confirmation, (httpClient) =>
+    httpClient.post(`/surplus-payments/${payment.id}/refund`),
+  );
   return (
-    <FigureCard title={payment.studentName} figure={formatMoney(payment.amountPaise)} sentence={`${payment.label} · ${formatDateTime(payment.paidAt)}`}>
+    <FigureCard
+      title={payment.studentName}
+      figure={formatMoney(payment.amountPaise)}
+      sentence={`${payment.label} · ${formatDateTime(payment.paidAt)}`}
+    >
       <DetailRow label={t("fees.reference")} value={payment.gatewayPaymentId} />
-      <Button label={t("fees.markRefunded")} variant="tinted" tone="fees" isLoading={refund.isPending} onPress={refund.confirmAndMutate} />
+      <Button
+        label={t("fees.markRefunded")}
+        variant="tinted"
+        isLoading={refund.isPending}
+        onPress={refund.confirmAndMutate}
+      />
     </FigureCard>
   );
 }
@@ -24,7 +40,14 @@ export function RefundsScreen() {
         query={query}
         header={query.items.length > 0 && <Banner tone="warning" text={t("fees.refundsNote")} />}
         renderItem={(payment) => <SurplusPaymentCard payment={payment} />}
-        empty={<EmptyState icon="checkmark-circle-outline" tone="fees" title={t("fees.noRefundsTitle")} message={t("fees.noRefundsMessage")} />}
+        empty={
+          <EmptyState
+            icon="checkmark-circle-outline"
+            tone="fees"
+            title={t("fees.noRefundsTitle")}
+            message={t("fees.noRefundsMessage")}
+          />
+        }
       />
     </Screen>
   );

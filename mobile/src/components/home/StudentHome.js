@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import { useUser } from "../../hooks/useAccount.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { FigureCard, ListRow, Pill, SectionTitle } from "../base/index.js";
+import { formatPercent } from "../results/resultText.js";
 import { SessionCard } from "../schedule/SessionCard.js";
 import { NoSessionsRow } from "./NoSessionsRow.js";
 import { Tile, TileGrid } from "./Tiles.js";
@@ -10,8 +11,19 @@ const MAX_TEST_COUNT = 3;
 
 function PendingTestRow({ test }) {
   const { t, formatDateTime } = useTranslation();
-  const subtitle = test.status === "open" ? t("home.testCloses", { time: formatDateTime(test.closesAt) }) : t("home.testOpens", { time: formatDateTime(test.opensAt) });
-  return <ListRow icon="document-text-outline" tone={test.status === "open" ? "tests" : "neutral"} title={test.title} subtitle={subtitle} onPress={() => router.push(`/tests/${test.id}`)} />;
+  const subtitle =
+    test.status === "open"
+      ? t("home.testCloses", { time: formatDateTime(test.closesAt) })
+      : t("home.testOpens", { time: formatDateTime(test.opensAt) });
+  return (
+    <ListRow
+      icon="document-text-outline"
+      tone={test.status === "open" ? "tests" : "neutral"}
+      title={test.title}
+      subtitle={subtitle}
+      onPress={() => router.push(`/tests/${test.id}`)}
+    />
+  );
 }
 
 function LatestResultCard({ result }) {
@@ -22,7 +34,7 @@ function LatestResultCard({ result }) {
       icon="trophy-outline"
       tone="tests"
       trailing={result.rank !== null && <Pill label={t("home.rank", result)} tone="tests" />}
-      figure={`${result.percent.toFixed(1)}%`}
+      figure={formatPercent(result.percent)}
       sentence={result.title}
       onPress={() => router.push(`/attempts/${result.attemptId}/result`)}
     />
@@ -46,7 +58,14 @@ export function StudentHome({ home }) {
       <TileGrid>
         <Tile area="assignments" caption={t("home.pendingAssignments", { count: home.pendingAssignmentCount })} />
         <Tile area="announcements" caption={t("home.unread", { count: home.unreadAnnouncementCount })} />
-        <Tile area="fees" caption={unpaidFees.amountPaise > 0 ? t("home.feeDue", { amount: formatMoney(unpaidFees.amountPaise) }) : t("home.noFeeDue")} />
+        <Tile
+          area="fees"
+          caption={
+            unpaidFees.amountPaise > 0
+              ? t("home.feeDue", { amount: formatMoney(unpaidFees.amountPaise) })
+              : t("home.noFeeDue")
+          }
+        />
         <Tile area="attendance" />
         {isStudent && <Tile area="materials" />}
         {isStudent && <Tile area="newDoubt" />}

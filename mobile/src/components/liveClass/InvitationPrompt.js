@@ -7,21 +7,24 @@ import { useAdapters } from "../../hooks/useApp.js";
 import { useServerTime } from "../../hooks/useServerTime.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { colors, spacing } from "../../theme/index.js";
-import { Button, Card, EmptyState, ProgressBar } from "../base/index.js";
+import { Button, Card, DetailRow, EmptyState, ProgressBar } from "../base/index.js";
 
 const VIBRATION_INTERVAL_MS = 2 * SECOND_MS;
 
 function RemainingTime({ store }) {
-  const { t } = useTranslation();
+  const { t, formatDuration } = useTranslation();
   const currentTime = useServerTime(SECOND_MS);
   const expiresAt = useStore(store, ({ hand }) => hand?.invitationExpiresAt);
   const remainingMs = expiresAt ? Math.max(0, Date.parse(expiresAt) - currentTime) : 0;
   return (
-    <ProgressBar
-      label={t("hand.timeLeft")}
-      tone="success"
-      fraction={Math.min(1, remainingMs / INVITATION_TIMEOUT_MS)}
-    />
+    <View style={styles.remainingTime}>
+      <DetailRow label={t("hand.timeLeft")} value={formatDuration(remainingMs)} />
+      <ProgressBar
+        label={t("hand.timeLeft")}
+        tone="success"
+        fraction={Math.min(1, remainingMs / INVITATION_TIMEOUT_MS)}
+      />
+    </View>
   );
 }
 
@@ -82,5 +85,6 @@ const styles = StyleSheet.create({
     padding: spacing.xl,
     backgroundColor: colors.scrim,
   },
+  remainingTime: { gap: spacing.xs },
   card: { width: "100%", maxWidth: 400, paddingTop: 0 },
 });

@@ -18,7 +18,7 @@ export function FilterButton({ performance: { filter, isFiltered, subjects, setF
     <>
       <IconButton
         icon={isFiltered ? "funnel" : "funnel-outline"}
-        tone="primary"
+        tone={isFiltered ? "primary" : "neutral"}
         isTinted={isFiltered}
         label={t("performance.filter")}
         onPress={() => setIsOpen(true)}

@@ -27,7 +27,6 @@ function ShareReportButton({ summary, filter }) {
   return (
     <IconButton
       icon="share-social-outline"
-      tone="primary"
       label={translator.t("report.share")}
       disabled={sharing.isPending}
       onPress={sharing.mutate}

@@ -2,7 +2,7 @@ import { MIN_TOPIC_QUESTION_COUNT } from "@frontbench/shared/performance.js";
 import { router } from "expo-router";
 import { StyleSheet, View } from "react-native";
 import { useTranslation } from "../../hooks/useTranslation.js";
-import { layout } from "../../theme/index.js";
+import { layout, spacing } from "../../theme/index.js";
 import { AppText, Banner, Card, SectionTitle, StatisticRow } from "../base/index.js";
 import { ChangeSentence } from "../results/ChangeSentence.js";
 import { describeTrend, formatPercent, formatTakenCount, NO_VALUE } from "../results/resultText.js";
@@ -15,7 +15,7 @@ function AverageCard({ summary, onTopicPress }) {
   const [weakestTopic] = summary.weakestTopics;
   return (
     <Card>
-      <View style={layout.row}>
+      <View style={styles.figures}>
         <View accessible>
           <AppText variant="captionStrong">{t("performance.average")}</AppText>
           <AppText variant="figure">{formatPercent(summary.averagePercent)}</AppText>
@@ -85,5 +85,6 @@ export function PerformanceSummary({ summary, filter }) {
 }
 
 const styles = StyleSheet.create({
+  figures: { ...layout.row, gap: spacing.xl },
   statistics: { flex: 1, maxWidth: 260, marginLeft: "auto" },
 });

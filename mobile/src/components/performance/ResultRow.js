@@ -3,7 +3,8 @@ import { StyleSheet, View } from "react-native";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { layout, spacing } from "../../theme/index.js";
 import { AppText, Card, Icon, Pill } from "../base/index.js";
-import { formatPercent, formatScore } from "../results/resultText.js";
+import { formatPercent } from "../results/resultText.js";
+import { ScoreFigure } from "../results/ScoreFigure.js";
 
 /** An open test's closesAt is in the future, so its result is dated at the submission. */
 export function getResultDate(result) {
@@ -35,7 +36,7 @@ function PeerComparison({ result }) {
 }
 
 export function ResultRow({ result }) {
-  const translator = useTranslation();
+  const { formatDay } = useTranslation();
   return (
     <Card onPress={createResultPressHandler(result)} style={styles.row}>
       <View style={layout.row}>
@@ -43,18 +44,11 @@ export function ResultRow({ result }) {
           <AppText variant="bodyStrong" numberOfLines={2}>
             {result.title}
           </AppText>
-          <AppText variant="caption">{`${result.subject} · ${translator.formatDay(getResultDate(result))}`}</AppText>
+          <AppText variant="caption">{`${result.subject} · ${formatDay(getResultDate(result))}`}</AppText>
         </View>
         {result.score !== null && (
           <>
-            <View>
-              <AppText variant="heading" align="right">
-                {formatPercent(result.percent)}
-              </AppText>
-              <AppText variant="caption" align="right">
-                {formatScore(translator, result)}
-              </AppText>
-            </View>
+            <ScoreFigure {...result} />
             <Icon name="chevron-forward" size={18} />
           </>
         )}

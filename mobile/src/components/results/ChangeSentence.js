@@ -1,4 +1,6 @@
-import { Banner } from "../base/index.js";
+import { View } from "react-native";
+import { layout } from "../../theme/index.js";
+import { AppText, Icon } from "../base/index.js";
 
 const APPEARANCES_BY_DIRECTION = {
   up: { icon: "trending-up", tone: "success" },
@@ -7,5 +9,13 @@ const APPEARANCES_BY_DIRECTION = {
 };
 
 export function ChangeSentence({ direction = "steady", text }) {
-  return <Banner text={text} {...APPEARANCES_BY_DIRECTION[direction]} />;
+  const { icon, tone } = APPEARANCES_BY_DIRECTION[direction];
+  return (
+    <View style={layout.row}>
+      <Icon name={icon} tone={tone} />
+      <AppText variant="secondary" tone={tone} style={layout.fill}>
+        {text}
+      </AppText>
+    </View>
+  );
 }

@@ -7,7 +7,7 @@ import { useApiForm } from "../../hooks/useRequestForm.js";
 import { useToast } from "../../hooks/useToast.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { toIsoDate } from "../../i18n/dates.js";
-import { EmptyState, navigateBack, QueryBoundary, Screen } from "../base/index.js";
+import { navigateBack, NoBatchesState, QueryBoundary, Screen } from "../base/index.js";
 import { ChoiceField, DateTimeField, FormScreen, SwitchRow } from "../forms/index.js";
 import { SessionFields } from "./SessionFields.js";
 
@@ -125,11 +125,7 @@ export function NewSessionScreen() {
   }
   return (
     <Screen title={t("schedule.newClass")}>
-      <QueryBoundary query={batchQuery}>
-        {() => (
-          <EmptyState icon="school-outline" title={t("schedule.noBatchTitle")} message={t("schedule.noBatchMessage")} />
-        )}
-      </QueryBoundary>
+      <QueryBoundary query={batchQuery}>{() => <NoBatchesState />}</QueryBoundary>
     </Screen>
   );
 }

@@ -3,18 +3,7 @@ import { useState } from "react";
 import { usePagedQuery } from "../../hooks/useApiQuery.js";
 import { useBatches } from "../../hooks/useBatches.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
-import {
-  AppText,
-  Button,
-  ChipBar,
-  ChipGroup,
-  EmptyState,
-  IconButton,
-  ListRow,
-  PagedList,
-  Screen,
-  Sheet,
-} from "../base/index.js";
+import { AppText, BatchFilterButton, Button, ChipBar, EmptyState, ListRow, PagedList, Screen } from "../base/index.js";
 import { TestStatusPill } from "./TestStatusPill.js";
 import { UnsavedTestsBanner } from "./UnsavedTestsBanner.js";
 
@@ -50,27 +39,14 @@ export function TeacherTestsScreen() {
   const { t } = useTranslation();
   const [period, setPeriod] = useState("all");
   const [batchId, setBatchId] = useState(undefined);
-  const [isFilterOpen, setIsFilterOpen] = useState(false);
   const batches = useBatches();
   const query = usePagedQuery("/tests", { period, batchId });
 
-  function selectBatch(nextBatchId) {
-    setBatchId(nextBatchId);
-    setIsFilterOpen(false);
-  }
-
-  const filterButton = batches.items.length > 1 && (
-    <IconButton
-      icon={batchId ? "funnel" : "funnel-outline"}
-      label={t("testEditor.filterByBatch")}
-      onPress={() => setIsFilterOpen(true)}
-    />
-  );
   return (
     <Screen
       title={t("tabs.tests")}
       subtitle={batches.items.find((batch) => batch.id === batchId)?.name}
-      headerRight={filterButton}
+      headerRight={<BatchFilterButton options={batches.options} value={batchId} onChange={setBatchId} />}
       footer={<Button label={t("testEditor.newTest")} icon="add" onPress={() => router.push("/tests/new")} />}
     >
       <ChipBar
@@ -91,13 +67,6 @@ export function TeacherTestsScreen() {
           />
         }
       />
-      <Sheet isOpen={isFilterOpen} title={t("testEditor.filterByBatch")} onClose={() => setIsFilterOpen(false)}>
-        <ChipGroup
-          options={[{ value: undefined, label: t("testEditor.allBatches") }, ...batches.options]}
-          value={batchId}
-          onChange={selectBatch}
-        />
-      </Sheet>
     </Screen>
   );
 }

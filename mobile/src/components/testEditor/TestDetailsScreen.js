@@ -75,7 +75,7 @@ function TestDetailsForm({ draft, onDone, ...screenProps }) {
             <ChoiceField
               {...getFieldProps("batchId")}
               options={batches.options}
-              hint={batches.items.length === 0 ? t("testEditor.noBatches") : null}
+              hint={batches.items.length === 0 ? t("common.noBatchesMessage") : null}
             />
           )}
         </QueryBoundary>

@@ -7,11 +7,11 @@ export function MarkingSchemeCard({ markingScheme }) {
 
   function getStatistics({ marks, negative }) {
     return [
-      { label: t("tests.rightAnswer"), value: `+${formatNumber(marks)}`, tone: "success" },
+      { label: t("outcomes.right"), value: `+${formatNumber(marks)}`, tone: "success" },
       negative > 0
-        ? { label: t("tests.wrongAnswer"), value: `−${formatNumber(negative)}`, tone: "error" }
-        : { label: t("tests.wrongAnswer"), value: 0 },
-      { label: t("tests.blankAnswer"), value: 0 },
+        ? { label: t("outcomes.wrong"), value: `−${formatNumber(negative)}`, tone: "error" }
+        : { label: t("outcomes.wrong"), value: 0 },
+      { label: t("outcomes.skipped"), value: 0 },
     ];
   }
 

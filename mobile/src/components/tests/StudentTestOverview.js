@@ -10,6 +10,7 @@ import { useTranslation } from "../../hooks/useTranslation.js";
 import { LateAnswersBanner } from "../attempts/LateAnswersBanner.js";
 import { Banner, Button, FigureCard, ScrollContent } from "../base/index.js";
 import { ScreenFooter } from "../base/Screen.js";
+import { formatPercent, formatScore } from "../results/resultText.js";
 import { MarkingSchemeCard } from "./MarkingSchemeCard.js";
 import { StudentTestPill } from "./StudentTestPill.js";
 import { TestSummaryCard } from "./TestSummaryCard.js";
@@ -33,7 +34,8 @@ function AvailableTimeCard({ test, currentTime }) {
 }
 
 function StateCard({ test, state, attempt, currentTime }) {
-  const { t, formatDuration, formatNumber, formatTime } = useTranslation();
+  const translator = useTranslation();
+  const { t, formatDuration, formatTime } = translator;
   switch (state) {
     case "writing":
       return (
@@ -46,8 +48,8 @@ function StateCard({ test, state, attempt, currentTime }) {
       return (
         attempt.isSubmitted && (
           <FigureCard
-            figure={`${formatNumber(test.attempt.score)} / ${formatNumber(test.totalMarks)}`}
-            sentence={t("tests.scorePercent", { percent: test.attempt.percent.toFixed(1) })}
+            figure={formatScore(translator, { score: test.attempt.score, totalMarks: test.totalMarks })}
+            sentence={t("tests.scorePercent", { percent: formatPercent(test.attempt.percent) })}
           />
         )
       );

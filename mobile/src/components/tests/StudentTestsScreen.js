@@ -1,29 +1,16 @@
 import { MINUTE_MS, SECOND_MS } from "@frontbench/shared/time.js";
 import { router } from "expo-router";
 import { useState } from "react";
-import { View } from "react-native";
 import { usePagedQuery } from "../../hooks/useApiQuery.js";
 import { useServerTime } from "../../hooks/useServerTime.js";
 import { useStudentTest } from "../../hooks/useStudentTest.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { AppText, ChipBar, EmptyState, ListRow, PagedList, Screen } from "../base/index.js";
+import { ScoreFigure } from "../results/ScoreFigure.js";
 import { StudentTestPill } from "./StudentTestPill.js";
 
 const PERIODS = ["current", "closed"];
 const CLOCK_INTERVAL_MS = 5 * SECOND_MS;
-
-function Score({ test }) {
-  const { formatNumber } = useTranslation();
-  return (
-    <View>
-      <AppText variant="heading" align="right">{`${test.attempt.percent.toFixed(1)}%`}</AppText>
-      <AppText
-        variant="caption"
-        align="right"
-      >{`${formatNumber(test.attempt.score)} / ${formatNumber(test.totalMarks)}`}</AppText>
-    </View>
-  );
-}
 
 /** The phone's own attempt opens directly, because the overview may not be cached. */
 function getTestPath(test, attempt) {
@@ -59,7 +46,7 @@ function StudentTestRow({ test, currentTime }) {
     <ListRow
       title={test.title}
       subtitle={attempt?.isSubmitted ? test.subject : details.join(" · ")}
-      trailing={attempt?.isSubmitted && <Score test={test} />}
+      trailing={attempt?.isSubmitted && <ScoreFigure {...test.attempt} totalMarks={test.totalMarks} />}
       onPress={() => router.push(getTestPath(test, attempt))}
     >
       <StudentTestPill state={state} />

@@ -5,7 +5,9 @@ import { layout, spacing } from "../../theme/index.js";
 import { AppText, Card } from "../base/index.js";
 
 export function TestSummaryCard({ test, statusPill, children }) {
-  const { t, formatDateTime, formatDuration } = useTranslation();
+  const { t, formatDateTime, formatDay, formatDuration, formatTime } = useTranslation();
+  const isSameDay = formatDay(test.opensAt) === formatDay(test.closesAt);
+  const closingTime = isSameDay ? formatTime(test.closesAt) : formatDateTime(test.closesAt);
   const details = [
     t("tests.questionCount", { count: test.questionCount }),
     t("tests.markCount", { count: test.totalMarks }),
@@ -26,7 +28,7 @@ export function TestSummaryCard({ test, statusPill, children }) {
           {test.title}
         </AppText>
         <AppText variant="secondary">{details.join(" · ")}</AppText>
-        <AppText variant="secondary">{`${formatDateTime(test.opensAt)} – ${formatDateTime(test.closesAt)}`}</AppText>
+        <AppText variant="secondary">{`${formatDateTime(test.opensAt)} – ${closingTime}`}</AppText>
       </View>
       {children}
     </Card>
