@@ -188,6 +188,7 @@ describe("denied permission", () => {
     const device = await launchWithDeniedPermission();
 
     device.setNotificationPermission({ granted: true });
+    device.setAppState("background");
     device.setAppState("active");
 
     await waitFor(() => expect(screen.queryByText(/Notifications are off/)).not.toBeOnTheScreen());
