@@ -2,6 +2,9 @@ import { DAY_MS } from "./time.js";
 
 export const ROLES = ["student", "parent", "teacher", "admin"];
 
+// The subjects of an imported course: a course needs one, and a roster names none.
+export const DEFAULT_SUBJECTS = ["General"];
+
 export const ACCOUNT_LIMITS = Object.freeze({
   admissionNumberLength: 40,
   searchTextLength: 100,

@@ -1,14 +1,11 @@
 // Resolves the batch names of a roster, and creates the batches and courses that are missing.
 
 import { randomUUID } from "node:crypto";
-import { ACCOUNT_LIMITS } from "@frontbench/shared/accounts.js";
+import { ACCOUNT_LIMITS, DEFAULT_SUBJECTS } from "@frontbench/shared/accounts.js";
 import { selectBatchStudentIds } from "../db/queries/access.queries.js";
 import { findCourseIdByTitle, insertBatch, insertCourse, selectBatchNames } from "../db/queries/batches.queries.js";
 import { ApiError, createNotFoundError } from "../errors.js";
 import { addBatchMembers } from "./batches.service.js";
-
-// A course needs a subject, and a roster names none.
-const DEFAULT_SUBJECTS = ["General"];
 
 /** "Class 10-A", "10th A" and "10a" have one key. */
 function createBatchKey(name) {

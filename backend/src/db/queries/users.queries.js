@@ -1,3 +1,5 @@
+import { DEFAULT_SUBJECTS } from "@frontbench/shared/accounts.js";
+
 const USER_COLUMNS = `
   id, role, name, phone, email, password_hash AS passwordHash, admission_number AS admissionNumber,
   photo_file_name AS photoFileName, language, deactivated_at AS deactivatedAt,
@@ -109,10 +111,12 @@ export function selectSchoolCounts(database) {
     `SELECT
        (SELECT count(*) FROM users WHERE role = 'student' AND deactivated_at IS NULL) AS studentCount,
        (SELECT count(*) FROM users WHERE role = 'teacher' AND deactivated_at IS NULL) AS teacherCount,
-       (SELECT count(*) FROM courses) AS courseCount,
+       (SELECT count(*) FROM courses WHERE subjects <> ?) AS configuredCourseCount,
+       (SELECT count(DISTINCT batch_id) FROM batch_teachers) AS staffedBatchCount,
        (SELECT count(*) FROM batches) AS batchCount,
        (SELECT count(*) FROM users WHERE deletion_requested_at IS NOT NULL AND deleted_at IS NULL)
          AS deletionRequestCount`,
+    JSON.stringify(DEFAULT_SUBJECTS),
   );
 }
 

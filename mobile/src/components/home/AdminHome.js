@@ -3,11 +3,11 @@ import { useTranslation } from "../../hooks/useTranslation.js";
 import { Banner, ListRow, Pill, SectionTitle } from "../base/index.js";
 import { CountTile, Tile, TileGrid } from "./Tiles.js";
 
-// A step is done when its field of GET /home is above 0.
+// A step is done when its field of GET /home is above 0. The roster comes first because it creates the courses.
 const SET_UP_STEPS = [
-  { name: "course", countName: "courseCount", icon: "library-outline", path: "/courses/new" },
   { name: "students", countName: "studentCount", icon: "cloud-upload-outline", path: "/roster-import" },
-  { name: "teachers", countName: "teacherCount", icon: "person-add-outline", path: "/users/new?role=teacher" },
+  { name: "subjects", countName: "configuredCourseCount", icon: "library-outline", path: "/courses" },
+  { name: "teachers", countName: "staffedBatchCount", icon: "person-add-outline", path: "/users/new?role=teacher" },
 ];
 
 function SetUpChecklist({ home }) {
@@ -35,7 +35,12 @@ export function AdminHome({ home }) {
     <>
       {SET_UP_STEPS.some((step) => home[step.countName] === 0) && <SetUpChecklist home={home} />}
       {home.surplusPaymentCount > 0 && (
-        <Banner tone="warning" text={t("home.refunds", { count: home.surplusPaymentCount })} actionLabel={t("home.review")} onAction={() => router.push("/fee-dues/refunds")} />
+        <Banner
+          tone="warning"
+          text={t("home.refunds", { count: home.surplusPaymentCount })}
+          actionLabel={t("home.review")}
+          onAction={() => router.push("/fee-dues/refunds")}
+        />
       )}
       <TileGrid>
         <CountTile count={home.studentCount} label={t("home.students")} tone="primary" path="/admin/people" />
