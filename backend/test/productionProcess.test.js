@@ -1,42 +1,18 @@
 // Runs the commands of docs/deployment.md as separate processes.
 
 import assert from "node:assert/strict";
-import { execFileSync } from "node:child_process";
 import { once } from "node:events";
 import http from "node:http";
-import path from "node:path";
 import { test } from "node:test";
 import supertest from "supertest";
-import { startBackendProcess } from "./support/backendProcess.js";
 import { createImage } from "./support/files.js";
 import { startMockHttpServer } from "./support/mockHttpServer.js";
+import { ADMIN_CREDENTIALS, runScript, startBackendOn, startNewSchool } from "./support/newSchool.js";
 import { createTemporaryDirectory } from "./support/temporaryDirectory.js";
 
-const CREDENTIALS = { email: "office@school.example", password: "correct horse" };
-
-function runScript(scriptName, scriptArguments, { dataDirectory, input }) {
-  const scriptPath = path.join(import.meta.dirname, "../scripts", scriptName);
-  const options = { env: { DATA_DIRECTORY: dataDirectory }, input, encoding: "utf8" };
-  return execFileSync(process.execPath, [scriptPath, ...scriptArguments], options).trim();
-}
-
 async function signInAsAdmin({ url }) {
-  const { token, user } = (await supertest(url).post("/auth/login").send(CREDENTIALS).expect(200)).body;
+  const { token, user } = (await supertest(url).post("/auth/login").send(ADMIN_CREDENTIALS).expect(200)).body;
   return { token, user, client: supertest.agent(url).auth(token, { type: "bearer" }) };
-}
-
-function startBackendOn(testContext, dataDirectory, environment) {
-  const config = { dataDirectory, signingSecret: "s".repeat(32) };
-  return startBackendProcess(testContext, { config }, { environment });
-}
-
-async function startNewSchool(testContext, environment) {
-  const dataDirectory = createTemporaryDirectory(testContext);
-  runScript("createAdmin.js", ["--name", "Lata Menon", "--email", CREDENTIALS.email], {
-    dataDirectory,
-    input: CREDENTIALS.password,
-  });
-  return { dataDirectory, ...(await startBackendOn(testContext, dataDirectory, environment)) };
 }
 
 test("the admin signs in to a restored backup of a running server and gets their photo", async (testContext) => {
@@ -63,7 +39,7 @@ test("SIGTERM lets a request in progress finish before the server exits with cod
   while (!server.logEntries.some((entry) => entry.msg === "server stopping")) {
     await once(server.childProcess.stdout, "data");
   }
-  const [response] = await once(request.end(JSON.stringify(CREDENTIALS)), "response");
+  const [response] = await once(request.end(JSON.stringify(ADMIN_CREDENTIALS)), "response");
   const [exitCode] = await exited;
 
   assert.deepEqual([response.statusCode, exitCode], [403, 0]);
@@ -85,7 +61,7 @@ test("the debug log holds no token, code, password, phone number or email addres
 
   const [code] = JSON.parse(smsGateway.requests[0].body).text.match(/\d{6}/);
   const logText = JSON.stringify(server.logEntries.map(({ time, pid, hostname, ...fields }) => fields));
-  const secrets = [token, code, parent.phone, parent.email, ...Object.values(CREDENTIALS)];
+  const secrets = [token, code, parent.phone, parent.email, ...Object.values(ADMIN_CREDENTIALS)];
   assert.match(logText, /one-time code delivery failed/);
   assert.deepEqual(
     secrets.filter((secret) => logText.includes(secret)),

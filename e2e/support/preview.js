@@ -44,43 +44,68 @@ function prepareBrowser({ serverUrl, language, token, profile }) {
   }
 }
 
-/** Resolves with {backend, school, openPage, stopPreview}. `environment` adds backend variables. */
-export async function startPreview({ environment, clock, chromiumFlags = [], hasVideo = false } = {}) {
-  const dataDirectory = await fs.mkdtemp(path.join(os.tmpdir(), "frontbench-e2e-"));
-  const startBackend = hasVideo ? startDevBackendWithVideo : startDevBackend;
-  const backend = await startBackend({ environment: { DATA_DIRECTORY: dataDirectory, ...environment }, clock });
-  const proxy = await startPreviewProxy(backend.url);
+/** Serves the preview for the backend at `backendUrl`. Resolves with {openPage, pageErrors, stopFrontend}. */
+export async function startFrontend(backendUrl, chromiumFlags = []) {
+  const proxy = await startPreviewProxy(backendUrl);
   const staticServer = await startStaticServer();
   const browser = await launchBrowser(chromiumFlags);
+  const pageErrors = [];
 
-  /** Opens `path` on a new phone-sized page, signed in as `user` unless that is omitted. Confirmations are accepted. */
-  async function openPage({ user, path: urlPath = "/", language = "en", viewport = { width: 390, height: 844 } } = {}) {
+  /** Opens `path` on a new phone-sized page, signed out unless `credentials` is given. Confirmations are accepted. */
+  async function openPage({
+    credentials,
+    path: urlPath = "/",
+    language = "en",
+    viewport = { width: 390, height: 844 },
+  } = {}) {
     const page = await browser.newPage({
       viewport,
       timezoneId: "Asia/Kolkata",
       locale: "en-IN",
       baseURL: staticServer.url,
     });
-    const credentials = user && {
-      token: issueToken(backend.context, user.id),
-      profile: getProfile(backend.context, user.id),
-    };
     await page.addInitScript(prepareBrowser, { serverUrl: proxy.url, language, ...credentials });
     page.on("dialog", (dialog) => dialog.accept());
-    page.on("pageerror", (error) => console.error(`Uncaught error at ${page.url()}:`, error));
+    page.on("pageerror", (error) => {
+      pageErrors.push(error);
+      console.error(`Uncaught error at ${page.url()}:`, error);
+    });
     await page.goto(urlPath);
     return page;
   }
 
-  async function stopPreview() {
+  async function stopFrontend() {
     await browser.close();
     staticServer.stopServer();
     proxy.stopServer();
+  }
+
+  return { openPage, pageErrors, stopFrontend };
+}
+
+/** Resolves with {backend, school, openPage, pageErrors, stopPreview}. `environment` adds backend variables. */
+export async function startPreview({ environment, clock, chromiumFlags = [], hasVideo = false } = {}) {
+  const dataDirectory = await fs.mkdtemp(path.join(os.tmpdir(), "frontbench-e2e-"));
+  const startBackend = hasVideo ? startDevBackendWithVideo : startDevBackend;
+  const backend = await startBackend({ environment: { DATA_DIRECTORY: dataDirectory, ...environment }, clock });
+  const frontend = await startFrontend(backend.url, chromiumFlags);
+
+  /** Opens a page that is signed in as `user`, unless that is omitted. */
+  function openPage({ user, ...pageOptions } = {}) {
+    const credentials = user && {
+      token: issueToken(backend.context, user.id),
+      profile: getProfile(backend.context, user.id),
+    };
+    return frontend.openPage({ ...pageOptions, credentials });
+  }
+
+  async function stopPreview() {
+    await frontend.stopFrontend();
     await backend.stopBackend();
     await fs.rm(dataDirectory, { recursive: true, force: true });
   }
 
-  return { backend, school: backend.school, openPage, stopPreview };
+  return { backend, school: backend.school, openPage, pageErrors: frontend.pageErrors, stopPreview };
 }
 
 /** Presses the first visible control with `role` whose label contains `name`. */
