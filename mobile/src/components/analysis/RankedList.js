@@ -4,7 +4,8 @@ import { usePagedQuery } from "../../hooks/useApiQuery.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { radii, spacing, tones } from "../../theme/index.js";
 import { AppText, EmptyState, ListRow, PagedList, Pill } from "../base/index.js";
-import { formatPercent, formatScore, NO_VALUE } from "../results/resultText.js";
+import { NO_VALUE } from "../results/resultText.js";
+import { ScoreFigure } from "../results/ScoreFigure.js";
 
 const MAX_HIGHLIGHTED_RANK = 3;
 
@@ -20,13 +21,13 @@ function RankBadge({ rank }) {
 }
 
 function StudentRow({ student, totalMarks }) {
-  const translator = useTranslation();
+  const { t } = useTranslation();
   const rowProps = { title: student.studentName, leading: <RankBadge rank={student.rank} /> };
   if (student.attemptId === null) {
     return (
       <ListRow
         {...rowProps}
-        trailing={<Pill tone="error" label={translator.t("analysis.absent")} />}
+        trailing={<Pill tone="error" label={t("analysis.absent")} />}
         onPress={() => router.push(`/students/${student.studentId}/performance`)}
       />
     );
@@ -34,7 +35,7 @@ function StudentRow({ student, totalMarks }) {
   return (
     <ListRow
       {...rowProps}
-      subtitle={`${formatScore(translator, { score: student.score, totalMarks })} · ${formatPercent(student.percent)}`}
+      trailing={<ScoreFigure {...student} totalMarks={totalMarks} />}
       onPress={() => router.push(`/attempts/${student.attemptId}/result`)}
     />
   );

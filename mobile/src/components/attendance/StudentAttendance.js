@@ -1,7 +1,7 @@
 import { MINUTE_MS } from "@frontbench/shared/time.js";
 import { usePagedQuery } from "../../hooks/useApiQuery.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
-import { EmptyState, FigureCard, ListRow, PagedList, Pill, StatisticRow } from "../base/index.js";
+import { DetailRow, EmptyState, FigureCard, ListRow, PagedList, Pill, StatisticRow } from "../base/index.js";
 
 export function formatAttendancePercent({ presentCount, sessionCount }) {
   return sessionCount === 0 ? "–" : `${Math.round((presentCount * 100) / sessionCount)}%`;
@@ -13,11 +13,11 @@ function AttendanceTotals({ totals }) {
   const statistics = [
     { label: t("attendance.present"), value: presentCount, tone: "success" },
     { label: t("attendance.absent"), value: sessionCount - presentCount, tone: "warning" },
-    { label: t("attendance.timeInClass"), value: formatDuration(attendedMin * MINUTE_MS) },
   ];
   return (
     <FigureCard figure={formatAttendancePercent(totals)} sentence={t("attendance.percentSentence")}>
       <StatisticRow statistics={statistics} />
+      <DetailRow label={t("attendance.timeInClass")} value={formatDuration(attendedMin * MINUTE_MS)} />
     </FigureCard>
   );
 }

@@ -73,7 +73,7 @@ const styles = StyleSheet.create({
     minHeight: TOUCH_TARGET_SIZE,
     minWidth: TOUCH_TARGET_SIZE,
     maxWidth: 280,
-    paddingHorizontal: spacing.lg,
+    paddingHorizontal: spacing.md,
     borderRadius: radii.pill,
     borderWidth: 1,
     borderColor: colors.border,
@@ -82,5 +82,5 @@ const styles = StyleSheet.create({
   chipWithLeading: { paddingLeft: spacing.sm },
   selectedChip: { borderColor: colors.primary, backgroundColor: colors.primary },
   bar: { width: "100%", maxWidth: layout.content.maxWidth, alignSelf: "center" },
-  barContent: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.md, paddingBottom: spacing.xs },
+  barContent: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
 });

@@ -40,5 +40,5 @@ export function ListRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", padding: spacing.md },
-  details: { ...layout.wrappingRow, gap: spacing.xs, marginTop: spacing.xs },
+  details: { ...layout.wrappingRow, rowGap: spacing.xs, marginTop: spacing.xs },
 });

@@ -13,8 +13,8 @@ function PendingTestRow({ test }) {
   const { t, formatDateTime } = useTranslation();
   const subtitle =
     test.status === "open"
-      ? t("home.testCloses", { time: formatDateTime(test.closesAt) })
-      : t("home.testOpens", { time: formatDateTime(test.opensAt) });
+      ? t("tests.closesAt", { time: formatDateTime(test.closesAt) })
+      : t("tests.opensAt", { time: formatDateTime(test.opensAt) });
   return (
     <ListRow
       icon="document-text-outline"

@@ -86,6 +86,6 @@ export function TrendChart({ points, axis, seriesLabels }) {
 
 const styles = StyleSheet.create({
   chart: { gap: spacing.xs },
-  legend: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.md },
+  legend: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.md, marginBottom: spacing.sm },
   legendItem: { ...layout.row, gap: spacing.xs, maxWidth: "100%" },
 });

@@ -16,12 +16,12 @@ function TestRow({ test }) {
   const statusText = {
     draft: t("testEditor.hiddenFromStudents"),
     upcoming: formatDateTime(test.opensAt),
-    open: t("testEditor.until", { time: formatDateTime(test.closesAt) }),
+    open: t("tests.closesAt", { time: formatDateTime(test.closesAt) }),
     closed: formatDay(test.closesAt),
   }[test.status];
   const countText = hasOpened
     ? t(`testEditor.participation.${test.status}`, { startedCount: test.startedCount, studentCount: test.studentCount })
-    : t("testEditor.questionCount", { count: test.questionCount });
+    : t("tests.questionCount", { count: test.questionCount });
 
   return (
     <ListRow

@@ -30,8 +30,8 @@ function QuestionListHeader({ draft }) {
       {hasStorageError && <Banner tone="error" text={t("testEditor.storageFailed")} />}
       <TestDetailsCard draft={draft} />
       <View style={styles.summary}>
-        <SectionTitle>{t("testEditor.questionCount", { count: questions.length })}</SectionTitle>
-        <AppText variant="secondary">{t("testEditor.markCount", { count: calculateTotalMarks(questions) })}</AppText>
+        <SectionTitle>{t("tests.questionCount", { count: questions.length })}</SectionTitle>
+        <AppText variant="secondary">{t("tests.markCount", { count: calculateTotalMarks(questions) })}</AppText>
       </View>
       {lockCodesByField.questions && <Banner icon="lock-closed-outline" text={t("testEditor.questionsLocked")} />}
       {!lockCodesByField.questions && isFull && (
