@@ -144,6 +144,19 @@ describe("push", () => {
     expect(await device.receivePush(school.push)).toMatchObject({ shouldShowBanner });
   });
 
+  test("a push that arrives while the app is open refreshes the current screen", async () => {
+    const school = await startSchool();
+    const doubt = await backend.postDoubt(school.student);
+    const device = await launchApp(school, { user: school.student, path: `/doubts/${doubt.id}` });
+    await screen.findByText(/Sent to your teachers/);
+    await school.teacher.api.post(`/doubts/${doubt.id}/answer`, { text: "Use the lens formula." }).expect(200);
+    await school.server.runJobs();
+
+    await device.receivePush(backend.getPushes(school, school.student, "doubt_answered")[0]);
+
+    await screen.findByText("Use the lens formula.");
+  });
+
   test("signing out dismisses the delivered pushes", async () => {
     const school = await startSchool();
     const device = await launchApp(school, { user: school.student, path: "/profile" });

@@ -2,7 +2,6 @@ import { usePathname, useSegments } from "expo-router";
 import { useEffect, useRef } from "react";
 import { getNotificationPath } from "../services/notificationPaths.js";
 import { isTransientError } from "../services/RequestError.js";
-import { refreshUnreadState } from "../services/unreadState.js";
 import { useAccount } from "./useAccount.js";
 import { useAdapters, useApp } from "./useApp.js";
 import { useNotificationPermissionRequest } from "./useNotificationPermission.js";
@@ -38,14 +37,14 @@ function usePushTokenRegistration() {
   }, [notifications, sendToken]);
 }
 
-/** Shows a push that arrives while the app is open, unless its screen is the current one. */
+/** A push that arrives while the app is open refreshes the current screen, and is shown unless it leads there. */
 function useForegroundPushes() {
   const { notifications } = useAdapters();
   const { queryClient } = useAccount();
   const currentPath = usePathname();
 
   const handleNotification = useStableCallback(async ({ request }) => {
-    refreshUnreadState(queryClient);
+    queryClient.invalidateQueries();
     const shouldShow = getNotificationPath(request.content.data ?? {}) !== currentPath;
     return {
       shouldShowBanner: shouldShow,
