@@ -12,8 +12,13 @@ export async function seedAdministration(context, school) {
   }
 
   const phone = "+919000003000";
-  const student = await createUser(context, { role: "student", name: "Rohan Verma", phone, admissionNumber: "0388" });
-  const parent = await createUser(context, { role: "parent", name: "Neelam Verma", phone });
+  const student = await createUser(context, {
+    role: "student",
+    name: "Karan Malhotra",
+    phone,
+    admissionNumber: "0388",
+  });
+  const parent = await createUser(context, { role: "parent", name: "Neelam Malhotra", phone });
   linkParent(context, { parentId: parent.id, studentId: student.id });
   context.clock.setTime(school.currentTime - 25 * DAY_MS);
   requestDeletion(context, student);
