@@ -84,6 +84,13 @@ test("a school adopts the app", async (testContext) => {
     await adminPage.getByText("Set up your school").waitFor({ state: "detached" });
   });
 
+  await testContext.test("the teacher count on Home opens the list of teachers", async () => {
+    await pressButton(adminPage, "Teachers: 1");
+
+    await waitForText(adminPage, "Meera Iyer");
+    await adminPage.getByRole("radio", { name: "Teachers", checked: true }).waitFor();
+  });
+
   await testContext.test("the admin adds a fee for a batch", async () => {
     await pressButton(adminPage, "Fees", { role: "tab" });
     await pressButton(adminPage, "Add fee");

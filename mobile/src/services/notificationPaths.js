@@ -31,8 +31,9 @@ export function getNotificationPath({ type, entityId }) {
     case "announcement_posted":
       return `/announcements/${entityId}`;
     case "fee_due":
-    case "fee_paid":
       return "/fee-dues";
+    case "fee_paid":
+      return `/fee-dues/${entityId}`;
     // A new course has no screen of its own, and a newer server may send a type that this version lacks.
     default:
       return "/inbox";

@@ -1,6 +1,5 @@
 import { ROLES } from "@frontbench/shared/accounts.js";
-import { router } from "expo-router";
-import { useState } from "react";
+import { router, useLocalSearchParams } from "expo-router";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { useUserSearch } from "../../hooks/useUserSearch.js";
 import { Button, ChipBar, EmptyState, PagedList, Screen } from "../base/index.js";
@@ -9,7 +8,7 @@ import { UserSearchBox } from "./UserSearchBox.js";
 
 export function PeopleScreen() {
   const { t } = useTranslation();
-  const [role, setRole] = useState(null);
+  const { role = null } = useLocalSearchParams();
   const { query, searchText, setSearchText } = useUserSearch(role);
   const roleOptions = [
     { value: null, label: t("common.all") },
@@ -35,7 +34,11 @@ export function PeopleScreen() {
         />
       }
     >
-      <ChipBar options={roleOptions} value={role} onChange={setRole} />
+      <ChipBar
+        options={roleOptions}
+        value={role}
+        onChange={(value) => router.setParams({ role: value ?? undefined })}
+      />
       <UserSearchBox value={searchText} onChangeText={setSearchText} />
       <PagedList
         query={query}

@@ -43,8 +43,18 @@ export function AdminHome({ home }) {
         />
       )}
       <TileGrid>
-        <CountTile count={home.studentCount} label={t("home.students")} tone="primary" path="/admin/people" />
-        <CountTile count={home.teacherCount} label={t("home.teachers")} tone="primary" path="/admin/people" />
+        <CountTile
+          count={home.studentCount}
+          label={t("home.students")}
+          tone="primary"
+          path="/admin/people?role=student"
+        />
+        <CountTile
+          count={home.teacherCount}
+          label={t("home.teachers")}
+          tone="primary"
+          path="/admin/people?role=teacher"
+        />
         <CountTile count={home.batchCount} label={t("tabs.batches")} tone="primary" path="/admin/batches" />
       </TileGrid>
       <TileGrid>
