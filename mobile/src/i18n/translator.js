@@ -35,6 +35,14 @@ export function createTranslator(language, serverClock) {
     return day.getFullYear() === today.getFullYear() ? weekdayFormat.format(day) : formatDate(value);
   }
 
+  const formatDateTime = (value) => `${formatDay(value)}, ${formatTime(value)}`;
+
+  /** "Today, 5:00 pm – 9:00 pm" or "Today, 5:00 pm – Tomorrow, 9:00 pm". */
+  function formatDateTimeRange(start, end) {
+    const isSameDay = formatDay(start) === formatDay(end);
+    return `${formatDateTime(start)} – ${isSameDay ? formatTime(end) : formatDateTime(end)}`;
+  }
+
   /** "45 s", "2 min 5 s", "45 min" or "1 h 30 min". */
   function formatDuration(durationMs) {
     const hours = Math.floor(durationMs / HOUR_MS);
@@ -58,7 +66,8 @@ export function createTranslator(language, serverClock) {
     formatDate,
     formatDay,
     formatShortDate: (value) => shortDateFormat.format(toDate(value)),
-    formatDateTime: (value) => `${formatDay(value)}, ${formatTime(value)}`,
+    formatDateTime,
+    formatDateTimeRange,
     formatDuration,
     formatMoney,
     formatNumber: (value) => numberFormat.format(value),

@@ -40,6 +40,7 @@ function DeleteButton({ assignment }) {
   return (
     <IconButton
       icon="trash-outline"
+      tone="error"
       label={t("common.delete")}
       disabled={deletion.isPending}
       onPress={deleteAssignment}

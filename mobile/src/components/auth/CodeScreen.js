@@ -1,3 +1,4 @@
+import { formatPhoneNumber } from "@frontbench/shared/accounts.js";
 import { LIMITS } from "@frontbench/shared/limits.js";
 import { SECOND_MS } from "@frontbench/shared/time.js";
 import { useLocalSearchParams } from "expo-router";
@@ -69,7 +70,7 @@ function AccountChoice({ form, accounts }) {
 
 export function CodeScreen() {
   const { t } = useTranslation();
-  const { phone } = useLocalSearchParams();
+  const { phone = "" } = useLocalSearchParams();
   const { publicHttpClient } = useApp();
   const signIn = useAuthStore((state) => state.signIn);
   const [accounts, setAccounts] = useState(null);
@@ -86,7 +87,7 @@ export function CodeScreen() {
     <Screen title={t("auth.enterCode")} hasOfflineBanner={false}>
       <ScrollContent>
         <Card>
-          <AppText>{t("auth.codeSent", { phone })}</AppText>
+          <AppText>{t("auth.codeSent", { phone: formatPhoneNumber(phone) })}</AppText>
           <TextField
             form={form}
             name="code"

@@ -27,8 +27,16 @@ export function NewFeeScreen() {
 
   // A batch's dues can only be voided one at a time, so the amount is read back first.
   function confirmBatchFee({ batchId, rupees }) {
-    const details = { amount: formatMoney(parseRupees(rupees)), batchName: batches.items.find((batch) => batch.id === batchId).name };
-    return requestConfirmation({ title: t("fees.add"), message: t("fees.batchConfirmation", details), confirmLabel: t("fees.add"), isDestructive: false });
+    const details = {
+      amount: formatMoney(parseRupees(rupees)),
+      batchName: batches.items.find((batch) => batch.id === batchId).name,
+    };
+    return requestConfirmation({
+      title: t("fees.add"),
+      message: t("fees.batchConfirmation", details),
+      confirmLabel: t("fees.add"),
+      isDestructive: false,
+    });
   }
 
   const form = useApiForm({
@@ -36,7 +44,9 @@ export function NewFeeScreen() {
     confirmValues: studentId ? undefined : confirmBatchFee,
     sendRequest(httpClient, { batchId, label, rupees, dueAt }) {
       const fee = { label, amountPaise: parseRupees(rupees), dueAt: toIsoDate(dueAt) };
-      return studentId ? httpClient.post("/fee-dues", { ...fee, studentId }) : httpClient.post(`/batches/${batchId}/fee-dues`, fee);
+      return studentId
+        ? httpClient.post("/fee-dues", { ...fee, studentId })
+        : httpClient.post(`/batches/${batchId}/fee-dues`, fee);
     },
     onSuccess({ createdCount = 1 }) {
       showToast(t("fees.added", { count: createdCount }));
@@ -45,11 +55,34 @@ export function NewFeeScreen() {
   });
 
   return (
-    <FormScreen title={t("fees.newFee")} subtitle={student?.name} form={form} submitLabel={t("fees.add")} submitTone="fees">
-      {!studentId && <Banner tone="fees" text={t("fees.batchNote")} actionLabel={t("fees.oneStudent")} onAction={() => router.replace("/fee-dues/students")} />}
-      {!studentId && <ChoiceField form={form} name="batchId" label={t("fees.batch")} options={batches.options} isRequired />}
-      <TextField form={form} name="label" label={t("fees.label")} placeholder={t("fees.labelExample")} maxLength={LIMITS.titleLength} isRequired />
-      <TextField form={form} name="rupees" label={t("fees.amount")} inputMode="decimal" maxLength={20} validate={(text) => parseRupees(text) === null && t("fees.amountInvalid")} />
+    <FormScreen title={t("fees.newFee")} subtitle={student?.name} form={form} submitLabel={t("fees.add")}>
+      {!studentId && (
+        <Banner
+          tone="fees"
+          text={t("fees.batchNote")}
+          actionLabel={t("fees.oneStudent")}
+          onAction={() => router.replace("/fee-dues/students")}
+        />
+      )}
+      {!studentId && (
+        <ChoiceField form={form} name="batchId" label={t("fees.batch")} options={batches.options} isRequired />
+      )}
+      <TextField
+        form={form}
+        name="label"
+        label={t("fees.label")}
+        placeholder={t("fees.labelExample")}
+        maxLength={LIMITS.titleLength}
+        isRequired
+      />
+      <TextField
+        form={form}
+        name="rupees"
+        label={t("fees.amount")}
+        inputMode="decimal"
+        maxLength={20}
+        validate={(text) => parseRupees(text) === null && t("fees.amountInvalid")}
+      />
       <DateTimeField form={form} name="dueAt" label={t("fees.dueDate")} mode="date" />
     </FormScreen>
   );

@@ -13,15 +13,7 @@ import { Screen, ScreenFooter } from "../base/Screen.js";
  * A screen for the result of useRequestForm or useApiForm. The submit button stays above the keyboard.
  * Leaving with unsaved input asks first; a form that stores its own draft passes `confirmsDiscard={false}`.
  */
-export function FormScreen({
-  form,
-  submitLabel,
-  submitTone,
-  isSubmitDisabled,
-  confirmsDiscard = true,
-  children,
-  ...screenProps
-}) {
+export function FormScreen({ form, submitLabel, isSubmitDisabled, confirmsDiscard = true, children, ...screenProps }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
@@ -52,13 +44,7 @@ export function FormScreen({
       >
         <ScreenFooter>
           {errorText && <Banner tone="error" text={errorText} />}
-          <Button
-            label={submitLabel}
-            tone={submitTone}
-            isLoading={form.isSubmitting}
-            disabled={isSubmitDisabled}
-            onPress={form.submit}
-          />
+          <Button label={submitLabel} isLoading={form.isSubmitting} disabled={isSubmitDisabled} onPress={form.submit} />
         </ScreenFooter>
       </KeyboardStickyView>
     </Screen>

@@ -35,6 +35,7 @@ function MaterialActions({ material }) {
       />
       <IconButton
         icon="trash-outline"
+        tone="error"
         label={t("common.delete")}
         disabled={deletion.isPending}
         onPress={deleteMaterial}

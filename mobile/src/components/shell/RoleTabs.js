@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useUser } from "../../hooks/useAccount.js";
 import { useHome } from "../../hooks/useHome.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
-import { colors } from "../../theme/index.js";
+import { colors, spacing } from "../../theme/index.js";
 import { Icon } from "../base/index.js";
 import { formatBadgeCount } from "../base/Pill.js";
 import { IsTabContext } from "../base/Screen.js";
@@ -72,5 +72,6 @@ export function RoleTabs({ userRole, tabNames }) {
 const styles = StyleSheet.create({
   // The negative margin lets "Performance" fit one of five tabs on a screen 360 points wide.
   label: { fontSize: 11, lineHeight: 16, fontWeight: "500", marginHorizontal: -5, maxWidth: 120 },
-  badge: { backgroundColor: colors.primary, fontSize: 11 },
+  // Beside the icon, because a selected icon has the badge's colour.
+  badge: { end: -spacing.md, backgroundColor: colors.primary, fontSize: 11 },
 });

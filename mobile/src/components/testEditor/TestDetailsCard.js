@@ -20,10 +20,9 @@ function DetailLine({ icon, text }) {
 }
 
 export function TestDetailsCard({ draft }) {
-  const { t, formatDateTime, formatDay, formatDuration, formatTime } = useTranslation();
+  const { t, formatDateTimeRange, formatDuration } = useTranslation();
   const { title, batchId, subject, opensAt, closesAt, durationMin } = draft.values;
   const batchName = useBatches().items.find((batch) => batch.id === batchId)?.name;
-  const closingText = formatDay(closesAt) === formatDay(opensAt) ? formatTime(closesAt) : formatDateTime(closesAt);
 
   return (
     <Card
@@ -40,7 +39,7 @@ export function TestDetailsCard({ draft }) {
             icon="people-outline"
             text={[batchName, subject, formatDuration(Number(durationMin) * MINUTE_MS)].filter(Boolean).join(" · ")}
           />
-          <DetailLine icon="calendar-outline" text={`${formatDateTime(opensAt)} – ${closingText}`} />
+          <DetailLine icon="calendar-outline" text={formatDateTimeRange(opensAt, closesAt)} />
         </>
       )}
     </Card>

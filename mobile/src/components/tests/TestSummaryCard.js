@@ -5,9 +5,7 @@ import { layout, spacing } from "../../theme/index.js";
 import { AppText, Card } from "../base/index.js";
 
 export function TestSummaryCard({ test, statusPill, children }) {
-  const { t, formatDateTime, formatDay, formatDuration, formatTime } = useTranslation();
-  const isSameDay = formatDay(test.opensAt) === formatDay(test.closesAt);
-  const closingTime = isSameDay ? formatTime(test.closesAt) : formatDateTime(test.closesAt);
+  const { t, formatDateTimeRange, formatDuration } = useTranslation();
   const details = [
     t("tests.questionCount", { count: test.questionCount }),
     t("tests.markCount", { count: test.totalMarks }),
@@ -28,7 +26,7 @@ export function TestSummaryCard({ test, statusPill, children }) {
           {test.title}
         </AppText>
         <AppText variant="secondary">{details.join(" · ")}</AppText>
-        <AppText variant="secondary">{`${formatDateTime(test.opensAt)} – ${closingTime}`}</AppText>
+        <AppText variant="secondary">{formatDateTimeRange(test.opensAt, test.closesAt)}</AppText>
       </View>
       {children}
     </Card>
