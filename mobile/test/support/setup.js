@@ -16,6 +16,8 @@ jest.mock("react-native-reanimated/mock", () => {
   };
 });
 jest.mock("react-native-reanimated", () => require("react-native-reanimated/mock"));
+// The test renderer has no native views, and the sheet warns when its scroll view has no handle.
+jest.spyOn(require("react-native"), "findNodeHandle", "get").mockReturnValue(() => 1);
 
 configure({ asyncUtilTimeout: 20_000 });
 
