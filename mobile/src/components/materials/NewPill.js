@@ -9,5 +9,5 @@ export function NewPill({ updatedAt }) {
   const { t } = useTranslation();
   const currentTime = useServerTime(MINUTE_MS);
   const isNew = updatedAt !== null && isNewMaterial(Date.parse(updatedAt), currentTime);
-  return isNew && <Pill tone="success" label={t("materials.new")} />;
+  return isNew && <Pill tone="primary" label={t("materials.new")} />;
 }
