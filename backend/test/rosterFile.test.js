@@ -3,7 +3,7 @@ import { test } from "node:test";
 import writeExcelFile from "write-excel-file/node";
 import { readRoster } from "../src/importers/readRoster.js";
 import { mapRosterColumns } from "../src/importers/rosterColumns.js";
-import { writeRosterTemplate } from "../src/importers/rosterTemplate.js";
+import { getRosterTemplate } from "../src/importers/rosterTemplate.js";
 import { writeWorkbook } from "../src/importers/writeWorkbook.js";
 
 function readLines(...lines) {
@@ -92,7 +92,7 @@ test("an admission number that Excel converted to a date is an error", async () 
 });
 
 test("every column of the template is imported", async () => {
-  const roster = await readRoster(await writeRosterTemplate());
+  const roster = await readRoster(await getRosterTemplate());
 
   assert.deepEqual(roster.ignoredColumns, []);
 });

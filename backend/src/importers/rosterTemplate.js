@@ -17,7 +17,15 @@ const HEADER = [
 const FORMATTED_ROW_COUNT = 1000;
 
 /** The rows are empty cells in the Text format, so that Excel keeps leading zeros and long numbers as typed. */
-export function writeRosterTemplate() {
+function writeRosterTemplate() {
   const rows = Array.from({ length: FORMATTED_ROW_COUNT }, () => HEADER.map(() => ""));
   return writeWorkbook([{ name: "Students", header: HEADER, rows }]);
+}
+
+let templatePromise;
+
+/** The template never changes, so it is written once. */
+export function getRosterTemplate() {
+  templatePromise ??= writeRosterTemplate();
+  return templatePromise;
 }

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { writeRosterTemplate } from "../importers/rosterTemplate.js";
+import { getRosterTemplate } from "../importers/rosterTemplate.js";
 import { requireRole } from "../middleware/authentication.js";
 import { receiveImportFile } from "../middleware/multipart.js";
 import { idSchema } from "../schemas.js";
@@ -9,7 +9,7 @@ const importQuerySchema = z.object({ batchId: idSchema.optional() });
 
 export function registerRosterImportRoutes(router, context) {
   router.get("/roster-imports/template", requireRole("admin"), async (_request, response) => {
-    response.attachment("roster-template.xlsx").send(await writeRosterTemplate());
+    response.attachment("roster-template.xlsx").send(await getRosterTemplate());
   });
 
   router.post("/roster-imports/preview", requireRole("admin"), receiveImportFile(), async (request, response) => {

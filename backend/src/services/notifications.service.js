@@ -42,6 +42,16 @@ export function notifyStudents(context, studentIds, notification) {
   storeNotification(context, selectFamilyRecipients(context.database, studentIds), notification);
 }
 
+/** Notifies each family about its own attempt at `test`. `attempts` is [{attemptId, studentId}]. */
+export function notifyAttemptOwners(context, test, attempts, type) {
+  const attemptIdsByStudentId = new Map(attempts.map(({ studentId, attemptId }) => [studentId, attemptId]));
+  const recipients = selectFamilyRecipients(context.database, [...attemptIdsByStudentId.keys()]).map((recipient) => ({
+    ...recipient,
+    entityId: attemptIdsByStudentId.get(recipient.studentId),
+  }));
+  storeNotification(context, recipients, { type, entityId: test.id, parameters: { title: test.title } });
+}
+
 /** Notifies the students of the batches and their parents. */
 export function notifyBatches(context, batchIds, notification) {
   notifyStudents(context, selectBatchStudentIds(context.database, batchIds), notification);

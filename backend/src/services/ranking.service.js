@@ -15,7 +15,7 @@ import { findTestSummary } from "../db/queries/results.queries.js";
 import { findTest, selectQuestions } from "../db/queries/tests.queries.js";
 import { ApiError } from "../errors.js";
 import { submitOverdueAttempts } from "./attemptSubmission.service.js";
-import { notifyStudents } from "./notifications.service.js";
+import { notifyAttemptOwners } from "./notifications.service.js";
 import { getManagedTest } from "./testAccess.service.js";
 
 /** Returns the number of attempts in the top third of a ranking, and in the bottom third. */
@@ -42,10 +42,7 @@ function rankTest(context, test) {
   insertAbsentees(database, test);
   storeTestResults(context, test, selectQuestions(database, test.id));
   markTestRanked(database, test.id, clock.getTime());
-  const parameters = { title: test.title };
-  for (const attempt of selectTestAttempts(database, test.id)) {
-    notifyStudents(context, [attempt.studentId], { type: "rank_available", entityId: attempt.id, parameters });
-  }
+  notifyAttemptOwners(context, test, selectTestAttempts(database, test.id), "rank_available");
 }
 
 /** Ranks each test whose closesAt has passed. Readers call it too, so that none depends on the job's interval. */

@@ -13,7 +13,7 @@ import {
 } from "../db/queries/regrades.queries.js";
 import { selectQuestions } from "../db/queries/tests.queries.js";
 import { createFieldError } from "../errors.js";
-import { notifyStudents } from "./notifications.service.js";
+import { notifyAttemptOwners } from "./notifications.service.js";
 import { getRankedTest, storeTestResults } from "./ranking.service.js";
 
 /** A new answer key also withdraws an earlier award of full marks. */
@@ -85,12 +85,8 @@ export function regradeTest(context, user, testId, { reason, ...change }) {
       changedAttemptCount: scoreChanges.length,
       createdAt: clock.getTime(),
     });
-    const parameters = { title: test.title };
-    for (const scoreChange of scoreChanges) {
-      const { studentId, attemptId } = scoreChange;
-      applyScoreChange(database, regradeId, scoreChange);
-      notifyStudents(context, [studentId], { type: "test_regraded", entityId: attemptId, parameters });
-    }
+    scoreChanges.forEach((scoreChange) => applyScoreChange(database, regradeId, scoreChange));
+    notifyAttemptOwners(context, test, scoreChanges, "test_regraded");
     storeTestResults(context, test, [question]);
   });
   return { changedAttemptCount: scoreChanges.length };

@@ -93,8 +93,9 @@ const USER_REQUEST_BUILDERS = {
   }),
   "PUT /me/deletion-request": () => ({}),
   "DELETE /me/deletion-request": () => ({}),
-  "GET /courses": ({ course }) => ({ query: { limit: 50 }, privateText: course.id }),
-  "GET /batches": ({ batch }) => ({ query: { limit: 50 }, privateText: batch.id }),
+  // The benchmark's usual school has 30 of each, so this limit gives equal pages on both schools.
+  "GET /courses": ({ course }) => ({ query: { limit: 30 }, privateText: course.id }),
+  "GET /batches": ({ batch }) => ({ query: { limit: 30 }, privateText: batch.id }),
 };
 
 function createOperations(requestBuilders, allowedUsers) {

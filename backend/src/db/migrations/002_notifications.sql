@@ -17,7 +17,7 @@ CREATE INDEX notifications_awaiting_push ON notifications (push_due_at) WHERE pu
 -- The recipients of a large notification whose inbox rows are not written yet, one chunk per row.
 CREATE TABLE notification_chunks (
   id INTEGER PRIMARY KEY,
-  recipients TEXT NOT NULL, -- JSON array of {userId, studentId}
+  recipients TEXT NOT NULL, -- JSON array of {userId, studentId, entityId?}; entityId overrides entity_id
   type TEXT NOT NULL,
   entity_id TEXT NOT NULL,
   parameters TEXT NOT NULL,

@@ -23,7 +23,8 @@ export function selectFamilyRecipients(database, studentIds) {
 export function insertNotifications(database, chunk) {
   database.runStatement(
     `INSERT INTO notifications (user_id, student_id, type, entity_id, parameters, created_at, push_due_at)
-     SELECT users.id, recipients.value ->> 'studentId', :type, :entityId, :parameters, :createdAt, :pushDueAt
+     SELECT users.id, recipients.value ->> 'studentId', :type, coalesce(recipients.value ->> 'entityId', :entityId),
+       :parameters, :createdAt, :pushDueAt
      FROM json_each(:recipients) AS recipients CROSS JOIN users ON users.id = recipients.value ->> 'userId'
      WHERE users.deactivated_at IS NULL`,
     chunk,

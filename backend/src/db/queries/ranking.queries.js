@@ -76,11 +76,11 @@ export function replaceSelectionCounts(database, testId, groupSize) {
        (test_id, question_id, selected, attempt_count, strong_count, weak_count, time_spent_ms)
      SELECT :testId, question_id, selected, count(*), sum(is_strong), sum(is_weak), sum(time_spent_ms)
      FROM ranked_attempts CROSS JOIN answers ON answers.attempt_id = ranked_attempts.id
-     GROUP BY question_id, selected`,
+     GROUP BY question_id || selected -- SQLite sorts one key faster than two`,
     { testId, groupSize },
   );
 }
 
 export function selectTestAttempts(database, testId) {
-  return database.getRows("SELECT id, student_id AS studentId FROM attempts WHERE test_id = ?", testId);
+  return database.getRows("SELECT id AS attemptId, student_id AS studentId FROM attempts WHERE test_id = ?", testId);
 }

@@ -81,7 +81,8 @@ const SEARCH_CONDITION = `(
 export function selectUserPage(database, { role, batchId, search, phoneDigits, cursor, limit }) {
   const conditions = [
     "deleted_at IS NULL",
-    role && "role = :role",
+    // The unary plus keeps SQLite from reading the whole role's index for the sake of one batch.
+    role && (batchId ? "+role = :role" : "role = :role"),
     batchId && "id IN (SELECT student_id FROM batch_students WHERE batch_id = :batchId)",
     search && SEARCH_CONDITION,
     cursor && "(name, id) > (:sortValue COLLATE NOCASE, :id)",
