@@ -37,7 +37,11 @@ async function retryUntilAcknowledged(sendWrite) {
 
 function createClient(url) {
   function sendRequest(user, method, urlPath, body = {}) {
-    const headers = { Authorization: `Bearer ${user.token}`, "Content-Type": "application/json", "Idempotency-Key": randomUUID() };
+    const headers = {
+      Authorization: `Bearer ${user.token}`,
+      "Content-Type": "application/json",
+      "Idempotency-Key": randomUUID(),
+    };
     return retryUntilAcknowledged(async () => {
       const response = await fetch(url + urlPath, { method, headers, body: JSON.stringify(body) });
       const result = await response.json();
@@ -53,7 +57,10 @@ function createClient(url) {
       const client = await connectTestSocket(url, user.token);
       let reply;
       for (const [type, payload] of events) {
-        reply = await Promise.race([client.sendRequest(type, payload, `${requestId}:${type}`), client.waitForClose().then(() => null)]);
+        reply = await Promise.race([
+          client.sendRequest(type, payload, `${requestId}:${type}`),
+          client.waitForClose().then(() => null),
+        ]);
         if (!reply) {
           throw new Error("socket closed before the reply");
         }
@@ -68,8 +75,15 @@ function createClient(url) {
 }
 
 async function startPaymentProvider(testContext) {
-  const provider = await startMockHttpServer(testContext, (response) => response.end(JSON.stringify({ id: randomUUID(), amount: TERM_FEE.amountPaise, status: "created" })));
-  return { PAYMENT_ORDERS_URL: provider.url, PAYMENT_CHECKOUT_URL: provider.url, PAYMENT_KEY_ID: "key", PAYMENT_KEY_SECRET: KEY_SECRET };
+  const provider = await startMockHttpServer(testContext, (response) =>
+    response.end(JSON.stringify({ id: randomUUID(), amount: TERM_FEE.amountPaise, status: "created" })),
+  );
+  return {
+    PAYMENT_ORDERS_URL: provider.url,
+    PAYMENT_CHECKOUT_URL: provider.url,
+    PAYMENT_KEY_ID: "key",
+    PAYMENT_KEY_SECRET: KEY_SECRET,
+  };
 }
 
 /** Each workload's `sendWrite(index)` resolves with the value that its `sql` must then return for that write. */
@@ -95,7 +109,13 @@ async function createWorkloads(school, { sendRequest, sendEvents }) {
     },
     hand: {
       sql: "SELECT id FROM hand_raises ORDER BY sequence_number",
-      sendWrite: async () => (await sendEvents(student, ["session:join", "hand:raise"].map((type) => [type, { sessionId }]))).handRaiseId,
+      sendWrite: async () =>
+        (
+          await sendEvents(
+            student,
+            ["session:join", "hand:raise"].map((type) => [type, { sessionId }]),
+          )
+        ).handRaiseId,
     },
     message: {
       sql: "SELECT text FROM messages ORDER BY rowid",
@@ -110,7 +130,10 @@ async function createWorkloads(school, { sendRequest, sendEvents }) {
         const feeDue = await sendRequest(admin, "POST", "/fee-dues", { ...TERM_FEE, studentId: student.id });
         const { id, gatewayOrderId } = await sendRequest(parent, "POST", `/fee-dues/${feeDue.id}/payments`);
         const gatewayPaymentId = `pay_${index}`;
-        await sendRequest(parent, "POST", `/payments/${id}/verify`, { gatewayPaymentId, signature: createSignature(KEY_SECRET, `${gatewayOrderId}|${gatewayPaymentId}`) });
+        await sendRequest(parent, "POST", `/payments/${id}/verify`, {
+          gatewayPaymentId,
+          signature: createSignature(KEY_SECRET, `${gatewayOrderId}|${gatewayPaymentId}`),
+        });
         return gatewayPaymentId;
       },
     },
@@ -122,7 +145,9 @@ test(`the backend is killed ${KILL_COUNT} times during an exam and a live class`
   const school = await startSchool(testContext, { usesFileDatabase: true, clock: createFakeClock(Date.now()) });
   const environment = await startPaymentProvider(testContext);
   let backend = await startBackendProcess(testContext, school.server, { environment });
-  const workloads = Object.entries(await createWorkloads(school, createClient(backend.url))).map(([name, workload]) => ({ ...workload, name, acknowledgedValues: [] }));
+  const workloads = Object.entries(await createWorkloads(school, createClient(backend.url))).map(
+    ([name, workload]) => ({ ...workload, name, acknowledgedValues: [] }),
+  );
   let isFinished = false;
 
   async function runWorkload({ sendWrite, acknowledgedValues }) {
@@ -136,7 +161,9 @@ test(`the backend is killed ${KILL_COUNT} times during an exam and a live class`
     for (let killIndex = 0; killIndex < KILL_COUNT && !isFinished; killIndex += 1) {
       await sleep(200 + 300 * random());
       await backend.stopProcess("SIGKILL");
-      backend = await startBackendProcess(testContext, school.server, { environment: { ...environment, PORT: String(backend.port) } });
+      backend = await startBackendProcess(testContext, school.server, {
+        environment: { ...environment, PORT: String(backend.port) },
+      });
     }
     isFinished = true;
   }

@@ -26,7 +26,10 @@ test("a write to a full disk gets 507 and stores no part of itself", async (test
   const school = await startSilentSchool(testContext);
   fillDisk(school.server);
 
-  const response = await school.teacher.api.post("/tests", buildTest(school, { questions: [buildQuestion(), buildQuestion({ text: LONG_TEXT })] }));
+  const response = await school.teacher.api.post(
+    "/tests",
+    buildTest(school, { questions: [buildQuestion(), buildQuestion({ text: LONG_TEXT })] }),
+  );
 
   assert.deepEqual([response.status, response.body.code], [507, "STORAGE_FULL"]);
   assert.deepEqual((await school.teacher.api.get("/tests").expect(200)).body.items, []);
@@ -50,7 +53,8 @@ test("a socket write that a full disk refused succeeds once when it is repeated"
 
 test("an upload to a full disk gets 507", async (testContext) => {
   const { student } = await startSilentSchool(testContext);
-  const failWrite = (_chunk, _encoding, callback) => callback(Object.assign(new Error("no space left"), { code: "ENOSPC", syscall: "write" }));
+  const failWrite = (_chunk, _encoding, callback) =>
+    callback(Object.assign(new Error("no space left"), { code: "ENOSPC", syscall: "write" }));
   testContext.mock.method(fs, "createWriteStream", () => new Writable({ write: failWrite }));
 
   const response = await uploadFile(student, await createImage().jpeg().toBuffer(), "photo.jpg");

@@ -1,7 +1,10 @@
 import { pressButton } from "../support/preview.js";
 
 async function openCheckout({ page, t }) {
-  await page.getByRole("button", { name: t("fees.pay"), exact: true }).first().click();
+  await page
+    .getByRole("button", { name: t("fees.pay"), exact: true })
+    .first()
+    .click();
   await pressButton(page, t("fees.continueToPayment"));
   await page.frameLocator("iframe").getByText("Test checkout").waitFor();
 }
@@ -19,7 +22,12 @@ export const SCREENS = [
   { name: "admin-new", login: "admin", getPath: () => "/fee-dues/new" },
   { name: "admin-search", login: "admin", getPath: () => "/fee-dues/students" },
   { name: "admin-refunds", login: "admin", getPath: () => "/fee-dues/refunds" },
-  { name: "sheet", login: "student", getPath: () => "/fee-dues", prepare: ({ page, t }) => pressButton(page, t("fees.pay")) },
+  {
+    name: "sheet",
+    login: "student",
+    getPath: () => "/fee-dues",
+    prepare: ({ page, t }) => pressButton(page, t("fees.pay")),
+  },
   { name: "failed", login: "student", getPath: () => "/fee-dues", prepare: (tools) => finishCheckout(tools, "Fail") },
   { name: "receipt", login: "student", getPath: () => "/fee-dues", prepare: (tools) => finishCheckout(tools, "Pay") },
 ];

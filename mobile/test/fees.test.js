@@ -1,6 +1,15 @@
 import { MINUTE_MS } from "@frontbench/shared/time.js";
 import { screen } from "@testing-library/react-native";
-import { backend, launchApp, openPath, pressAlertButton, pressButton, restartApp, startSchool, typeText } from "./support/app.js";
+import {
+  backend,
+  launchApp,
+  openPath,
+  pressAlertButton,
+  pressButton,
+  restartApp,
+  startSchool,
+  typeText,
+} from "./support/app.js";
 import { navigateCheckout, openCheckout, openFees } from "./support/checkout.js";
 
 test("a payment that succeeds after the app was killed shows a receipt", async () => {

@@ -28,7 +28,10 @@ function getStudentHome(context, user, requestedStudentId) {
 
 /** Without `studentId`, as for a parent with no linked child, there is no child's part. */
 function getParentHome(context, parent, studentId) {
-  return { ...(studentId && getStudentHome(context, parent, studentId)), unreadChatCount: countUnreadChats(context, parent) };
+  return {
+    ...(studentId && getStudentHome(context, parent, studentId)),
+    unreadChatCount: countUnreadChats(context, parent),
+  };
 }
 
 function getTeacherHome(context, teacher) {
@@ -46,8 +49,16 @@ function getAdminHome({ database }) {
   return { ...selectSchoolCounts(database), surplusPaymentCount: countSurplusPayments(database) };
 }
 
-const HOME_GETTERS_BY_ROLE = { student: getStudentHome, parent: getParentHome, teacher: getTeacherHome, admin: getAdminHome };
+const HOME_GETTERS_BY_ROLE = {
+  student: getStudentHome,
+  parent: getParentHome,
+  teacher: getTeacherHome,
+  admin: getAdminHome,
+};
 
 export function getHome(context, user, { studentId }) {
-  return { ...HOME_GETTERS_BY_ROLE[user.role](context, user, studentId), unreadNotificationCount: countUnreadNotifications(context, user) };
+  return {
+    ...HOME_GETTERS_BY_ROLE[user.role](context, user, studentId),
+    unreadNotificationCount: countUnreadNotifications(context, user),
+  };
 }

@@ -7,7 +7,10 @@ export const OPERATIONS = [
     allowedUsers: USER_KEYS.filter((key) => key !== "otherParent"),
     async buildRequest(school, user) {
       await scheduleSession(school);
-      return { query: { studentId: user.role === "parent" ? school.student.id : undefined }, privateText: school.batch.id };
+      return {
+        query: { studentId: user.role === "parent" ? school.student.id : undefined },
+        privateText: school.batch.id,
+      };
     },
   },
 ];

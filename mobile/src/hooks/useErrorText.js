@@ -7,7 +7,10 @@ export function useErrorText() {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   return useCallback(
-    ({ code }) => (code === "NETWORK_ERROR" && !isOnline ? t("common.offline") : t(`errors.${code}`, { defaultValue: t("errors.INTERNAL_ERROR") })),
+    ({ code }) =>
+      code === "NETWORK_ERROR" && !isOnline
+        ? t("common.offline")
+        : t(`errors.${code}`, { defaultValue: t("errors.INTERNAL_ERROR") }),
     [t, isOnline],
   );
 }

@@ -6,6 +6,7 @@ import { useAccountInstance, useUser } from "./useAccount.js";
 export function useSelectedStudent() {
   const user = useUser();
   const { childId, selectChild } = useStore(useAccountInstance(createSelectedChildStore));
-  const student = user.role === "student" ? user : (user.children.find((child) => child.id === childId) ?? user.children[0]);
+  const student =
+    user.role === "student" ? user : (user.children.find((child) => child.id === childId) ?? user.children[0]);
   return { student, studentId: student?.id, selectChild };
 }

@@ -6,5 +6,7 @@ const XLSX_MIME_TYPE = "application/vnd.openxmlformats-officedocument.spreadshee
 /** A mutation that downloads the XLSX file at `path` and opens the share sheet. `fileName` holds no user's text. */
 export function useSpreadsheetSharing(path, fileName) {
   const { files } = useAdapters();
-  return useApiMutation(async (httpClient) => files.shareFile(await httpClient.downloadFile(path, fileName), XLSX_MIME_TYPE));
+  return useApiMutation(async (httpClient) =>
+    files.shareFile(await httpClient.downloadFile(path, fileName), XLSX_MIME_TYPE),
+  );
 }

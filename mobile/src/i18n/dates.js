@@ -16,5 +16,7 @@ export function getStartOfDay(value) {
 /** Returns the local day of `value` as YYYY-MM-DD. */
 export function toIsoDate(value) {
   const date = toDate(value);
-  return [date.getFullYear(), date.getMonth() + 1, date.getDate()].map((part) => String(part).padStart(2, "0")).join("-");
+  return [date.getFullYear(), date.getMonth() + 1, date.getDate()]
+    .map((part) => String(part).padStart(2, "0"))
+    .join("-");
 }

@@ -25,7 +25,32 @@ import schedule from "./locales/schedule.json";
 import testEditor from "./locales/testEditor.json";
 import video from "./locales/video.json";
 
-const AREA_TRANSLATIONS = [admin, analysis, announcements, assignments, attempts, attendance, auth, chat, common, doubts, fees, home, liveClass, materials, notifications, outbox, performance, profile, questionImport, results, roster, schedule, testEditor, video];
+const AREA_TRANSLATIONS = [
+  admin,
+  analysis,
+  announcements,
+  assignments,
+  attempts,
+  attendance,
+  auth,
+  chat,
+  common,
+  doubts,
+  fees,
+  home,
+  liveClass,
+  materials,
+  notifications,
+  outbox,
+  performance,
+  profile,
+  questionImport,
+  results,
+  roster,
+  schedule,
+  testEditor,
+  video,
+];
 
 /** Areas may share a section: each adds its own codes to `errors`. */
 function mergeSections(language) {

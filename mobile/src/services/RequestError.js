@@ -9,7 +9,14 @@ export class RequestError extends Error {
   }
 }
 
-const TRANSIENT_ERROR_CODES = new Set(["NETWORK_ERROR", "TIMEOUT", "SERVER_UNAVAILABLE", "INTERNAL_ERROR", "STORAGE_FULL", "RATE_LIMITED"]);
+const TRANSIENT_ERROR_CODES = new Set([
+  "NETWORK_ERROR",
+  "TIMEOUT",
+  "SERVER_UNAVAILABLE",
+  "INTERNAL_ERROR",
+  "STORAGE_FULL",
+  "RATE_LIMITED",
+]);
 
 /** Whether the same request may succeed when it is sent again. */
 export function isTransientError(error) {

@@ -54,7 +54,9 @@ export function createCachePersistence(storage, userId) {
       maxAge: Infinity,
       // Another version of the app may expect other response fields.
       buster: packageJson.version,
-      dehydrateOptions: { shouldDehydrateQuery: (query) => query.meta?.isPersisted !== false && hasReadableData(query.state) },
+      dehydrateOptions: {
+        shouldDehydrateQuery: (query) => query.meta?.isPersisted !== false && hasReadableData(query.state),
+      },
     },
     deleteCache() {
       isDeleted = true;

@@ -9,8 +9,16 @@ const SELECT_FEE_DUES = `
 
 const IS_UNPAID = "fee_dues.status IN ('due', 'pending')";
 const LIST_CLAUSES_BY_FILTER = {
-  all: { condition: "fee_dues.status <> 'void'", order: "fee_dues.due_date DESC, fee_dues.id DESC", afterCursor: "(fee_dues.due_date, fee_dues.id) < (:sortValue, :id)" },
-  unpaid: { condition: IS_UNPAID, order: "fee_dues.due_date, fee_dues.id", afterCursor: "(fee_dues.due_date, fee_dues.id) > (:sortValue, :id)" },
+  all: {
+    condition: "fee_dues.status <> 'void'",
+    order: "fee_dues.due_date DESC, fee_dues.id DESC",
+    afterCursor: "(fee_dues.due_date, fee_dues.id) < (:sortValue, :id)",
+  },
+  unpaid: {
+    condition: IS_UNPAID,
+    order: "fee_dues.due_date, fee_dues.id",
+    afterCursor: "(fee_dues.due_date, fee_dues.id) > (:sortValue, :id)",
+  },
   paid: {
     condition: "fee_dues.status = 'paid'",
     order: "fee_dues.receipt_number DESC",

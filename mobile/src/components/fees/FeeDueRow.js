@@ -14,7 +14,9 @@ export function FeeDueRow({ feeDue, showsStudent = false }) {
       onPress={() => router.push(`/fee-dues/${feeDue.id}`)}
     >
       <FeeStatusPill status={feeDue.status} dueAt={feeDue.dueAt} />
-      <AppText variant="caption">{receipt ? t("fees.receiptNumber", { number: receipt.number }) : formatDate(feeDue.dueAt)}</AppText>
+      <AppText variant="caption">
+        {receipt ? t("fees.receiptNumber", { number: receipt.number }) : formatDate(feeDue.dueAt)}
+      </AppText>
     </ListRow>
   );
 }

@@ -13,7 +13,9 @@ export function FeeStudentSearchScreen() {
       <UserSearchBox value={searchText} onChangeText={setSearchText} />
       <PagedList
         query={query}
-        renderItem={(student) => <UserRow user={student} onPress={() => router.push(`/fee-dues?studentId=${student.id}`)} />}
+        renderItem={(student) => (
+          <UserRow user={student} onPress={() => router.push(`/fee-dues?studentId=${student.id}`)} />
+        )}
         empty={<EmptyState icon="people-outline" title={t("people.emptyTitle")} message={t("people.emptyMessage")} />}
       />
     </Screen>

@@ -32,7 +32,11 @@ function getRefreshInterval({ state }) {
 function FeeList() {
   const { t } = useTranslation();
   const { studentId } = useSelectedStudent();
-  const query = usePagedQuery("/fee-dues", { studentId, limit: LIMITS.maxPageSize }, { refetchInterval: getRefreshInterval });
+  const query = usePagedQuery(
+    "/fee-dues",
+    { studentId, limit: LIMITS.maxPageSize },
+    { refetchInterval: getRefreshInterval },
+  );
   const unpaidDues = query.items.filter((feeDue) => !feeDue.receipt).reverse();
   const paidDues = query.items.filter((feeDue) => feeDue.receipt);
   return (
@@ -42,7 +46,9 @@ function FeeList() {
       header={paidDues.length > 0 && unpaidDues.length === 0 && <Banner tone="success" text={t("fees.allPaid")} />}
       getSectionTitle={(feeDue) => t(feeDue.receipt ? "fees.receipts" : "fees.toPay")}
       renderItem={(feeDue) => (feeDue.receipt ? <FeeDueRow feeDue={feeDue} /> : <UnpaidFeeCard feeDue={feeDue} />)}
-      empty={<EmptyState icon="wallet-outline" tone="fees" title={t("fees.emptyTitle")} message={t("fees.emptyMessage")} />}
+      empty={
+        <EmptyState icon="wallet-outline" tone="fees" title={t("fees.emptyTitle")} message={t("fees.emptyMessage")} />
+      }
     />
   );
 }

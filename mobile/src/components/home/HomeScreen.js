@@ -24,14 +24,23 @@ export function HomeScreen() {
 
   const headerButtons = (
     <>
-      <IconButton icon="notifications-outline" label={t("home.inbox")} badgeCount={query.data?.unreadNotificationCount} onPress={() => router.push("/inbox")} />
+      <IconButton
+        icon="notifications-outline"
+        label={t("home.inbox")}
+        badgeCount={query.data?.unreadNotificationCount}
+        onPress={() => router.push("/inbox")}
+      />
       <Touchable aria-label={t("home.profile")} onPress={() => router.push("/profile")}>
         <Avatar name={user.name} photoUrl={user.photoUrl} size={TOUCH_TARGET_SIZE} />
       </Touchable>
     </>
   );
   return (
-    <Screen title={t("home.greeting", { name: getGivenName(user.name) })} subtitle={user.schoolName} headerRight={headerButtons}>
+    <Screen
+      title={t("home.greeting", { name: getGivenName(user.name) })}
+      subtitle={user.schoolName}
+      headerRight={headerButtons}
+    >
       <StudentScope>
         <QueryContent query={query}>
           {(home) => (

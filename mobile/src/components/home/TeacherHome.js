@@ -12,7 +12,12 @@ export function TeacherHome({ home }) {
   return (
     <>
       <TileGrid>
-        <CountTile count={home.ungradedSubmissionCount} label={t("home.toGrade")} tone="coursework" path="/assignments?filter=ungraded" />
+        <CountTile
+          count={home.ungradedSubmissionCount}
+          label={t("home.toGrade")}
+          tone="coursework"
+          path="/assignments?filter=ungraded"
+        />
         <CountTile count={home.openDoubtCount} label={t("home.openDoubts")} tone="doubts" path="/teacher/doubts" />
         <CountTile count={home.unreadChatCount} label={t("home.unreadChats")} tone="messages" path="/teacher/chat" />
       </TileGrid>
@@ -22,7 +27,9 @@ export function TeacherHome({ home }) {
       ))}
       {!isNextSessionListed && <SectionTitle>{t("home.nextClass")}</SectionTitle>}
       {!isNextSessionListed && nextSession && <SessionCard session={nextSession} showsDay />}
-      {!nextSession && <NoSessionsRow subtitle={t("home.scheduleClass")} onPress={() => router.push("/sessions/new")} />}
+      {!nextSession && (
+        <NoSessionsRow subtitle={t("home.scheduleClass")} onPress={() => router.push("/sessions/new")} />
+      )}
       <TileGrid>
         <Tile area="batchPerformance" />
         <Tile area="attendance" />

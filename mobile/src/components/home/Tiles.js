@@ -40,7 +40,11 @@ export function Tile({ area, caption }) {
 /** A count of work that is waiting. Three fit in one row of a TileGrid. */
 export function CountTile({ count, label, tone, path }) {
   return (
-    <Touchable aria-label={`${label}: ${count}`} onPress={() => router.navigate(path)} style={[styles.tile, styles.countTile, { backgroundColor: tones[tone].tint }]}>
+    <Touchable
+      aria-label={`${label}: ${count}`}
+      onPress={() => router.navigate(path)}
+      style={[styles.tile, styles.countTile, { backgroundColor: tones[tone].tint }]}
+    >
       <AppText variant="figure" tone={tone} numberOfLines={1} adjustsFontSizeToFit>
         {count}
       </AppText>
@@ -55,6 +59,14 @@ export function TileGrid({ children }) {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
-  tile: { flexGrow: 1, flexBasis: "40%", gap: spacing.sm, padding: spacing.md, borderRadius: radii.tile, borderWidth: 1, borderColor: colors.border },
+  tile: {
+    flexGrow: 1,
+    flexBasis: "40%",
+    gap: spacing.sm,
+    padding: spacing.md,
+    borderRadius: radii.tile,
+    borderWidth: 1,
+    borderColor: colors.border,
+  },
   countTile: { flexBasis: "25%", gap: 0 },
 });
