@@ -2,3 +2,8 @@
 svg {
   flex-shrink: 0;
 }
+
+/* react-native-web ignores thumbColor while a switch is on, and a phone does not. */
+div:has(+ input[role="switch"]) {
+  background-color: #f1f5f9 !important;
+}

@@ -78,9 +78,7 @@ export const SCREENS = [
   createAttemptScreen("submission-pending", answerOffline, ["attempt.finish", "attempt.submit"]),
   createAttemptScreen("deadline-passed", async (tools) => {
     await answerOffline(tools);
-    await tools.page.clock.setSystemTime(
-      tools.preview.backend.context.clock.getTime() + tools.preview.school.tests.open.durationMin * MINUTE_MS,
-    );
+    await tools.page.clock.setSystemTime(Date.now() + tools.preview.school.tests.open.durationMin * MINUTE_MS);
   }),
   { name: "overview-parent", login: "parent", getPath: getOpenTestPath },
   { name: "monitor", login: "teacher", getPath: getOpenTestPath },
