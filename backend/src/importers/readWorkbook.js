@@ -41,31 +41,24 @@ function assertWithinLimit(count, limit, unit) {
   }
 }
 
-/** Keeps no inflated bytes. A declared size allows an immediate refusal, but it can be false or absent. */
-function assertUnpackedSize(archive) {
+/** A declared size allows an immediate refusal, but it can be false or absent, so the inflated bytes are counted too. */
+async function unpackXmlEntries(archive) {
   const assertByteCount = (count) => assertWithinLimit(count / 2 ** 20, LIMITS.importUnpackedBytes / 2 ** 20, "MB");
-  let entryCount = 0;
+  const entries = [];
   let byteCount = 0;
-  return streamEntries(archive, (entry) => {
-    entryCount += 1;
-    assertWithinLimit(entryCount, MAX_ENTRY_COUNT, "entries");
-    assertByteCount(byteCount + (entry.originalSize ?? 0));
+  await streamEntries(archive, ({ name, originalSize = 0 }) => {
+    const chunks = [];
+    entries.push({ name, chunks });
+    assertWithinLimit(entries.length, MAX_ENTRY_COUNT, "entries");
+    assertByteCount(byteCount + originalSize);
     return (chunk) => {
       byteCount += chunk.length;
       assertByteCount(byteCount);
+      chunks.push(chunk);
     };
   });
-}
-
-async function unpackXmlEntries(archive) {
-  const chunksByName = new Map();
-  await streamEntries(archive, (entry) => {
-    const chunks = [];
-    chunksByName.set(entry.name, chunks);
-    return (chunk) => chunks.push(chunk);
-  });
-  const xmlEntries = [...chunksByName].filter(([name]) => XML_ENTRY_PATTERN.test(name));
-  return Object.fromEntries(xmlEntries.map(([name, chunks]) => [name, Buffer.concat(chunks)]));
+  const xmlEntries = entries.filter(({ name }) => XML_ENTRY_PATTERN.test(name));
+  return Object.fromEntries(xmlEntries.map(({ name, chunks }) => [name, Buffer.concat(chunks)]));
 }
 
 /** Returns 1 for "A" and 27 for "AA". */
@@ -92,7 +85,6 @@ function countAllocatedCells(xml) {
 /** Returns an XLSX file's sheets. A sheet is an array of rows, from row 1, of strings, numbers, booleans, dates or null. */
 export async function readWorkbook(archive) {
   try {
-    await assertUnpackedSize(archive);
     const entries = await unpackXmlEntries(archive);
     const cellCount = Object.values(entries).reduce((sum, xml) => sum + countAllocatedCells(xml.toString()), 0);
     assertWithinLimit(cellCount, MAX_CELL_COUNT, "cells");

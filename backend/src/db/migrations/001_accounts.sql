@@ -5,9 +5,9 @@ CREATE TABLE users (
   role TEXT NOT NULL CHECK (role IN ('student', 'parent', 'teacher', 'admin')),
   name TEXT NOT NULL,
   phone TEXT,
-  email TEXT UNIQUE,
+  email TEXT,
   password_hash TEXT,
-  admission_number TEXT COLLATE NOCASE UNIQUE,
+  admission_number TEXT COLLATE NOCASE,
   photo_file_name TEXT REFERENCES uploads (file_name),
   language TEXT NOT NULL DEFAULT 'en',
   created_at INTEGER NOT NULL,
@@ -15,6 +15,8 @@ CREATE TABLE users (
   deletion_requested_at INTEGER,
   deleted_at INTEGER
 ) STRICT;
+CREATE UNIQUE INDEX users_by_email ON users (email) WHERE email IS NOT NULL;
+CREATE UNIQUE INDEX users_by_admission_number ON users (admission_number) WHERE admission_number IS NOT NULL;
 CREATE INDEX users_by_phone ON users (phone);
 CREATE INDEX users_by_name ON users (name COLLATE NOCASE, id) WHERE deleted_at IS NULL;
 CREATE INDEX users_by_role ON users (role, name COLLATE NOCASE, id) WHERE deleted_at IS NULL;
