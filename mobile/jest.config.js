@@ -29,6 +29,8 @@ function createProject(platform, testMatch) {
 
 module.exports = {
   testTimeout: 120_000,
+  // The default leaves one core idle, which is half of a small machine.
+  maxWorkers: "100%",
   projects: [
     createProject("android", ["<rootDir>/test/**/*.test.js"]),
     createProject("ios", ["<rootDir>/test/acceptance/*.test.js"]),
