@@ -103,12 +103,22 @@ export function getBatch(context, batchId) {
 }
 
 /** Adds and notifies those of the users who are not yet in the batch. */
-export function addBatchMembers(context, batchId, { teacherIds = [], studentIds = [] }) {
+export function addBatchMembers(
+  context,
+  batchId,
+  { teacherIds = [], studentIds = [] },
+  { defersNotifications = false } = {},
+) {
   const { database, clock } = context;
   const { name: batchName, courseTitle } = getBatchRow(context, batchId);
   assertUsersHaveRole(context, "teacherIds", teacherIds, "teacher");
   assertUsersHaveRole(context, "studentIds", studentIds, "student");
-  const notification = { type: "batch_joined", entityId: batchId, parameters: { batchName, courseTitle } };
+  const notification = {
+    type: "batch_joined",
+    isDeferred: defersNotifications,
+    entityId: batchId,
+    parameters: { batchName, courseTitle },
+  };
   database.runInTransaction(() => {
     const addedTeacherIds = insertBatchTeachers(database, batchId, teacherIds);
     const addedStudentIds = insertBatchStudents(database, batchId, studentIds, clock.getTime());

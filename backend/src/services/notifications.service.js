@@ -14,8 +14,15 @@ import { NOTIFICATION_TYPES } from "./notificationTypes.js";
 // Each recipient's row changes another index page, so thousands in one commit would block the event loop.
 const RECIPIENTS_PER_CHUNK = 250;
 
-/** Writes the first chunk of `recipients` to their inboxes, and queues the other chunks for writeQueuedChunk. */
-function storeNotification({ database, clock, pushSender }, recipients, { type, entityId, parameters = {} }) {
+/**
+ * Writes the first chunk of `recipients` to their inboxes, and queues the other chunks for writeQueuedChunk.
+ * `isDeferred` queues the first one too, for a transaction that causes many notifications.
+ */
+function storeNotification(
+  { database, clock, pushSender },
+  recipients,
+  { type, entityId, parameters = {}, isDeferred = false },
+) {
   if (!Object.hasOwn(NOTIFICATION_TYPES, type)) {
     throw new Error(`notification.type must be a key of NOTIFICATION_TYPES, got ${JSON.stringify(type)}`);
   }
@@ -24,7 +31,7 @@ function storeNotification({ database, clock, pushSender }, recipients, { type, 
   const columns = { type, entityId, parameters: JSON.stringify(parameters), createdAt, pushDueAt };
   for (let offset = 0; offset < recipients.length; offset += RECIPIENTS_PER_CHUNK) {
     const chunk = { ...columns, recipients: JSON.stringify(recipients.slice(offset, offset + RECIPIENTS_PER_CHUNK)) };
-    if (offset === 0) {
+    if (offset === 0 && !isDeferred) {
       insertNotifications(database, chunk);
     } else {
       insertNotificationChunk(database, chunk);

@@ -82,6 +82,6 @@ export function saveBatches(context, batches) {
     if (batch.isNew) {
       insertBatch(context.database, { ...batch, courseId: findOrCreateCourse(context, batch.courseTitle) });
     }
-    addBatchMembers(context, batch.id, { studentIds: batch.addedStudentIds });
+    addBatchMembers(context, batch.id, { studentIds: batch.addedStudentIds }, { defersNotifications: true });
   }
 }
