@@ -2,9 +2,9 @@
 
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
-import { synchronizeSessionMedia } from "../backend/src/services/media.service.js";
-import { getRecording } from "../backend/src/services/recordings.service.js";
-import { issueToken } from "../backend/src/services/tokens.service.js";
+import { synchronizeSessionMedia } from "../backend/src/services/video/media.service.js";
+import { getRecording } from "../backend/src/services/video/recordings.service.js";
+import { issueToken } from "../backend/src/services/accounts/tokens.service.js";
 import { buildSdpOffer } from "../backend/test/support/media.js";
 import { detectTone, inspectVideo, waitForSegments, waitUntil } from "./support/mediaAnalysis.js";
 import {

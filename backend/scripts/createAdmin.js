@@ -9,7 +9,7 @@ import { systemClock } from "../src/adapters/systemClock.js";
 import { readDataDirectory } from "../src/config/readConfig.js";
 import { getDatabasePath, openDatabase } from "../src/db/openDatabase.js";
 import { emailSchema, nameSchema, passwordSchema } from "../src/schemas.js";
-import { createUser } from "../src/services/users.service.js";
+import { createUser } from "../src/services/accounts/users.service.js";
 
 async function readPassword() {
   if (process.stdin.isTTY) {

@@ -5,7 +5,7 @@ import helmet from "helmet";
 import { requireUser } from "./middleware/authentication.js";
 import { createErrorHandler, rejectUnknownRoute } from "./middleware/errorHandler.js";
 import { AUTHENTICATED_ROUTE_GROUPS, PUBLIC_ROUTE_GROUPS } from "./routes/index.js";
-import { registerHlsRoutes } from "./routes/media.routes.js";
+import { registerHlsRoutes } from "./routes/video/media.routes.js";
 
 export function createApp(context) {
   const app = express();

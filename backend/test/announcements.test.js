@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { countUnreadAnnouncements } from "../src/services/announcements.service.js";
+import { countUnreadAnnouncements } from "../src/services/messaging/announcements.service.js";
 import { getInboxItems, postAnnouncement } from "./support/messaging.js";
 import { enrolParent, startSchool } from "./support/school.js";
 

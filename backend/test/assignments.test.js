@@ -1,8 +1,8 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { DAY_MS } from "@frontbench/shared/time.js";
-import { countPendingAssignments } from "../src/services/assignments.service.js";
-import { removeBatchMember } from "../src/services/batches.service.js";
+import { countPendingAssignments } from "../src/services/coursework/assignments.service.js";
+import { removeBatchMember } from "../src/services/school/batches.service.js";
 import { addAssignment, submitPhoto } from "./support/coursework.js";
 import { getInboxItems } from "./support/messaging.js";
 import { enrolParent, startSchool } from "./support/school.js";

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { HOUR_MS, MINUTE_MS } from "@frontbench/shared/time.js";
-import { findAttempt } from "../src/db/queries/attempts.queries.js";
+import { findAttempt } from "../src/db/queries/attempts/attempts.queries.js";
 import { buildAnswers, fetchAttempt, saveSelections, startSchoolWithAttempt } from "./support/attempts.js";
 import { buildQuestion } from "./support/tests.js";
 

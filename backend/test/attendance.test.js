@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { MINUTE_MS, SECOND_MS } from "@frontbench/shared/time.js";
 import { createContext } from "../src/createContext.js";
-import { reconcilePresence } from "../src/services/presence.service.js";
+import { reconcilePresence } from "../src/services/hands/presence.service.js";
 import { joinSession, startLiveClass } from "./support/liveClass.js";
 import { scheduleSession, startLiveSession, startSchool } from "./support/school.js";
 

@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { countUnreadChats } from "../src/services/chatThreads.service.js";
+import { countUnreadChats } from "../src/services/messaging/chatThreads.service.js";
 import { uploadImage } from "./support/files.js";
 import { getInboxItems, getPushes, openThread, sendTexts } from "./support/messaging.js";
 import { enrolParent, startSchool } from "./support/school.js";

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { DAY_MS } from "@frontbench/shared/time.js";
-import { addBatchMembers, removeBatchMember } from "../src/services/batches.service.js";
+import { addBatchMembers, removeBatchMember } from "../src/services/school/batches.service.js";
 import { postAnsweredDoubt, postDoubt } from "./support/coursework.js";
 import { uploadImage } from "./support/files.js";
 import { getInboxItems } from "./support/messaging.js";

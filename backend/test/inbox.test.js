@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { DAY_MS } from "@frontbench/shared/time.js";
-import { countUnreadNotifications } from "../src/services/inbox.service.js";
+import { countUnreadNotifications } from "../src/services/messaging/inbox.service.js";
 import { notifyStudents, notifyUsers } from "../src/services/notifications.service.js";
 import { NOTIFICATION_TYPES } from "../src/services/notificationTypes.js";
 import { getInboxItems, postAnnouncement } from "./support/messaging.js";

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { DAY_MS } from "@frontbench/shared/time.js";
-import { addBatchMembers } from "../src/services/batches.service.js";
+import { addBatchMembers } from "../src/services/school/batches.service.js";
 import { assertFields, createClosedTest, fetchPerformance, submitAnswerLetters } from "./support/results.js";
 import { startSchool } from "./support/school.js";
 import { buildQuestion, createOpenTest } from "./support/tests.js";

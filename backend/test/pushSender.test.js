@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { createPushSender } from "../src/adapters/pushSender.js";
 import { openDatabase } from "../src/db/openDatabase.js";
-import { issueToken } from "../src/services/tokens.service.js";
+import { issueToken } from "../src/services/accounts/tokens.service.js";
 import { startMockHttpServer } from "./support/mockHttpServer.js";
 import { enrolUser } from "./support/school.js";
 import { startTestServer } from "./support/testServer.js";

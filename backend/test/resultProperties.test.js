@@ -4,7 +4,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import fc from "fast-check";
-import { saveAnswers, startAttempt, submitAttempt } from "../src/services/attempts.service.js";
+import { saveAnswers, startAttempt, submitAttempt } from "../src/services/attempts/attempts.service.js";
 import { buildAnswers } from "./support/attempts.js";
 import {
   advanceToClosesAt,

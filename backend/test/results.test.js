@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { removeBatchMember } from "../src/services/batches.service.js";
-import { getLatestResult } from "../src/services/results.service.js";
+import { removeBatchMember } from "../src/services/school/batches.service.js";
+import { getLatestResult } from "../src/services/results/results.service.js";
 import { completeAttempt, saveSelections, startSchoolWithAttempt } from "./support/attempts.js";
 import { getInboxItems } from "./support/messaging.js";
 import {

@@ -1,9 +1,9 @@
 // A generated lesson: a block that accelerates across a drawn board, without sound.
 
 import path from "node:path";
-import { getSessionMedia } from "../../backend/src/services/mediaDelivery.service.js";
-import { attachRecording } from "../../backend/src/services/recordings.service.js";
-import { authenticateBearer, issueToken } from "../../backend/src/services/tokens.service.js";
+import { getSessionMedia } from "../../backend/src/services/video/mediaDelivery.service.js";
+import { attachRecording } from "../../backend/src/services/video/recordings.service.js";
+import { authenticateBearer, issueToken } from "../../backend/src/services/accounts/tokens.service.js";
 import { createUpload } from "../../backend/src/services/uploads.service.js";
 import { getTemporaryDirectory } from "../../backend/src/storage/uploadedFiles.js";
 import { startFfmpegProcess } from "../../backend/src/streaming/ffmpegProcess.js";

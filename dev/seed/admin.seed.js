@@ -1,6 +1,6 @@
 import { DAY_MS } from "@frontbench/shared/time.js";
-import { requestDeletion } from "../../backend/src/services/deletions.service.js";
-import { createUser, editUser, linkParent } from "../../backend/src/services/users.service.js";
+import { requestDeletion } from "../../backend/src/services/accounts/deletions.service.js";
+import { createUser, editUser, linkParent } from "../../backend/src/services/accounts/users.service.js";
 
 const FIRST_ADMISSION_NUMBER = 412;
 

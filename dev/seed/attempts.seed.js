@@ -1,5 +1,5 @@
 import { MINUTE_MS } from "@frontbench/shared/time.js";
-import { saveAnswers, startAttempt, submitAttempt } from "../../backend/src/services/attempts.service.js";
+import { saveAnswers, startAttempt, submitAttempt } from "../../backend/src/services/attempts/attempts.service.js";
 import { createRandom } from "./random.js";
 
 const TIME_PER_QUESTION_MS = 1.5 * MINUTE_MS;

@@ -1,8 +1,8 @@
 import { DAY_MS } from "@frontbench/shared/time.js";
-import { createAssignment } from "../../backend/src/services/assignments.service.js";
-import { answerDoubt, closeDoubt, createDoubt } from "../../backend/src/services/doubts.service.js";
-import { createMaterial } from "../../backend/src/services/materials.service.js";
-import { gradeSubmission, submitAssignment } from "../../backend/src/services/submissions.service.js";
+import { createAssignment } from "../../backend/src/services/coursework/assignments.service.js";
+import { answerDoubt, closeDoubt, createDoubt } from "../../backend/src/services/coursework/doubts.service.js";
+import { createMaterial } from "../../backend/src/services/coursework/materials.service.js";
+import { gradeSubmission, submitAssignment } from "../../backend/src/services/coursework/submissions.service.js";
 import { prepareUploadDirectories } from "../../backend/src/storage/uploadedFiles.js";
 import { uploadNotebookPhoto, uploadTextPdf } from "./sampleFiles.js";
 

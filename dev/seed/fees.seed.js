@@ -1,7 +1,7 @@
 import { DAY_MS, toTimestamp } from "@frontbench/shared/time.js";
-import { createFeeDue } from "../../backend/src/services/fees.service.js";
-import { addPayment, capturePayment } from "../../backend/src/services/paymentLedger.service.js";
-import { recordOfficePayment } from "../../backend/src/services/payments.service.js";
+import { createFeeDue } from "../../backend/src/services/fees/fees.service.js";
+import { addPayment, capturePayment } from "../../backend/src/services/fees/paymentLedger.service.js";
+import { recordOfficePayment } from "../../backend/src/services/fees/payments.service.js";
 
 // `isPaid` takes the student's index in the batch; the test logins come first.
 const FEES = [

@@ -1,7 +1,10 @@
 import { DAY_MS, HOUR_MS } from "@frontbench/shared/time.js";
-import { createAnnouncement, markAnnouncementRead } from "../../backend/src/services/announcements.service.js";
-import { findOrCreateThread } from "../../backend/src/services/chatThreads.service.js";
-import { markMessagesRead, sendMessage } from "../../backend/src/services/messages.service.js";
+import {
+  createAnnouncement,
+  markAnnouncementRead,
+} from "../../backend/src/services/messaging/announcements.service.js";
+import { findOrCreateThread } from "../../backend/src/services/messaging/chatThreads.service.js";
+import { markMessagesRead, sendMessage } from "../../backend/src/services/messaging/messages.service.js";
 import { uploadNotebookPhoto } from "./sampleFiles.js";
 
 function seedAnnouncements(context, { currentTime, users, batches: { class10A, class10B, class8A } }) {

@@ -1,6 +1,6 @@
 import { DAY_MS } from "@frontbench/shared/time.js";
-import { createBatch, createCourse } from "../../backend/src/services/batches.service.js";
-import { createUser, linkParent } from "../../backend/src/services/users.service.js";
+import { createBatch, createCourse } from "../../backend/src/services/school/batches.service.js";
+import { createUser, linkParent } from "../../backend/src/services/accounts/users.service.js";
 import { DEV_PASSWORD, LOGINS } from "../logins.js";
 
 const GIVEN_NAMES =

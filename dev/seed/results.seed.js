@@ -1,7 +1,7 @@
 import { DAY_MS, MINUTE_MS, SECOND_MS } from "@frontbench/shared/time.js";
-import { startAttempt, submitAttempt } from "../../backend/src/services/attempts.service.js";
-import { rankClosedTests } from "../../backend/src/services/ranking.service.js";
-import { regradeTest } from "../../backend/src/services/regrades.service.js";
+import { startAttempt, submitAttempt } from "../../backend/src/services/attempts/attempts.service.js";
+import { rankClosedTests } from "../../backend/src/services/results/ranking.service.js";
+import { regradeTest } from "../../backend/src/services/results/regrades.service.js";
 import { createRandom } from "./random.js";
 
 const SKIP_PROBABILITY = 0.3;

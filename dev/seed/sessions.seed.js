@@ -1,9 +1,9 @@
 import { DAY_MS, MINUTE_MS, SECOND_MS } from "@frontbench/shared/time.js";
-import { answerHand, raiseHand } from "../../backend/src/services/hands.service.js";
-import { joinSession } from "../../backend/src/services/presence.service.js";
-import { cancelSession, createSeries, createSession } from "../../backend/src/services/scheduling.service.js";
-import { listSessions } from "../../backend/src/services/sessions.service.js";
-import { endSession, startSession } from "../../backend/src/services/sessionStatus.service.js";
+import { answerHand, raiseHand } from "../../backend/src/services/hands/hands.service.js";
+import { joinSession } from "../../backend/src/services/hands/presence.service.js";
+import { cancelSession, createSeries, createSession } from "../../backend/src/services/sessions/scheduling.service.js";
+import { listSessions } from "../../backend/src/services/sessions/sessions.service.js";
+import { endSession, startSession } from "../../backend/src/services/sessions/sessionStatus.service.js";
 import { HAND_QUESTIONS } from "./handQuestions.js";
 import { createRandom } from "./random.js";
 

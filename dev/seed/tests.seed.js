@@ -6,7 +6,7 @@ import { DAY_MS, HOUR_MS } from "@frontbench/shared/time.js";
 import { DateTime } from "luxon";
 import sharp from "sharp";
 import { readQuestions } from "../../backend/src/importers/questions/readQuestions.js";
-import { createTest } from "../../backend/src/services/testAuthoring.service.js";
+import { createTest } from "../../backend/src/services/tests/testAuthoring.service.js";
 import { createUpload } from "../../backend/src/services/uploads.service.js";
 import { getTemporaryDirectory, prepareUploadDirectories } from "../../backend/src/storage/uploadedFiles.js";
 

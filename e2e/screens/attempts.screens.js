@@ -1,5 +1,5 @@
 import { MINUTE_MS } from "@frontbench/shared/time.js";
-import { startAttempt, submitAttempt } from "../../backend/src/services/attempts.service.js";
+import { startAttempt, submitAttempt } from "../../backend/src/services/attempts/attempts.service.js";
 import { pressButton } from "../support/preview.js";
 
 const getOpenTestPath = ({ tests }) => `/tests/${tests.open.id}`;

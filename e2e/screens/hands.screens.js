@@ -1,4 +1,4 @@
-import { issueToken } from "../../backend/src/services/tokens.service.js";
+import { issueToken } from "../../backend/src/services/accounts/tokens.service.js";
 import { connectTestSocket } from "../../backend/test/support/testSocket.js";
 import { HAND_QUESTIONS } from "../../dev/seed/handQuestions.js";
 import { pressButton } from "../support/preview.js";

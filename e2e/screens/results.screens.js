@@ -1,4 +1,4 @@
-import { startAttempt, submitAttempt } from "../../backend/src/services/attempts.service.js";
+import { startAttempt, submitAttempt } from "../../backend/src/services/attempts/attempts.service.js";
 import { pressButton } from "../support/preview.js";
 
 const getLatestTest = (school) => school.tests.closed.at(-1);

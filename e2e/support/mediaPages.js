@@ -1,6 +1,6 @@
 // Pages of the app with a camera that shows the time and a microphone that plays a tone.
 
-import { createSession } from "../../backend/src/services/scheduling.service.js";
+import { createSession } from "../../backend/src/services/sessions/scheduling.service.js";
 import { waitUntil } from "./mediaAnalysis.js";
 import { pressButton } from "./preview.js";
 

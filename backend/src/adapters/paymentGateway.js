@@ -2,7 +2,7 @@
 
 import { PAYMENT_RETURN_URL } from "@frontbench/shared/fees.js";
 import { z } from "zod";
-import { findFeeDue } from "../db/queries/fees.queries.js";
+import { findFeeDue } from "../db/queries/fees/fees.queries.js";
 import { isValidSignature } from "../signatures.js";
 import { sendGatewayRequest } from "./gatewayRequests.js";
 

@@ -1,6 +1,6 @@
 // A client of gorush's POST /api/push. docs/api/notifications.md has the contract.
 
-import { replacePushToken, selectPushTokens } from "../db/queries/push.queries.js";
+import { replacePushToken, selectPushTokens } from "../db/queries/messaging/push.queries.js";
 import { sendGatewayRequest } from "./gatewayRequests.js";
 
 export function createPushSender({ url, iosTopic, timeoutMs }, database) {

@@ -1,6 +1,6 @@
 import { DAY_MS, HOUR_MS, SECOND_MS } from "@frontbench/shared/time.js";
 import { deleteExpiredIdempotencyRecords } from "../services/idempotency.service.js";
-import { deleteExpiredCredentials } from "../services/tokens.service.js";
+import { deleteExpiredCredentials } from "../services/accounts/tokens.service.js";
 import { deleteExpiredUploads } from "../services/uploads.service.js";
 
 function checkHeartbeats({ connections }) {

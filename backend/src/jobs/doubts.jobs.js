@@ -1,5 +1,5 @@
 import { MINUTE_MS } from "@frontbench/shared/time.js";
-import { closeExpiredDoubts, rerouteOpenDoubts } from "../services/doubts.service.js";
+import { closeExpiredDoubts, rerouteOpenDoubts } from "../services/coursework/doubts.service.js";
 
 export const DOUBT_JOBS = [
   { intervalMs: MINUTE_MS, runJob: closeExpiredDoubts },

@@ -1,7 +1,7 @@
 import { SECOND_MS } from "@frontbench/shared/time.js";
-import { deleteExpiredNotifications } from "../services/inbox.service.js";
+import { deleteExpiredNotifications } from "../services/messaging/inbox.service.js";
 import { writeQueuedChunk } from "../services/notifications.service.js";
-import { deliverDuePushes } from "../services/push.service.js";
+import { deliverDuePushes } from "../services/messaging/push.service.js";
 
 // Each run does a small, fixed amount of work, so that requests and socket frames are handled between runs.
 export const NOTIFICATION_JOBS = [

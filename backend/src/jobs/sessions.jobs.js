@@ -1,7 +1,7 @@
 import { SECOND_MS } from "@frontbench/shared/time.js";
-import { expireDisconnectedHands, reconcilePresence } from "../services/presence.service.js";
-import { endOverdueSessions, sendSessionReminders } from "../services/sessionStatus.service.js";
-import { expireInvitations } from "../services/speaker.service.js";
+import { expireDisconnectedHands, reconcilePresence } from "../services/hands/presence.service.js";
+import { endOverdueSessions, sendSessionReminders } from "../services/sessions/sessionStatus.service.js";
+import { expireInvitations } from "../services/hands/speaker.service.js";
 
 // The order matters after a crash: attendance is closed at the last check before an overdue session ends.
 export const SESSION_JOBS = [

@@ -1,5 +1,5 @@
 import { assertRole } from "../services/access.service.js";
-import { authenticateBearer } from "../services/tokens.service.js";
+import { authenticateBearer } from "../services/accounts/tokens.service.js";
 
 /** Sets `request.user`, or answers 401. */
 export function requireUser(context) {

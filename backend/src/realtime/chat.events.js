@@ -1,7 +1,7 @@
 import { LIMITS } from "@frontbench/shared/limits.js";
 import { z } from "zod";
 import { createOptionalTextSchema, fileUrlSchema, idSchema } from "../schemas.js";
-import { sendMessage } from "../services/messages.service.js";
+import { sendMessage } from "../services/messaging/messages.service.js";
 
 const newMessageSchema = z
   .object({

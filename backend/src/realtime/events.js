@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { removeClosedConnection } from "../services/presence.service.js";
+import { removeClosedConnection } from "../services/hands/presence.service.js";
 import { CHAT_EVENTS } from "./chat.events.js";
 import { LIVE_CLASS_EVENTS } from "./liveClass.events.js";
 

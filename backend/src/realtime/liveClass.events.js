@@ -9,15 +9,15 @@ import {
   lowerHand,
   pauseHands,
   raiseHand,
-} from "../services/hands.service.js";
-import { joinSession, leaveSession } from "../services/presence.service.js";
+} from "../services/hands/hands.service.js";
+import { joinSession, leaveSession } from "../services/hands/presence.service.js";
 import {
   acceptInvitation,
   declineInvitation,
   inviteNextHand,
   muteHand,
   unmuteHand,
-} from "../services/speaker.service.js";
+} from "../services/hands/speaker.service.js";
 
 const sessionSchema = z.object({ sessionId: idSchema });
 const handSchema = z.object({ handRaiseId: idSchema });

@@ -2,7 +2,7 @@ import { STATUS_CODES } from "node:http";
 import { LIMITS } from "@frontbench/shared/limits.js";
 import { WebSocketServer } from "ws";
 import { ApiError, toApiError } from "../errors.js";
-import { authenticateBearer } from "../services/tokens.service.js";
+import { authenticateBearer } from "../services/accounts/tokens.service.js";
 import { Connection } from "./Connection.js";
 import { DISCONNECT_HANDLERS } from "./events.js";
 import { handleFrame } from "./handleFrame.js";

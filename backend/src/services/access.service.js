@@ -7,7 +7,7 @@ import {
   isTeacherOfStudent,
   selectUserBatchIds,
 } from "../db/queries/access.queries.js";
-import { findUser } from "../db/queries/users.queries.js";
+import { findUser } from "../db/queries/accounts/users.queries.js";
 import { ApiError, createFieldError, createNotFoundError } from "../errors.js";
 
 export function isStaff(user) {

@@ -1,16 +1,16 @@
-import { selectUnpaidFeeSummary } from "../db/queries/fees.queries.js";
-import { countSurplusPayments } from "../db/queries/payments.queries.js";
-import { selectSchoolCounts } from "../db/queries/users.queries.js";
+import { selectUnpaidFeeSummary } from "../db/queries/fees/fees.queries.js";
+import { countSurplusPayments } from "../db/queries/fees/payments.queries.js";
+import { selectSchoolCounts } from "../db/queries/accounts/users.queries.js";
 import { resolveStudentId } from "./access.service.js";
-import { countUnreadAnnouncements } from "./announcements.service.js";
-import { countPendingAssignments } from "./assignments.service.js";
-import { countUnreadChats } from "./chatThreads.service.js";
-import { countOpenDoubts } from "./doubts.service.js";
-import { countUnreadNotifications } from "./inbox.service.js";
-import { getLatestResult } from "./results.service.js";
-import { getNextSession, listTodaySessions } from "./sessions.service.js";
-import { countUngradedSubmissions } from "./submissions.service.js";
-import { listPendingTests } from "./tests.service.js";
+import { countUnreadAnnouncements } from "./messaging/announcements.service.js";
+import { countPendingAssignments } from "./coursework/assignments.service.js";
+import { countUnreadChats } from "./messaging/chatThreads.service.js";
+import { countOpenDoubts } from "./coursework/doubts.service.js";
+import { countUnreadNotifications } from "./messaging/inbox.service.js";
+import { getLatestResult } from "./results/results.service.js";
+import { getNextSession, listTodaySessions } from "./sessions/sessions.service.js";
+import { countUngradedSubmissions } from "./coursework/submissions.service.js";
+import { listPendingTests } from "./tests/tests.service.js";
 
 function getStudentHome(context, user, requestedStudentId) {
   const studentId = resolveStudentId(context, user, requestedStudentId);

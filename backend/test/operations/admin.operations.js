@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
-import { createCourse } from "../../src/services/batches.service.js";
-import { requestDeletion } from "../../src/services/deletions.service.js";
+import { createCourse } from "../../src/services/school/batches.service.js";
+import { requestDeletion } from "../../src/services/accounts/deletions.service.js";
 import { uploadImage } from "../support/files.js";
 import { createTestBatch, enrolParent, enrolUser } from "../support/school.js";
 import { USER_KEYS } from "./users.js";

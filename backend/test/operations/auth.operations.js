@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { issueToken } from "../../src/services/tokens.service.js";
+import { issueToken } from "../../src/services/accounts/tokens.service.js";
 import { createImage, uploadImage } from "../support/files.js";
 import { enrolUser } from "../support/school.js";
 import { USER_KEYS } from "./users.js";

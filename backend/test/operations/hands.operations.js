@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { DAY_MS } from "@frontbench/shared/time.js";
-import { raiseHand } from "../../src/services/hands.service.js";
-import { unmuteHand } from "../../src/services/speaker.service.js";
+import { raiseHand } from "../../src/services/hands/hands.service.js";
+import { unmuteHand } from "../../src/services/hands/speaker.service.js";
 import { scheduleSession, startLiveSession } from "../support/school.js";
 import { BATCH_USER_KEYS, USER_KEYS } from "./users.js";
 

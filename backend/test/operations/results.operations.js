@@ -1,5 +1,5 @@
 import { HOUR_MS } from "@frontbench/shared/time.js";
-import { rankClosedTests } from "../../src/services/ranking.service.js";
+import { rankClosedTests } from "../../src/services/results/ranking.service.js";
 import { createClosedTest } from "../support/results.js";
 import { buildQuestion } from "../support/tests.js";
 import { BATCH_USER_KEYS } from "./users.js";

@@ -1,5 +1,5 @@
-import { synchronizeSessionMedia } from "../../src/services/media.service.js";
-import { assemblePendingRecordings } from "../../src/services/recordings.service.js";
+import { synchronizeSessionMedia } from "../../src/services/video/media.service.js";
+import { assemblePendingRecordings } from "../../src/services/video/recordings.service.js";
 import { uploadFile } from "../support/files.js";
 import { buildSdpOffer, createMediaOverrides, createStreamControls, MP4_HEADER_BYTES } from "../support/media.js";
 import { startLiveSession } from "../support/school.js";

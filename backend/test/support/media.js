@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import fs from "node:fs/promises";
 import path from "node:path";
 import { setImmediate } from "node:timers/promises";
-import { synchronizeSessionMedia } from "../../src/services/media.service.js";
+import { synchronizeSessionMedia } from "../../src/services/video/media.service.js";
 import { createFakeFfmpeg } from "../fakes/fakeFfmpeg.js";
 import { createFakeMediaServer } from "../fakes/fakeMediaServer.js";
 import { startLiveClass } from "./liveClass.js";

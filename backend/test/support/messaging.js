@@ -1,4 +1,4 @@
-import { sendMessage } from "../../src/services/messages.service.js";
+import { sendMessage } from "../../src/services/messaging/messages.service.js";
 
 /** Posts an announcement to `school.batch` as `school.teacher`. */
 export async function postAnnouncement({ teacher, batch }, fields) {

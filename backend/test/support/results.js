@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { MINUTE_MS, SECOND_MS } from "@frontbench/shared/time.js";
-import { startAttempt, submitAttempt } from "../../src/services/attempts.service.js";
-import { addBatchMembers } from "../../src/services/batches.service.js";
+import { startAttempt, submitAttempt } from "../../src/services/attempts/attempts.service.js";
+import { addBatchMembers } from "../../src/services/school/batches.service.js";
 import { buildAnswers } from "./attempts.js";
 import { enrolUser } from "./school.js";
 import { createOpenTest } from "./tests.js";

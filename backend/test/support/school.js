@@ -1,8 +1,8 @@
 // Fixtures. They call the real services, so they cannot create a state that the product cannot.
 
-import { createBatch, createCourse } from "../../src/services/batches.service.js";
-import { issueToken } from "../../src/services/tokens.service.js";
-import { createUser, linkParent } from "../../src/services/users.service.js";
+import { createBatch, createCourse } from "../../src/services/school/batches.service.js";
+import { issueToken } from "../../src/services/accounts/tokens.service.js";
+import { createUser, linkParent } from "../../src/services/accounts/users.service.js";
 import { startTestServer } from "./testServer.js";
 
 let phoneCount = 0;

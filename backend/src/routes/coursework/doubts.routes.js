@@ -1,0 +1,63 @@
+import { COURSEWORK_LIMITS, DOUBT_STATUSES } from "@frontbench/shared/coursework.js";
+import { LIMITS } from "@frontbench/shared/limits.js";
+import { z } from "zod";
+import { requireRole } from "../../middleware/authentication.js";
+import { runRequestOnce } from "../../middleware/idempotency.js";
+import {
+  createOptionalTextSchema,
+  createTextSchema,
+  fileUrlSchema,
+  pageQuerySchema,
+  subjectSchema,
+} from "../../schemas.js";
+import {
+  answerDoubt,
+  closeDoubt,
+  createDoubt,
+  getDoubt,
+  listDoubts,
+  reopenDoubt,
+} from "../../services/coursework/doubts.service.js";
+
+const doubtTextSchema = createOptionalTextSchema(LIMITS.doubtTextLength);
+const newDoubtSchema = z.object({ subject: subjectSchema, imageUrl: fileUrlSchema, text: doubtTextSchema });
+const answerSchema = z.object({
+  text: createTextSchema(COURSEWORK_LIMITS.answerTextLength),
+  imageUrl: fileUrlSchema.nullish(),
+});
+const reopenSchema = z.object({ text: doubtTextSchema }).prefault({});
+const doubtQuerySchema = pageQuerySchema.extend({ status: z.enum(DOUBT_STATUSES).optional() });
+
+export function registerDoubtRoutes(router, context) {
+  /** The doubt is read after the write, so that no teacher's idempotency record holds a student's name or text. */
+  function applyTransition(request, transitionDoubt, input) {
+    const { user, params } = request;
+    runRequestOnce(context, request, () => transitionDoubt(context, user, params.doubtId, input));
+    return getDoubt(context, user, params.doubtId);
+  }
+
+  router.post("/doubts", requireRole("student"), (request, response) => {
+    const input = newDoubtSchema.parse(request.body);
+    response.status(201).json(runRequestOnce(context, request, () => createDoubt(context, request.user, input)));
+  });
+
+  router.get("/doubts", requireRole("student", "teacher"), (request, response) => {
+    response.json(listDoubts(context, request.user, doubtQuerySchema.parse(request.query)));
+  });
+
+  router.get("/doubts/:doubtId", requireRole("student", "teacher"), (request, response) => {
+    response.json(getDoubt(context, request.user, request.params.doubtId));
+  });
+
+  router.post("/doubts/:doubtId/answer", requireRole("teacher"), (request, response) => {
+    response.json(applyTransition(request, answerDoubt, answerSchema.parse(request.body)));
+  });
+
+  router.post("/doubts/:doubtId/reopen", requireRole("student"), (request, response) => {
+    response.json(applyTransition(request, reopenDoubt, reopenSchema.parse(request.body)));
+  });
+
+  router.post("/doubts/:doubtId/close", requireRole("student"), (request, response) => {
+    response.json(applyTransition(request, closeDoubt));
+  });
+}

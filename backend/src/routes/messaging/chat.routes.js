@@ -1,0 +1,43 @@
+import { z } from "zod";
+import { requireRole } from "../../middleware/authentication.js";
+import { idSchema, pageQuerySchema, studentPageQuerySchema } from "../../schemas.js";
+import {
+  findOrCreateThread,
+  getThread,
+  listChatTeachers,
+  listThreads,
+} from "../../services/messaging/chatThreads.service.js";
+import { listMessages, markMessagesRead } from "../../services/messaging/messages.service.js";
+
+const newThreadSchema = z.object({ teacherId: idSchema, studentId: idSchema });
+const readReceiptSchema = z.object({ sequenceNumber: z.int().min(1) });
+
+const requireChatRole = requireRole("parent", "teacher");
+
+export function registerChatRoutes(router, context) {
+  router.get("/students/:studentId/teachers", requireRole("parent"), (request, response) => {
+    response.json(listChatTeachers(context, request.user, request.params.studentId));
+  });
+
+  // A repeat returns the existing thread, so this route needs no idempotency key.
+  router.post("/chat-threads", requireRole("parent"), (request, response) => {
+    response.status(201).json(findOrCreateThread(context, request.user, newThreadSchema.parse(request.body)));
+  });
+
+  router.get("/chat-threads", requireChatRole, (request, response) => {
+    response.json(listThreads(context, request.user, studentPageQuerySchema.parse(request.query)));
+  });
+
+  router.get("/chat-threads/:threadId", requireChatRole, (request, response) => {
+    response.json(getThread(context, request.user, request.params.threadId));
+  });
+
+  router.get("/chat-threads/:threadId/messages", requireChatRole, (request, response) => {
+    response.json(listMessages(context, request.user, request.params.threadId, pageQuerySchema.parse(request.query)));
+  });
+
+  router.post("/chat-threads/:threadId/read", requireChatRole, (request, response) => {
+    markMessagesRead(context, request.user, request.params.threadId, readReceiptSchema.parse(request.body));
+    response.status(204).end();
+  });
+}

@@ -1,7 +1,0 @@
-import { getAttemptResult } from "../services/results.service.js";
-
-export function registerResultRoutes(router, context) {
-  router.get("/attempts/:attemptId/result", ({ user, params }, response) => {
-    response.json(getAttemptResult(context, user, params.attemptId));
-  });
-}

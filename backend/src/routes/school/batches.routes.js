@@ -1,0 +1,64 @@
+import { LIMITS } from "@frontbench/shared/limits.js";
+import { z } from "zod";
+import { requireRole } from "../../middleware/authentication.js";
+import { runRequestOnce } from "../../middleware/idempotency.js";
+import { idSchema, nameSchema, studentPageQuerySchema } from "../../schemas.js";
+import {
+  addBatchMembers,
+  createBatch,
+  editBatch,
+  getBatch,
+  listBatches,
+  removeBatch,
+  removeBatchMember,
+} from "../../services/school/batches.service.js";
+
+function createIdSetSchema(maxLength) {
+  return z
+    .array(idSchema)
+    .max(maxLength)
+    .default([])
+    .transform((ids) => [...new Set(ids)]);
+}
+
+const batchFieldsSchema = z.object({ name: nameSchema, courseId: idSchema });
+const membersSchema = z.object({
+  teacherIds: createIdSetSchema(LIMITS.teachersPerBatch),
+  studentIds: createIdSetSchema(LIMITS.studentsPerBatch),
+});
+const newBatchSchema = batchFieldsSchema.extend(membersSchema.shape);
+const batchChangesSchema = batchFieldsSchema.partial();
+
+export function registerBatchRoutes(router, context) {
+  router.post("/batches", requireRole("admin"), (request, response) => {
+    const input = newBatchSchema.parse(request.body);
+    response.status(201).json(runRequestOnce(context, request, () => createBatch(context, input)));
+  });
+
+  router.get("/batches", (request, response) => {
+    response.json(listBatches(context, request.user, studentPageQuerySchema.parse(request.query)));
+  });
+
+  router.get("/batches/:batchId", requireRole("admin"), (request, response) => {
+    response.json(getBatch(context, request.params.batchId));
+  });
+
+  router.patch("/batches/:batchId", requireRole("admin"), (request, response) => {
+    response.json(editBatch(context, request.params.batchId, batchChangesSchema.parse(request.body)));
+  });
+
+  router.delete("/batches/:batchId", requireRole("admin"), (request, response) => {
+    removeBatch(context, request.params.batchId);
+    response.status(204).end();
+  });
+
+  router.post("/batches/:batchId/members", requireRole("admin"), (request, response) => {
+    addBatchMembers(context, request.params.batchId, membersSchema.parse(request.body));
+    response.status(204).end();
+  });
+
+  router.delete("/batches/:batchId/members/:userId", requireRole("admin"), (request, response) => {
+    removeBatchMember(context, request.params.batchId, request.params.userId);
+    response.status(204).end();
+  });
+}

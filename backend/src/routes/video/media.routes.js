@@ -1,0 +1,68 @@
+import express from "express";
+import { z } from "zod";
+import { requireRole } from "../../middleware/authentication.js";
+import {
+  authorizeMediaConnection,
+  closeMediaConnection,
+  getPlaylistText,
+  getSegmentBytes,
+  getSessionMedia,
+  openMediaConnection,
+} from "../../services/video/mediaDelivery.service.js";
+
+const hookSchema = z.object({ action: z.enum(["publish", "read"]), path: z.string(), query: z.string().default("") });
+const readSdpBody = express.text({ type: "application/sdp", limit: "64kb" });
+
+export function registerHlsRoutes(router, context) {
+  router.get("/live/:sessionId/:token/index.m3u8", (request, response) => {
+    const text = getPlaylistText(context, request.params);
+    response
+      .setHeader("Cache-Control", "no-store")
+      .setHeader("Content-Type", "application/vnd.apple.mpegurl")
+      .end(text);
+  });
+
+  router.get("/live/:sessionId/:token/:sequenceNumber.ts", (request, response) => {
+    const bytes = getSegmentBytes(context, request.params);
+    response
+      .setHeader("Cache-Control", "private, max-age=30, immutable")
+      .setHeader("Content-Type", "video/mp2t")
+      .end(bytes);
+  });
+}
+
+export function registerPublicMediaRoutes(router, context) {
+  router.post("/media/authorize", (request, response) => {
+    authorizeMediaConnection(context, hookSchema.parse(request.body));
+    response.status(204).end();
+  });
+}
+
+export function registerMediaRoutes(router, context) {
+  const requireParticipantRole = requireRole("teacher", "student");
+
+  function createOfferHandler(action) {
+    return async ({ user, params: { sessionId }, body: offer }, response) => {
+      const { connectionId, answer } = await openMediaConnection(context, user, sessionId, { action, offer });
+      response.location(`/sessions/${sessionId}/media/connections/${connectionId}`);
+      response.status(201).type("application/sdp").send(answer);
+    };
+  }
+
+  router.get("/sessions/:sessionId/media", requireRole("teacher", "student", "parent"), async (request, response) => {
+    response.json(await getSessionMedia(context, request.user, request.params.sessionId));
+  });
+
+  router.post("/sessions/:sessionId/media/whip", requireParticipantRole, readSdpBody, createOfferHandler("publish"));
+
+  router.post("/sessions/:sessionId/media/whep", requireParticipantRole, readSdpBody, createOfferHandler("read"));
+
+  router.delete(
+    "/sessions/:sessionId/media/connections/:connectionId",
+    requireParticipantRole,
+    async (request, response) => {
+      await closeMediaConnection(context, request.user, request.params.sessionId, request.params.connectionId);
+      response.status(204).end();
+    },
+  );
+}

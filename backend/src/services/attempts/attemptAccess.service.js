@@ -1,0 +1,43 @@
+import { getTestStatus } from "@frontbench/shared/tests.js";
+import { findAttempt } from "../../db/queries/attempts/attempts.queries.js";
+import { findTest } from "../../db/queries/tests/tests.queries.js";
+import { ApiError, createNotFoundError } from "../../errors.js";
+import { canManageBatch, canViewStudent, isStaff } from "../access.service.js";
+import { finalizeAttempt, isAttemptInProgress } from "./attemptSubmission.service.js";
+
+function canViewAttempt(context, user, attempt) {
+  return isStaff(user)
+    ? canManageBatch(context, user, findTest(context.database, attempt.testId).batchId)
+    : canViewStudent(context, user, attempt.studentId);
+}
+
+/** Returns the row. An overdue attempt is submitted first, so that no reader depends on the job's interval. */
+export function getVisibleAttempt(context, user, attemptId) {
+  const attempt = findAttempt(context.database, attemptId);
+  if (!attempt || !canViewAttempt(context, user, attempt)) {
+    throw createNotFoundError("attempt", attemptId);
+  }
+  return isAttemptInProgress(context, attempt) ? attempt : finalizeAttempt(context, attempt);
+}
+
+export function getOwnAttempt({ database }, user, attemptId) {
+  const attempt = findAttempt(database, attemptId);
+  if (attempt?.studentId !== user.id) {
+    throw createNotFoundError("attempt", attemptId);
+  }
+  return attempt;
+}
+
+export function assertAttemptInProgress(context, attempt) {
+  if (!isAttemptInProgress(context, attempt)) {
+    throw new ApiError(409, "ATTEMPT_SUBMITTED", `attempt ${attempt.id} is submitted or past its deadlineAt`);
+  }
+}
+
+export function assertTestStatus({ clock }, test, allowedStatuses) {
+  const status = getTestStatus(test, clock.getTime());
+  if (!allowedStatuses.includes(status)) {
+    const message = `test.status must be ${allowedStatuses.join(" or ")}, got ${status}`;
+    throw new ApiError(409, status === "closed" ? "TEST_CLOSED" : "TEST_NOT_OPEN", message);
+  }
+}

@@ -1,0 +1,105 @@
+// A student's writes. Each is synchronous and expects its caller's transaction: the routes use the group commit.
+
+import { randomUUID } from "node:crypto";
+import { calculatePercent, fromHundredths } from "@frontbench/shared/scoring.js";
+import { toTimestamp } from "@frontbench/shared/time.js";
+import { findAnswerMaps, findHighestRevision } from "../../db/queries/attempts/answers.queries.js";
+import { findAttempt, findStudentAttempt, insertAttempt } from "../../db/queries/attempts/attempts.queries.js";
+import { findTest, selectQuestions } from "../../db/queries/tests/tests.queries.js";
+import { createFileUrl } from "../../storage/signedUrls.js";
+import { storeAnswers } from "./answers.service.js";
+import {
+  assertAttemptInProgress,
+  assertTestStatus,
+  getOwnAttempt,
+  getVisibleAttempt,
+} from "./attemptAccess.service.js";
+import { calculateStudentDeadline } from "./attemptDeadlines.service.js";
+import { finalizeAttempt, isAttemptInProgress } from "./attemptSubmission.service.js";
+import { getVisibleTest } from "../tests/testAccess.service.js";
+
+/** Omits the answer key, the explanation and the topic. */
+function serializeQuestionForStudent(context, question) {
+  return {
+    id: question.id,
+    text: question.text,
+    options: question.options,
+    imageUrl: createFileUrl(context, question.imageFileName),
+    isMultiSelect: question.isMultiSelect,
+    subject: question.subject,
+    marks: fromHundredths(question.marksHundredths),
+    negative: fromHundredths(question.negativeHundredths),
+  };
+}
+
+function serializeAttempt(context, user, attempt) {
+  const { database, clock } = context;
+  const test = findTest(database, attempt.testId);
+  const { answers, revisions, timeSpentMs } = findAnswerMaps(database, attempt.id);
+  const isSubmitted = attempt.submittedAt !== null;
+  const questions = !isSubmitted && user.id === attempt.studentId ? selectQuestions(database, test.id) : undefined;
+  return {
+    id: attempt.id,
+    testId: test.id,
+    testTitle: test.title,
+    studentId: attempt.studentId,
+    startedAt: toTimestamp(attempt.startedAt),
+    deadlineAt: toTimestamp(attempt.deadlineAt),
+    closesAt: toTimestamp(test.closesAt),
+    submittedAt: toTimestamp(attempt.submittedAt),
+    isAutoSubmitted: attempt.isAutoSubmitted === 1,
+    // Omitted after submission, so that a repeated submission returns an identical body.
+    serverTime: isSubmitted ? undefined : toTimestamp(clock.getTime()),
+    revision: Math.max(0, ...Object.values(revisions)),
+    answers,
+    revisions,
+    timeSpentMs,
+    score: fromHundredths(attempt.scoreHundredths),
+    totalMarks: fromHundredths(test.totalMarksHundredths),
+    percent: isSubmitted ? calculatePercent(attempt.scoreHundredths, test.totalMarksHundredths) : null,
+    questions: questions?.map((question) => serializeQuestionForStudent(context, question)),
+  };
+}
+
+function createAttempt(context, test, studentId) {
+  assertTestStatus(context, test, ["open"]);
+  const attempt = { id: randomUUID(), testId: test.id, studentId, startedAt: context.clock.getTime() };
+  insertAttempt(context.database, { ...attempt, deadlineAt: calculateStudentDeadline(context, test, attempt) });
+  return findAttempt(context.database, attempt.id);
+}
+
+/** A repeat resumes the attempt, so a response lost on the way does not use up the only attempt. */
+export function startAttempt(context, user, testId) {
+  const test = getVisibleTest(context, user, testId);
+  const existingAttempt = findStudentAttempt(context.database, testId, user.id);
+  if (existingAttempt) {
+    assertAttemptInProgress(context, existingAttempt);
+  }
+  const attempt = existingAttempt ?? createAttempt(context, test, user.id);
+  return { ...serializeAttempt(context, user, attempt), isResumed: existingAttempt !== undefined };
+}
+
+export function getAttempt(context, user, attemptId) {
+  return serializeAttempt(context, user, getVisibleAttempt(context, user, attemptId));
+}
+
+/** Returns the attempt's highest revision, which is above `input.revision` when a later choice is already stored. */
+export function saveAnswers(context, user, attemptId, input) {
+  const attempt = getOwnAttempt(context, user, attemptId);
+  assertAttemptInProgress(context, attempt);
+  storeAnswers(context, attempt, input);
+  return { revision: findHighestRevision(context.database, attemptId) };
+}
+
+/**
+ * Stores `input`'s answers and submits in one transaction, so a submission cannot overtake its own answers.
+ * Answers without a revision replace the saved ones. After the deadline or a submission, `input` is ignored.
+ */
+export function submitAttempt(context, user, attemptId, input = {}) {
+  const attempt = getOwnAttempt(context, user, attemptId);
+  if (isAttemptInProgress(context, attempt)) {
+    const revision = input.revision ?? findHighestRevision(context.database, attemptId) + 1;
+    storeAnswers(context, attempt, { ...input, revision });
+  }
+  return serializeAttempt(context, user, finalizeAttempt(context, attempt));
+}

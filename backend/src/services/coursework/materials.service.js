@@ -1,0 +1,152 @@
+// A material belongs to a course, so it is shared by the teachers and students of all the course's batches.
+
+import { randomUUID } from "node:crypto";
+import { toTimestamp } from "@frontbench/shared/time.js";
+import {
+  deleteMaterial,
+  findMaterial,
+  insertMaterial,
+  selectBatchCourseIds,
+  selectCourseStudentIds,
+  selectMaterialPage,
+  selectSubjectSummaries,
+  updateMaterial,
+} from "../../db/queries/coursework/materials.queries.js";
+import { createFieldError, createNotFoundError } from "../../errors.js";
+import { buildPage } from "../../pagination.js";
+import { createFileUrl } from "../../storage/signedUrls.js";
+import { listVisibleBatchIds } from "../access.service.js";
+import { getCourse } from "../school/batches.service.js";
+import { notifyUsers } from "../notifications.service.js";
+import { resolveFileUrl } from "../uploads.service.js";
+
+function serializeMaterial(context, material) {
+  return {
+    id: material.id,
+    courseId: material.courseId,
+    subject: material.subject,
+    title: material.title,
+    kind: material.kind,
+    fileUrl: createFileUrl(context, material.fileName),
+    noteText: material.noteText,
+    updatedAt: toTimestamp(material.updatedAt),
+  };
+}
+
+function listVisibleCourseIds(context, user) {
+  return selectBatchCourseIds(context.database, listVisibleBatchIds(context, user));
+}
+
+function canViewCourse(context, user, courseId) {
+  return user.role === "admin" || listVisibleCourseIds(context, user).includes(courseId);
+}
+
+function assertCanViewCourse(context, user, courseId) {
+  if (!canViewCourse(context, user, courseId)) {
+    throw createNotFoundError("course", courseId);
+  }
+}
+
+function assertCourseSubject(context, courseId, subject) {
+  if (!getCourse(context, courseId).subjects.includes(subject)) {
+    throw createFieldError("subject", `expected one of course.subjects, got ${JSON.stringify(subject)}`);
+  }
+}
+
+function getVisibleMaterial(context, user, materialId) {
+  const material = findMaterial(context.database, materialId);
+  if (!material || !canViewCourse(context, user, material.courseId)) {
+    throw createNotFoundError("material", materialId);
+  }
+  return material;
+}
+
+/** `currentFileName` may be kept even when another teacher uploaded it. */
+function resolveContent(context, user, { kind, fileUrl, noteText = null }, currentFileName) {
+  const isEditableFile = (fileName) => fileName === currentFileName;
+  const fileName = resolveFileUrl(context, user, fileUrl, { fieldName: "fileUrl", kinds: [kind], isEditableFile });
+  return { kind, fileName, noteText };
+}
+
+function notifyCourseStudents(context, { id, courseId, title }) {
+  const studentIds = selectCourseStudentIds(context.database, courseId);
+  notifyUsers(context, studentIds, { type: "material_added", entityId: id, parameters: { title } });
+}
+
+/** A subject that was removed from the course stays listed, as archived, while it has materials. */
+function summarizeCourse(context, { id, title, subjects }) {
+  const summaries = new Map(selectSubjectSummaries(context.database, id).map((summary) => [summary.subject, summary]));
+  return {
+    id,
+    title,
+    subjects: [...new Set([...subjects, ...summaries.keys()])].map((subject) => ({
+      subject,
+      isArchived: !subjects.includes(subject),
+      materialCount: summaries.get(subject)?.materialCount ?? 0,
+      updatedAt: toTimestamp(summaries.get(subject)?.updatedAt),
+    })),
+  };
+}
+
+export function getMaterialCatalog(context, user) {
+  const courses = listVisibleCourseIds(context, user).map((courseId) =>
+    summarizeCourse(context, getCourse(context, courseId)),
+  );
+  return { courses: courses.sort((first, second) => first.title.localeCompare(second.title)) };
+}
+
+export function listMaterials(context, user, { courseId, subject, cursor, limit }) {
+  assertCanViewCourse(context, user, courseId);
+  const rows = selectMaterialPage(context.database, { courseId, subject, cursor, limit });
+  return buildPage(rows, { limit, sortField: "updatedAt" }, (material) => serializeMaterial(context, material));
+}
+
+export function getMaterial(context, user, materialId) {
+  return serializeMaterial(context, getVisibleMaterial(context, user, materialId));
+}
+
+export function createMaterial(context, user, { courseId, subject, title, ...content }) {
+  assertCanViewCourse(context, user, courseId);
+  assertCourseSubject(context, courseId, subject);
+  const material = {
+    id: randomUUID(),
+    courseId,
+    subject,
+    title,
+    ...resolveContent(context, user, content),
+    updatedAt: context.clock.getTime(),
+  };
+  context.database.runInTransaction(() => {
+    insertMaterial(context.database, material);
+    notifyCourseStudents(context, material);
+  });
+  return serializeMaterial(context, material);
+}
+
+/** New content makes the material new again and notifies the students; a new title or subject does neither. */
+export function replaceMaterial(context, user, materialId, { subject, title, ...content }) {
+  const currentMaterial = getVisibleMaterial(context, user, materialId);
+  if (subject !== currentMaterial.subject) {
+    assertCourseSubject(context, currentMaterial.courseId, subject);
+  }
+  const material = {
+    ...currentMaterial,
+    subject,
+    title,
+    ...resolveContent(context, user, content, currentMaterial.fileName),
+  };
+  const hasNewContent =
+    material.fileName !== currentMaterial.fileName || material.noteText !== currentMaterial.noteText;
+  context.database.runInTransaction(() => {
+    if (hasNewContent) {
+      material.updatedAt = context.clock.getTime();
+      notifyCourseStudents(context, material);
+    }
+    updateMaterial(context.database, material);
+  });
+  return serializeMaterial(context, material);
+}
+
+export function removeMaterial(context, user, materialId) {
+  deleteMaterial(context.database, getVisibleMaterial(context, user, materialId).id);
+}

@@ -1,0 +1,76 @@
+// Socket events that add hands to the queue and remove them. Each runs inside the transaction of its frame.
+
+import { randomUUID } from "node:crypto";
+import {
+  findLatestHand,
+  insertHand,
+  selectRaisedHands,
+  updateHandQuestion,
+} from "../../db/queries/hands/hands.queries.js";
+import { updateHandsPaused } from "../../db/queries/sessions/sessions.queries.js";
+import { ApiError } from "../../errors.js";
+import {
+  closeAsAnswered,
+  closeAsDismissed,
+  removeFromQueue,
+  getRaisedHand,
+  publishHandChange,
+} from "./handTransitions.service.js";
+import { broadcastHandsPaused } from "./liveClassBroadcasts.service.js";
+import { addParticipant } from "./presence.service.js";
+import { getSessionWithStatus } from "../sessions/sessionAccess.service.js";
+
+export function raiseHand(context, connection, { sessionId, questionText }) {
+  const { database, clock } = context;
+  const studentId = connection.user.id;
+  const session = getSessionWithStatus(context, connection.user, sessionId, "live");
+  if (session.areHandsPaused) {
+    throw new ApiError(409, "HANDS_PAUSED", `hands are paused in session "${sessionId}"`);
+  }
+  // A raise implies a join; otherwise no disconnect would ever expire the hand.
+  addParticipant(context, connection, session);
+  const earlierHand = findLatestHand(database, sessionId, studentId);
+  if (earlierHand?.state === "raised") {
+    removeFromQueue(context, session, earlierHand, "replaced");
+  }
+  const handRaiseId = randomUUID();
+  insertHand(database, { id: handRaiseId, sessionId, studentId, raisedAt: clock.getTime(), questionText });
+  publishHandChange(context, session, studentId);
+  return { handRaiseId };
+}
+
+export function editHand(context, { user }, { handRaiseId, questionText }) {
+  const { session, hand } = getRaisedHand(context, user, handRaiseId);
+  updateHandQuestion(context.database, hand.id, questionText);
+  publishHandChange(context, session, hand.studentId);
+}
+
+export function lowerHand(context, { user }, { handRaiseId }) {
+  const { session, hand } = getRaisedHand(context, user, handRaiseId);
+  removeFromQueue(context, session, hand, "student");
+}
+
+export function answerHand(context, { user }, { handRaiseId }) {
+  const { session, hand } = getRaisedHand(context, user, handRaiseId);
+  closeAsAnswered(context, session, hand);
+}
+
+export function dismissHand(context, { user }, { handRaiseId }) {
+  const { session, hand } = getRaisedHand(context, user, handRaiseId);
+  closeAsDismissed(context, session, hand, "teacher");
+}
+
+/** A student who is speaking is not interrupted. */
+export function dismissAllHands(context, { user }, { sessionId }) {
+  const session = getSessionWithStatus(context, user, sessionId, "live");
+  selectRaisedHands(context.database, sessionId)
+    .filter((hand) => hand.speakerState !== "speaking")
+    .forEach((hand) => removeFromQueue(context, session, hand, "teacher"));
+}
+
+/** A pause refuses new hands and keeps the raised ones. */
+export function pauseHands(context, { user }, { sessionId, isPaused }) {
+  const session = getSessionWithStatus(context, user, sessionId, "live");
+  updateHandsPaused(context.database, session.id, isPaused);
+  broadcastHandsPaused(context, session.id, isPaused);
+}

@@ -1,0 +1,93 @@
+// The frames of a live class. Each is sent after the commit and holds the current state, never a delta, so a client
+// that misses one loses nothing.
+
+import { selectBatchUserIds } from "../../db/queries/access.queries.js";
+import { findLatestHand, selectRaisedHands } from "../../db/queries/hands/hands.queries.js";
+import { describeQueue, getQueuePosition, serializeOwnHand } from "./handViews.service.js";
+
+// Cooldowns grow with the size of a broadcast, which keeps the traffic of a burst linear in the class size.
+const COOLDOWN_MS_PER_LISTED_HAND = 0.5;
+const COOLDOWN_MS_PER_RECIPIENT = 1;
+
+function describeHandState(context, sessionId, studentId) {
+  const hand = findLatestHand(context.database, sessionId, studentId);
+  return { sessionId, hand: hand ? serializeOwnHand(hand, getQueuePosition(context, hand)) : null };
+}
+
+function describeParticipants({ liveClasses }, sessionId) {
+  return { sessionId, participantCount: liveClasses.countStudents(sessionId) };
+}
+
+function scheduleAfterCommit({ database, broadcasts }, key, sendBroadcast, change) {
+  database.runAfterCommit(() => broadcasts.scheduleBroadcast(key, sendBroadcast, change));
+}
+
+export function broadcastSessionStatus({ database, connections }, session, status) {
+  const payload = { sessionId: session.id, status };
+  database.runAfterCommit(() =>
+    connections.sendToUsers(selectBatchUserIds(database, session.batchId), "session:status", payload),
+  );
+}
+
+export function broadcastQueue(context, session) {
+  scheduleAfterCommit(context, `queue:${session.id}`, () => {
+    const teacherConnections = context.liveClasses.getConnections(session.id, ["teacher"]);
+    const queue = describeQueue(context, session);
+    context.connections.sendToConnections(teacherConnections, "hand:queue", queue);
+    return queue.hands.length * COOLDOWN_MS_PER_LISTED_HAND;
+  });
+}
+
+/** Sends the new position to every student who was behind `closedHand`. */
+export function broadcastQueuePositions(context, closedHand) {
+  const { sessionId, sequenceNumber } = closedHand;
+
+  function sendPositions(closedSequenceNumbers) {
+    const hands = selectRaisedHands(context.database, sessionId, Math.min(...closedSequenceNumbers));
+    const firstPosition = hands.length > 0 ? getQueuePosition(context, hands[0]) : null;
+    hands.forEach((hand, index) => {
+      const payload = { sessionId, hand: serializeOwnHand(hand, firstPosition + index) };
+      context.connections.sendToUsers([hand.studentId], "hand:state", payload);
+    });
+    return hands.length * COOLDOWN_MS_PER_RECIPIENT;
+  }
+
+  scheduleAfterCommit(context, `positions:${sessionId}`, sendPositions, sequenceNumber);
+}
+
+export function broadcastParticipantCount(context, sessionId) {
+  scheduleAfterCommit(context, `participants:${sessionId}`, () => {
+    const recipients = context.liveClasses.getConnections(sessionId);
+    context.connections.sendToConnections(recipients, "session:participants", describeParticipants(context, sessionId));
+    return recipients.length * COOLDOWN_MS_PER_RECIPIENT;
+  });
+}
+
+export function broadcastHandsPaused({ database, connections, liveClasses }, sessionId, isPaused) {
+  database.runAfterCommit(() =>
+    connections.sendToConnections(liveClasses.getConnections(sessionId), "hand:paused", { sessionId, isPaused }),
+  );
+}
+
+/** Sends the student's latest hand to all of that student's devices. */
+export function sendHandState(context, sessionId, studentId) {
+  context.database.runAfterCommit(() =>
+    context.connections.sendToUsers([studentId], "hand:state", describeHandState(context, sessionId, studentId)),
+  );
+}
+
+/** Sends a joining connection everything that it may have missed. */
+export function sendSessionSnapshot(context, connection, session) {
+  const sessionId = session.id;
+  context.database.runAfterCommit(() => {
+    connection.sendFrame("session:participants", describeParticipants(context, sessionId));
+    connection.sendFrame("hand:paused", { sessionId, isPaused: Boolean(session.areHandsPaused) });
+    if (connection.user.role === "teacher") {
+      connection.sendFrame("hand:queue", describeQueue(context, session));
+      return;
+    }
+    const { hand } = describeHandState(context, sessionId, connection.user.id);
+    const isClosed = hand !== null && hand.state !== "raised";
+    connection.sendFrame("hand:state", isClosed ? { sessionId, hand: null, closedHand: hand } : { sessionId, hand });
+  });
+}

@@ -1,0 +1,31 @@
+import { DateTime } from "luxon";
+import { NOTIFICATION_TYPES } from "../notificationTypes.js";
+
+const DATE_TIME_FORMAT = { weekday: "short", day: "numeric", month: "short", hour: "numeric", minute: "2-digit" };
+const RUPEE_FORMAT = new Intl.NumberFormat("en-IN", {
+  style: "currency",
+  currency: "INR",
+  trailingZeroDisplay: "stripIfInteger",
+});
+
+function formatParameter(name, value, { locale, zone }) {
+  switch (name) {
+    case "startAt":
+      return DateTime.fromISO(value, { locale, zone }).toLocaleString(DATE_TIME_FORMAT);
+    case "amountPaise":
+      return RUPEE_FORMAT.format(value / 100);
+    default:
+      return value;
+  }
+}
+
+/** Returns the {title, body} of a notification row, in its recipient's language and the school's time zone. */
+export function renderNotification({ config }, { type, language, parameters, senderName }) {
+  const [title, bodyTemplate] = NOTIFICATION_TYPES[type][language];
+  const values = { ...JSON.parse(parameters), senderName };
+  const formatOptions = { locale: `${language}-IN`, zone: config.schoolTimeZone };
+  const body = bodyTemplate.replace(/\{(\w+)\}/g, (_placeholder, name) =>
+    formatParameter(name, values[name], formatOptions),
+  );
+  return { title, body };
+}
