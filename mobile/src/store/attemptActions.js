@@ -1,7 +1,7 @@
 // Saves are idempotent and commutative, because the highest revision of each question wins. So nothing is queued:
 // each request carries everything unsaved, and a request that hangs near the deadline delays no later one.
 
-import { createAttemptStorage } from "../services/attemptStorage.js";
+import { createAttemptStorage } from "../services/attempts/attemptStorage.js";
 import {
   acknowledgeSave,
   buildSave,
@@ -10,7 +10,7 @@ import {
   isAttemptInProgress,
   recordSelection,
   updateAnswers,
-} from "../services/localAttempt.js";
+} from "../services/attempts/localAttempt.js";
 import { createAttemptStore, selectQuestionsMissingImage } from "./attempts.store.js";
 
 /** What a student does in an attempt, and the requests that keep the attempt store and the server in agreement. */

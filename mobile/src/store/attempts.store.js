@@ -1,7 +1,7 @@
 import { DAY_MS } from "@frontbench/shared/time.js";
 import { createStore } from "zustand";
-import { createAttemptStorage } from "../services/attemptStorage.js";
-import { mergeServerAttempt } from "../services/localAttempt.js";
+import { createAttemptStorage } from "../services/attempts/attemptStorage.js";
+import { mergeServerAttempt } from "../services/attempts/localAttempt.js";
 
 // How long after closesAt the student is still told about late answers.
 const RETENTION_MS = 30 * DAY_MS;

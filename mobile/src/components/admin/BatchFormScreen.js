@@ -1,7 +1,7 @@
 import { LIMITS } from "@frontbench/shared/limits.js";
 import { router, useLocalSearchParams } from "expo-router";
 import { useApiQuery, useCompleteList } from "../../hooks/useApiQuery.js";
-import { useApiForm } from "../../hooks/useRequestForm.js";
+import { useApiForm } from "../../hooks/forms/useRequestForm.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { Button, navigateBack, QueryBoundary } from "../base/index.js";
 import { ChoiceField, FormScreen, TextField } from "../forms/index.js";

@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import { useBatches } from "../../hooks/useBatches.js";
+import { useBatches } from "../../hooks/school/useBatches.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { Button, EmptyState, ListRow, PagedList, Pill, Screen } from "../base/index.js";
 

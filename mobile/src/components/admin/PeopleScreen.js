@@ -1,7 +1,7 @@
 import { ROLES } from "@frontbench/shared/accounts.js";
 import { router, useLocalSearchParams } from "expo-router";
 import { useTranslation } from "../../hooks/useTranslation.js";
-import { useUserSearch } from "../../hooks/useUserSearch.js";
+import { useUserSearch } from "../../hooks/accounts/useUserSearch.js";
 import { Button, ChipBar, EmptyState, PagedList, Screen } from "../base/index.js";
 import { UserRow } from "./UserRow.js";
 import { UserSearchBox } from "./UserSearchBox.js";

@@ -3,7 +3,7 @@ import { LIMITS } from "@frontbench/shared/limits.js";
 import { router, useLocalSearchParams } from "expo-router";
 import { useFormState, useWatch } from "react-hook-form";
 import { useApiQuery } from "../../hooks/useApiQuery.js";
-import { useApiForm } from "../../hooks/useRequestForm.js";
+import { useApiForm } from "../../hooks/forms/useRequestForm.js";
 import { useToast } from "../../hooks/useToast.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { EmailField } from "../auth/EmailField.js";

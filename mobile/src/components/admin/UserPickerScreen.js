@@ -3,7 +3,7 @@ import { useState } from "react";
 import { Keyboard } from "react-native";
 import { useApiMutation } from "../../hooks/useApiMutation.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
-import { useUserSearch } from "../../hooks/useUserSearch.js";
+import { useUserSearch } from "../../hooks/accounts/useUserSearch.js";
 import { Button, EmptyState, Icon, navigateBack, PagedList, Screen } from "../base/index.js";
 import { UserRow } from "./UserRow.js";
 import { UserSearchBox } from "./UserSearchBox.js";

@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import { useState } from "react";
-import { useBatches } from "../../hooks/useBatches.js";
-import { usePerformance } from "../../hooks/usePerformance.js";
+import { useBatches } from "../../hooks/school/useBatches.js";
+import { usePerformance } from "../../hooks/results/usePerformance.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import {
   Avatar,

@@ -1,4 +1,4 @@
-import { useSpreadsheetSharing } from "../../hooks/useSpreadsheetSharing.js";
+import { useSpreadsheetSharing } from "../../hooks/files/useSpreadsheetSharing.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { IconButton } from "../base/index.js";
 

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { BarChart } from "react-native-gifted-charts";
-import { useChartWidth } from "../../hooks/useChartWidth.js";
+import { useChartWidth } from "../../hooks/results/useChartWidth.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { colors, spacing, typography } from "../../theme/index.js";
 import { AppText, Card } from "../base/index.js";

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from "expo-router";
 import { View } from "react-native";
 import { useListedItem } from "../../hooks/useListedItem.js";
-import { useReadReceipt } from "../../hooks/useReadReceipt.js";
+import { useReadReceipt } from "../../hooks/messaging/useReadReceipt.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { layout } from "../../theme/index.js";
 import { AppText, Avatar, Card, Pill, QueryContent, Screen } from "../base/index.js";

@@ -1,8 +1,8 @@
 import { ANNOUNCEMENT_KINDS, ANNOUNCEMENT_LIMITS } from "@frontbench/shared/announcements.js";
 import { LIMITS } from "@frontbench/shared/limits.js";
 import { useWatch } from "react-hook-form";
-import { useBatches } from "../../hooks/useBatches.js";
-import { useApiForm } from "../../hooks/useRequestForm.js";
+import { useBatches } from "../../hooks/school/useBatches.js";
+import { useApiForm } from "../../hooks/forms/useRequestForm.js";
 import { useToast } from "../../hooks/useToast.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { navigateBack, NoBatchesState, QueryBoundary, Screen } from "../base/index.js";

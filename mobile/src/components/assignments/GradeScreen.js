@@ -1,7 +1,7 @@
 import { COURSEWORK_LIMITS, isValidGrade } from "@frontbench/shared/coursework.js";
 import { useLocalSearchParams } from "expo-router";
 import { useApiQuery } from "../../hooks/useApiQuery.js";
-import { useApiForm } from "../../hooks/useRequestForm.js";
+import { useApiForm } from "../../hooks/forms/useRequestForm.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { Card, navigateBack, QueryBoundary, Screen } from "../base/index.js";
 import { FormScreen, TextField } from "../forms/index.js";

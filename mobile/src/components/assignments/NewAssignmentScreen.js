@@ -2,8 +2,8 @@ import { COURSEWORK_LIMITS, isValidMaxMarks } from "@frontbench/shared/coursewor
 import { LIMITS } from "@frontbench/shared/limits.js";
 import { DAY_MS, toTimestamp } from "@frontbench/shared/time.js";
 import { useApp } from "../../hooks/useApp.js";
-import { useBatches } from "../../hooks/useBatches.js";
-import { useApiForm } from "../../hooks/useRequestForm.js";
+import { useBatches } from "../../hooks/school/useBatches.js";
+import { useApiForm } from "../../hooks/forms/useRequestForm.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { navigateBack, NoBatchesState, QueryBoundary, Screen } from "../base/index.js";
 import { ChoiceField, DateTimeField, FormScreen, TextField } from "../forms/index.js";

@@ -3,7 +3,7 @@ import { MINUTE_MS } from "@frontbench/shared/time.js";
 import { router, useLocalSearchParams } from "expo-router";
 import { useUser } from "../../hooks/useAccount.js";
 import { useApiQuery } from "../../hooks/useApiQuery.js";
-import { useDraftForm, useStoredDraft } from "../../hooks/useDraft.js";
+import { useDraftForm, useStoredDraft } from "../../hooks/forms/useDraft.js";
 import { useIsOnline } from "../../hooks/useIsOnline.js";
 import { useOutbox } from "../../hooks/useOutbox.js";
 import { useServerTime } from "../../hooks/useServerTime.js";

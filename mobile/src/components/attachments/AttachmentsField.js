@@ -1,5 +1,5 @@
 import { View } from "react-native";
-import { useDocumentPicker } from "../../hooks/useDocumentPicker.js";
+import { useDocumentPicker } from "../../hooks/files/useDocumentPicker.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { layout } from "../../theme/index.js";
 import { Button } from "../base/index.js";

@@ -1,13 +1,13 @@
 import { useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useAccountInstance } from "../../hooks/useAccount.js";
-import { useAttemptActions, useLocalAttempt } from "../../hooks/useAttempts.js";
+import { useAttemptActions, useLocalAttempt } from "../../hooks/attempts/useAttempts.js";
 import { useKeepAwake } from "../../hooks/useKeepAwake.js";
-import { useLeaveConfirmation } from "../../hooks/useLeaveConfirmation.js";
-import { useQuestionTimer } from "../../hooks/useQuestionTimer.js";
+import { useLeaveConfirmation } from "../../hooks/forms/useLeaveConfirmation.js";
+import { useQuestionTimer } from "../../hooks/attempts/useQuestionTimer.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
-import { createAttemptStorage } from "../../services/attemptStorage.js";
-import { getAnswer } from "../../services/localAttempt.js";
+import { createAttemptStorage } from "../../services/attempts/attemptStorage.js";
+import { getAnswer } from "../../services/attempts/localAttempt.js";
 import { layout } from "../../theme/index.js";
 import { Button, IconButton, Screen } from "../base/index.js";
 import { AttemptWarnings } from "./AttemptWarnings.js";

@@ -3,10 +3,10 @@
 import { Redirect, router } from "expo-router";
 import { useEffect } from "react";
 import { ActivityIndicator } from "react-native";
-import { useAttemptActions, useLocalAttempt } from "../../hooks/useAttempts.js";
+import { useAttemptActions, useLocalAttempt } from "../../hooks/attempts/useAttempts.js";
 import { useKeepAwake } from "../../hooks/useKeepAwake.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
-import { countAnswers } from "../../services/localAttempt.js";
+import { countAnswers } from "../../services/attempts/localAttempt.js";
 import { colors } from "../../theme/index.js";
 import { Banner, Button, EmptyState, Screen, ScrollContent } from "../base/index.js";
 import { Countdown } from "./Countdown.js";

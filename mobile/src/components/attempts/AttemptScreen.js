@@ -1,8 +1,8 @@
 import { useQuery } from "@tanstack/react-query";
 import { Redirect, useLocalSearchParams } from "expo-router";
 import { useUser } from "../../hooks/useAccount.js";
-import { useAttemptActions, useAttemptStore, useLocalAttempt } from "../../hooks/useAttempts.js";
-import { useHasDeadlinePassed } from "../../hooks/useHasDeadlinePassed.js";
+import { useAttemptActions, useAttemptStore, useLocalAttempt } from "../../hooks/attempts/useAttempts.js";
+import { useHasDeadlinePassed } from "../../hooks/attempts/useHasDeadlinePassed.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { QueryBoundary, Screen, Skeleton } from "../base/index.js";
 import { AttemptInProgress } from "./AttemptInProgress.js";

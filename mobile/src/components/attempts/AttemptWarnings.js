@@ -1,5 +1,5 @@
 import { StyleSheet } from "react-native";
-import { useAttemptStore, useLocalAttempt } from "../../hooks/useAttempts.js";
+import { useAttemptStore, useLocalAttempt } from "../../hooks/attempts/useAttempts.js";
 import { useErrorText } from "../../hooks/useErrorText.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { selectQuestionsMissingImage } from "../../store/attempts.store.js";

@@ -1,5 +1,5 @@
-import { useLocalAttempt } from "../../hooks/useAttempts.js";
-import { useHasDeadlinePassed } from "../../hooks/useHasDeadlinePassed.js";
+import { useLocalAttempt } from "../../hooks/attempts/useAttempts.js";
+import { useHasDeadlinePassed } from "../../hooks/attempts/useHasDeadlinePassed.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { Banner } from "../base/index.js";
 

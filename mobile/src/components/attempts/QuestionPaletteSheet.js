@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
-import { useLocalAttempt } from "../../hooks/useAttempts.js";
+import { useLocalAttempt } from "../../hooks/attempts/useAttempts.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
-import { countAnswers, getAnswer } from "../../services/localAttempt.js";
+import { countAnswers, getAnswer } from "../../services/attempts/localAttempt.js";
 import { colors, layout, radii, spacing, tones, TOUCH_TARGET_SIZE } from "../../theme/index.js";
 import { AppText, Icon, Sheet, Touchable } from "../base/index.js";
 

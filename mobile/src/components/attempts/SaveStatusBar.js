@@ -1,8 +1,8 @@
 import { StyleSheet, View } from "react-native";
-import { useLocalAttempt } from "../../hooks/useAttempts.js";
+import { useLocalAttempt } from "../../hooks/attempts/useAttempts.js";
 import { useIsOnline } from "../../hooks/useIsOnline.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
-import { countAnswers } from "../../services/localAttempt.js";
+import { countAnswers } from "../../services/attempts/localAttempt.js";
 import { colors, layout, spacing, tones } from "../../theme/index.js";
 import { AppText, Icon } from "../base/index.js";
 

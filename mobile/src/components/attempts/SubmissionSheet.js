@@ -1,7 +1,7 @@
-import { useAttemptActions, useLocalAttempt } from "../../hooks/useAttempts.js";
+import { useAttemptActions, useLocalAttempt } from "../../hooks/attempts/useAttempts.js";
 import { useIsOnline } from "../../hooks/useIsOnline.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
-import { countAnswers } from "../../services/localAttempt.js";
+import { countAnswers } from "../../services/attempts/localAttempt.js";
 import { AppText, Banner, Button, Sheet, StatisticRow } from "../base/index.js";
 
 export function SubmissionSheet({ attemptId, questionCount, onClose }) {

@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import { useState } from "react";
 import { useUser } from "../../hooks/useAccount.js";
 import { usePagedQuery } from "../../hooks/useApiQuery.js";
-import { useBatches } from "../../hooks/useBatches.js";
+import { useBatches } from "../../hooks/school/useBatches.js";
 import { useSelectedStudent } from "../../hooks/useSelectedStudent.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import {

@@ -4,7 +4,7 @@ import { SECOND_MS } from "@frontbench/shared/time.js";
 import { useLocalSearchParams } from "expo-router";
 import { useState } from "react";
 import { useApp, useAuthStore } from "../../hooks/useApp.js";
-import { useRequestForm } from "../../hooks/useRequestForm.js";
+import { useRequestForm } from "../../hooks/forms/useRequestForm.js";
 import { useServerTime } from "../../hooks/useServerTime.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { AppText, Avatar, Banner, Button, Card, ListRow, Screen, ScrollContent } from "../base/index.js";

@@ -2,7 +2,7 @@ import { LIMITS } from "@frontbench/shared/limits.js";
 import { useLocalSearchParams } from "expo-router";
 import { useState } from "react";
 import { useApp, useAuthStore } from "../../hooks/useApp.js";
-import { useRequestForm } from "../../hooks/useRequestForm.js";
+import { useRequestForm } from "../../hooks/forms/useRequestForm.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { AppText, Button } from "../base/index.js";
 import { FormScreen, TextField } from "../forms/index.js";

@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import { useState } from "react";
 import { useApp, useAuthStore } from "../../hooks/useApp.js";
-import { useRequestForm } from "../../hooks/useRequestForm.js";
+import { useRequestForm } from "../../hooks/forms/useRequestForm.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { AppText, Banner, Button, Card } from "../base/index.js";
 import { PasswordField, TextField } from "../forms/index.js";

@@ -1,7 +1,7 @@
 import { LIMITS } from "@frontbench/shared/limits.js";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { useDraftForm, useStoredDraft } from "../../hooks/useDraft.js";
+import { useDraftForm, useStoredDraft } from "../../hooks/forms/useDraft.js";
 import { useOutbox } from "../../hooks/useOutbox.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { layout, radii, spacing, TOUCH_TARGET_SIZE } from "../../theme/index.js";

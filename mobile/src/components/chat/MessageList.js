@@ -1,5 +1,5 @@
 import { ActivityIndicator, FlatList, StyleSheet, View } from "react-native";
-import { useThreadMessages } from "../../hooks/useThreadMessages.js";
+import { useThreadMessages } from "../../hooks/messaging/useThreadMessages.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { colors, layout, spacing } from "../../theme/index.js";
 import { EmptyState, Pill, QueryBoundary } from "../base/index.js";

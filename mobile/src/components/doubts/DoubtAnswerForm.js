@@ -1,6 +1,6 @@
 import { COURSEWORK_LIMITS } from "@frontbench/shared/coursework.js";
-import { useCachedUpload } from "../../hooks/useCachedUpload.js";
-import { useApiForm } from "../../hooks/useRequestForm.js";
+import { useCachedUpload } from "../../hooks/files/useCachedUpload.js";
+import { useApiForm } from "../../hooks/forms/useRequestForm.js";
 import { useToast } from "../../hooks/useToast.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { AttachmentsField } from "../attachments/AttachmentsField.js";

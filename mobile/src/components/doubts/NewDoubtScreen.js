@@ -1,8 +1,8 @@
 import { LIMITS } from "@frontbench/shared/limits.js";
 import { router, useLocalSearchParams } from "expo-router";
 import { useWatch } from "react-hook-form";
-import { useBatches } from "../../hooks/useBatches.js";
-import { useDraftForm, useStoredDraft } from "../../hooks/useDraft.js";
+import { useBatches } from "../../hooks/school/useBatches.js";
+import { useDraftForm, useStoredDraft } from "../../hooks/forms/useDraft.js";
 import { useOutbox } from "../../hooks/useOutbox.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { AttachmentsField } from "../attachments/AttachmentsField.js";

@@ -1,6 +1,6 @@
 import { LIMITS } from "@frontbench/shared/limits.js";
 import { useLocalSearchParams } from "expo-router";
-import { useApiForm } from "../../hooks/useRequestForm.js";
+import { useApiForm } from "../../hooks/forms/useRequestForm.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { Banner, navigateBack } from "../base/index.js";
 import { FormScreen, TextField } from "../forms/index.js";

@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 import { usePagedQuery } from "../../hooks/useApiQuery.js";
-import { useBatches } from "../../hooks/useBatches.js";
+import { useBatches } from "../../hooks/school/useBatches.js";
 import { useOutboxEntries } from "../../hooks/useOutbox.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { hasReadableData } from "../../services/queryCache.js";

@@ -1,7 +1,7 @@
 import { router, useLocalSearchParams } from "expo-router";
 import { useState } from "react";
 import { useApiQuery, usePagedQuery } from "../../hooks/useApiQuery.js";
-import { useBatches } from "../../hooks/useBatches.js";
+import { useBatches } from "../../hooks/school/useBatches.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { BatchFilterButton, Button, ChipBar, EmptyState, IconButton, PagedList, Screen } from "../base/index.js";
 import { FeeDueRow } from "./FeeDueRow.js";

@@ -7,7 +7,7 @@ import { useApiMutation } from "../../hooks/useApiMutation.js";
 import { useApiQuery } from "../../hooks/useApiQuery.js";
 import { useAdapters } from "../../hooks/useApp.js";
 import { useErrorText } from "../../hooks/useErrorText.js";
-import { useLeaveConfirmation } from "../../hooks/useLeaveConfirmation.js";
+import { useLeaveConfirmation } from "../../hooks/forms/useLeaveConfirmation.js";
 import { useToast } from "../../hooks/useToast.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { colors, layout } from "../../theme/index.js";

@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 import { useTranslation } from "../../hooks/useTranslation.js";
-import { useUserSearch } from "../../hooks/useUserSearch.js";
+import { useUserSearch } from "../../hooks/accounts/useUserSearch.js";
 import { UserRow } from "../admin/UserRow.js";
 import { UserSearchBox } from "../admin/UserSearchBox.js";
 import { EmptyState, PagedList, Screen } from "../base/index.js";

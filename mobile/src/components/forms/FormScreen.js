@@ -3,7 +3,7 @@ import { useFormState } from "react-hook-form";
 import { StyleSheet } from "react-native";
 import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { useLeaveConfirmation } from "../../hooks/useLeaveConfirmation.js";
+import { useLeaveConfirmation } from "../../hooks/forms/useLeaveConfirmation.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { layout, spacing } from "../../theme/index.js";
 import { Banner, Button } from "../base/index.js";

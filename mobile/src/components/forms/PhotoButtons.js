@@ -1,6 +1,6 @@
 import { View } from "react-native";
 import { useAdapters } from "../../hooks/useApp.js";
-import { useImagePicker } from "../../hooks/useImagePicker.js";
+import { useImagePicker } from "../../hooks/files/useImagePicker.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { layout } from "../../theme/index.js";
 import { Banner, Button } from "../base/index.js";

@@ -4,7 +4,7 @@ import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useStore } from "zustand";
 import { useAdapters } from "../../hooks/useApp.js";
-import { useOwnHand } from "../../hooks/useOwnHand.js";
+import { useOwnHand } from "../../hooks/hands/useOwnHand.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { layout } from "../../theme/index.js";
 import { Button } from "../base/index.js";

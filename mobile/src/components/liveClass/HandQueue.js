@@ -1,6 +1,6 @@
 import { FlatList, StyleSheet } from "react-native";
 import { useStore } from "zustand";
-import { useTouchStableValue } from "../../hooks/useTouchStableValue.js";
+import { useTouchStableValue } from "../../hooks/hands/useTouchStableValue.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { spacing } from "../../theme/index.js";
 import { AppText, EmptyState, Skeleton } from "../base/index.js";

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 import { useConfirmation } from "../../hooks/useConfirmation.js";
-import { useLiveClassAction } from "../../hooks/useLiveClass.js";
+import { useLiveClassAction } from "../../hooks/hands/useLiveClass.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { colors, layout, spacing, tones } from "../../theme/index.js";
 import { AppText, Button } from "../base/index.js";

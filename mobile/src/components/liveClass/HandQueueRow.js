@@ -1,7 +1,7 @@
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
-import { useLiveClassAction } from "../../hooks/useLiveClass.js";
+import { useLiveClassAction } from "../../hooks/hands/useLiveClass.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { colors, layout, spacing } from "../../theme/index.js";
 import { AppText, IconButton } from "../base/index.js";

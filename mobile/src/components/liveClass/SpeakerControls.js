@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
-import { useLiveClassAction } from "../../hooks/useLiveClass.js";
+import { useLiveClassAction } from "../../hooks/hands/useLiveClass.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { colors, layout, spacing, tones } from "../../theme/index.js";
 import { AppText, Button, IconButton } from "../base/index.js";

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { useStore } from "zustand";
-import { useLeaveConfirmation } from "../../hooks/useLeaveConfirmation.js";
-import { useLiveClass, useLiveClassAction } from "../../hooks/useLiveClass.js";
+import { useLeaveConfirmation } from "../../hooks/forms/useLeaveConfirmation.js";
+import { useLiveClass, useLiveClassAction } from "../../hooks/hands/useLiveClass.js";
 import { useStableCallback } from "../../hooks/useStableCallback.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { EmptyState, ScrollContent } from "../base/index.js";

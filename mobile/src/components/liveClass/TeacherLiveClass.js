@@ -1,9 +1,9 @@
 import { router } from "expo-router";
 import { useApiMutation } from "../../hooks/useApiMutation.js";
 import { useConfirmation } from "../../hooks/useConfirmation.js";
-import { useLeaveConfirmation } from "../../hooks/useLeaveConfirmation.js";
-import { useLiveClass } from "../../hooks/useLiveClass.js";
-import { useNewHandVibration } from "../../hooks/useNewHandVibration.js";
+import { useLeaveConfirmation } from "../../hooks/forms/useLeaveConfirmation.js";
+import { useLiveClass } from "../../hooks/hands/useLiveClass.js";
+import { useNewHandVibration } from "../../hooks/hands/useNewHandVibration.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { Banner, Button, IconButton, ScrollContent } from "../base/index.js";
 import { ScreenFooter } from "../base/Screen.js";

@@ -1,10 +1,10 @@
 import { COURSEWORK_LIMITS, MATERIAL_KINDS } from "@frontbench/shared/coursework.js";
 import { LIMITS } from "@frontbench/shared/limits.js";
 import { useWatch } from "react-hook-form";
-import { useCachedUpload } from "../../hooks/useCachedUpload.js";
-import { useDocumentPicker } from "../../hooks/useDocumentPicker.js";
-import { useMaterialCatalog } from "../../hooks/useMaterials.js";
-import { useApiForm } from "../../hooks/useRequestForm.js";
+import { useCachedUpload } from "../../hooks/files/useCachedUpload.js";
+import { useDocumentPicker } from "../../hooks/files/useDocumentPicker.js";
+import { useMaterialCatalog } from "../../hooks/coursework/useMaterials.js";
+import { useApiForm } from "../../hooks/forms/useRequestForm.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { Button, ListRow, navigateBack, ProgressBar } from "../base/index.js";
 import { ChoiceField, Field, FormScreen, TextField, useFormField } from "../forms/index.js";

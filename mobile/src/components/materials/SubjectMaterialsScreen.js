@@ -1,7 +1,7 @@
 import { router, useLocalSearchParams } from "expo-router";
 import { useUser } from "../../hooks/useAccount.js";
 import { usePagedQuery } from "../../hooks/useApiQuery.js";
-import { useMaterialCatalog } from "../../hooks/useMaterials.js";
+import { useMaterialCatalog } from "../../hooks/coursework/useMaterials.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { Button, EmptyState, ListRow, PagedList, Screen } from "../base/index.js";
 import { NewPill } from "./NewPill.js";

@@ -1,6 +1,6 @@
 import { useApiMutation } from "../../hooks/useApiMutation.js";
 import { usePagedQuery } from "../../hooks/useApiQuery.js";
-import { useOpenNotification } from "../../hooks/useOpenNotification.js";
+import { useOpenNotification } from "../../hooks/messaging/useOpenNotification.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { AppText, Button, EmptyState, ListRow, PagedList, Pill, Screen } from "../base/index.js";
 

@@ -1,5 +1,5 @@
 import { useAdapters } from "../../hooks/useApp.js";
-import { useIsNotificationPermissionDenied } from "../../hooks/useNotificationPermission.js";
+import { useIsNotificationPermissionDenied } from "../../hooks/messaging/useNotificationPermission.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { Banner } from "../base/index.js";
 

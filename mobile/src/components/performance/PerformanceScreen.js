@@ -1,7 +1,7 @@
 import { useMutation } from "@tanstack/react-query";
 import { useLocalSearchParams } from "expo-router";
 import { useApp } from "../../hooks/useApp.js";
-import { usePerformance } from "../../hooks/usePerformance.js";
+import { usePerformance } from "../../hooks/results/usePerformance.js";
 import { useSelectedStudent } from "../../hooks/useSelectedStudent.js";
 import { useToast } from "../../hooks/useToast.js";
 import { useTranslation } from "../../hooks/useTranslation.js";

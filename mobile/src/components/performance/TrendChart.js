@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { useChartWidth } from "../../hooks/useChartWidth.js";
+import { useChartWidth } from "../../hooks/results/useChartWidth.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { layout, spacing, TOUCH_TARGET_SIZE } from "../../theme/index.js";
 import { AppText, Icon, IconButton } from "../base/index.js";

@@ -1,6 +1,6 @@
 import { LIMITS } from "@frontbench/shared/limits.js";
 import { useUser } from "../../hooks/useAccount.js";
-import { useApiForm } from "../../hooks/useRequestForm.js";
+import { useApiForm } from "../../hooks/forms/useRequestForm.js";
 import { useToast } from "../../hooks/useToast.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { NewPasswordField } from "../auth/NewPasswordField.js";

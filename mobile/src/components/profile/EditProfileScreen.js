@@ -2,7 +2,7 @@ import { LIMITS } from "@frontbench/shared/limits.js";
 import { StyleSheet, View } from "react-native";
 import { useUser } from "../../hooks/useAccount.js";
 import { useAuthStore } from "../../hooks/useApp.js";
-import { useApiForm } from "../../hooks/useRequestForm.js";
+import { useApiForm } from "../../hooks/forms/useRequestForm.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { AppText, Avatar, Button, navigateBack } from "../base/index.js";
 import { FormScreen, PhotoButtons, TextField, useFormField } from "../forms/index.js";

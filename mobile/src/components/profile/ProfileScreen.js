@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 import { useUser } from "../../hooks/useAccount.js";
-import { useSignOut } from "../../hooks/useSignOut.js";
+import { useSignOut } from "../../hooks/accounts/useSignOut.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { Button, Card, LanguagePicker, ListRow, Screen, ScrollContent } from "../base/index.js";
 import { NotificationSettings } from "../notifications/NotificationSettings.js";

@@ -1,7 +1,7 @@
 import { getOptionLetter, TEST_LIMITS } from "@frontbench/shared/tests.js";
 import { StyleSheet, View } from "react-native";
 import { useTranslation } from "../../hooks/useTranslation.js";
-import { formatMarking } from "../../services/testValues.js";
+import { formatMarking } from "../../services/tests/testValues.js";
 import { layout, radii, spacing, tones } from "../../theme/index.js";
 import { AppText, Card, Icon, Pill } from "../base/index.js";
 

@@ -6,7 +6,7 @@ import { FlatList, StyleSheet, View } from "react-native";
 import { useAdapters } from "../../hooks/useApp.js";
 import { useToast } from "../../hooks/useToast.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
-import { selectNewQuestions, toQuestionValues } from "../../services/testValues.js";
+import { selectNewQuestions, toQuestionValues } from "../../services/tests/testValues.js";
 import { layout, spacing } from "../../theme/index.js";
 import { Banner, Button, ChipBar, EmptyState, navigateBack, Screen } from "../base/index.js";
 import { ImportedQuestionCard, RowErrorCard } from "./ImportCards.js";

@@ -1,6 +1,6 @@
 import { router, useLocalSearchParams } from "expo-router";
 import { useUser } from "../../hooks/useAccount.js";
-import { useAttemptResult } from "../../hooks/useAttemptResult.js";
+import { useAttemptResult } from "../../hooks/results/useAttemptResult.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { LateAnswersBanner } from "../attempts/LateAnswersBanner.js";
 import { Banner, Button, EmptyState, IconButton, QueryContent, Screen, Skeleton } from "../base/index.js";

@@ -1,5 +1,5 @@
 import { View } from "react-native";
-import { useSpreadsheetSharing } from "../../hooks/useSpreadsheetSharing.js";
+import { useSpreadsheetSharing } from "../../hooks/files/useSpreadsheetSharing.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { layout } from "../../theme/index.js";
 import { AppText, Banner, Button, Card, Icon, ScrollContent } from "../base/index.js";

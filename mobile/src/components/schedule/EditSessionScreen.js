@@ -1,7 +1,7 @@
 import { toTimestamp } from "@frontbench/shared/time.js";
 import { useLocalSearchParams } from "expo-router";
 import { useApiQuery } from "../../hooks/useApiQuery.js";
-import { useApiForm } from "../../hooks/useRequestForm.js";
+import { useApiForm } from "../../hooks/forms/useRequestForm.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { hasReadableData } from "../../services/queryCache.js";
 import { navigateBack, QueryBoundary, Screen } from "../base/index.js";

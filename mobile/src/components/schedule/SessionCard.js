@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import { StyleSheet, View } from "react-native";
 import { useUser } from "../../hooks/useAccount.js";
-import { useCanJoinSession } from "../../hooks/useCanJoinSession.js";
+import { useCanJoinSession } from "../../hooks/sessions/useCanJoinSession.js";
 import { useIsOnline } from "../../hooks/useIsOnline.js";
 import { useToast } from "../../hooks/useToast.js";
 import { useTranslation } from "../../hooks/useTranslation.js";

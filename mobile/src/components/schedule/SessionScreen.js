@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from "expo-router";
 import { useUser } from "../../hooks/useAccount.js";
 import { useApiQuery } from "../../hooks/useApiQuery.js";
-import { useCanJoinSession } from "../../hooks/useCanJoinSession.js";
+import { useCanJoinSession } from "../../hooks/sessions/useCanJoinSession.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { hasReadableData } from "../../services/queryCache.js";
 import { QueryBoundary, Screen } from "../base/index.js";

@@ -1,15 +1,15 @@
 import { PersistQueryClientProvider } from "@tanstack/react-query-persist-client";
 import { useState } from "react";
 import { AccountContext, UserContext } from "../../hooks/useAccount.js";
-import { useAnswerSynchronization } from "../../hooks/useAnswerSynchronization.js";
+import { useAnswerSynchronization } from "../../hooks/attempts/useAnswerSynchronization.js";
 import { useApp } from "../../hooks/useApp.js";
-import { useDraftRecovery } from "../../hooks/useDraft.js";
-import { useChatEvents } from "../../hooks/useChatEvents.js";
+import { useDraftRecovery } from "../../hooks/forms/useDraft.js";
+import { useChatEvents } from "../../hooks/messaging/useChatEvents.js";
 import { useOutboxProcessing } from "../../hooks/useOutboxProcessing.js";
-import { useProfileSynchronization } from "../../hooks/useProfileSynchronization.js";
-import { usePushNotifications } from "../../hooks/usePushNotifications.js";
+import { useProfileSynchronization } from "../../hooks/accounts/useProfileSynchronization.js";
+import { usePushNotifications } from "../../hooks/messaging/usePushNotifications.js";
 import { useSocketConnection } from "../../hooks/useSocketConnection.js";
-import { useTestDraftsStore } from "../../hooks/useTestDraft.js";
+import { useTestDraftsStore } from "../../hooks/tests/useTestDraft.js";
 import { createAccount } from "../../services/account.js";
 
 /** Work that continues on every screen. It is a leaf, so that its state changes render nothing else. */

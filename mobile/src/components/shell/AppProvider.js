@@ -7,7 +7,7 @@ import { TranslatorContext } from "../../hooks/useTranslation.js";
 import { createTranslator } from "../../i18n/translator.js";
 import { createHttpClient } from "../../services/httpClient.js";
 import { createServerClock } from "../../services/serverClock.js";
-import { createTokenRevocation } from "../../services/tokenRevocation.js";
+import { createTokenRevocation } from "../../services/accounts/tokenRevocation.js";
 import { createAuthStore } from "../../store/auth.store.js";
 import { createLanguageStore } from "../../store/language.store.js";
 

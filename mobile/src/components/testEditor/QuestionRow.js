@@ -2,7 +2,12 @@ import { TEST_LIMITS } from "@frontbench/shared/tests.js";
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { useTranslation } from "../../hooks/useTranslation.js";
-import { findQuestionViolations, formatAnswerKey, formatMarking, toQuestionInput } from "../../services/testValues.js";
+import {
+  findQuestionViolations,
+  formatAnswerKey,
+  formatMarking,
+  toQuestionInput,
+} from "../../services/tests/testValues.js";
 import { layout, spacing } from "../../theme/index.js";
 import { AppText, Card, IconButton, Pill, Touchable } from "../base/index.js";
 

@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import { useState } from "react";
 import { usePagedQuery } from "../../hooks/useApiQuery.js";
-import { useBatches } from "../../hooks/useBatches.js";
+import { useBatches } from "../../hooks/school/useBatches.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { AppText, BatchFilterButton, Button, ChipBar, EmptyState, ListRow, PagedList, Screen } from "../base/index.js";
 import { TestStatusPill } from "./TestStatusPill.js";

@@ -1,9 +1,9 @@
 import { MINUTE_MS } from "@frontbench/shared/time.js";
 import { router } from "expo-router";
 import { StyleSheet, View } from "react-native";
-import { useBatches } from "../../hooks/useBatches.js";
+import { useBatches } from "../../hooks/school/useBatches.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
-import { findDetailViolations } from "../../services/testDetailRules.js";
+import { findDetailViolations } from "../../services/tests/testDetailRules.js";
 import { layout, spacing } from "../../theme/index.js";
 import { AppText, Banner, Card, Icon } from "../base/index.js";
 import { TestStatusPill } from "./TestStatusPill.js";

@@ -4,7 +4,7 @@ import { useStore } from "zustand";
 import { useUser } from "../../hooks/useAccount.js";
 import { useApiQuery } from "../../hooks/useApiQuery.js";
 import { useAdapters } from "../../hooks/useApp.js";
-import { useTestDraft, useTestDraftsStore } from "../../hooks/useTestDraft.js";
+import { useTestDraft, useTestDraftsStore } from "../../hooks/tests/useTestDraft.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { hasReadableData } from "../../services/queryCache.js";
 import { createLocalTestId, isLocalTestId } from "../../store/testDrafts.store.js";

@@ -2,7 +2,7 @@ import { Redirect, useLocalSearchParams } from "expo-router";
 import { useState } from "react";
 import { View } from "react-native";
 import { useTranslation } from "../../hooks/useTranslation.js";
-import { formatAnswerKey, toQuestionInput } from "../../services/testValues.js";
+import { formatAnswerKey, toQuestionInput } from "../../services/tests/testValues.js";
 import { layout } from "../../theme/index.js";
 import { QuestionView } from "../attempts/QuestionView.js";
 import { AppText, Button, Card, navigateBack, Screen, ScrollContent } from "../base/index.js";

@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
-import { useTestDraftsStore } from "../../hooks/useTestDraft.js";
+import { useTestDraftsStore } from "../../hooks/tests/useTestDraft.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { layout, spacing } from "../../theme/index.js";
 import { Banner, ListRow, Sheet } from "../base/index.js";

@@ -3,7 +3,7 @@ import { router } from "expo-router";
 import { useState } from "react";
 import { usePagedQuery } from "../../hooks/useApiQuery.js";
 import { useServerTime } from "../../hooks/useServerTime.js";
-import { useStudentTest } from "../../hooks/useStudentTest.js";
+import { useStudentTest } from "../../hooks/attempts/useStudentTest.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { AppText, ChipBar, EmptyState, ListRow, PagedList, Screen } from "../base/index.js";
 import { ScoreFigure } from "../results/ScoreFigure.js";

@@ -5,7 +5,7 @@ import { router } from "expo-router";
 import { useState } from "react";
 import { usePagedQuery } from "../../hooks/useApiQuery.js";
 import { useServerTime } from "../../hooks/useServerTime.js";
-import { parseTestWindow } from "../../hooks/useStudentTest.js";
+import { parseTestWindow } from "../../hooks/attempts/useStudentTest.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { AppText, Avatar, Button, ChipBar, EmptyState, ListRow, PagedList, Pill, StatisticRow } from "../base/index.js";
 import { ScreenFooter } from "../base/Screen.js";

@@ -2,7 +2,7 @@ import { useEffect, useState } from "react";
 import { useAccount } from "../../hooks/useAccount.js";
 import { useAdapters } from "../../hooks/useApp.js";
 import { useAppStateChange } from "../../hooks/useAppStateChange.js";
-import { startLivePlayback } from "../../services/livePlayback.js";
+import { startLivePlayback } from "../../services/video/livePlayback.js";
 import { layout } from "../../theme/index.js";
 import { StreamNotice } from "./StreamNotice.js";
 import { VideoStage } from "./VideoStage.js";

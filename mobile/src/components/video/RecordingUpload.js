@@ -1,8 +1,8 @@
 import { LIMITS } from "@frontbench/shared/limits.js";
 import { useApiMutation } from "../../hooks/useApiMutation.js";
 import { useConfirmation } from "../../hooks/useConfirmation.js";
-import { useDocumentPicker } from "../../hooks/useDocumentPicker.js";
-import { useFileUpload } from "../../hooks/useFileUpload.js";
+import { useDocumentPicker } from "../../hooks/files/useDocumentPicker.js";
+import { useFileUpload } from "../../hooks/files/useFileUpload.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { AppText, Button } from "../base/index.js";
 

@@ -1,8 +1,8 @@
 import { useEffect } from "react";
 import { useAdapters } from "../../hooks/useApp.js";
-import { useMicrophone } from "../../hooks/useCaptureDevices.js";
-import { useLoudspeaker } from "../../hooks/useLoudspeaker.js";
-import { useMediaPublisher, useMediaReceiver } from "../../hooks/useMediaConnection.js";
+import { useMicrophone } from "../../hooks/video/useCaptureDevices.js";
+import { useLoudspeaker } from "../../hooks/video/useLoudspeaker.js";
+import { useMediaPublisher, useMediaReceiver } from "../../hooks/video/useMediaConnection.js";
 import { useStableCallback } from "../../hooks/useStableCallback.js";
 import { layout } from "../../theme/index.js";
 import { StreamNotice } from "./StreamNotice.js";

@@ -1,6 +1,6 @@
 import { useIsOnline } from "../../hooks/useIsOnline.js";
 import { useKeepAwake } from "../../hooks/useKeepAwake.js";
-import { useSessionMedia } from "../../hooks/useSessionMedia.js";
+import { useSessionMedia } from "../../hooks/video/useSessionMedia.js";
 import { LivePlayer } from "./LivePlayer.js";
 import { SpeakerCall } from "./SpeakerCall.js";
 

@@ -2,7 +2,7 @@ import { useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useAdapters } from "../../hooks/useApp.js";
 import { useKeepAwake } from "../../hooks/useKeepAwake.js";
-import { useTeacherBroadcast } from "../../hooks/useTeacherBroadcast.js";
+import { useTeacherBroadcast } from "../../hooks/video/useTeacherBroadcast.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { colors, layout, spacing } from "../../theme/index.js";
 import { Banner, Pill } from "../base/index.js";

@@ -5,7 +5,7 @@ import { useAccount } from "../../hooks/useAccount.js";
 import { useAdapters } from "../../hooks/useApp.js";
 import { useIsOnline } from "../../hooks/useIsOnline.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
-import { playFromPosition, startResumablePlayback } from "../../services/resumablePlayback.js";
+import { playFromPosition, startResumablePlayback } from "../../services/video/resumablePlayback.js";
 import { colors, layout } from "../../theme/index.js";
 import { VideoNotice } from "./VideoNotice.js";
 

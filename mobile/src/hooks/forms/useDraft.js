@@ -1,0 +1,76 @@
+// Android may kill the app while the camera is open, so a form with photos stores its values as they change.
+// A draft is keyed by its screen's path, and its `files` value holds the attachments.
+
+import { router, useNavigation } from "expo-router";
+import { useEffect, useState } from "react";
+import { useAccount } from "../useAccount.js";
+import { useImagePicker } from "../files/useImagePicker.js";
+import { useRequestForm } from "./useRequestForm.js";
+import { useStableCallback } from "../useStableCallback.js";
+
+const OPEN_DRAFT_PATH_KEY = "openDraftPath";
+
+const getDraftKey = (path) => `draft:${path}`;
+
+/** Returns {isLoaded, draft}; `draft` is null when none is stored or it cannot be read. */
+export function useStoredDraft(path) {
+  const { storage } = useAccount();
+  const [state, setState] = useState({ isLoaded: false, draft: null });
+
+  useEffect(() => {
+    storage.readValue(getDraftKey(path)).then(
+      (draft) => setState({ isLoaded: true, draft }),
+      () => setState({ isLoaded: true, draft: null }),
+    );
+  }, [storage, path]);
+
+  return state;
+}
+
+/** useRequestForm whose values stay stored until the form is submitted. */
+export function useDraftForm(path, { onSuccess, ...options }) {
+  const { storage } = useAccount();
+  const navigation = useNavigation();
+  const form = useRequestForm({
+    ...options,
+    async onSuccess() {
+      await storage.removeValue(getDraftKey(path));
+      onSuccess();
+    },
+  });
+  const { subscribe } = form;
+
+  useEffect(() => {
+    const storeDraft = ({ values }) => storage.writeValue(getDraftKey(path), values).catch(console.warn);
+    return subscribe({ formState: { values: true }, callback: storeDraft });
+  }, [subscribe, storage, path]);
+
+  useEffect(() => {
+    storage.writeValue(OPEN_DRAFT_PATH_KEY, path).catch(console.warn);
+    return navigation.addListener("beforeRemove", () => storage.removeValue(OPEN_DRAFT_PATH_KEY).catch(console.warn));
+  }, [navigation, storage, path]);
+
+  return form;
+}
+
+/** At start-up, adds a photo that was taken while the app was dead to the form that was open, and reopens that form. */
+export function useDraftRecovery() {
+  const { storage } = useAccount();
+  const { recoverPendingImages } = useImagePicker();
+
+  const recoverDraft = useStableCallback(async () => {
+    const path = await storage.readValue(OPEN_DRAFT_PATH_KEY);
+    await storage.removeValue(OPEN_DRAFT_PATH_KEY);
+    // The picker's result is always consumed, so that it cannot reach the next account on this phone.
+    const images = await recoverPendingImages();
+    if (path && images.length > 0) {
+      const draft = await storage.readValue(getDraftKey(path));
+      await storage.writeValue(getDraftKey(path), { ...draft, files: [...(draft?.files ?? []), ...images] });
+      router.push(path);
+    }
+  });
+
+  useEffect(() => {
+    recoverDraft().catch(console.warn);
+  }, [recoverDraft]);
+}

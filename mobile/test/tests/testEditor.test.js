@@ -1,0 +1,289 @@
+import { HOUR_MS } from "@frontbench/shared/time.js";
+import { act, cleanupAsync, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import {
+  backend,
+  launchApp,
+  openPath,
+  pressAlertButton,
+  pressButton,
+  restartApp,
+  startSchool,
+  typeText,
+} from "../support/app.js";
+
+const AIKEN_TEXT = "Unit of work?\nA. joule\nB. newton\nANSWER: A\n\nUnit of power?\nA. joule\nB. watt\nANSWER: B";
+
+/** Opens the editor on a saved draft with the questions "First?" and "Second?", unless `fields` says otherwise. */
+async function openEditor(fields, school) {
+  const testSchool = school ?? (await startSchool());
+  const questions = ["First?", "Second?"].map((text) => backend.buildQuestion({ text }));
+  const schoolTest = await backend.createOpenTest(testSchool, { published: false, questions, ...fields });
+  const device = await launchApp(testSchool, { user: testSchool.teacher, path: `/tests/${schoolTest.id}/edit` });
+  const fetchTest = async () => (await testSchool.teacher.api.get(`/tests/${schoolTest.id}`)).body;
+  return { ...testSchool, schoolTest, device, fetchTest };
+}
+
+async function saveDraft() {
+  await pressButton("Save draft");
+  await screen.findByText("Test saved");
+}
+
+async function editFirstQuestion(text) {
+  await pressButton(/First\?/);
+  await typeText("Question", text);
+}
+
+async function pickTime(label, time) {
+  await pressButton(new RegExp(`^${label}: \\d`));
+  fireEvent(screen.getByTestId("date-time-picker"), "valueChange", {}, new Date(time));
+}
+
+async function checkPastedQuestions() {
+  await pressButton("Import");
+  await typeText("Or paste questions", AIKEN_TEXT);
+  await pressButton("Check pasted questions");
+}
+
+async function fetchTests(user) {
+  return (await user.api.get("/tests")).body.items;
+}
+
+describe("editing", () => {
+  test("a teacher writes and publishes a test", async () => {
+    const school = await startSchool();
+    const device = await launchApp(school, { user: school.teacher, path: "/teacher/tests" });
+
+    await pressButton("New test");
+    await typeText("Title", "Friction");
+    await pressButton("Class 10 A", { role: "radio" });
+    await pressButton("Physics", { role: "radio" });
+    await typeText("Marks per question", "2.5");
+    await pressButton("Continue to questions");
+    await pressButton("Add question");
+    await typeText("Question", "Which friction is the smallest?");
+    for (const letter of "ABCD") {
+      await typeText(`Option ${letter}`, `Choice ${letter}`);
+    }
+    await pressButton("B is correct", { role: "radio" });
+    await pressButton("Done");
+    await pressButton("Publish");
+    await pressAlertButton(device, "Publish");
+    await screen.findByText("Test published");
+
+    expect(await fetchTests(school.student)).toMatchObject([{ title: "Friction", questionCount: 1, totalMarks: 2.5 }]);
+  });
+
+  test("a question is moved to the chosen position", async () => {
+    const { fetchTest } = await openEditor();
+
+    await pressButton("Move, duplicate or delete question 2");
+    await pressButton("1", { role: "radio" });
+    await saveDraft();
+
+    expect((await fetchTest()).questions).toMatchObject([{ text: "Second?" }, { text: "First?" }]);
+  });
+
+  test("the answer key follows its option when an earlier option is removed", async () => {
+    const questions = [backend.buildQuestion({ text: "First?", options: ["joule", "watt", "newton"], correct: [2] })];
+    const { fetchTest } = await openEditor({ questions });
+
+    await pressButton(/First\?/);
+    await pressButton("Remove option A");
+    await pressButton("Done");
+    await saveDraft();
+
+    expect((await fetchTest()).questions).toMatchObject([{ options: ["watt", "newton"], correct: [1] }]);
+  });
+
+  test("a new question that was left untouched is not added", async () => {
+    await openEditor();
+
+    await pressButton(/Second\?/);
+    await pressButton("Add another question");
+    await screen.findByText("Question 3");
+    await pressButton("Done");
+
+    expect(await screen.findByText("All changes saved")).toBeOnTheScreen();
+  });
+
+  test("publishing names the first unfinished question", async () => {
+    await openEditor();
+    await pressButton("Add question");
+    await typeText("Question", "No options yet");
+    await pressButton("Back");
+
+    await pressButton("Publish");
+
+    expect(await screen.findByText("Question 3 is not finished.")).toBeOnTheScreen();
+  });
+
+  test("the preview shows unsaved changes", async () => {
+    await openEditor();
+    await editFirstQuestion("Reworded?");
+    await pressButton("Done");
+
+    await pressButton("Preview as a student");
+    await screen.findByText("Student view");
+
+    expect(screen.getByText("Reworded?")).toBeOnTheScreen();
+  });
+
+  test("the closing time is extended after a student has started", async () => {
+    const { server, student, schoolTest, fetchTest } = await openEditor({ published: true });
+    await backend.startTestAttempt(student, schoolTest);
+
+    await pressButton(/Laws of motion/);
+    await screen.findByText(/only the title and closing time can change/);
+    await pickTime("Closes", server.clock.getTime() + 3 * HOUR_MS);
+    await pressButton("Done");
+    await pressButton("Save changes");
+    await screen.findByText("Test saved");
+
+    expect((await fetchTest()).closesAt).toBe("2027-01-11T07:30:00.000Z");
+  });
+
+  test("a test that is moved past its closing time keeps the length of its window", async () => {
+    const { server } = await openEditor();
+
+    await pressButton(/Laws of motion/);
+    await pickTime("Opens", server.clock.getTime() + 5 * HOUR_MS);
+    await pressButton("Done");
+
+    expect(await screen.findByText(/3:00\spm – 5:00\spm/)).toBeOnTheScreen();
+  });
+
+  test("a test is copied to another batch as a draft", async () => {
+    const school = await startSchool();
+    backend.createTestBatch(school.server, { ...school, name: "Class 10 B", teachers: [school.teacher] });
+    await openEditor({ published: true }, school);
+
+    await pressButton("More actions");
+    await pressButton("Copy to a batch");
+    await pressButton("Class 10 B", { role: "radio" });
+    await pressButton("Make a copy");
+    await screen.findByText("Draft");
+
+    expect(await fetchTests(school.teacher)).toContainEqual(
+      expect.objectContaining({ batchName: "Class 10 B", status: "draft" }),
+    );
+  });
+
+  test("deleting a test asks first", async () => {
+    const { device, teacher } = await openEditor();
+
+    await pressButton("More actions");
+    await pressButton("Delete test");
+    await pressAlertButton(device, "Delete");
+
+    await waitFor(async () => expect(await fetchTests(teacher)).toHaveLength(0));
+  });
+});
+
+describe("unsaved changes", () => {
+  test("a half-typed question survives a restart of the app", async () => {
+    const { device } = await openEditor();
+    await editFirstQuestion("Half a sente");
+
+    await restartApp(device);
+    await openPath("/teacher/tests");
+    await pressButton("Continue");
+
+    expect(await screen.findByText("Half a sente")).toBeOnTheScreen();
+  });
+
+  test("another teacher on the same phone does not see them", async () => {
+    const school = await openEditor();
+    await editFirstQuestion("Reworded?");
+    await screen.findByText("Changes kept on this phone", { includeHiddenElements: true });
+    await cleanupAsync();
+
+    await launchApp(school, { user: school.otherTeacher, device: school.device, path: "/teacher/tests" });
+    await screen.findByText("No tests yet");
+
+    expect(screen.queryByText(/unsaved changes/)).toBeNull();
+  });
+
+  test("a photo added offline is uploaded by a later save", async () => {
+    const { device, fetchTest } = await openEditor();
+    await pressButton(/First\?/);
+    await act(async () => device.setOnline(false));
+    await pressButton("Gallery");
+    await screen.findByText("Remove photo");
+    await pressButton("Done");
+    await pressButton("Save draft");
+    await screen.findByText("You are offline.");
+
+    await act(async () => device.setOnline(true));
+    await saveDraft();
+
+    expect((await fetchTest()).questions[0].imageUrl).toMatch(/^\/files\//);
+  });
+
+  test("saving keeps another editor's change to a different field", async () => {
+    const { admin, schoolTest, fetchTest } = await openEditor();
+    await editFirstQuestion("Reworded?");
+    await pressButton("Done");
+    await screen.findByText("Changes kept on this phone");
+    await admin.api.put(`/tests/${schoolTest.id}`, { title: "Renamed" }).expect(200);
+
+    await saveDraft();
+
+    expect((await fetchTest()).title).toBe("Renamed");
+  });
+
+  test("question changes that a started attempt blocks can be kept as a new test", async () => {
+    const { student, teacher, schoolTest } = await openEditor({ published: true });
+    await editFirstQuestion("Reworded?");
+    await backend.startTestAttempt(student, schoolTest);
+    await pressButton("Done");
+
+    await pressButton("Keep them as a new test");
+    await saveDraft();
+
+    const { id } = (await fetchTests(teacher)).find(({ status }) => status === "draft");
+    expect((await teacher.api.get(`/tests/${id}`)).body.questions[0].text).toBe("Reworded?");
+  });
+});
+
+describe("import", () => {
+  test("the selected pasted questions are added with the test's default marks", async () => {
+    const { fetchTest } = await openEditor({ questions: [], defaultMarks: 3 });
+
+    await checkPastedQuestions();
+    await pressButton(/Unit of work/, { role: "checkbox" });
+    await pressButton("Add 1 question");
+    await saveDraft();
+
+    expect((await fetchTest()).questions).toMatchObject([{ text: "Unit of power?", correct: [1], marks: 3 }]);
+  });
+
+  test("a question that is already in the test is not selected", async () => {
+    await openEditor({ questions: [backend.buildQuestion({ text: "Unit of work?", options: ["joule", "newton"] })] });
+
+    await checkPastedQuestions();
+
+    expect(await screen.findByRole("checkbox", { name: /Unit of work/ })).not.toBeChecked();
+  });
+
+  test("going back from the preview keeps the pasted text", async () => {
+    await openEditor();
+    await checkPastedQuestions();
+    await screen.findByText("Add 2 questions");
+
+    await pressButton("Back");
+
+    expect(await screen.findByLabelText("Or paste questions")).toHaveDisplayValue(/Unit of work/);
+  });
+
+  test("a file's row with two readings of its key is shown with its row number", async () => {
+    const { device } = await openEditor();
+    const bytes = "Question,A,B,C,D,Answer\n2 + 2?,2,4,6,8,B\n1 + 1?,2,4,6,8,2";
+    device.setNextDocument({ name: "questions.csv", mimeType: "text/csv", bytes });
+
+    await pressButton("Import");
+    await pressButton("Choose a file");
+    await screen.findByText(/could mean two different options/);
+
+    expect(screen.getByText("Row 3")).toBeOnTheScreen();
+  });
+});
