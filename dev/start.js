@@ -27,7 +27,7 @@ const publicHost = lanAddress ?? "127.0.0.1";
 const publicUrl = `http://${publicHost}:${backendPort}`;
 const stopFunctions = [];
 
-async function stopAll(exitCode) {
+async function stopProcesses(exitCode) {
   const pendingStopFunctions = stopFunctions.splice(0).reverse();
   if (pendingStopFunctions.length === 0) {
     return;
@@ -45,7 +45,7 @@ function startMetro(workspaceName, flags, environment) {
     stdio: ["ignore", "inherit", "inherit"],
   });
   const exited = once(metro, "exit");
-  exited.then(([exitCode]) => stopAll(exitCode));
+  exited.then(([exitCode]) => stopProcesses(exitCode));
   stopFunctions.push(() => {
     metro.kill();
     return exited;
@@ -64,7 +64,7 @@ Sign in with a phone number (its code is printed here), or with an email and the
   console.table(LOGINS, ["name", "phone", "email"]);
 }
 
-async function startAll() {
+async function startProcesses() {
   // The proxy binds its port first, so a second `npm run dev` fails before it deletes the first one's data.
   const proxy = await startPreviewProxy(`http://127.0.0.1:${backendPort}`, proxyPort);
   stopFunctions.push(proxy.stopServer);
@@ -87,11 +87,11 @@ async function startAll() {
   printInstructions();
 }
 
-["SIGINT", "SIGTERM"].forEach((signal) => process.on(signal, () => stopAll(0)));
+["SIGINT", "SIGTERM"].forEach((signal) => process.on(signal, () => stopProcesses(0)));
 try {
-  await startAll();
+  await startProcesses();
 } catch (error) {
   console.error(error);
   process.exitCode = 1;
-  await stopAll(1);
+  await stopProcesses(1);
 }

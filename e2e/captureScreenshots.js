@@ -1,5 +1,5 @@
 // `npm run screenshots`: captures each entry of e2e/screens/<area>.screens.js on the seeded school.
-// An entry is {name, login, getPath(school), prepare({page, t, preview})}; `login` is a key of school.users.
+// An entry is {name, login, getPath(school), preparePage({page, t, preview})}; `login` is a key of school.users.
 // With `hasVideo`, MediaMTX runs and the live class shows the sample lesson.
 
 import fs from "node:fs";
@@ -48,7 +48,7 @@ async function captureScreen(preview, screen, { size, language }) {
   });
   try {
     await page.getByRole("heading").first().waitFor();
-    await screen.prepare?.({ page, preview, t: createTranslateFunction(language) });
+    await screen.preparePage?.({ page, preview, t: createTranslateFunction(language) });
     await page.locator('[role="progressbar"][aria-busy="true"]:visible').first().waitFor({ state: "hidden" });
     await page.waitForTimeout(ANIMATION_DURATION_MS);
   } catch (error) {
@@ -59,7 +59,7 @@ async function captureScreen(preview, screen, { size, language }) {
   await page.close();
 }
 
-/** A `prepare` step may change the school, so each area gets its own. */
+/** A `preparePage` step may change the school, so each area gets its own. */
 async function captureArea(area, { size, language }) {
   const screens = await loadScreens(area);
   if (screens.length === 0) {

@@ -156,7 +156,7 @@ test(`the backend is killed ${KILL_COUNT} times during an exam and a live class`
     }
   }
 
-  async function killRepeatedly() {
+  async function killBackendRepeatedly() {
     const random = createRandom("kill times");
     for (let killIndex = 0; killIndex < KILL_COUNT && !isFinished; killIndex += 1) {
       await sleep(200 + 300 * random());
@@ -168,7 +168,7 @@ test(`the backend is killed ${KILL_COUNT} times during an exam and a live class`
     isFinished = true;
   }
 
-  await Promise.all([killRepeatedly(), ...workloads.map(runWorkload)]).finally(() => {
+  await Promise.all([killBackendRepeatedly(), ...workloads.map(runWorkload)]).finally(() => {
     isFinished = true;
   });
   await backend.stopProcess("SIGKILL");

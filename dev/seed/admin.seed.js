@@ -1,6 +1,6 @@
 import { DAY_MS } from "@frontbench/shared/time.js";
 import { requestDeletion } from "../../backend/src/services/accounts/deletions.service.js";
-import { createUser, editUser, linkParent } from "../../backend/src/services/accounts/users.service.js";
+import { createUser, updateUser, linkParent } from "../../backend/src/services/accounts/users.service.js";
 
 const FIRST_ADMISSION_NUMBER = 412;
 
@@ -8,7 +8,7 @@ const FIRST_ADMISSION_NUMBER = 412;
 export async function seedAdministration(context, school) {
   const students = Object.values(school.batches).flatMap((batch) => batch.students);
   for (const [index, student] of students.entries()) {
-    await editUser(context, student.id, { admissionNumber: `0${FIRST_ADMISSION_NUMBER + index}` });
+    await updateUser(context, student.id, { admissionNumber: `0${FIRST_ADMISSION_NUMBER + index}` });
   }
 
   const phone = "+919000003000";

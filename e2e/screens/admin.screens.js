@@ -25,13 +25,16 @@ async function openRosterView(tools, view) {
 
 const ROSTER_SCREENS = [
   { name: "roster" },
-  { name: "roster-preview", prepare: chooseRoster },
-  { name: "roster-errors", prepare: (tools) => openRosterView(tools, "errors") },
-  { name: "roster-students", prepare: (tools) => openRosterView(tools, "students") },
-  { name: "roster-batch", prepare: (tools) => chooseRoster(tools, "Name,Mother,Mobile\nSara Roy,Anna Roy,9000004003") },
+  { name: "roster-preview", preparePage: chooseRoster },
+  { name: "roster-errors", preparePage: (tools) => openRosterView(tools, "errors") },
+  { name: "roster-students", preparePage: (tools) => openRosterView(tools, "students") },
+  {
+    name: "roster-batch",
+    preparePage: (tools) => chooseRoster(tools, "Name,Mother,Mobile\nSara Roy,Anna Roy,9000004003"),
+  },
   {
     name: "roster-imported",
-    async prepare({ page, t }) {
+    async preparePage({ page, t }) {
       await chooseRoster({ page, t });
       await pressButton(page, t("roster.import", { count: 4 }));
       await page.getByText(t("roster.imported")).waitFor();
@@ -46,7 +49,7 @@ const ADMIN_SCREENS = [
   {
     name: "people-teacher",
     getPath: ({ users }) => `/users/${users.teacher.id}`,
-    prepare: ({ page, t }) => pressButton(page, t("people.addToBatch")),
+    preparePage: ({ page, t }) => pressButton(page, t("people.addToBatch")),
   },
   { name: "people-edit", getPath: ({ users }) => `/users/${users.teacher.id}/edit` },
   { name: "people-link", getPath: ({ users }) => `/users/${users.parent.id}/family` },
@@ -67,7 +70,7 @@ export const SCREENS = [
     name: "profile-deletion",
     login: "formerStudent",
     getPath: () => "/profile",
-    prepare: ({ page, t }) => page.getByText(t("profile.withdrawRequest")).scrollIntoViewIfNeeded(),
+    preparePage: ({ page, t }) => page.getByText(t("profile.withdrawRequest")).scrollIntoViewIfNeeded(),
   },
   { name: "profile-edit", login: "student", getPath: () => "/profile/edit" },
   { name: "profile-password", login: "teacher", getPath: () => "/profile/password" },

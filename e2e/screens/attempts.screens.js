@@ -44,7 +44,7 @@ function createAttemptScreen(name, prepareAttempt, buttonKeys = []) {
     name,
     login: "student",
     getPath: getOpenTestPath,
-    async prepare(tools) {
+    async preparePage(tools) {
       await prepareAttempt(tools);
       for (const buttonKey of buttonKeys) {
         await pressButton(tools.page, tools.t(buttonKey));
@@ -59,7 +59,7 @@ export const SCREENS = [
     name: "list-past",
     login: "student",
     getPath: () => "/student/tests",
-    prepare: ({ page, t }) => pressButton(page, t("tests.periods.closed"), { role: "radio" }),
+    preparePage: ({ page, t }) => pressButton(page, t("tests.periods.closed"), { role: "radio" }),
   },
   { name: "overview", login: "student", getPath: getOpenTestPath },
   { name: "overview-upcoming", login: "student", getPath: ({ tests }) => `/tests/${tests.upcoming.id}` },
@@ -86,7 +86,7 @@ export const SCREENS = [
     name: "extra-time",
     login: "teacher",
     getPath: getOpenTestPath,
-    prepare: ({ page, preview }) => pressButton(page, preview.school.users.student.name),
+    preparePage: ({ page, preview }) => pressButton(page, preview.school.users.student.name),
   },
   createAttemptScreen("late-answers", answerAfterSubmission),
 ];

@@ -8,13 +8,13 @@ async function requestCode({ page, t }, phone) {
 
 export const SCREENS = [
   { name: "phone", getPath: () => "/" },
-  { name: "not-enrolled", getPath: () => "/", prepare: (tools) => requestCode(tools, "9876543210") },
-  { name: "email", getPath: () => "/", prepare: ({ page, t }) => pressButton(page, t("auth.useEmail")) },
-  { name: "code", getPath: () => "/", prepare: (tools) => requestCode(tools, LOGINS.student.phone) },
+  { name: "not-enrolled", getPath: () => "/", preparePage: (tools) => requestCode(tools, "9876543210") },
+  { name: "email", getPath: () => "/", preparePage: ({ page, t }) => pressButton(page, t("auth.useEmail")) },
+  { name: "code", getPath: () => "/", preparePage: (tools) => requestCode(tools, LOGINS.student.phone) },
   {
     name: "accounts",
     getPath: () => "/",
-    async prepare({ page, t, preview }) {
+    async preparePage({ page, t, preview }) {
       await requestCode({ page, t }, LOGINS.parent.phone);
       const codeInput = page.getByLabel(t("auth.code"));
       await codeInput.waitFor();

@@ -20,12 +20,12 @@ async function addUnfinishedQuestion({ page, t }) {
   await pressButton(page, t("common.back"));
 }
 
-function defineEditorScreen(name, { testKey = "draft", screenPath = "", prepare } = {}) {
+function defineEditorScreen(name, { testKey = "draft", screenPath = "", preparePage } = {}) {
   return {
     name,
     login: "teacher",
     getPath: (school) => `/tests/${school.tests[testKey].id}/edit${screenPath}`,
-    prepare,
+    preparePage,
   };
 }
 
@@ -35,7 +35,7 @@ export const SCREENS = [
     name: "list-unsaved",
     login: "teacher",
     getPath: () => "/teacher/tests",
-    async prepare({ page, t }) {
+    async preparePage({ page, t }) {
       await pressButton(page, t("testEditor.newTest"));
       await page.getByLabel(t("testEditor.fields.title"), { exact: true }).fill("Magnetism");
       await pressButton(page, t("common.back"));
@@ -45,17 +45,17 @@ export const SCREENS = [
   defineEditorScreen("details", { screenPath: "/details" }),
   defineEditorScreen("editor"),
   defineEditorScreen("editor-unfinished", {
-    async prepare({ page, t }) {
+    async preparePage({ page, t }) {
       await addUnfinishedQuestion({ page, t });
       await pressButton(page, t("testEditor.publish"));
     },
   }),
   { name: "editor-closed", login: "teacher", getPath: (school) => `/tests/${school.tests.closed.at(-1).id}/edit` },
   defineEditorScreen("move", {
-    prepare: ({ page, t }) => pressButton(page, t("testEditor.questionActions", { number: 2 })),
+    preparePage: ({ page, t }) => pressButton(page, t("testEditor.questionActions", { number: 2 })),
   }),
   defineEditorScreen("copy", {
-    async prepare({ page, t }) {
+    async preparePage({ page, t }) {
       await pressButton(page, t("testEditor.testActions"));
       await pressButton(page, t("testEditor.copyToBatch"));
     },
@@ -64,22 +64,22 @@ export const SCREENS = [
   defineEditorScreen("question-photo", { testKey: "open", screenPath: "/question?questionIndex=0" }),
   defineEditorScreen("question-errors", {
     screenPath: "/question?questionIndex=5",
-    prepare: ({ page, t }) => pressButton(page, t("testEditor.addNextQuestion")),
+    preparePage: ({ page, t }) => pressButton(page, t("testEditor.addNextQuestion")),
   }),
   defineEditorScreen("question-marks", {
     screenPath: "/question?questionIndex=5",
-    prepare: ({ page, t }) => page.getByText(t("testEditor.topicHint")).scrollIntoViewIfNeeded(),
+    preparePage: ({ page, t }) => page.getByText(t("testEditor.topicHint")).scrollIntoViewIfNeeded(),
   }),
   defineEditorScreen("preview", { testKey: "open", screenPath: "/preview" }),
   defineEditorScreen("preview-answer", {
     screenPath: "/preview?questionIndex=4",
-    prepare: ({ page, t }) => pressButton(page, t("testEditor.showAnswers")),
+    preparePage: ({ page, t }) => pressButton(page, t("testEditor.showAnswers")),
   }),
   defineEditorScreen("import", { screenPath: "/import" }),
-  defineEditorScreen("import-errors", { screenPath: "/import", prepare: checkPastedQuestions }),
+  defineEditorScreen("import-errors", { screenPath: "/import", preparePage: checkPastedQuestions }),
   defineEditorScreen("import-ready", {
     screenPath: "/import",
-    async prepare({ page, t }) {
+    async preparePage({ page, t }) {
       await checkPastedQuestions({ page, t });
       await page.getByRole("radio").first().click();
     },

@@ -31,7 +31,7 @@ export const SCREENS = [
     name: "material-pdf",
     login: "student",
     getPath: ({ materials }) => `/materials/${materials.lenses.id}`,
-    prepare: ({ page }) => page.frameLocator("iframe").getByText("Lens formula").waitFor(),
+    preparePage: ({ page }) => page.frameLocator("iframe").getByText("Lens formula").waitFor(),
   },
   { name: "material-note", login: "teacher", getPath: ({ materials }) => `/materials/${materials.circuits.id}` },
   { name: "material-edit", login: "teacher", getPath: ({ materials }) => `/materials/${materials.lenses.id}/edit` },
@@ -49,7 +49,7 @@ export const SCREENS = [
     name: "assignment-submit",
     login: "student",
     getPath: ({ assignments }) => `/assignments/${assignments.pending.id}/submit`,
-    async prepare(tools) {
+    async preparePage(tools) {
       await attachSeededPhoto(tools);
       await attachSeededPhoto(tools);
     },
@@ -76,22 +76,22 @@ export const SCREENS = [
     name: "doubts-waiting",
     login: "student",
     getPath: () => "/doubts/new",
-    prepare: (tools) => postDoubt(tools, (route) => route.abort()),
+    preparePage: (tools) => postDoubt(tools, (route) => route.abort()),
   },
   {
     name: "doubts-rejected",
     login: "student",
     getPath: () => "/doubts/new",
-    prepare: (tools) =>
+    preparePage: (tools) =>
       postDoubt(tools, (route) => route.fulfill({ status: 415, json: { code: "UNSUPPORTED_FILE_TYPE" } })),
   },
   { name: "doubts-teacher", login: "teacher", getPath: () => "/teacher/doubts" },
-  { name: "doubt-new", login: "student", getPath: () => "/doubts/new", prepare: fillDoubt },
+  { name: "doubt-new", login: "student", getPath: () => "/doubts/new", preparePage: fillDoubt },
   {
     name: "doubt-new-invalid",
     login: "student",
     getPath: () => "/doubts/new",
-    prepare: ({ page, t }) => pressButton(page, t("doubts.post")),
+    preparePage: ({ page, t }) => pressButton(page, t("doubts.post")),
   },
   { name: "doubt-answered", login: "student", getPath: ({ doubts }) => `/doubts/${doubts.answered.id}` },
   { name: "doubt-answer", login: "teacher", getPath: ({ doubts }) => `/doubts/${doubts.open.id}` },
@@ -99,6 +99,6 @@ export const SCREENS = [
     name: "doubt-zoom",
     login: "teacher",
     getPath: ({ doubts }) => `/doubts/${doubts.open.id}`,
-    prepare: ({ page, t }) => pressButton(page, t("doubts.photo")),
+    preparePage: ({ page, t }) => pressButton(page, t("doubts.photo")),
   },
 ];

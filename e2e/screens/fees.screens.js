@@ -26,8 +26,18 @@ export const SCREENS = [
     name: "sheet",
     login: "student",
     getPath: () => "/fee-dues",
-    prepare: ({ page, t }) => pressButton(page, t("fees.pay")),
+    preparePage: ({ page, t }) => pressButton(page, t("fees.pay")),
   },
-  { name: "failed", login: "student", getPath: () => "/fee-dues", prepare: (tools) => finishCheckout(tools, "Fail") },
-  { name: "receipt", login: "student", getPath: () => "/fee-dues", prepare: (tools) => finishCheckout(tools, "Pay") },
+  {
+    name: "failed",
+    login: "student",
+    getPath: () => "/fee-dues",
+    preparePage: (tools) => finishCheckout(tools, "Fail"),
+  },
+  {
+    name: "receipt",
+    login: "student",
+    getPath: () => "/fee-dues",
+    preparePage: (tools) => finishCheckout(tools, "Pay"),
+  },
 ];

@@ -38,23 +38,23 @@ export const SCREENS = [
     name: "schedule-past",
     login: "teacher",
     getPath: () => "/teacher/schedule",
-    prepare: ({ page, t }) => pressButton(page, t("schedule.past.label"), { role: "radio" }),
+    preparePage: ({ page, t }) => pressButton(page, t("schedule.past.label"), { role: "radio" }),
   },
   {
     name: "schedule-new",
     login: "teacher",
     getPath: () => "/sessions/new",
-    async prepare({ page, t }) {
+    async preparePage({ page, t }) {
       await page.getByRole("switch").click();
       await page.getByText(t("schedule.lastDate")).scrollIntoViewIfNeeded();
     },
   },
-  { name: "schedule-details", login: "teacher", getPath: () => "/teacher/schedule", prepare: openSeriesSession },
+  { name: "schedule-details", login: "teacher", getPath: () => "/teacher/schedule", preparePage: openSeriesSession },
   {
     name: "schedule-edit",
     login: "teacher",
     getPath: () => "/teacher/schedule",
-    async prepare({ page, t }) {
+    async preparePage({ page, t }) {
       await openSeriesSession({ page });
       await pressButton(page, t("schedule.edit"));
     },
@@ -63,12 +63,12 @@ export const SCREENS = [
   { name: "live-student-idle", login: "student", hasVideo: true, getPath: getLivePath },
   { name: "live-teacher-start", login: "teacher", getPath: getStartingSoonPath },
   { name: "live-teacher-empty", login: "teacher", getPath: getLivePath },
-  { name: "live-teacher-queue", login: "teacher", getPath: getLivePath, prepare: raiseClassmateHands },
+  { name: "live-teacher-queue", login: "teacher", getPath: getLivePath, preparePage: raiseClassmateHands },
   {
     name: "live-teacher-speaker",
     login: "teacher",
     getPath: getLivePath,
-    async prepare({ preview }) {
+    async preparePage({ preview }) {
       const [{ student, hand }] = await raiseClassmateHands({ preview });
       await sendEvent(preview, preview.school.users.teacher, "hand:unmute", hand);
       await sendEvent(preview, student, "hand:accept", hand);
@@ -78,17 +78,17 @@ export const SCREENS = [
     name: "live-student-raised",
     login: "student",
     getPath: getLivePath,
-    async prepare({ page, t }) {
+    async preparePage({ page, t }) {
       await page.getByLabel(t("hand.question")).fill("Why does a pencil look bent in water?");
       await pressButton(page, t("hand.raise"));
     },
   },
-  { name: "live-student-invited", login: "student", getPath: getLivePath, prepare: inviteStudent },
+  { name: "live-student-invited", login: "student", getPath: getLivePath, preparePage: inviteStudent },
   {
     name: "live-student-accepted",
     login: "student",
     getPath: getLivePath,
-    async prepare({ page, t, preview }) {
+    async preparePage({ page, t, preview }) {
       await inviteStudent({ preview });
       await pressButton(page, t("hand.speak"));
     },

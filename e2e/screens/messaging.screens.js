@@ -10,14 +10,14 @@ export const SCREENS = [
     name: "choose-teacher",
     login: "parent",
     getPath: () => "/parent/chat",
-    prepare: ({ page, t }) => pressButton(page, t("chat.messageTeacher")),
+    preparePage: ({ page, t }) => pressButton(page, t("chat.messageTeacher")),
   },
   { name: "thread", login: "parent", getPath: getThreadPath },
   {
     name: "thread-offline",
     login: "teacher",
     getPath: getThreadPath,
-    async prepare({ page, t }) {
+    async preparePage({ page, t }) {
       await page.getByLabel(t("chat.messageLabel")).fill("Please ask him to bring this notebook.");
       await page.evaluate(() => window.dispatchEvent(new Event("offline")));
       await pressButton(page, t("chat.send"));
@@ -32,7 +32,7 @@ export const SCREENS = [
     name: "permission-denied",
     login: "parent",
     getPath: () => "/profile",
-    async prepare({ page, t }) {
+    async preparePage({ page, t }) {
       await page.evaluate(() => sessionStorage.setItem("notificationPermission", "denied"));
       await page.reload();
       await page

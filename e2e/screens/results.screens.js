@@ -49,57 +49,73 @@ export const SCREENS = [
     name: "result-regraded",
     login: "parent",
     getPath: (school) => `/attempts/${school.attempts.at(-2).id}/result`,
-    prepare: ({ page, t }) => scrollToText(page, t("result.tieRule")),
+    preparePage: ({ page, t }) => scrollToText(page, t("result.tieRule")),
   },
-  { name: "result-before-close", ...PERFORMANCE, login: "classmate", prepare: submitOpenTest },
-  { name: "review", ...REVIEW, prepare: ({ page, t }) => selectChip(page, t("outcomes.wrong")) },
+  { name: "result-before-close", ...PERFORMANCE, login: "classmate", preparePage: submitOpenTest },
+  { name: "review", ...REVIEW, preparePage: ({ page, t }) => selectChip(page, t("outcomes.wrong")) },
   { name: "performance", ...PERFORMANCE },
   { name: "performance-empty", ...PERFORMANCE, login: "newStudent" },
   { name: "performance-parent", login: "parent", getPath: () => "/parent/performance" },
   {
     name: "performance-rank",
     ...PERFORMANCE,
-    async prepare({ page, t }) {
+    async preparePage({ page, t }) {
       await selectChip(page, t("performance.rank"));
       await pressButton(page, t("chart.showTable"));
       await scrollToText(page, t("performance.revise"));
     },
   },
-  { name: "performance-topics", ...PERFORMANCE, prepare: ({ page, t }) => scrollToText(page, t("chart.showTable")) },
-  { name: "performance-list", ...PERFORMANCE, prepare: ({ page, t }) => scrollToText(page, t("performance.results")) },
-  { name: "performance-filter", ...PERFORMANCE, prepare: ({ page, t }) => pressButton(page, t("performance.filter")) },
+  {
+    name: "performance-topics",
+    ...PERFORMANCE,
+    preparePage: ({ page, t }) => scrollToText(page, t("chart.showTable")),
+  },
+  {
+    name: "performance-list",
+    ...PERFORMANCE,
+    preparePage: ({ page, t }) => scrollToText(page, t("performance.results")),
+  },
+  {
+    name: "performance-filter",
+    ...PERFORMANCE,
+    preparePage: ({ page, t }) => pressButton(page, t("performance.filter")),
+  },
   {
     name: "performance-filtered",
     ...PERFORMANCE,
-    async prepare({ page, t }) {
+    async preparePage({ page, t }) {
       await pressButton(page, t("performance.filter"));
       await selectChip(page, "Physics");
       await selectChip(page, t("periods.month"));
       await pressButton(page, t("common.done"));
     },
   },
-  { name: "missed-questions", ...PERFORMANCE, prepare: ({ page, t }) => pressButton(page, t("performance.revise")) },
+  {
+    name: "missed-questions",
+    ...PERFORMANCE,
+    preparePage: ({ page, t }) => pressButton(page, t("performance.revise")),
+  },
   { name: "teacher-analysis", ...ANALYSIS },
-  { name: "teacher-histogram", ...ANALYSIS, prepare: ({ page, t }) => scrollToText(page, t("analysis.histogram")) },
+  { name: "teacher-histogram", ...ANALYSIS, preparePage: ({ page, t }) => scrollToText(page, t("analysis.histogram")) },
   {
     name: "teacher-flag",
     ...ANALYSIS,
-    prepare: ({ page, t }) => page.getByText(t("review.question", { number: 7 })).click(),
+    preparePage: ({ page, t }) => page.getByText(t("review.question", { number: 7 })).click(),
   },
-  { name: "teacher-ranks", ...ANALYSIS, prepare: ({ page, t }) => selectChip(page, t("analysis.ranks")) },
-  { name: "teacher-questions", ...ANALYSIS, prepare: ({ page, t }) => selectChip(page, t("analysis.questions")) },
+  { name: "teacher-ranks", ...ANALYSIS, preparePage: ({ page, t }) => selectChip(page, t("analysis.ranks")) },
+  { name: "teacher-questions", ...ANALYSIS, preparePage: ({ page, t }) => selectChip(page, t("analysis.questions")) },
   {
     name: "teacher-regrade",
     login: "teacher",
     getPath: (school) =>
       `/tests/${getLatestTest(school).id}/regrade?questionId=${getLatestTest(school).questions[6].id}`,
-    prepare: previewRegrade,
+    preparePage: previewRegrade,
   },
   { name: "teacher-batch", ...BATCH },
   {
     name: "teacher-attention",
     ...BATCH,
-    prepare: ({ page, t }) => scrollToText(page, t("batchPerformance.attention")),
+    preparePage: ({ page, t }) => scrollToText(page, t("batchPerformance.attention")),
   },
-  { name: "performance-zero-score", ...PERFORMANCE, prepare: submitBlankTest },
+  { name: "performance-zero-score", ...PERFORMANCE, preparePage: submitBlankTest },
 ];

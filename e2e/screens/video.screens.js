@@ -29,32 +29,32 @@ async function publishFromPhone({ page, preview }) {
 }
 
 export const SCREENS = [
-  { name: "student", login: "student", getPath: getLivePath, prepare: waitForPicture },
+  { name: "student", login: "student", getPath: getLivePath, preparePage: waitForPicture },
   {
     name: "full-screen",
     login: "student",
     getPath: getLivePath,
-    prepare: (tools) => pressAfterPicture(tools, "video.fullScreen"),
+    preparePage: (tools) => pressAfterPicture(tools, "video.fullScreen"),
   },
-  { name: "teacher-preview", login: "teacher", getPath: getScheduledPath, prepare: waitForPicture },
+  { name: "teacher-preview", login: "teacher", getPath: getScheduledPath, preparePage: waitForPicture },
   {
     name: "laptop-sheet",
     login: "teacher",
     getPath: getScheduledPath,
-    prepare: (tools) => pressAfterPicture(tools, "video.useLaptop"),
+    preparePage: (tools) => pressAfterPicture(tools, "video.useLaptop"),
   },
   {
     name: "teacher-other-device",
     login: "teacher",
     getPath: getLivePath,
-    prepare: ({ page, t }) => page.getByText(t("video.otherDeviceSending")).waitFor(),
+    preparePage: ({ page, t }) => page.getByText(t("video.otherDeviceSending")).waitFor(),
   },
-  { name: "student-portrait", login: "student", getPath: getLivePath, prepare: publishFromPhone },
+  { name: "student-portrait", login: "student", getPath: getLivePath, preparePage: publishFromPhone },
   {
     name: "teacher-live",
     login: "teacher",
     getPath: getLivePath,
-    async prepare({ page, t }) {
+    async preparePage({ page, t }) {
       await pressButton(page, t("video.useThisPhone"));
       await pressAfterPicture({ page, t }, "video.turnMicrophoneOff");
       await page.getByText(t("video.broadcastStatus.live")).waitFor();
@@ -64,8 +64,8 @@ export const SCREENS = [
     name: "student-reconnecting",
     login: "student",
     getPath: getLivePath,
-    prepare: ({ page, t }) => page.getByText(t("video.teacherReconnecting")).waitFor(),
+    preparePage: ({ page, t }) => page.getByText(t("video.teacherReconnecting")).waitFor(),
   },
-  { name: "recording", login: "teacher", getPath: getRecordingPath, prepare: waitForPicture },
+  { name: "recording", login: "teacher", getPath: getRecordingPath, preparePage: waitForPicture },
   { name: "recording-none", login: "student", getPath: (school) => `${getScheduledPath(school)}/recording` },
 ].map((screen) => ({ ...screen, hasVideo: true }));

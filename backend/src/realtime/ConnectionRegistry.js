@@ -41,7 +41,7 @@ export class ConnectionRegistry {
   }
 
   /** Closes each of the user's connections for which `isRevoked(tokenHash)` is true. */
-  closeRevoked(userId, isRevoked) {
+  closeRevokedConnections(userId, isRevoked) {
     for (const connection of this.getUserConnections(userId)) {
       if (isRevoked(connection.user.tokenHash)) {
         connection.close(TOKEN_REVOKED_CLOSE_CODE, "token revoked");

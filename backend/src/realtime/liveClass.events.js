@@ -5,7 +5,7 @@ import {
   answerHand,
   dismissAllHands,
   dismissHand,
-  editHand,
+  updateHand,
   lowerHand,
   pauseHands,
   raiseHand,
@@ -39,7 +39,7 @@ export const LIVE_CLASS_EVENTS = {
   "session:leave": definePresenceEvent(leaveSession),
 
   "hand:raise": defineHandEvent("student", sessionSchema.extend(questionField), raiseHand),
-  "hand:edit": defineHandEvent("student", handSchema.extend(questionField), editHand),
+  "hand:edit": defineHandEvent("student", handSchema.extend(questionField), updateHand),
   "hand:lower": defineHandEvent("student", handSchema, lowerHand),
   "hand:accept": defineHandEvent("student", handSchema, acceptInvitation),
   "hand:decline": defineHandEvent("student", handSchema, declineInvitation),

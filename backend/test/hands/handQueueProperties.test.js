@@ -32,7 +32,7 @@ const COMMANDS = {
   raiseHand,
   retryRaises: (_run, { client, raises }) =>
     Promise.all(raises.map(({ requestId }) => client.raiseHand(null, requestId))),
-  editHand: (_run, student) => sendHandEvent(student.client, "hand:edit", student),
+  updateHand: (_run, student) => sendHandEvent(student.client, "hand:edit", student),
   declineInvitation: (_run, student) => sendHandEvent(student.client, "hand:decline", student),
   lowerHand: async (run, student) => removeHand(run, await sendHandEvent(student.client, "hand:lower", student)),
   unmuteHand: (run, student) => sendHandEvent(run.teachers[0].client, "hand:unmute", student),

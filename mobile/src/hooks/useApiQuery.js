@@ -42,7 +42,7 @@ export function usePagedQuery(path, params = {}, { isPersisted = true, ...option
 }
 
 /** Numbers compare by value, so "Class 8" comes before "Class 10". */
-function sortNaturally(items, field) {
+function sortItemsNaturally(items, field) {
   const getSortKey = (item) => item[field].toLowerCase().replace(/\d+/g, (digits) => digits.padStart(10, "0"));
   return [...items].sort((first, second) => (getSortKey(first) < getSortKey(second) ? -1 : 1));
 }
@@ -58,6 +58,6 @@ export function useCompleteList(path, sortField) {
     }
   }, [hasNextPage, isFetching, isError, fetchNextPage]);
 
-  const items = useMemo(() => sortNaturally(query.items, sortField), [query.items, sortField]);
+  const items = useMemo(() => sortItemsNaturally(query.items, sortField), [query.items, sortField]);
   return { ...query, items };
 }

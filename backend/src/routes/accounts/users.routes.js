@@ -13,7 +13,7 @@ import {
 } from "../../schemas.js";
 import {
   createUser,
-  editUser,
+  updateUser,
   getUser,
   linkParent,
   listUsers,
@@ -51,7 +51,7 @@ export function registerUserRoutes(router, context) {
   });
 
   router.patch("/users/:userId", requireRole("admin"), async (request, response) => {
-    response.json(await editUser(context, request.params.userId, userChangesSchema.parse(request.body)));
+    response.json(await updateUser(context, request.params.userId, userChangesSchema.parse(request.body)));
   });
 
   router.post("/parent-links", requireRole("admin"), (request, response) => {

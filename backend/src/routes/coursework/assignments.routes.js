@@ -17,7 +17,7 @@ import {
   createAssignment,
   getAssignment,
   listAssignments,
-  removeAssignment,
+  deleteAssignment,
 } from "../../services/coursework/assignments.service.js";
 import {
   getSubmission,
@@ -64,7 +64,7 @@ export function registerAssignmentRoutes(router, context) {
   });
 
   router.delete("/assignments/:assignmentId", requireRole("teacher"), (request, response) => {
-    removeAssignment(context, request.user, request.params.assignmentId);
+    deleteAssignment(context, request.user, request.params.assignmentId);
     response.status(204).end();
   });
 

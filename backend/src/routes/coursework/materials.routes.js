@@ -15,8 +15,8 @@ import {
   getMaterial,
   getMaterialCatalog,
   listMaterials,
-  removeMaterial,
-  replaceMaterial,
+  deleteMaterial,
+  updateMaterial,
 } from "../../services/coursework/materials.service.js";
 
 const labelsSchema = z.object({ subject: subjectSchema, title: titleSchema });
@@ -48,11 +48,11 @@ export function registerMaterialRoutes(router, context) {
 
   router.put("/materials/:materialId", requireRole("teacher"), (request, response) => {
     const input = materialSchema.parse(request.body);
-    response.json(replaceMaterial(context, request.user, request.params.materialId, input));
+    response.json(updateMaterial(context, request.user, request.params.materialId, input));
   });
 
   router.delete("/materials/:materialId", requireRole("teacher"), (request, response) => {
-    removeMaterial(context, request.user, request.params.materialId);
+    deleteMaterial(context, request.user, request.params.materialId);
     response.status(204).end();
   });
 }

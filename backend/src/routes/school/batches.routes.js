@@ -6,10 +6,10 @@ import { idSchema, nameSchema, studentPageQuerySchema } from "../../schemas.js";
 import {
   addBatchMembers,
   createBatch,
-  editBatch,
+  updateBatch,
   getBatch,
   listBatches,
-  removeBatch,
+  deleteBatch,
   removeBatchMember,
 } from "../../services/school/batches.service.js";
 
@@ -44,11 +44,11 @@ export function registerBatchRoutes(router, context) {
   });
 
   router.patch("/batches/:batchId", requireRole("admin"), (request, response) => {
-    response.json(editBatch(context, request.params.batchId, batchChangesSchema.parse(request.body)));
+    response.json(updateBatch(context, request.params.batchId, batchChangesSchema.parse(request.body)));
   });
 
   router.delete("/batches/:batchId", requireRole("admin"), (request, response) => {
-    removeBatch(context, request.params.batchId);
+    deleteBatch(context, request.params.batchId);
     response.status(204).end();
   });
 

@@ -5,10 +5,10 @@ import { runRequestOnce } from "../../middleware/idempotency.js";
 import { studentPageQuerySchema, subjectSchema, titleSchema } from "../../schemas.js";
 import {
   createCourse,
-  editCourse,
+  updateCourse,
   getCourse,
   listCourses,
-  removeCourse,
+  deleteCourse,
 } from "../../services/school/batches.service.js";
 
 const newCourseSchema = z.object({
@@ -36,11 +36,11 @@ export function registerCourseRoutes(router, context) {
   });
 
   router.patch("/courses/:courseId", requireRole("admin"), (request, response) => {
-    response.json(editCourse(context, request.params.courseId, courseChangesSchema.parse(request.body)));
+    response.json(updateCourse(context, request.params.courseId, courseChangesSchema.parse(request.body)));
   });
 
   router.delete("/courses/:courseId", requireRole("admin"), (request, response) => {
-    removeCourse(context, request.params.courseId);
+    deleteCourse(context, request.params.courseId);
     response.status(204).end();
   });
 }

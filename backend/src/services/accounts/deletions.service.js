@@ -6,7 +6,7 @@ import {
   truncateWriteAheadLog,
 } from "../../db/queries/accounts/deletions.queries.js";
 import { deleteUploads, selectUnreferencedFileNames } from "../../db/queries/uploads.queries.js";
-import { updateUser } from "../../db/queries/accounts/users.queries.js";
+import { updateUserRow } from "../../db/queries/accounts/users.queries.js";
 import { ApiError } from "../../errors.js";
 import { buildPage } from "../../pagination.js";
 import { deleteUploadedFiles } from "../../storage/uploadedFiles.js";
@@ -17,7 +17,7 @@ import { assertAdminRemains, getUserRow, serializeUser } from "./users.service.j
 /** A repeated request keeps the first one's deadline. */
 export function requestDeletion(context, user) {
   const account = getUserRow(context, user.id);
-  updateUser(context.database, {
+  updateUserRow(context.database, {
     ...account,
     deletionRequestedAt: account.deletionRequestedAt ?? context.clock.getTime(),
   });
@@ -25,7 +25,7 @@ export function requestDeletion(context, user) {
 }
 
 export function withdrawDeletionRequest(context, user) {
-  updateUser(context.database, { ...getUserRow(context, user.id), deletionRequestedAt: null });
+  updateUserRow(context.database, { ...getUserRow(context, user.id), deletionRequestedAt: null });
   return getProfile(context, user.id);
 }
 

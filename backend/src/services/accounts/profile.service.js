@@ -1,4 +1,9 @@
-import { findUser, selectChildren, updatePasswordHash, updateUser } from "../../db/queries/accounts/users.queries.js";
+import {
+  findUser,
+  selectChildren,
+  updatePasswordHash,
+  updateUserRow,
+} from "../../db/queries/accounts/users.queries.js";
 import { ApiError, createFieldError } from "../../errors.js";
 import { hashPassword } from "../../passwords.js";
 import { createFileUrl } from "../../storage/signedUrls.js";
@@ -34,7 +39,7 @@ export function updateProfile(context, user, { photoUrl, ...changes }) {
   if (photoUrl !== undefined) {
     account.photoFileName = resolveFileUrl(context, user, photoUrl, { fieldName: "photoUrl", kinds: ["image"] });
   }
-  updateUser(context.database, account);
+  updateUserRow(context.database, account);
   return getProfile(context, user.id);
 }
 

@@ -43,12 +43,16 @@ export function renewToken({ database, clock }, user) {
 /** Revokes the caller's token and closes the sockets opened with it. */
 export function revokeToken({ database, connections }, user) {
   deleteAuthToken(database, user.tokenHash);
-  database.runAfterCommit(() => connections.closeRevoked(user.id, (tokenHash) => tokenHash === user.tokenHash));
+  database.runAfterCommit(() =>
+    connections.closeRevokedConnections(user.id, (tokenHash) => tokenHash === user.tokenHash),
+  );
 }
 
 export function revokeUserTokens({ database, connections }, userId, { exceptTokenHash = null } = {}) {
   deleteUserAuthTokens(database, userId, exceptTokenHash);
-  database.runAfterCommit(() => connections.closeRevoked(userId, (tokenHash) => tokenHash !== exceptTokenHash));
+  database.runAfterCommit(() =>
+    connections.closeRevokedConnections(userId, (tokenHash) => tokenHash !== exceptTokenHash),
+  );
 }
 
 export function deleteExpiredCredentials({ database, clock }) {

@@ -16,7 +16,7 @@ import {
   selectChildren,
   selectParents,
   selectUserPage,
-  updateUser,
+  updateUserRow,
 } from "../../db/queries/accounts/users.queries.js";
 import { ApiError, createFieldError, createNotFoundError } from "../../errors.js";
 import { buildPage } from "../../pagination.js";
@@ -116,7 +116,7 @@ export async function createUser(context, input, writeIdentity = {}) {
 }
 
 /** Changes the fields that `changes` holds and keeps the others. */
-export async function editUser(context, userId, { password, isActive, ...changes }) {
+export async function updateUser(context, userId, { password, isActive, ...changes }) {
   const { database, clock } = context;
   const passwordHash = password ? await hashPassword(password) : null;
   return database.runInTransaction(() => {
@@ -126,7 +126,7 @@ export async function editUser(context, userId, { password, isActive, ...changes
       user.deactivatedAt = isActive ? null : (storedUser.deactivatedAt ?? clock.getTime());
     }
     assertIdentifiersAreUnique(context, user);
-    updateUser(database, user);
+    updateUserRow(database, user);
     assertStaffCanSignIn(context, user.phone);
     if (user.role === "admin") {
       assertAdminRemains(context);

@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import { fromHundredths, toHundredths } from "@frontbench/shared/scoring.js";
 import { toTimestamp } from "@frontbench/shared/time.js";
 import {
-  deleteAssignment,
+  deleteAssignmentRow,
   insertAssignment,
   selectAssignmentPage,
   selectPendingAssignmentCount,
@@ -68,14 +68,14 @@ export function createAssignment(context, user, { batchId, title, brief, dueAt, 
   return getAssignment(context, user, assignment.id);
 }
 
-export function removeAssignment(context, user, assignmentId) {
+export function deleteAssignment(context, user, assignmentId) {
   const { ungradedCount, gradedCount } = countSubmissions(context, getVisibleAssignment(context, user, assignmentId));
   const submissionCount = ungradedCount + gradedCount;
   if (submissionCount > 0) {
     const message = `an assignment must have 0 submissions to be deleted, got ${submissionCount}`;
     throw new ApiError(409, "ASSIGNMENT_HAS_SUBMISSIONS", message);
   }
-  deleteAssignment(context.database, assignmentId);
+  deleteAssignmentRow(context.database, assignmentId);
 }
 
 /** A parent passes `studentId`. */

@@ -3,14 +3,14 @@
 import { randomUUID } from "node:crypto";
 import { toTimestamp } from "@frontbench/shared/time.js";
 import {
-  deleteMaterial,
+  deleteMaterialRow,
   findMaterial,
   insertMaterial,
   selectBatchCourseIds,
   selectCourseStudentIds,
   selectMaterialPage,
   selectSubjectSummaries,
-  updateMaterial,
+  updateMaterialRow,
 } from "../../db/queries/coursework/materials.queries.js";
 import { createFieldError, createNotFoundError } from "../../errors.js";
 import { buildPage } from "../../pagination.js";
@@ -124,7 +124,7 @@ export function createMaterial(context, user, { courseId, subject, title, ...con
 }
 
 /** New content makes the material new again and notifies the students; a new title or subject does neither. */
-export function replaceMaterial(context, user, materialId, { subject, title, ...content }) {
+export function updateMaterial(context, user, materialId, { subject, title, ...content }) {
   const currentMaterial = getVisibleMaterial(context, user, materialId);
   if (subject !== currentMaterial.subject) {
     assertCourseSubject(context, currentMaterial.courseId, subject);
@@ -142,11 +142,11 @@ export function replaceMaterial(context, user, materialId, { subject, title, ...
       material.updatedAt = context.clock.getTime();
       notifyCourseStudents(context, material);
     }
-    updateMaterial(context.database, material);
+    updateMaterialRow(context.database, material);
   });
   return serializeMaterial(context, material);
 }
 
-export function removeMaterial(context, user, materialId) {
-  deleteMaterial(context.database, getVisibleMaterial(context, user, materialId).id);
+export function deleteMaterial(context, user, materialId) {
+  deleteMaterialRow(context.database, getVisibleMaterial(context, user, materialId).id);
 }

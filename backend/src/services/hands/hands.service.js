@@ -39,7 +39,7 @@ export function raiseHand(context, connection, { sessionId, questionText }) {
   return { handRaiseId };
 }
 
-export function editHand(context, { user }, { handRaiseId, questionText }) {
+export function updateHand(context, { user }, { handRaiseId, questionText }) {
   const { session, hand } = getRaisedHand(context, user, handRaiseId);
   updateHandQuestion(context.database, hand.id, questionText);
   publishHandChange(context, session, hand.studentId);

@@ -4,9 +4,9 @@ import { randomUUID } from "node:crypto";
 import { LIMITS } from "@frontbench/shared/limits.js";
 import { selectBatchStudentIds, selectBatchTeacherIds } from "../../db/queries/access.queries.js";
 import {
-  deleteBatch,
+  deleteBatchRow,
   deleteBatchMember,
-  deleteCourse,
+  deleteCourseRow,
   findBatch,
   findCourse,
   insertBatch,
@@ -15,8 +15,8 @@ import {
   insertCourse,
   selectBatchPage,
   selectCoursePage,
-  updateBatch,
-  updateCourse,
+  updateBatchRow,
+  updateCourseRow,
 } from "../../db/queries/school/batches.queries.js";
 import { selectActiveUserIds } from "../../db/queries/accounts/users.queries.js";
 import { ApiError, createNotFoundError } from "../../errors.js";
@@ -62,16 +62,16 @@ export function createCourse(context, { title, subjects }) {
   return course;
 }
 
-export function editCourse(context, courseId, changes) {
+export function updateCourse(context, courseId, changes) {
   const course = { ...getCourse(context, courseId), ...changes };
-  updateCourse(context.database, course);
+  updateCourseRow(context.database, course);
   return course;
 }
 
-export function removeCourse(context, courseId) {
+export function deleteCourse(context, courseId) {
   const { id } = getCourse(context, courseId);
   const conflictError = new ApiError(409, "COURSE_IN_USE", "a course with batches or materials cannot be deleted");
-  deleteUnlessReferenced(context, () => deleteCourse(context.database, id), conflictError);
+  deleteUnlessReferenced(context, () => deleteCourseRow(context.database, id), conflictError);
 }
 
 export function listCourses(context, user, { studentId, cursor, limit }) {
@@ -145,16 +145,20 @@ export function createBatch(context, { name, courseId, teacherIds, studentIds })
   return batch;
 }
 
-export function editBatch(context, batchId, changes) {
+export function updateBatch(context, batchId, changes) {
   const { name, courseId } = { ...getBatchRow(context, batchId), ...changes };
-  updateBatch(context.database, { id: batchId, name, courseId: getCourse(context, courseId).id });
+  updateBatchRow(context.database, { id: batchId, name, courseId: getCourse(context, courseId).id });
   return getBatch(context, batchId);
 }
 
-export function removeBatch(context, batchId) {
+export function deleteBatch(context, batchId) {
   const { id } = getBatchRow(context, batchId);
   const message = "a batch with sessions, tests, assignments or announcements cannot be deleted";
-  deleteUnlessReferenced(context, () => deleteBatch(context.database, id), new ApiError(409, "BATCH_IN_USE", message));
+  deleteUnlessReferenced(
+    context,
+    () => deleteBatchRow(context.database, id),
+    new ApiError(409, "BATCH_IN_USE", message),
+  );
 }
 
 export function listBatches(context, user, { studentId, cursor, limit }) {

@@ -10,7 +10,7 @@ import {
   selectParents,
   selectStudentsWithoutContact,
   selectUsersByPhone,
-  updateUser,
+  updateUserRow,
 } from "../../db/queries/accounts/users.queries.js";
 import { ApiError } from "../../errors.js";
 import { listFamilyPhones } from "../../importers/readRoster.js";
@@ -64,7 +64,7 @@ function findStoredStudent({ database }, row, { phoneAccounts, batch }) {
 function fillEmptyFields({ database }, storedAccount, values) {
   const fields = ["admissionNumber", "phone", "email"].filter((field) => !storedAccount[field] && values[field]);
   if (fields.length > 0) {
-    updateUser(database, { ...storedAccount, ...Object.fromEntries(fields.map((field) => [field, values[field]])) });
+    updateUserRow(database, { ...storedAccount, ...Object.fromEntries(fields.map((field) => [field, values[field]])) });
   }
   return fields.length > 0;
 }

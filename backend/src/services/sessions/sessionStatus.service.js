@@ -26,7 +26,7 @@ function changeStatus(context, session, status, changedAt) {
   broadcastSessionStatus(context, session, status);
 }
 
-function markEnded(context, session, endedAt) {
+function markSessionEnded(context, session, endedAt) {
   context.database.runInTransaction(() => {
     removeAllParticipants(context, session, endedAt);
     changeStatus(context, session, "ended", endedAt);
@@ -45,14 +45,14 @@ export function startSession(context, user, sessionId) {
 }
 
 export function endSession(context, user, sessionId) {
-  markEnded(context, getSessionWithStatus(context, user, sessionId, "live"), context.clock.getTime());
+  markSessionEnded(context, getSessionWithStatus(context, user, sessionId, "live"), context.clock.getTime());
   return getSession(context, user, sessionId);
 }
 
 export function endOverdueSessions(context) {
   for (const session of selectUnfinishedSessions(context.database, context.clock.getTime() - AUTO_END_DELAY_MS)) {
     const overdueAt = session.startAt + session.durationMin * MINUTE_MS + AUTO_END_DELAY_MS;
-    markEnded(context, session, Math.max(overdueAt, session.startedAt ?? 0));
+    markSessionEnded(context, session, Math.max(overdueAt, session.startedAt ?? 0));
   }
 }
 

@@ -2,7 +2,7 @@ import { MINUTE_MS, SECOND_MS } from "@frontbench/shared/time.js";
 import { selectStudentHands } from "../../db/queries/hands/hands.queries.js";
 import {
   findRecording,
-  markAssembled,
+  markRecordingAssembled,
   scheduleAssembly,
   selectSessionIdsToAssemble,
   updateRecordingUpload,
@@ -80,7 +80,7 @@ export function authorizeRecordingDownload(context, fileName, signatureQuery) {
 async function finishRecording(context, sessionId) {
   const { config, database, clock, logger } = context;
   try {
-    markAssembled(database, sessionId, await assembleRecording(context, sessionId));
+    markRecordingAssembled(database, sessionId, await assembleRecording(context, sessionId));
   } catch (error) {
     logger.error({ sessionId, err: error }, "recording was not assembled; its segments are kept for a retry");
     scheduleAssembly(database, sessionId, clock.getTime() + ASSEMBLY_RETRY_DELAY_MS);

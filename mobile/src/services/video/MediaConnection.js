@@ -37,17 +37,17 @@ export class MediaConnection {
     const peerConnection = new this.#account.adapters.RTCPeerConnection({ bundlePolicy: "max-bundle" });
     this.#peerConnection = peerConnection;
     this.#timer = setTimeout(() => this.#retryConnection(), CONNECT_TIMEOUT_MS);
-    const whileCurrent = (handleEvent) => (event) => this.#peerConnection === peerConnection && handleEvent(event);
+    const ignoreStaleEvents = (handleEvent) => (event) => this.#peerConnection === peerConnection && handleEvent(event);
 
     peerConnection.addEventListener(
       "connectionstatechange",
-      whileCurrent(() => this.#handleConnectionState(peerConnection.connectionState)),
+      ignoreStaleEvents(() => this.#handleConnectionState(peerConnection.connectionState)),
     );
     peerConnection.addEventListener(
       "track",
-      whileCurrent((event) => this.#handleTrack(event)),
+      ignoreStaleEvents((event) => this.#handleTrack(event)),
     );
-    this.#negotiateSession(peerConnection).catch(whileCurrent(() => this.#retryConnection()));
+    this.#negotiateSession(peerConnection).catch(ignoreStaleEvents(() => this.#retryConnection()));
   }
 
   stopConnection() {

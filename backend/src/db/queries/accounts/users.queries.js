@@ -63,7 +63,7 @@ export function updatePasswordHash(database, userId, passwordHash) {
   database.runStatement("UPDATE users SET password_hash = ? WHERE id = ?", passwordHash, userId);
 }
 
-export function updateUser(database, user) {
+export function updateUserRow(database, user) {
   database.runStatement(
     `UPDATE users SET name = :name, phone = :phone, email = :email, password_hash = :passwordHash,
        admission_number = :admissionNumber, photo_file_name = :photoFileName, language = :language,

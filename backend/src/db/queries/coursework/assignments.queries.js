@@ -21,7 +21,7 @@ export function insertAssignment(database, assignment) {
   );
 }
 
-export function deleteAssignment(database, assignmentId) {
+export function deleteAssignmentRow(database, assignmentId) {
   database.runStatement("DELETE FROM assignments WHERE id = ?", assignmentId);
 }
 

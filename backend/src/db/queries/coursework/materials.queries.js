@@ -9,7 +9,7 @@ export function insertMaterial(database, material) {
   );
 }
 
-export function updateMaterial(database, material) {
+export function updateMaterialRow(database, material) {
   database.runStatement(
     `UPDATE materials SET subject = :subject, title = :title, kind = :kind, file_name = :fileName,
        note_text = :noteText, updated_at = :updatedAt
@@ -18,7 +18,7 @@ export function updateMaterial(database, material) {
   );
 }
 
-export function deleteMaterial(database, materialId) {
+export function deleteMaterialRow(database, materialId) {
   database.runStatement("DELETE FROM materials WHERE id = ?", materialId);
 }
 

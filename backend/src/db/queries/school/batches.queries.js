@@ -17,11 +17,11 @@ export function insertCourse(database, { id, title, subjects }) {
   );
 }
 
-export function updateCourse(database, { id, title, subjects }) {
+export function updateCourseRow(database, { id, title, subjects }) {
   database.runStatement("UPDATE courses SET title = ?, subjects = ? WHERE id = ?", title, JSON.stringify(subjects), id);
 }
 
-export function deleteCourse(database, courseId) {
+export function deleteCourseRow(database, courseId) {
   database.runStatement("DELETE FROM courses WHERE id = ?", courseId);
 }
 
@@ -46,11 +46,11 @@ export function insertBatch(database, { id, name, courseId }) {
   database.runStatement("INSERT INTO batches (id, name, course_id) VALUES (?, ?, ?)", id, name, courseId);
 }
 
-export function updateBatch(database, { id, name, courseId }) {
+export function updateBatchRow(database, { id, name, courseId }) {
   database.runStatement("UPDATE batches SET name = ?, course_id = ? WHERE id = ?", name, courseId, id);
 }
 
-export function deleteBatch(database, batchId) {
+export function deleteBatchRow(database, batchId) {
   database.runStatement("DELETE FROM batch_teachers WHERE batch_id = ?", batchId);
   database.runStatement("DELETE FROM batch_students WHERE batch_id = ?", batchId);
   database.runStatement("DELETE FROM batches WHERE id = ?", batchId);

@@ -22,7 +22,7 @@ export function selectSessionIdsToAssemble(database, currentTime) {
   );
 }
 
-export function markAssembled(database, sessionId, timeline) {
+export function markRecordingAssembled(database, sessionId, timeline) {
   database.runStatement(
     "UPDATE recordings SET assemble_at = NULL, timeline = ? WHERE session_id = ?",
     timeline && JSON.stringify(timeline),
