@@ -5,6 +5,7 @@ import path from "node:path";
 import { test } from "node:test";
 import { gunzipSync } from "node:zlib";
 import SqliteConnection from "better-sqlite3";
+import { applyMigrations } from "../src/db/applyMigrations.js";
 import { openDatabase } from "../src/db/openDatabase.js";
 
 const FIXTURES_DIRECTORY = path.join(import.meta.dirname, "fixtures");
@@ -57,4 +58,41 @@ test("a database from a newer release is refused", (testContext) => {
   new SqliteConnection(filePath).exec("PRAGMA user_version = 999").close();
 
   assert.throws(() => openDatabase(filePath, console), /schema version 999 is newer/);
+});
+
+const PARENT_AND_CHILD_SQL = `
+  CREATE TABLE parents (id INTEGER PRIMARY KEY);
+  CREATE TABLE children (parent_id INTEGER REFERENCES parents (id) ON DELETE CASCADE);
+  INSERT INTO parents VALUES (1);
+  INSERT INTO children VALUES (1);`;
+
+test("a migration that rebuilds a table keeps the rows that refer to it", () => {
+  const connection = new SqliteConnection(":memory:");
+  const rebuildSql = `
+    CREATE TABLE new_parents (id INTEGER PRIMARY KEY, name TEXT);
+    INSERT INTO new_parents (id) SELECT id FROM parents;
+    DROP TABLE parents;
+    ALTER TABLE new_parents RENAME TO parents;`;
+
+  applyMigrations(connection, [
+    { version: 1, sql: PARENT_AND_CHILD_SQL },
+    { version: 2, sql: rebuildSql },
+  ]);
+
+  assert.deepEqual(connection.prepare("SELECT parent_id FROM children").pluck().all(), [1]);
+});
+
+test("a migration that breaks a foreign key is rolled back", () => {
+  const connection = new SqliteConnection(":memory:");
+  const migrations = [
+    { version: 1, sql: PARENT_AND_CHILD_SQL },
+    { version: 2, sql: "DELETE FROM parents" },
+  ];
+
+  assert.throws(() => applyMigrations(connection, migrations), /migration 2 leaves a row of children/);
+  assert.deepEqual(connection.prepare("SELECT id FROM parents").pluck().all(), [1]);
+});
+
+test("foreign keys are enforced after the migrations", () => {
+  assert.equal(openDatabase(":memory:", console).getValue("PRAGMA foreign_keys"), 1);
 });

@@ -1,6 +1,7 @@
 import fs from "node:fs/promises";
 import os from "node:os";
 import path from "node:path";
+import SqliteConnection from "better-sqlite3";
 import pino from "pino";
 import supertest from "supertest";
 import { createFakeClock } from "../../../dev/fakes/fakeClock.js";
@@ -9,12 +10,21 @@ import { createFakePushSender } from "../../../dev/fakes/fakePushSender.js";
 import { createFakeSmsGateway } from "../../../dev/fakes/fakeSmsGateway.js";
 import { readConfig } from "../../src/config/readConfig.js";
 import { createServer } from "../../src/createServer.js";
-import { getDatabasePath, openDatabase } from "../../src/db/openDatabase.js";
+import { getDatabasePath, initializeDatabase, openDatabase } from "../../src/db/openDatabase.js";
 import { createFakePaymentGateway } from "../fakes/fakePaymentGateway.js";
 import { connectTestSocket } from "./testSocket.js";
 
 // A Monday, 10:00 in India.
 const INITIAL_TIME = Date.parse("2027-01-11T04:30:00.000Z");
+
+// Copying a migrated database is much cheaper than running the migrations for each test.
+const EMPTY_DATABASE_IMAGE = openDatabase(":memory:").connection.serialize();
+
+function openTestDatabase(dataDirectory, usesFileDatabase, logger) {
+  return usesFileDatabase
+    ? openDatabase(getDatabasePath(dataDirectory), logger)
+    : initializeDatabase(new SqliteConnection(EMPTY_DATABASE_IMAGE), logger);
+}
 
 function createApiClient(url, token) {
   const headers = token ? { Authorization: `Bearer ${token}` } : {};
@@ -31,8 +41,7 @@ export async function startTestServer(testContext, { environment, usesFileDataba
   const logger = pino({ level: "error" });
   const dependencies = {
     config: readConfig({ SIGNING_SECRET: "s".repeat(32), DATA_DIRECTORY: dataDirectory, PORT: "0", ...environment }),
-    database:
-      overrides.database ?? openDatabase(usesFileDatabase ? getDatabasePath(dataDirectory) : ":memory:", logger),
+    database: overrides.database ?? openTestDatabase(dataDirectory, usesFileDatabase, logger),
     clock: createFakeClock(INITIAL_TIME),
     logger,
     smsGateway: createFakeSmsGateway(),
