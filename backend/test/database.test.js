@@ -54,3 +54,20 @@ test("a rollback discards its after-commit callbacks", async (testContext) => {
 
   assert.equal(callback.mock.callCount(), 0);
 });
+
+test("a boolean parameter is bound as 0 or 1", (testContext) => {
+  const database = openTestDatabase(testContext);
+
+  assert.deepEqual(database.getRow("SELECT ? AS positional, :isNamed AS named", true, { isNamed: false }), {
+    positional: 1,
+    named: 0,
+  });
+});
+
+test("a column with a boolean's name is read as a boolean", (testContext) => {
+  const database = openTestDatabase(testContext);
+
+  assert.deepEqual(database.getRows("SELECT 1 AS isRead, 0 AS canSend, 1 AS issueCount"), [
+    { isRead: true, canSend: false, issueCount: 1 },
+  ]);
+});

@@ -1,3 +1,5 @@
+import { decodeBooleans, encodeBooleans, listBooleanColumnNames } from "./booleans.js";
+
 /** A better-sqlite3 connection with a prepared-statement cache, after-commit callbacks and group commit. */
 export class Database {
   #statements = new Map();
@@ -12,44 +14,47 @@ export class Database {
     this.#transaction = connection.transaction((work) => work());
   }
 
-  #getStatement(sql) {
-    let statement = this.#statements.get(sql);
-    if (!statement) {
-      statement = this.connection.prepare(sql);
-      this.#statements.set(sql, statement);
+  /** Returns {statement, booleanColumnNames}. */
+  #prepareStatement(sql) {
+    if (!this.#statements.has(sql)) {
+      const statement = this.connection.prepare(sql);
+      this.#statements.set(sql, { statement, booleanColumnNames: listBooleanColumnNames(statement) });
     }
-    return statement;
+    return this.#statements.get(sql);
   }
 
   getRow(sql, ...parameters) {
-    return this.#getStatement(sql)
-      .pluck(false)
-      .get(...parameters);
+    const { statement, booleanColumnNames } = this.#prepareStatement(sql);
+    const row = statement.pluck(false).get(...parameters.map(encodeBooleans));
+    return row && decodeBooleans(row, booleanColumnNames);
   }
 
   getRows(sql, ...parameters) {
-    return this.#getStatement(sql)
-      .pluck(false)
-      .all(...parameters);
+    const { statement, booleanColumnNames } = this.#prepareStatement(sql);
+    const rows = statement.pluck(false).all(...parameters.map(encodeBooleans));
+    return rows.map((row) => decodeBooleans(row, booleanColumnNames));
+  }
+
+  hasRow(sql, ...parameters) {
+    return this.getValue(sql, ...parameters) !== undefined;
   }
 
   /** Returns the first column of the first row. */
   getValue(sql, ...parameters) {
-    return this.#getStatement(sql)
-      .pluck()
-      .get(...parameters);
+    const { statement } = this.#prepareStatement(sql);
+    return statement.pluck().get(...parameters.map(encodeBooleans));
   }
 
   /** Returns the first column of every row. */
   getValues(sql, ...parameters) {
-    return this.#getStatement(sql)
-      .pluck()
-      .all(...parameters);
+    const { statement } = this.#prepareStatement(sql);
+    return statement.pluck().all(...parameters.map(encodeBooleans));
   }
 
   /** Returns the number of changed rows. */
   runStatement(sql, ...parameters) {
-    return this.#getStatement(sql).run(...parameters).changes;
+    const { statement } = this.#prepareStatement(sql);
+    return statement.run(...parameters.map(encodeBooleans)).changes;
   }
 
   /** Runs the synchronous `work` atomically and returns its result. A nested call uses a savepoint. */

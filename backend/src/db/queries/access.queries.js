@@ -1,27 +1,21 @@
 // The relationships that decide who may see what.
 
 export function isBatchTeacher(database, batchId, teacherId) {
-  return (
-    database.getValue("SELECT 1 FROM batch_teachers WHERE batch_id = ? AND teacher_id = ?", batchId, teacherId) === 1
-  );
+  return database.hasRow("SELECT 1 FROM batch_teachers WHERE batch_id = ? AND teacher_id = ?", batchId, teacherId);
 }
 
 export function isBatchStudent(database, batchId, studentId) {
-  return (
-    database.getValue("SELECT 1 FROM batch_students WHERE batch_id = ? AND student_id = ?", batchId, studentId) === 1
-  );
+  return database.hasRow("SELECT 1 FROM batch_students WHERE batch_id = ? AND student_id = ?", batchId, studentId);
 }
 
 export function isParentOfStudent(database, parentId, studentId) {
-  return (
-    database.getValue("SELECT 1 FROM parent_links WHERE parent_id = ? AND student_id = ?", parentId, studentId) === 1
-  );
+  return database.hasRow("SELECT 1 FROM parent_links WHERE parent_id = ? AND student_id = ?", parentId, studentId);
 }
 
 export function isTeacherOfStudent(database, teacherId, studentId) {
   const sql =
     "SELECT 1 FROM batch_students JOIN batch_teachers USING (batch_id) WHERE teacher_id = ? AND student_id = ?";
-  return database.getValue(sql, teacherId, studentId) === 1;
+  return database.hasRow(sql, teacherId, studentId);
 }
 
 const BATCH_IDS_SQL_BY_ROLE = {

@@ -13,7 +13,7 @@ function serializeMonitoredStudent(row) {
     answeredCount: row.answeredCount,
     deadlineAt: toTimestamp(row.deadlineAt),
     submittedAt: toTimestamp(row.submittedAt),
-    isAutoSubmitted: row.isAutoSubmitted === 1,
+    isAutoSubmitted: row.isAutoSubmitted,
     extraTimeMin: row.extraTimeMin ?? 0,
   };
 }

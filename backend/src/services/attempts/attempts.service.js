@@ -47,7 +47,7 @@ function serializeAttempt(context, user, attempt) {
     deadlineAt: toTimestamp(attempt.deadlineAt),
     closesAt: toTimestamp(test.closesAt),
     submittedAt: toTimestamp(attempt.submittedAt),
-    isAutoSubmitted: attempt.isAutoSubmitted === 1,
+    isAutoSubmitted: attempt.isAutoSubmitted,
     // Omitted after submission, so that a repeated submission returns an identical body.
     serverTime: isSubmitted ? undefined : toTimestamp(clock.getTime()),
     revision: Math.max(0, ...Object.values(revisions)),

@@ -50,7 +50,7 @@ function summarizeDoubt(context, doubt) {
 }
 
 function canViewDoubt(context, user, doubt) {
-  return (user.role === "teacher" && doubt.isUnassigned === 1) || canViewStudent(context, user, doubt.studentId);
+  return (user.role === "teacher" && doubt.isUnassigned) || canViewStudent(context, user, doubt.studentId);
 }
 
 function getVisibleDoubt(context, user, doubtId) {

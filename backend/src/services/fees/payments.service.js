@@ -22,7 +22,7 @@ function serializePayment(payment) {
     gatewayPaymentId: payment.gatewayPaymentId,
     amountPaise: payment.amountPaise,
     status: payment.status,
-    isSurplus: Boolean(payment.isSurplus),
+    isSurplus: payment.isSurplus,
     paidAt: toTimestamp(payment.paidAt),
     refundedAt: toTimestamp(payment.refundedAt),
   };

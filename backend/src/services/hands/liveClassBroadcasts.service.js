@@ -81,7 +81,7 @@ export function sendSessionSnapshot(context, connection, session) {
   const sessionId = session.id;
   context.database.runAfterCommit(() => {
     connection.sendFrame("session:participants", describeParticipants(context, sessionId));
-    connection.sendFrame("hand:paused", { sessionId, isPaused: Boolean(session.areHandsPaused) });
+    connection.sendFrame("hand:paused", { sessionId, isPaused: session.areHandsPaused });
     if (connection.user.role === "teacher") {
       connection.sendFrame("hand:queue", describeQueue(context, session));
       return;

@@ -24,7 +24,7 @@ function serializeAnnouncement(announcement) {
     body: announcement.body,
     authorName: announcement.authorName,
     createdAt: toTimestamp(announcement.createdAt),
-    isRead: Boolean(announcement.isRead),
+    isRead: announcement.isRead,
   };
 }
 

@@ -27,7 +27,7 @@ function serializeThread(context, thread) {
     lastMessageAt: toTimestamp(thread.lastMessageAt),
     lastMessage: thread.lastSenderId ? { senderId: thread.lastSenderId, text: thread.lastMessageText } : null,
     unreadCount: thread.unreadCount,
-    canSend: Boolean(thread.canSend),
+    canSend: thread.canSend,
   };
 }
 

@@ -69,7 +69,7 @@ export function getAttemptResult(context, user, attemptId) {
     studentId,
     studentName: findUser(context.database, studentId).name,
     durationMs: attempt.submittedAt - attempt.startedAt,
-    isAutoSubmitted: attempt.isAutoSubmitted === 1,
+    isAutoSubmitted: attempt.isAutoSubmitted,
     review: canViewAnswerKey ? getReview(context, attempt, result.subject) : null,
   };
 }

@@ -30,7 +30,7 @@ export function getSessionAttendance(context, user, sessionId, { presence, curso
   const page = buildPage(rows, { limit, sortField: "name" }, (student) => ({
     id: student.id,
     name: student.name,
-    isPresent: Boolean(student.isPresent),
+    isPresent: student.isPresent,
     attendedMin: toMinutes(student.attendedMs),
   }));
   const { studentCount, presentCount } = selectSessionAttendanceTotals(context.database, filter);

@@ -63,7 +63,7 @@ function getAttemptSummary({ database }, test, studentId) {
     startedAt: toTimestamp(attempt.startedAt),
     deadlineAt: toTimestamp(attempt.deadlineAt),
     submittedAt: toTimestamp(attempt.submittedAt),
-    isAutoSubmitted: attempt.isAutoSubmitted === 1,
+    isAutoSubmitted: attempt.isAutoSubmitted,
     score: fromHundredths(attempt.scoreHundredths),
     percent: isSubmitted ? calculatePercent(attempt.scoreHundredths, test.totalMarksHundredths) : null,
   };
@@ -86,7 +86,7 @@ function getMarkingScheme({ database }, testId) {
   return selectMarkingScheme(database, testId).map((group) => ({
     marks: fromHundredths(group.marksHundredths),
     negative: fromHundredths(group.negativeHundredths),
-    isMultiSelect: group.isMultiSelect === 1,
+    isMultiSelect: group.isMultiSelect,
     questionCount: group.questionCount,
   }));
 }

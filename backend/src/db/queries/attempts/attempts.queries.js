@@ -36,7 +36,7 @@ export function markAttemptSubmitted(database, { attemptId, submittedAt, isAutoS
   database.runStatement(
     "UPDATE attempts SET submitted_at = ?, is_auto_submitted = ?, score_hundredths = ? WHERE id = ?",
     submittedAt,
-    Number(isAutoSubmitted),
+    isAutoSubmitted,
     scoreHundredths,
     attemptId,
   );

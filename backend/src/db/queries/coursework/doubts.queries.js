@@ -61,7 +61,7 @@ export function selectStudentTeacherIds(database, studentId) {
 }
 
 export function updateUnassignedFlag(database, doubtId, isUnassigned) {
-  database.runStatement("UPDATE doubts SET is_unassigned = ? WHERE id = ?", Number(isUnassigned), doubtId);
+  database.runStatement("UPDATE doubts SET is_unassigned = ? WHERE id = ?", isUnassigned, doubtId);
 }
 
 /** Returns the open doubts whose student has lost their last teacher, or gained a first one, since routing. */

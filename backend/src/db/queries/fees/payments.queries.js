@@ -26,12 +26,10 @@ export function findOpenPayment(database, feeDueId) {
 }
 
 export function isCaptureRecorded(database, gatewayOrderId, gatewayPaymentId) {
-  return Boolean(
-    database.getValue(
-      "SELECT 1 FROM payments WHERE gateway_order_id = ? AND gateway_payment_id = ?",
-      gatewayOrderId,
-      gatewayPaymentId,
-    ),
+  return database.hasRow(
+    "SELECT 1 FROM payments WHERE gateway_order_id = ? AND gateway_payment_id = ?",
+    gatewayOrderId,
+    gatewayPaymentId,
   );
 }
 
@@ -67,7 +65,7 @@ export function markPaymentCaptured(database, { paymentId, gatewayPaymentId, isS
     `UPDATE payments SET status = 'captured', gateway_payment_id = :gatewayPaymentId, is_surplus = :isSurplus,
        paid_at = :paidAt, next_check_at = NULL
      WHERE id = :paymentId`,
-    { paymentId, gatewayPaymentId, isSurplus: Number(isSurplus), paidAt },
+    { paymentId, gatewayPaymentId, isSurplus, paidAt },
   );
 }
 

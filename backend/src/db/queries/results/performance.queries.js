@@ -64,7 +64,6 @@ export function selectMissedQuestionPage(database, filter, { topicSubject, topic
     options: JSON.parse(row.options),
     correct: JSON.parse(row.correct),
     selected: JSON.parse(row.selected),
-    isMultiSelect: row.isMultiSelect === 1,
     isAwardedToAll: false,
   }));
 }

@@ -14,7 +14,7 @@ export function updateAnswerKey(database, { id, correct, isAwardedToAll }) {
   database.runStatement(
     "UPDATE questions SET correct = ?, is_awarded_to_all = ? WHERE id = ?",
     JSON.stringify(correct),
-    Number(isAwardedToAll),
+    isAwardedToAll,
     id,
   );
 }
@@ -31,7 +31,6 @@ export function insertRegrade(database, regrade) {
       ...regrade,
       previousCorrect: JSON.stringify(regrade.previousCorrect),
       correct: JSON.stringify(regrade.correct),
-      isAwardedToAll: Number(regrade.isAwardedToAll),
     },
   );
 }
@@ -68,6 +67,5 @@ export function selectRegrades(database, testId, attemptId = null) {
     ...row,
     previousCorrect: JSON.parse(row.previousCorrect),
     correct: JSON.parse(row.correct),
-    isAwardedToAll: row.isAwardedToAll === 1,
   }));
 }

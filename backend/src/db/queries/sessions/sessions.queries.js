@@ -108,7 +108,7 @@ export function updateSessionStatus(database, change) {
 }
 
 export function updateHandsPaused(database, sessionId, isPaused) {
-  database.runStatement("UPDATE sessions SET are_hands_paused = ? WHERE id = ?", Number(isPaused), sessionId);
+  database.runStatement("UPDATE sessions SET are_hands_paused = ? WHERE id = ?", isPaused, sessionId);
 }
 
 export function updatePresenceCheckTime(database, sessionId, checkedAt) {

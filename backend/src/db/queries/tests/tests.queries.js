@@ -13,10 +13,6 @@ const PERIOD_CONDITIONS = {
   draft: "tests.published = 0",
 };
 
-function parseTestRow(row) {
-  return { ...row, published: row.published === 1 };
-}
-
 /** Inserts an unpublished test with no questions. */
 export function insertTest(database, test) {
   database.runStatement(
@@ -62,14 +58,13 @@ export function deleteTestRow(database, testId) {
 }
 
 export function findTest(database, testId) {
-  const row = database.getRow(`${SELECT_TESTS} WHERE tests.id = ?`, testId);
-  return row && parseTestRow(row);
+  return database.getRow(`${SELECT_TESTS} WHERE tests.id = ?`, testId);
 }
 
 /** Current tests come with the earliest closesAt first; the other periods come with the latest first. */
 export function selectTestPage(database, { batchIds, period, includeDrafts, currentTime, cursor, limit }) {
   const [comparison, direction] = period === "current" ? [">", "ASC"] : ["<", "DESC"];
-  const rows = database.getRows(
+  return database.getRows(
     `${SELECT_TESTS}
      WHERE tests.batch_id IN (SELECT value FROM json_each(:batchIds)) AND ${PERIOD_CONDITIONS[period]}
        ${includeDrafts ? "" : "AND tests.published = 1"}
@@ -77,12 +72,11 @@ export function selectTestPage(database, { batchIds, period, includeDrafts, curr
      ORDER BY tests.closes_at ${direction}, tests.id ${direction} LIMIT :limit + 1`,
     { batchIds: JSON.stringify(batchIds), currentTime, limit, ...cursor },
   );
-  return rows.map(parseTestRow);
 }
 
 /** Returns the upcoming and open tests that the student has not submitted, with the earliest opensAt first. */
 export function selectPendingTests(database, { studentId, currentTime }) {
-  const rows = database.getRows(
+  return database.getRows(
     `${SELECT_TESTS}
      WHERE tests.batch_id IN (SELECT batch_id FROM batch_students WHERE student_id = :studentId) AND ${IS_CURRENT}
        AND NOT EXISTS (
@@ -91,7 +85,6 @@ export function selectPendingTests(database, { studentId, currentTime }) {
      ORDER BY tests.opens_at, tests.closes_at, tests.id`,
     { studentId, currentTime },
   );
-  return rows.map(parseTestRow);
 }
 
 /** Replaces all of a test's questions, and updates its question count and total marks. */
@@ -109,7 +102,6 @@ export function replaceQuestions(database, testId, questions) {
         questionIndex,
         options: JSON.stringify(question.options),
         correct: JSON.stringify(question.correct),
-        isMultiSelect: Number(question.isMultiSelect),
       },
     );
   });
@@ -134,8 +126,6 @@ export function selectQuestions(database, testId) {
     ...row,
     options: JSON.parse(row.options),
     correct: JSON.parse(row.correct),
-    isMultiSelect: row.isMultiSelect === 1,
-    isAwardedToAll: row.isAwardedToAll === 1,
   }));
 }
 
@@ -148,7 +138,7 @@ export function selectQuestionImageBatchIds(database, fileName) {
 }
 
 export function hasTestAttempts(database, testId) {
-  return database.getValue("SELECT 1 FROM attempts WHERE test_id = ?", testId) === 1;
+  return database.hasRow("SELECT 1 FROM attempts WHERE test_id = ?", testId);
 }
 
 export function selectParticipationCounts(database, { id, batchId }) {
