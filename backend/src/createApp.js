@@ -1,9 +1,10 @@
 import { LIMITS } from "@frontbench/shared/limits.js";
 import compression from "compression";
 import express from "express";
-import helmet from "helmet";
+import { requireSupportedAppVersion } from "./middleware/appVersion.js";
 import { requireUser } from "./middleware/authentication.js";
 import { createErrorHandler, rejectUnknownRoute } from "./middleware/errorHandler.js";
+import { createResponseHeaderSetter } from "./middleware/responseHeaders.js";
 import { AUTHENTICATED_ROUTE_GROUPS, PUBLIC_ROUTE_GROUPS } from "./routes/index.js";
 import { registerHlsRoutes } from "./routes/video/media.routes.js";
 
@@ -16,19 +17,8 @@ export function createApp(context) {
   // Each viewer requests video twice a second, and needs none of the middleware below.
   registerHlsRoutes(app.router, context);
 
-  // TLS, and so HSTS and the upgrade of insecure requests, belong to the reverse proxy.
-  app.use(
-    helmet({
-      strictTransportSecurity: false,
-      contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
-    }),
-  );
-  app.use((_request, response, next) => {
-    response.setHeader("Cache-Control", "no-store");
-    // The app derives join windows and countdowns from this header, not from the phone's clock.
-    response.setHeader("X-Server-Time", context.clock.getTime());
-    next();
-  });
+  app.use(createResponseHeaderSetter(context));
+  app.use(requireSupportedAppVersion(context));
   app.use(compression());
   app.use(express.json({ limit: LIMITS.jsonBodyBytes }));
 

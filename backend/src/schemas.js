@@ -31,6 +31,9 @@ function createParsedSchema(maxLength, parseText, message) {
     .refine((value) => value !== null, message);
 }
 
+export const idempotencyKeySchema = z.string().min(1).max(200);
+/** The `version` that the editor read. */
+export const expectedVersionSchema = z.int().optional();
 export const nameSchema = createTextSchema(LIMITS.nameLength);
 export const titleSchema = createTextSchema(LIMITS.titleLength);
 export const subjectSchema = createTextSchema(LIMITS.subjectLength);

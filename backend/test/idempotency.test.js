@@ -1,5 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { OPERATIONS } from "./operations/index.js";
+import { prepareCall } from "./operations/prepareCall.js";
 import { startSchool } from "./support/school.js";
 
 function postSession({ teacher, batch }, title) {
@@ -32,3 +34,39 @@ test("two users can use the same Idempotency-Key", async (testContext) => {
 
   assert.equal(response.body.title, "Cells");
 });
+
+test("resolving the key of an applied write returns its result", async (testContext) => {
+  const school = await startSchool(testContext);
+  const { body: session } = await postSession(school, "Optics").expect(201);
+
+  const response = await school.teacher.api.post("/idempotency-keys/key-1/resolve").expect(200);
+
+  assert.deepEqual(response.body, { isApplied: true, result: session });
+});
+
+test("a write that arrives after its key was resolved as not applied is refused", async (testContext) => {
+  const school = await startSchool(testContext);
+  await school.teacher.api.post("/idempotency-keys/key-1/resolve").expect(200, { isApplied: false, result: null });
+
+  await postSession(school, "Optics").expect(409);
+
+  assert.deepEqual((await school.teacher.api.get("/sessions")).body.items, []);
+});
+
+const RECORDED_OPERATIONS = OPERATIONS.filter(
+  ({ name, isPublic, ignoresIdempotencyKey }) =>
+    !/^(GET|socket) |\/preview$/.test(name) && !isPublic && !ignoresIdempotencyKey,
+);
+
+for (const operation of RECORDED_OPERATIONS) {
+  test(`${operation.name} records its Idempotency-Key`, async (testContext) => {
+    const school = await startSchool(testContext, operation.createOverrides?.());
+    const user = school[operation.allowedUsers[0]];
+    const { request, sendRequest } = await prepareCall(school, operation, user);
+
+    await sendRequest({ ...request, headers: { ...request.headers, "Idempotency-Key": "key-1" } });
+
+    const api = school.server.createApiClient(request.token ?? user.token);
+    assert.equal((await api.post("/idempotency-keys/key-1/resolve")).body.isApplied, true);
+  });
+}

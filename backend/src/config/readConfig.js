@@ -16,6 +16,11 @@ const environmentSchema = z.object({
   LOG_LEVEL: z.enum(["debug", "info", "warn", "error", "silent"]).default("info"),
   SCHOOL_NAME: z.string().default("Frontbench"),
   SCHOOL_TIME_ZONE: z.string().refine(IANAZone.isValidZone, "must be an IANA time zone").default("Asia/Kolkata"),
+  MIN_APP_VERSION: z
+    .string()
+    .regex(/^\d+\.\d+\.\d+$/, "must be a version such as 0.2.0")
+    .optional(),
+  APP_UPDATE_URL: optionalUrlSchema,
   SMS_GATEWAY_URL: optionalUrlSchema,
   SMS_GATEWAY_TOKEN: optionalTextSchema,
   SMTP_URL: optionalUrlSchema,
@@ -68,6 +73,8 @@ export function readConfig(environment = process.env) {
     logLevel: variables.LOG_LEVEL,
     schoolName: variables.SCHOOL_NAME,
     schoolTimeZone: variables.SCHOOL_TIME_ZONE,
+    minAppVersion: variables.MIN_APP_VERSION ?? null,
+    appUpdateUrl: variables.APP_UPDATE_URL ?? null,
     sms: variables.SMS_GATEWAY_URL ? { url: variables.SMS_GATEWAY_URL, token: variables.SMS_GATEWAY_TOKEN } : null,
     mail: readIntegration(variables, { url: "SMTP_URL", from: "MAIL_FROM" }),
     push: variables.PUSH_RELAY_URL ? { url: variables.PUSH_RELAY_URL, iosTopic: variables.PUSH_IOS_TOPIC } : null,

@@ -1,7 +1,8 @@
 import { z } from "zod";
+import { idempotencyKeySchema } from "../schemas.js";
 import { runWriteOnce } from "../services/idempotency.service.js";
 
-const headersSchema = z.object({ "idempotency-key": z.string().min(1).max(200).optional() });
+const headersSchema = z.object({ "idempotency-key": idempotencyKeySchema.optional() });
 
 /** Runs the synchronous `write` once per Idempotency-Key header and returns its first result. */
 export function runRequestOnce(context, request, write) {

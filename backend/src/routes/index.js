@@ -12,6 +12,7 @@ import { registerFeeRoutes } from "./fees/fees.routes.js";
 import { registerHandRoutes } from "./hands/hands.routes.js";
 import { registerPublicHealthRoutes } from "./health.routes.js";
 import { registerHomeRoutes } from "./home.routes.js";
+import { registerIdempotencyRoutes } from "./idempotency.routes.js";
 import { registerMaterialRoutes } from "./coursework/materials.routes.js";
 import { registerMediaRoutes, registerPublicMediaRoutes } from "./video/media.routes.js";
 import { registerNotificationRoutes } from "./messaging/notifications.routes.js";
@@ -63,6 +64,7 @@ export const AUTHENTICATED_ROUTE_GROUPS = [
   registerNotificationRoutes,
   registerFeeRoutes,
   registerPaymentRoutes,
+  registerIdempotencyRoutes,
   registerAuthRoutes,
   registerProfileRoutes,
   registerUserRoutes,

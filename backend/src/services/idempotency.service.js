@@ -8,6 +8,8 @@ import {
 import { ApiError } from "../errors.js";
 
 const RECORD_LIFETIME_MS = 90 * DAY_MS;
+// No request has this hash, so every later use of the key is refused.
+const CANCELLED_REQUEST_HASH = "cancelled";
 
 /**
  * Runs the synchronous `write` once per user and `idempotencyKey`; a repeat returns the first result.
@@ -32,6 +34,22 @@ export function runWriteOnce({ database, clock }, { userId, idempotencyKey, requ
     insertIdempotencyRecord(database, { userId, idempotencyKey, requestHash, resultJson, createdAt: clock.getTime() });
     return result;
   });
+}
+
+/** Reports whether the write with `idempotencyKey` was applied. If it was not, cancels it, in case it is still in transit. */
+export function resolveIdempotencyKey({ database, clock }, user, idempotencyKey) {
+  const record = findIdempotencyRecord(database, user.id, idempotencyKey);
+  if (!record) {
+    insertIdempotencyRecord(database, {
+      userId: user.id,
+      idempotencyKey,
+      requestHash: CANCELLED_REQUEST_HASH,
+      resultJson: "null",
+      createdAt: clock.getTime(),
+    });
+    return { isApplied: false, result: null };
+  }
+  return { isApplied: record.requestHash !== CANCELLED_REQUEST_HASH, result: JSON.parse(record.resultJson) };
 }
 
 export function deleteExpiredIdempotencyRecords({ database, clock }) {

@@ -9,20 +9,24 @@ import {
   insertNotifications,
   selectFamilyRecipients,
 } from "../db/queries/notifications.queries.js";
+import { publishChange } from "./changes.service.js";
 import { NOTIFICATION_TYPES } from "./notificationTypes.js";
 
 // Each recipient's row changes another index page, so thousands in one commit would block the event loop.
 const RECIPIENTS_PER_CHUNK = 250;
 
+function writeChunk(context, chunk) {
+  insertNotifications(context.database, chunk);
+  const userIds = JSON.parse(chunk.recipients).map(({ userId }) => userId);
+  publishChange(context, userIds, ["notifications", ...NOTIFICATION_TYPES[chunk.type].resources]);
+}
+
 /**
  * Writes the first chunk of `recipients` to their inboxes, and queues the other chunks for writeQueuedChunk.
  * `isDeferred` queues the first one too, for a transaction that causes many notifications.
  */
-function storeNotification(
-  { database, clock, pushSender },
-  recipients,
-  { type, entityId, parameters = {}, isDeferred = false },
-) {
+function storeNotification(context, recipients, { type, entityId, parameters = {}, isDeferred = false }) {
+  const { database, clock, pushSender } = context;
   if (!Object.hasOwn(NOTIFICATION_TYPES, type)) {
     throw new Error(`notification.type must be a key of NOTIFICATION_TYPES, got ${JSON.stringify(type)}`);
   }
@@ -32,7 +36,7 @@ function storeNotification(
   for (let offset = 0; offset < recipients.length; offset += RECIPIENTS_PER_CHUNK) {
     const chunk = { ...columns, recipients: JSON.stringify(recipients.slice(offset, offset + RECIPIENTS_PER_CHUNK)) };
     if (offset === 0 && !isDeferred) {
-      insertNotifications(database, chunk);
+      writeChunk(context, chunk);
     } else {
       insertNotificationChunk(database, chunk);
     }
@@ -64,11 +68,12 @@ export function notifyBatches(context, batchIds, notification) {
   notifyStudents(context, selectBatchStudentIds(context.database, batchIds), notification);
 }
 
-export function writeQueuedChunk({ database }) {
+export function writeQueuedChunk(context) {
+  const { database } = context;
   const chunk = findOldestNotificationChunk(database);
   if (chunk) {
     database.runInTransaction(() => {
-      insertNotifications(database, chunk);
+      writeChunk(context, chunk);
       deleteNotificationChunk(database, chunk.id);
     });
   }

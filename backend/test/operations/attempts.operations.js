@@ -26,6 +26,7 @@ export const OPERATIONS = [
   {
     name: "POST /tests/:testId/attempts",
     allowedUsers: ["student"],
+    ignoresIdempotencyKey: true,
     buildRequest: async (school) => ({ parameters: { testId: (await createOpenTest(school)).id } }),
   },
   {
@@ -33,8 +34,18 @@ export const OPERATIONS = [
     allowedUsers: BATCH_USER_KEYS,
     buildRequest: async (school) => ({ parameters: { attemptId: (await startNewAttempt(school)).id } }),
   },
-  { name: "PUT /attempts/:attemptId/answers", allowedUsers: ["student"], buildRequest: buildSaveRequest },
-  { name: "POST /attempts/:attemptId/submit", allowedUsers: ["student"], buildRequest: buildSaveRequest },
+  {
+    name: "PUT /attempts/:attemptId/answers",
+    allowedUsers: ["student"],
+    ignoresIdempotencyKey: true,
+    buildRequest: buildSaveRequest,
+  },
+  {
+    name: "POST /attempts/:attemptId/submit",
+    allowedUsers: ["student"],
+    ignoresIdempotencyKey: true,
+    buildRequest: buildSaveRequest,
+  },
   {
     name: "GET /tests/:testId/monitor",
     allowedUsers: STAFF_USER_KEYS,

@@ -57,12 +57,14 @@ export const OPERATIONS = [
   {
     name: "POST /auth/logout",
     allowedUsers: USER_KEYS,
+    ignoresIdempotencyKey: true,
     // A second token is revoked, so that the user's first one stays valid for later calls.
     buildRequest: ({ server }, user) => ({ token: issueToken(server.context, user.id) }),
   },
   {
     name: "POST /uploads",
     allowedUsers: USER_KEYS,
+    ignoresIdempotencyKey: true,
     buildRequest: async () => ({ file: { bytes: await createImage().jpeg().toBuffer(), name: "photo.jpg" } }),
   },
   {

@@ -35,12 +35,23 @@ export const OPERATIONS = [
   },
   { name: "POST /fee-dues/:feeDueId/void", allowedUsers: ["admin"], buildRequest: buildFeeDueRequest },
   { name: "POST /fee-dues/:feeDueId/office-payment", allowedUsers: ["admin"], buildRequest: buildFeeDueRequest },
-  { name: "POST /fee-dues/:feeDueId/payments", allowedUsers: PAYERS, buildRequest: buildFeeDueRequest },
+  {
+    name: "POST /fee-dues/:feeDueId/payments",
+    allowedUsers: PAYERS,
+    ignoresIdempotencyKey: true,
+    buildRequest: buildFeeDueRequest,
+  },
   { name: "GET /payments/:paymentId", allowedUsers: PAYERS, buildRequest: buildPaymentRequest },
-  { name: "POST /payments/:paymentId/cancel", allowedUsers: PAYERS, buildRequest: buildPaymentRequest },
+  {
+    name: "POST /payments/:paymentId/cancel",
+    allowedUsers: PAYERS,
+    ignoresIdempotencyKey: true,
+    buildRequest: buildPaymentRequest,
+  },
   {
     name: "POST /payments/:paymentId/verify",
     allowedUsers: PAYERS,
+    ignoresIdempotencyKey: true,
     async buildRequest(school) {
       const payment = await createOpenPayment(school);
       return {

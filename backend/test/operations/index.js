@@ -6,6 +6,7 @@
 //   isPublic      true, in place of allowedUsers, for a route that takes no bearer token
 //   createOverrides  optional; returns the dependencies of startSchool that the operation needs
 //   recordsFailures  true when a refused request is counted in the database, as a wrong password is
+//   ignoresIdempotencyKey  true for a write that records no key, because a repeat does no harm, as with a read receipt
 //   buildRequest  (school, user) creates what the operation acts on in school.batch and returns a valid request:
 //                 {parameters, query, body, file: {bytes, name}, headers, token}; a socket event has {body, setUpFrames}.
 //                 It is called many times on one school. `privateText` must not reach a user of the other batch.

@@ -45,6 +45,7 @@ export const OPERATIONS = [
   {
     name: "POST /chat-threads/:threadId/read",
     allowedUsers: PARTICIPANTS,
+    ignoresIdempotencyKey: true,
     buildRequest: async (school) => ({ ...(await buildThreadRequest(school)), body: { sequenceNumber: 1 } }),
   },
   {
@@ -74,6 +75,7 @@ export const OPERATIONS = [
   {
     name: "POST /announcements/:announcementId/read",
     allowedUsers: BATCH_USER_KEYS,
+    ignoresIdempotencyKey: true,
     buildRequest: buildAnnouncementRequest,
   },
 
@@ -85,10 +87,11 @@ export const OPERATIONS = [
       privateText: (await postAnnouncement(school)).id,
     }),
   },
-  { name: "POST /notifications/read", allowedUsers: USER_KEYS },
+  { name: "POST /notifications/read", allowedUsers: USER_KEYS, ignoresIdempotencyKey: true },
   {
     name: "POST /notifications/:notificationId/read",
     allowedUsers: ["student"],
+    ignoresIdempotencyKey: true,
     async buildRequest(school) {
       await postAnnouncement(school);
       const [item] = await getInboxItems(school.student, "announcement_posted");
@@ -104,6 +107,7 @@ export const OPERATIONS = [
   {
     name: "PUT /me/push-token",
     allowedUsers: USER_KEYS,
+    ignoresIdempotencyKey: true,
     buildRequest: () => ({ body: { platform: "android", deviceToken: "device-1" } }),
   },
 ];

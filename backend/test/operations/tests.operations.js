@@ -66,6 +66,7 @@ export const OPERATIONS = [
   {
     name: "POST /question-imports/preview",
     allowedUsers: [...STAFF_USER_KEYS, "otherTeacher"],
+    ignoresIdempotencyKey: true,
     buildRequest: () => ({
       file: { bytes: Buffer.from("Question,A,B,Answer\nUnit of force?,joule,newton,B"), name: "questions.csv" },
     }),

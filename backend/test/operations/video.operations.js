@@ -45,11 +45,22 @@ export const OPERATIONS = [
     buildRequest: async (school) => ({ parameters: (await startStream(school)).parameters }),
   },
   // The student who is speaking is also allowed; mediaAccess.test.js covers that.
-  { name: "POST /sessions/:sessionId/media/whip", allowedUsers: ["teacher"], buildRequest: buildOfferRequest },
-  { name: "POST /sessions/:sessionId/media/whep", allowedUsers: ["teacher"], buildRequest: buildOfferRequest },
+  {
+    name: "POST /sessions/:sessionId/media/whip",
+    allowedUsers: ["teacher"],
+    ignoresIdempotencyKey: true,
+    buildRequest: buildOfferRequest,
+  },
+  {
+    name: "POST /sessions/:sessionId/media/whep",
+    allowedUsers: ["teacher"],
+    ignoresIdempotencyKey: true,
+    buildRequest: buildOfferRequest,
+  },
   {
     name: "DELETE /sessions/:sessionId/media/connections/:connectionId",
     allowedUsers: ["teacher"],
+    ignoresIdempotencyKey: true,
     async buildRequest(school) {
       const { sendOffer, parameters } = await startStream(school);
       const { headers } = await sendOffer(school.teacher, "whep").expect(201);

@@ -1,4 +1,5 @@
 import { requireRole } from "../../middleware/authentication.js";
+import { runRequestOnce } from "../../middleware/idempotency.js";
 import { pageQuerySchema } from "../../schemas.js";
 import {
   deleteUser,
@@ -9,11 +10,11 @@ import {
 
 export function registerDeletionRoutes(router, context) {
   router.put("/me/deletion-request", (request, response) => {
-    response.json(requestDeletion(context, request.user));
+    response.json(runRequestOnce(context, request, () => requestDeletion(context, request.user)));
   });
 
   router.delete("/me/deletion-request", (request, response) => {
-    response.json(withdrawDeletionRequest(context, request.user));
+    response.json(runRequestOnce(context, request, () => withdrawDeletionRequest(context, request.user)));
   });
 
   router.get("/deletion-requests", requireRole("admin"), (request, response) => {

@@ -1,5 +1,6 @@
 import { LIMITS } from "@frontbench/shared/limits.js";
 import { z } from "zod";
+import { runRequestOnce } from "../../middleware/idempotency.js";
 import { fileUrlSchema, nameSchema, passwordSchema } from "../../schemas.js";
 import { changePassword, refreshProfile, updateProfile } from "../../services/accounts/profile.service.js";
 
@@ -17,7 +18,11 @@ export function registerProfileRoutes(router, context) {
   });
 
   router.patch("/me", (request, response) => {
-    response.json(updateProfile(context, request.user, profileChangesSchema.parse(request.body)));
+    response.json(
+      runRequestOnce(context, request, () =>
+        updateProfile(context, request.user, profileChangesSchema.parse(request.body)),
+      ),
+    );
   });
 
   router.put("/me/password", async (request, response) => {

@@ -1,6 +1,7 @@
 import { ACCOUNT_LIMITS, ROLES } from "@frontbench/shared/accounts.js";
 import { z } from "zod";
 import { requireRole } from "../../middleware/authentication.js";
+import { runRequestOnce } from "../../middleware/idempotency.js";
 import {
   createOptionalTextSchema,
   createTextSchema,
@@ -55,11 +56,13 @@ export function registerUserRoutes(router, context) {
   });
 
   router.post("/parent-links", requireRole("admin"), (request, response) => {
-    response.status(201).json(linkParent(context, parentLinkSchema.parse(request.body)));
+    response
+      .status(201)
+      .json(runRequestOnce(context, request, () => linkParent(context, parentLinkSchema.parse(request.body))));
   });
 
   router.delete("/parent-links/:parentId/:studentId", requireRole("admin"), (request, response) => {
-    unlinkParent(context, request.params);
+    runRequestOnce(context, request, () => unlinkParent(context, request.params));
     response.status(204).end();
   });
 }

@@ -64,7 +64,7 @@ export function registerAssignmentRoutes(router, context) {
   });
 
   router.delete("/assignments/:assignmentId", requireRole("teacher"), (request, response) => {
-    deleteAssignment(context, request.user, request.params.assignmentId);
+    runRequestOnce(context, request, () => deleteAssignment(context, request.user, request.params.assignmentId));
     response.status(204).end();
   });
 
@@ -86,6 +86,10 @@ export function registerAssignmentRoutes(router, context) {
   });
 
   router.post("/submissions/:submissionId/grade", requireRole("teacher"), (request, response) => {
-    response.json(gradeSubmission(context, request.user, request.params.submissionId, gradeSchema.parse(request.body)));
+    response.json(
+      runRequestOnce(context, request, () =>
+        gradeSubmission(context, request.user, request.params.submissionId, gradeSchema.parse(request.body)),
+      ),
+    );
   });
 }

@@ -4,6 +4,7 @@ import { requireRole } from "../../middleware/authentication.js";
 import { runRequestOnce } from "../../middleware/idempotency.js";
 import {
   createTextSchema,
+  expectedVersionSchema,
   fileUrlSchema,
   idSchema,
   pageQuerySchema,
@@ -25,6 +26,7 @@ const materialSchema = z.discriminatedUnion("kind", [
   labelsSchema.extend({ kind: z.literal("note"), noteText: createTextSchema(COURSEWORK_LIMITS.noteTextLength) }),
 ]);
 const newMaterialSchema = materialSchema.and(z.object({ courseId: idSchema }));
+const editedMaterialSchema = materialSchema.and(z.object({ expectedVersion: expectedVersionSchema }));
 const materialQuerySchema = pageQuerySchema.extend({ courseId: idSchema, subject: subjectSchema.optional() });
 
 export function registerMaterialRoutes(router, context) {
@@ -47,12 +49,16 @@ export function registerMaterialRoutes(router, context) {
   });
 
   router.put("/materials/:materialId", requireRole("teacher"), (request, response) => {
-    const input = materialSchema.parse(request.body);
-    response.json(updateMaterial(context, request.user, request.params.materialId, input));
+    // An omitted field keeps its value.
+    const material = getMaterial(context, request.user, request.params.materialId);
+    const input = editedMaterialSchema.parse({ ...material, ...z.looseObject({}).parse(request.body) });
+    response.json(
+      runRequestOnce(context, request, () => updateMaterial(context, request.user, request.params.materialId, input)),
+    );
   });
 
   router.delete("/materials/:materialId", requireRole("teacher"), (request, response) => {
-    deleteMaterial(context, request.user, request.params.materialId);
+    runRequestOnce(context, request, () => deleteMaterial(context, request.user, request.params.materialId));
     response.status(204).end();
   });
 }

@@ -45,6 +45,8 @@ export function registerPaymentRoutes(router, context) {
   });
 
   router.post("/surplus-payments/:paymentId/refund", requireRole("admin"), (request, response) => {
-    response.json(recordRefund(context, request.user, request.params.paymentId));
+    response.json(
+      runRequestOnce(context, request, () => recordRefund(context, request.user, request.params.paymentId)),
+    );
   });
 }

@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { requireRole } from "../../middleware/authentication.js";
+import { runRequestOnce } from "../../middleware/idempotency.js";
 import { idSchema, pageQuerySchema, studentPageQuerySchema } from "../../schemas.js";
 import {
   findOrCreateThread,
@@ -21,7 +22,13 @@ export function registerChatRoutes(router, context) {
 
   // A repeat returns the existing thread, so this route needs no idempotency key.
   router.post("/chat-threads", requireRole("parent"), (request, response) => {
-    response.status(201).json(findOrCreateThread(context, request.user, newThreadSchema.parse(request.body)));
+    response
+      .status(201)
+      .json(
+        runRequestOnce(context, request, () =>
+          findOrCreateThread(context, request.user, newThreadSchema.parse(request.body)),
+        ),
+      );
   });
 
   router.get("/chat-threads", requireChatRole, (request, response) => {

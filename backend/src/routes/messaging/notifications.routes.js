@@ -1,5 +1,6 @@
 import { NOTIFICATION_GROUPS_BY_ROLE } from "@frontbench/shared/notifications.js";
 import { z } from "zod";
+import { runRequestOnce } from "../../middleware/idempotency.js";
 import { createTextSchema, pageQuerySchema } from "../../schemas.js";
 import {
   listNotifications,
@@ -45,7 +46,7 @@ export function registerNotificationRoutes(router, context) {
 
   router.patch("/me/notification-settings", (request, response) => {
     const changes = createSettingsSchema(request.user.role).parse(request.body);
-    response.json(updateNotificationSettings(context, request.user, changes));
+    response.json(runRequestOnce(context, request, () => updateNotificationSettings(context, request.user, changes)));
   });
 
   router.put("/me/push-token", async (request, response) => {

@@ -44,21 +44,27 @@ export function registerBatchRoutes(router, context) {
   });
 
   router.patch("/batches/:batchId", requireRole("admin"), (request, response) => {
-    response.json(updateBatch(context, request.params.batchId, batchChangesSchema.parse(request.body)));
+    response.json(
+      runRequestOnce(context, request, () =>
+        updateBatch(context, request.params.batchId, batchChangesSchema.parse(request.body)),
+      ),
+    );
   });
 
   router.delete("/batches/:batchId", requireRole("admin"), (request, response) => {
-    deleteBatch(context, request.params.batchId);
+    runRequestOnce(context, request, () => deleteBatch(context, request.params.batchId));
     response.status(204).end();
   });
 
   router.post("/batches/:batchId/members", requireRole("admin"), (request, response) => {
-    addBatchMembers(context, request.params.batchId, membersSchema.parse(request.body));
+    runRequestOnce(context, request, () =>
+      addBatchMembers(context, request.params.batchId, membersSchema.parse(request.body)),
+    );
     response.status(204).end();
   });
 
   router.delete("/batches/:batchId/members/:userId", requireRole("admin"), (request, response) => {
-    removeBatchMember(context, request.params.batchId, request.params.userId);
+    runRequestOnce(context, request, () => removeBatchMember(context, request.params.batchId, request.params.userId));
     response.status(204).end();
   });
 }

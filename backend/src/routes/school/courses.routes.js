@@ -36,11 +36,15 @@ export function registerCourseRoutes(router, context) {
   });
 
   router.patch("/courses/:courseId", requireRole("admin"), (request, response) => {
-    response.json(updateCourse(context, request.params.courseId, courseChangesSchema.parse(request.body)));
+    response.json(
+      runRequestOnce(context, request, () =>
+        updateCourse(context, request.params.courseId, courseChangesSchema.parse(request.body)),
+      ),
+    );
   });
 
   router.delete("/courses/:courseId", requireRole("admin"), (request, response) => {
-    deleteCourse(context, request.params.courseId);
+    runRequestOnce(context, request, () => deleteCourse(context, request.params.courseId));
     response.status(204).end();
   });
 }

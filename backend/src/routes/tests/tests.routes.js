@@ -81,16 +81,20 @@ export function registerTestRoutes(router, context) {
   });
 
   router.put("/tests/:testId", requireStaff, (request, response) => {
-    response.json(updateTest(context, request.user, request.params.testId, testChangesSchema.parse(request.body)));
+    response.json(
+      runRequestOnce(context, request, () =>
+        updateTest(context, request.user, request.params.testId, testChangesSchema.parse(request.body)),
+      ),
+    );
   });
 
   router.delete("/tests/:testId", requireStaff, (request, response) => {
-    deleteTest(context, request.user, request.params.testId);
+    runRequestOnce(context, request, () => deleteTest(context, request.user, request.params.testId));
     response.status(204).end();
   });
 
   router.post("/tests/:testId/publish", requireStaff, (request, response) => {
-    response.json(publishTest(context, request.user, request.params.testId));
+    response.json(runRequestOnce(context, request, () => publishTest(context, request.user, request.params.testId)));
   });
 
   router.post("/tests/:testId/copy", requireStaff, (request, response) => {

@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { requireRole } from "../../middleware/authentication.js";
+import { runRequestOnce } from "../../middleware/idempotency.js";
 import { fileUrlSchema } from "../../schemas.js";
 import { attachRecording, authorizeRecordingDownload, getRecording } from "../../services/video/recordings.service.js";
 
@@ -19,6 +20,8 @@ export function registerRecordingRoutes(router, context) {
 
   router.put("/sessions/:sessionId/recording", requireRole("teacher", "admin"), (request, response) => {
     const { fileUrl } = attachmentSchema.parse(request.body);
-    response.json(attachRecording(context, request.user, request.params.sessionId, fileUrl));
+    response.json(
+      runRequestOnce(context, request, () => attachRecording(context, request.user, request.params.sessionId, fileUrl)),
+    );
   });
 }

@@ -16,6 +16,7 @@ import { createFieldError, createNotFoundError } from "../../errors.js";
 import { buildPage } from "../../pagination.js";
 import { createFileUrl } from "../../storage/signedUrls.js";
 import { listVisibleBatchIds } from "../access.service.js";
+import { assertExpectedVersion, listChangedFields, recordEdit } from "../edits.service.js";
 import { getCourse } from "../school/batches.service.js";
 import { notifyUsers } from "../notifications.service.js";
 import { resolveFileUrl } from "../uploads.service.js";
@@ -30,6 +31,7 @@ function serializeMaterial(context, material) {
     fileUrl: createFileUrl(context, material.fileName),
     noteText: material.noteText,
     updatedAt: toTimestamp(material.updatedAt),
+    version: material.version,
   };
 }
 
@@ -120,12 +122,13 @@ export function createMaterial(context, user, { courseId, subject, title, ...con
     insertMaterial(context.database, material);
     notifyCourseStudents(context, material);
   });
-  return serializeMaterial(context, material);
+  return getMaterial(context, user, material.id);
 }
 
 /** New content makes the material new again and notifies the students; a new title or subject does neither. */
-export function updateMaterial(context, user, materialId, { subject, title, ...content }) {
+export function updateMaterial(context, user, materialId, { expectedVersion, subject, title, ...content }) {
   const currentMaterial = getVisibleMaterial(context, user, materialId);
+  assertExpectedVersion(context, currentMaterial, expectedVersion);
   if (subject !== currentMaterial.subject) {
     assertCourseSubject(context, currentMaterial.courseId, subject);
   }
@@ -135,6 +138,10 @@ export function updateMaterial(context, user, materialId, { subject, title, ...c
     title,
     ...resolveContent(context, user, content, currentMaterial.fileName),
   };
+  const fieldNames = listChangedFields(
+    serializeMaterial(context, currentMaterial),
+    serializeMaterial(context, material),
+  );
   const hasNewContent =
     material.fileName !== currentMaterial.fileName || material.noteText !== currentMaterial.noteText;
   context.database.runInTransaction(() => {
@@ -143,8 +150,9 @@ export function updateMaterial(context, user, materialId, { subject, title, ...c
       notifyCourseStudents(context, material);
     }
     updateMaterialRow(context.database, material);
+    recordEdit(context, user, { tableName: "materials", entityId: materialId, fieldNames });
   });
-  return serializeMaterial(context, material);
+  return getMaterial(context, user, material.id);
 }
 
 export function deleteMaterial(context, user, materialId) {

@@ -8,15 +8,12 @@ const RUPEE_FORMAT = new Intl.NumberFormat("en-IN", {
   trailingZeroDisplay: "stripIfInteger",
 });
 
+/** The end of a parameter's name gives its type: an ISO timestamp for "At", and money for "Paise". */
 function formatParameter(name, value, { locale, zone }) {
-  switch (name) {
-    case "startAt":
-      return DateTime.fromISO(value, { locale, zone }).toLocaleString(DATE_TIME_FORMAT);
-    case "amountPaise":
-      return RUPEE_FORMAT.format(value / 100);
-    default:
-      return value;
+  if (name.endsWith("At")) {
+    return DateTime.fromISO(value, { locale, zone }).toLocaleString(DATE_TIME_FORMAT);
   }
+  return name.endsWith("Paise") ? RUPEE_FORMAT.format(value / 100) : value;
 }
 
 /** Returns the {title, body} of a notification row, in its recipient's language and the school's time zone. */

@@ -1,5 +1,5 @@
 const MATERIAL_COLUMNS =
-  "id, course_id AS courseId, subject, title, kind, file_name AS fileName, updated_at AS updatedAt";
+  "id, course_id AS courseId, subject, title, kind, file_name AS fileName, updated_at AS updatedAt, version";
 
 export function insertMaterial(database, material) {
   database.runStatement(

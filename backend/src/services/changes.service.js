@@ -1,0 +1,14 @@
+// Tells connected phones which kinds of data changed, so that an open screen refetches them.
+// A frame carries no data, only names from RESOURCES. Storing a notification publishes its type's resources.
+
+import { selectBatchUserIds } from "../db/queries/access.queries.js";
+
+export function publishChange({ database, connections }, userIds, resources) {
+  database.runAfterCommit(() => connections.sendToUsers([...new Set(userIds)], "data:changed", { resources }));
+}
+
+/** Publishes to the batches' teachers, their students and the students' parents. */
+export function publishBatchChange(context, batchIds, resources) {
+  const userIds = batchIds.flatMap((batchId) => selectBatchUserIds(context.database, batchId));
+  publishChange(context, userIds, resources);
+}

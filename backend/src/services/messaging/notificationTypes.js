@@ -1,0 +1,14 @@
+export const MESSAGING_NOTIFICATION_TYPES = {
+  chat_message: {
+    group: "chat",
+    resources: [],
+    en: ["New message", "From {senderName}"],
+    hi: ["नया संदेश", "{senderName} की ओर से"],
+  },
+  announcement_posted: {
+    group: "announcements",
+    resources: ["announcements"],
+    en: ["New announcement", "{title}"],
+    hi: ["नई घोषणा", "{title}"],
+  },
+};

@@ -1,0 +1,21 @@
+/** The kinds of data that a `data:changed` frame names. Each is also the first element of the app's query keys. */
+export const RESOURCES = Object.freeze([
+  "announcements",
+  "assignments",
+  "attendance",
+  "batches",
+  "chats",
+  "doubts",
+  "fees",
+  "hands",
+  "home",
+  "materials",
+  "notifications",
+  "practice",
+  "profile",
+  "results",
+  "sessions",
+  "tests",
+  "users",
+  "video",
+]);
