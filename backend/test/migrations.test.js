@@ -7,6 +7,7 @@ import { gunzipSync } from "node:zlib";
 import SqliteConnection from "better-sqlite3";
 import { applyMigrations } from "../src/db/applyMigrations.js";
 import { openDatabase } from "../src/db/openDatabase.js";
+import { RELEASED_TABLE_SOURCES } from "./fixtures/releasedTables.js";
 
 const FIXTURES_DIRECTORY = path.join(import.meta.dirname, "fixtures");
 const FIXTURE_NAMES = fs.readdirSync(FIXTURES_DIRECTORY).filter((fileName) => fileName.endsWith(".sqlite.gz"));
@@ -19,29 +20,32 @@ function copyFixture(testContext, fixtureName) {
   return filePath;
 }
 
-/** Returns one query for each table, which reads the columns that the table has now. */
-function listTableQueries(connection) {
+function listTables(connection) {
   const tableNames = connection.prepare("SELECT name FROM sqlite_schema WHERE type = 'table'").pluck().all();
-  return tableNames.map((tableName) => {
-    const columnNames = connection.pragma(`table_info(${tableName})`).map((column) => column.name);
-    return `SELECT ${columnNames.join()} FROM ${tableName} ORDER BY ${columnNames.join()}`;
-  });
+  return tableNames.map((tableName) => ({
+    tableName,
+    columnNames: connection.pragma(`table_info(${tableName})`).map((column) => column.name),
+  }));
 }
 
-const runQueries = (connection, queries) => queries.map((sql) => connection.prepare(sql).all());
+function readRows(connection, { tableName, columnNames }, sourceSql = `SELECT * FROM ${tableName}`) {
+  return connection.prepare(`SELECT ${columnNames.join()} FROM (${sourceSql}) ORDER BY ${columnNames.join()}`).all();
+}
 
 for (const fixtureName of FIXTURE_NAMES) {
   test(`${fixtureName} keeps every row through the migrations`, (testContext) => {
     const filePath = copyFixture(testContext, fixtureName);
     const storedConnection = new SqliteConnection(filePath);
-    const queries = listTableQueries(storedConnection);
-    const expectedRows = runQueries(storedConnection, queries);
+    const tables = listTables(storedConnection);
+    const expectedRows = tables.map((table) => readRows(storedConnection, table));
     storedConnection.close();
 
     const { connection } = openDatabase(filePath, console);
 
     assert.notEqual(expectedRows.flat().length, 0);
-    assert.deepEqual(runQueries(connection, queries), expectedRows);
+    tables.forEach((table, index) =>
+      assert.deepEqual(readRows(connection, table, RELEASED_TABLE_SOURCES[table.tableName]), expectedRows[index]),
+    );
   });
 
   test(`${fixtureName} ends with the schema of a new database`, (testContext) => {

@@ -1,12 +1,17 @@
 // Access follows relationship as well as role: a teacher's batches, a parent's children, a student's own rows.
 
 import {
+  isBatchArchived,
   isBatchStudent,
   isBatchTeacher,
   isParentOfStudent,
   isTeacherOfStudent,
+  selectChildIds,
+  selectSubjectTeacherIds,
   selectUserBatchIds,
 } from "../db/queries/access.queries.js";
+import { isAnyStudentEnrolled, selectEnrolledBatchIds } from "../db/queries/enrolments.queries.js";
+import { findBatch } from "../db/queries/school/batches.queries.js";
 import { findUser } from "../db/queries/accounts/users.queries.js";
 import { ApiError, createFieldError, createNotFoundError } from "../errors.js";
 
@@ -20,15 +25,29 @@ export function assertRole(user, roles) {
   }
 }
 
+/** Whether `user` belongs to the batch today. Staff keep an archived batch. */
 export function canViewBatch({ database }, user, batchId) {
   switch (user.role) {
     case "student":
       return isBatchStudent(database, batchId, user.id);
     case "teacher":
       return isBatchTeacher(database, batchId, user.id);
-    default:
+    case "parent":
       return selectUserBatchIds(database, user).includes(batchId);
+    default:
+      return findBatch(database, batchId) !== undefined;
   }
+}
+
+function listOwnStudentIds({ database }, user) {
+  return user.role === "parent" ? selectChildIds(database, user.id) : [user.id];
+}
+
+/** A family reads what happened in a batch while the student was in it. `period` is {batchId, startAt, endAt}. */
+export function canViewBatchPeriod(context, user, period) {
+  return isStaff(user)
+    ? canViewBatch(context, user, period.batchId)
+    : isAnyStudentEnrolled(context.database, listOwnStudentIds(context, user), period);
 }
 
 export function canManageBatch(context, user, batchId) {
@@ -39,6 +58,28 @@ export function assertCanManageBatch(context, user, batchId) {
   if (!canManageBatch(context, user, batchId)) {
     throw createNotFoundError("batch", batchId);
   }
+}
+
+/** Whether `user` is an admin, or teaches `subject` in the batch. A null subject belongs to all of its teachers. */
+export function canManageSubject(context, user, batchId, subject) {
+  return user.role === "teacher"
+    ? selectSubjectTeacherIds(context.database, batchId, subject).includes(user.id)
+    : canManageBatch(context, user, batchId);
+}
+
+export function assertBatchIsCurrent({ database }, batchId) {
+  if (isBatchArchived(database, batchId)) {
+    throw new ApiError(409, "BATCH_ARCHIVED", `batch ${JSON.stringify(batchId)} is archived and read-only`);
+  }
+}
+
+/** The check before a write to a test, class or assignment of `subject`. */
+export function assertCanEditSubject(context, user, batchId, subject) {
+  assertCanManageBatch(context, user, batchId);
+  if (!canManageSubject(context, user, batchId, subject)) {
+    throw new ApiError(403, "FORBIDDEN", `user does not teach subject ${JSON.stringify(subject)} in this batch`);
+  }
+  assertBatchIsCurrent(context, batchId);
 }
 
 export function canViewStudent({ database }, user, studentId) {
@@ -68,11 +109,11 @@ export function resolveStudentId(context, user, studentId) {
   return studentId;
 }
 
-/** Returns the ids of the batches that `user` may see, narrowed by the optional `studentId` and `batchId`. */
+/** Returns the ids of the current batches of `user`, narrowed by the optional `studentId` and `batchId`. */
 export function listVisibleBatchIds(context, user, { studentId, batchId } = {}) {
   let batchIds = selectUserBatchIds(context.database, user);
   if (batchId !== undefined) {
-    if (!batchIds.includes(batchId)) {
+    if (!canViewBatch(context, user, batchId)) {
       throw createNotFoundError("batch", batchId);
     }
     batchIds = [batchId];
@@ -82,4 +123,20 @@ export function listVisibleBatchIds(context, user, { studentId, batchId } = {}) 
     return selectUserBatchIds(context.database, student).filter((id) => batchIds.includes(id));
   }
   return batchIds;
+}
+
+/**
+ * Like listVisibleBatchIds, but a family also gets its former batches.
+ * A query must limit their rows to the student's enrolments with buildOverlapCondition.
+ */
+export function listHistoryBatchIds(context, user, { studentId, batchId } = {}) {
+  if (isStaff(user)) {
+    return listVisibleBatchIds(context, user, { studentId, batchId });
+  }
+  const studentIds = studentId ? [resolveStudentId(context, user, studentId)] : listOwnStudentIds(context, user);
+  const batchIds = selectEnrolledBatchIds(context.database, studentIds);
+  if (batchId !== undefined && !batchIds.includes(batchId)) {
+    throw createNotFoundError("batch", batchId);
+  }
+  return batchId === undefined ? batchIds : [batchId];
 }

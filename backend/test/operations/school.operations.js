@@ -36,6 +36,10 @@ const ADMIN_REQUEST_BUILDERS = {
     parameters: { batchId: school.batch.id },
     body: { teacherIds: [school.teacher.id], studentIds: [(await enrolStudent(school)).id] },
   }),
+  "PUT /batches/:batchId/teachers/:teacherId": async ({ server, batch }) => ({
+    parameters: { batchId: batch.id, teacherId: (await enrolUser(server, { role: "teacher" })).id },
+    body: { subjects: ["Physics"] },
+  }),
   "DELETE /batches/:batchId/members/:userId": async (school) => ({
     parameters: { batchId: school.batch.id, userId: (await enrolStudent(school)).id },
   }),

@@ -1,6 +1,7 @@
 // Fixtures. They call the real services, so they cannot create a state that the product cannot.
 
 import { createBatch, createCourse } from "../../src/services/school/batches.service.js";
+import { setTeacherSubjects } from "../../src/services/school/subjects.service.js";
 import { issueToken } from "../../src/services/accounts/tokens.service.js";
 import { createUser, linkParent } from "../../src/services/accounts/users.service.js";
 import { startTestServer } from "./testServer.js";
@@ -78,6 +79,13 @@ export async function startSchool(testContext, overrides) {
     otherStudent,
     otherParent,
   };
+}
+
+/** Adds a teacher to `school.batch`. `subjects` is a list of names, or null for all. */
+export async function enrolSubjectTeacher({ server, batch }, subjects, name = "Vikram Rao") {
+  const teacher = await enrolUser(server, { role: "teacher", name });
+  setTeacherSubjects(server.context, { batchId: batch.id, teacherId: teacher.id, subjects });
+  return teacher;
 }
 
 /** Schedules a 45-minute session of `school.batch`, starting now unless `fields` says otherwise. */

@@ -20,13 +20,42 @@ export function isTeacherOfStudent(database, teacherId, studentId) {
 
 const BATCH_IDS_SQL_BY_ROLE = {
   student: "SELECT batch_id FROM batch_students WHERE student_id = :id",
-  teacher: "SELECT batch_id FROM batch_teachers WHERE teacher_id = :id",
+  teacher: "SELECT id FROM batch_teachers JOIN batches ON id = batch_id WHERE teacher_id = :id AND archived_at IS NULL",
   parent: "SELECT DISTINCT batch_id FROM parent_links JOIN batch_students USING (student_id) WHERE parent_id = :id",
-  admin: "SELECT id FROM batches",
+  admin: "SELECT id FROM batches WHERE archived_at IS NULL",
 };
 
+/** Returns the current batches. An archived batch has no students, and keeps its teachers so that they can read it. */
 export function selectUserBatchIds(database, { id, role }) {
   return database.getValues(BATCH_IDS_SQL_BY_ROLE[role], { id });
+}
+
+export function selectChildIds(database, parentId) {
+  return database.getValues("SELECT student_id FROM parent_links WHERE parent_id = ?", parentId);
+}
+
+export function isBatchArchived(database, batchId) {
+  return database.hasRow("SELECT 1 FROM batches WHERE id = ? AND archived_at IS NOT NULL", batchId);
+}
+
+/**
+ * Returns the condition that a teacher of a batch has a subject in it, which holds for a NULL subject too.
+ * Each argument is an SQL expression, and a column must be qualified by its table.
+ */
+export function buildTeacherSubjectCondition({ teacherId, batchId, subject }) {
+  return `(
+    SELECT coalesce(max(subjects.name = ${subject}), TRUE)
+    FROM teacher_subjects JOIN subjects ON subjects.id = teacher_subjects.subject_id
+    WHERE teacher_subjects.batch_id = ${batchId} AND teacher_subjects.teacher_id = ${teacherId})`;
+}
+
+/** With `subject` null, returns all of the batch's teachers. */
+export function selectSubjectTeacherIds(database, batchId, subject) {
+  const expressions = { teacherId: "batch_teachers.teacher_id", batchId: ":batchId", subject: ":subject" };
+  return database.getValues(
+    `SELECT teacher_id FROM batch_teachers WHERE batch_id = :batchId AND ${buildTeacherSubjectCondition(expressions)}`,
+    { batchId, subject },
+  );
 }
 
 export function selectBatchStudentIds(database, batchIds) {

@@ -2,7 +2,7 @@ import { LIMITS } from "@frontbench/shared/limits.js";
 import { z } from "zod";
 import { requireRole } from "../../middleware/authentication.js";
 import { runRequestOnce } from "../../middleware/idempotency.js";
-import { idSchema, nameSchema, studentPageQuerySchema } from "../../schemas.js";
+import { idSchema, nameSchema, studentPageQuerySchema, subjectSchema } from "../../schemas.js";
 import {
   addBatchMembers,
   createBatch,
@@ -12,6 +12,7 @@ import {
   deleteBatch,
   removeBatchMember,
 } from "../../services/school/batches.service.js";
+import { setTeacherSubjects } from "../../services/school/subjects.service.js";
 
 function createIdSetSchema(maxLength) {
   return z
@@ -28,6 +29,7 @@ const membersSchema = z.object({
 });
 const newBatchSchema = batchFieldsSchema.extend(membersSchema.shape);
 const batchChangesSchema = batchFieldsSchema.partial();
+const teacherSchema = z.object({ subjects: z.array(subjectSchema).min(1).max(LIMITS.subjectsPerCourse).nullable() });
 
 export function registerBatchRoutes(router, context) {
   router.post("/batches", requireRole("admin"), (request, response) => {
@@ -60,6 +62,12 @@ export function registerBatchRoutes(router, context) {
     runRequestOnce(context, request, () =>
       addBatchMembers(context, request.params.batchId, membersSchema.parse(request.body)),
     );
+    response.status(204).end();
+  });
+
+  router.put("/batches/:batchId/teachers/:teacherId", requireRole("admin"), (request, response) => {
+    const input = { ...request.params, ...teacherSchema.parse(request.body) };
+    runRequestOnce(context, request, () => setTeacherSubjects(context, input));
     response.status(204).end();
   });
 

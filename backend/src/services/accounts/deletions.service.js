@@ -5,6 +5,7 @@ import {
   selectDeletionRequestPage,
   truncateWriteAheadLog,
 } from "../../db/queries/accounts/deletions.queries.js";
+import { endMemberships } from "../../db/queries/school/memberships.queries.js";
 import { deleteUploads, selectUnreferencedFileNames } from "../../db/queries/uploads.queries.js";
 import { updateUserRow } from "../../db/queries/accounts/users.queries.js";
 import { ApiError } from "../../errors.js";
@@ -44,6 +45,7 @@ function eraseUser({ database, clock }, user) {
   const selectUnusedFiles = (ownerId) => selectUnreferencedFileNames(database, { createdUntil: currentTime, ownerId });
   const ownFileNames = selectUnusedFiles(user.id);
   const previouslyUnusedFileNames = new Set(selectUnusedFiles(null));
+  endMemberships(database, { userId: user.id, leftAt: currentTime });
   erasePersonalData(database, user, currentTime);
   return [...ownFileNames, ...selectUnusedFiles(null).filter((fileName) => !previouslyUnusedFileNames.has(fileName))];
 }

@@ -3,6 +3,7 @@ import { LIMITS } from "@frontbench/shared/limits.js";
 import { toTimestamp } from "@frontbench/shared/time.js";
 import { selectUserBatchIds } from "../../db/queries/access.queries.js";
 import { selectBatchPage } from "../../db/queries/school/batches.queries.js";
+import { resumeMemberships, suspendMemberships } from "../../db/queries/school/memberships.queries.js";
 import {
   countUsableAdmins,
   deleteParentLink,
@@ -127,6 +128,11 @@ export async function updateUser(context, userId, { password, isActive, ...chang
     }
     assertIdentifiersAreUnique(context, user);
     updateUserRow(database, user);
+    if (user.deactivatedAt === null) {
+      resumeMemberships(database, userId, clock.getTime());
+    } else {
+      suspendMemberships(database, userId, user.deactivatedAt);
+    }
     assertStaffCanSignIn(context, user.phone);
     if (user.role === "admin") {
       assertAdminRemains(context);

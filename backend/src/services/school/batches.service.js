@@ -5,19 +5,17 @@ import { LIMITS } from "@frontbench/shared/limits.js";
 import { selectBatchStudentIds, selectBatchTeacherIds } from "../../db/queries/access.queries.js";
 import {
   deleteBatchRow,
-  deleteBatchMember,
   deleteCourseRow,
   findBatch,
   findCourse,
   insertBatch,
-  insertBatchStudents,
-  insertBatchTeachers,
   insertCourse,
   selectBatchPage,
   selectCoursePage,
   updateBatchRow,
   updateCourseRow,
 } from "../../db/queries/school/batches.queries.js";
+import { endMemberships, insertMemberships } from "../../db/queries/school/memberships.queries.js";
 import { selectActiveUserIds } from "../../db/queries/accounts/users.queries.js";
 import { ApiError, createNotFoundError } from "../../errors.js";
 import { buildPage } from "../../pagination.js";
@@ -120,8 +118,8 @@ export function addBatchMembers(
     parameters: { batchName, courseTitle },
   };
   database.runInTransaction(() => {
-    const addedTeacherIds = insertBatchTeachers(database, batchId, teacherIds);
-    const addedStudentIds = insertBatchStudents(database, batchId, studentIds, clock.getTime());
+    const addedTeacherIds = insertMemberships(database, batchId, teacherIds, clock.getTime());
+    const addedStudentIds = insertMemberships(database, batchId, studentIds, clock.getTime());
     const { studentCount, teacherCount } = findBatch(database, batchId);
     if (studentCount > LIMITS.studentsPerBatch || teacherCount > LIMITS.teachersPerBatch) {
       const message = `a batch holds at most ${LIMITS.studentsPerBatch} students and ${LIMITS.teachersPerBatch} teachers`;
@@ -133,7 +131,9 @@ export function addBatchMembers(
 }
 
 export function removeBatchMember(context, batchId, userId) {
-  deleteBatchMember(context.database, getBatchRow(context, batchId).id, userId);
+  const { database, clock } = context;
+  const membership = { userId, batchId: getBatchRow(context, batchId).id, leftAt: clock.getTime() };
+  database.runInTransaction(() => endMemberships(database, membership));
 }
 
 export function createBatch(context, { name, courseId, teacherIds, studentIds }) {

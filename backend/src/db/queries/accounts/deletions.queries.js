@@ -17,8 +17,6 @@ const ERASURE_STATEMENTS = [
    WHERE user_id = :id OR instr(result_json, :id) OR instr(result_json, json_quote(:name))
      OR result_json ->> 'threadId' IN (${USER_THREAD_IDS})`,
   "DELETE FROM parent_links WHERE parent_id = :id OR student_id = :id",
-  "DELETE FROM batch_students WHERE student_id = :id",
-  "DELETE FROM batch_teachers WHERE teacher_id = :id",
   "DELETE FROM doubts WHERE student_id = :id",
   "DELETE FROM submissions WHERE student_id = :id",
   `DELETE FROM chat_threads WHERE id IN (${USER_THREAD_IDS})`,

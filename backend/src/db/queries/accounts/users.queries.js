@@ -1,4 +1,5 @@
 import { DEFAULT_SUBJECTS } from "@frontbench/shared/accounts.js";
+import { COURSE_SUBJECTS_SQL } from "../school/subjects.queries.js";
 
 const USER_COLUMNS = `
   id, role, name, phone, email, password_hash AS passwordHash, admission_number AS admissionNumber,
@@ -83,7 +84,10 @@ export function selectUserPage(database, { role, batchId, search, phoneDigits, c
     "deleted_at IS NULL",
     // The unary plus keeps SQLite from reading the whole role's index for the sake of one batch.
     role && (batchId ? "+role = :role" : "role = :role"),
-    batchId && "id IN (SELECT student_id FROM batch_students WHERE batch_id = :batchId)",
+    batchId &&
+      `id IN (
+      SELECT user_id FROM batch_memberships
+      WHERE batch_id = :batchId AND role = 'student' AND (left_at IS NULL OR is_suspended))`,
     search && SEARCH_CONDITION,
     cursor && "(name, id) > (:sortValue COLLATE NOCASE, :id)",
   ];
@@ -112,7 +116,7 @@ export function selectSchoolCounts(database) {
     `SELECT
        (SELECT count(*) FROM users WHERE role = 'student' AND deactivated_at IS NULL) AS studentCount,
        (SELECT count(*) FROM users WHERE role = 'teacher' AND deactivated_at IS NULL) AS teacherCount,
-       (SELECT count(*) FROM courses WHERE subjects <> ?) AS configuredCourseCount,
+       (SELECT count(*) FROM courses WHERE ${COURSE_SUBJECTS_SQL} <> ?) AS configuredCourseCount,
        (SELECT count(DISTINCT batch_id) FROM batch_teachers) AS staffedBatchCount,
        (SELECT count(*) FROM batches) AS batchCount,
        (SELECT count(*) FROM users WHERE deletion_requested_at IS NOT NULL AND deleted_at IS NULL)

@@ -1,5 +1,9 @@
+import { COURSE_SUBJECTS_SQL, replaceCourseSubjects } from "./subjects.queries.js";
+
+const COURSE_SELECT = `SELECT id, title, ${COURSE_SUBJECTS_SQL} AS subjects FROM courses`;
 const BATCH_SELECT = `
-  SELECT batches.id, batches.name, courses.id AS courseId, courses.title AS courseTitle, courses.subjects,
+  SELECT batches.id, batches.name, courses.id AS courseId, courses.title AS courseTitle,
+    batches.archived_at AS archivedAt, ${COURSE_SUBJECTS_SQL} AS subjects,
     (SELECT count(*) FROM batch_students WHERE batch_id = batches.id) AS studentCount,
     (SELECT count(*) FROM batch_teachers WHERE batch_id = batches.id) AS teacherCount
   FROM batches JOIN courses ON courses.id = batches.course_id`;
@@ -9,16 +13,13 @@ function parseSubjects(row) {
 }
 
 export function insertCourse(database, { id, title, subjects }) {
-  database.runStatement(
-    "INSERT INTO courses (id, title, subjects) VALUES (?, ?, ?)",
-    id,
-    title,
-    JSON.stringify(subjects),
-  );
+  database.runStatement("INSERT INTO courses (id, title) VALUES (?, ?)", id, title);
+  replaceCourseSubjects(database, id, subjects);
 }
 
 export function updateCourseRow(database, { id, title, subjects }) {
-  database.runStatement("UPDATE courses SET title = ?, subjects = ? WHERE id = ?", title, JSON.stringify(subjects), id);
+  database.runStatement("UPDATE courses SET title = ? WHERE id = ?", title, id);
+  replaceCourseSubjects(database, id, subjects);
 }
 
 export function deleteCourseRow(database, courseId) {
@@ -26,13 +27,13 @@ export function deleteCourseRow(database, courseId) {
 }
 
 export function findCourse(database, courseId) {
-  return parseSubjects(database.getRow("SELECT id, title, subjects FROM courses WHERE id = ?", courseId));
+  return parseSubjects(database.getRow(`${COURSE_SELECT} WHERE id = ?`, courseId));
 }
 
 /** With `batchIds` null, covers every course, including one that has no batch. */
 export function selectCoursePage(database, { batchIds, cursor, limit }) {
   const rows = database.getRows(
-    `SELECT id, title, subjects FROM courses
+    `${COURSE_SELECT}
      WHERE (:batchIds IS NULL
          OR id IN (SELECT course_id FROM batches WHERE batches.id IN (SELECT value FROM json_each(:batchIds))))
        ${cursor ? "AND (title, id) > (:sortValue, :id)" : ""}
@@ -51,8 +52,8 @@ export function updateBatchRow(database, { id, name, courseId }) {
 }
 
 export function deleteBatchRow(database, batchId) {
-  database.runStatement("DELETE FROM batch_teachers WHERE batch_id = ?", batchId);
-  database.runStatement("DELETE FROM batch_students WHERE batch_id = ?", batchId);
+  database.runStatement("DELETE FROM teacher_subjects WHERE batch_id = ?", batchId);
+  database.runStatement("DELETE FROM batch_memberships WHERE batch_id = ?", batchId);
   database.runStatement("DELETE FROM batches WHERE id = ?", batchId);
 }
 
@@ -69,31 +70,6 @@ export function selectBatchPage(database, { batchIds, cursor, limit }) {
     { batchIds: JSON.stringify(batchIds), limit, ...cursor },
   );
   return rows.map(parseSubjects);
-}
-
-/** Returns those of `teacherIds` that were not yet in the batch. */
-export function insertBatchTeachers(database, batchId, teacherIds) {
-  return database.getValues(
-    "INSERT OR IGNORE INTO batch_teachers (batch_id, teacher_id) SELECT ?, value FROM json_each(?) RETURNING teacher_id",
-    batchId,
-    JSON.stringify(teacherIds),
-  );
-}
-
-/** Returns those of `studentIds` that were not yet in the batch. */
-export function insertBatchStudents(database, batchId, studentIds, joinedAt) {
-  return database.getValues(
-    `INSERT OR IGNORE INTO batch_students (batch_id, student_id, joined_at)
-     SELECT ?, value, ? FROM json_each(?) RETURNING student_id`,
-    batchId,
-    joinedAt,
-    JSON.stringify(studentIds),
-  );
-}
-
-export function deleteBatchMember(database, batchId, userId) {
-  database.runStatement("DELETE FROM batch_teachers WHERE batch_id = ? AND teacher_id = ?", batchId, userId);
-  database.runStatement("DELETE FROM batch_students WHERE batch_id = ? AND student_id = ?", batchId, userId);
 }
 
 export function selectBatchNames(database) {
