@@ -191,9 +191,9 @@ export class Outbox {
     const { storage } = this.#account;
     const update = this.#lastUpdate.then(async () => {
       const entries = transformEntries(
-        this.#isRestored ? this.#entries : ((await storage.readValue(STORAGE_KEY)) ?? []),
+        this.#isRestored ? this.#entries : ((await storage.openRecord(STORAGE_KEY).readValue()) ?? []),
       );
-      await storage.writeValue(STORAGE_KEY, entries);
+      await storage.openRecord(STORAGE_KEY).writeValue(entries);
       this.#entries = entries;
       this.#isRestored = true;
       this.#notifyListeners();

@@ -7,7 +7,7 @@ const PROFILE_KEY = "profile";
 /** The signed-in `user` and `token`. The profile is stored too, so that the app opens offline. */
 export function createAuthStore({ adapters: { secureStore, storage }, tokenRevocation }) {
   function storeProfile(user) {
-    return createAccountStorage(storage, user.id).writeValue(PROFILE_KEY, user);
+    return createAccountStorage(storage, user.id).openRecord(PROFILE_KEY).writeValue(user);
   }
 
   return createStore((set, get) => {
@@ -15,7 +15,7 @@ export function createAuthStore({ adapters: { secureStore, storage }, tokenRevoc
       const { user } = get();
       set({ token: null, user: null, wasTokenRevoked });
       await secureStore.deleteItemAsync(CREDENTIALS_KEY);
-      await createAccountStorage(storage, user.id).removeValue(PROFILE_KEY);
+      await createAccountStorage(storage, user.id).openRecord(PROFILE_KEY).deleteValue();
     }
 
     return {
@@ -26,7 +26,8 @@ export function createAuthStore({ adapters: { secureStore, storage }, tokenRevoc
       async restoreCredentials() {
         const credentials = JSON.parse(await secureStore.getItemAsync(CREDENTIALS_KEY));
         // The iOS keychain outlives an uninstall; the profile does not, and without it the user signs in again.
-        const user = credentials && (await createAccountStorage(storage, credentials.userId).readValue(PROFILE_KEY));
+        const user =
+          credentials && (await createAccountStorage(storage, credentials.userId).openRecord(PROFILE_KEY).readValue());
         if (user) {
           set({ token: credentials.token, user });
         }

@@ -3,11 +3,10 @@
 
 import { createStore } from "zustand";
 
-const IDS_STORAGE_KEY = "testDraftIds";
 const LOCAL_ID_PREFIX = "local-";
 
 // One key per draft, because Android's AsyncStorage cannot read a value above about 2 MB.
-const getStorageKey = (testId) => `testDraft:${testId}`;
+const STORAGE_KEY_PREFIX = "testDraft:";
 
 /** Returns the id of a test that exists only on this phone. */
 export function createLocalTestId({ createUuid }) {
@@ -24,35 +23,18 @@ function listStoredImageNames(draft) {
 
 export function createTestDraftsStore({ adapters, storage, unsentWorkCounters }) {
   const store = createStore(() => ({ isRestored: false, hasStorageError: false, draftsByTestId: {}, setDraft }));
-  const unwrittenTestIds = new Set();
-  let isWriting = false;
+  const openDraftRecord = (testId) => storage.openRecord(STORAGE_KEY_PREFIX + testId);
 
   async function readDrafts() {
-    const testIds = (await storage.readValue(IDS_STORAGE_KEY)) ?? [];
-    const entries = await Promise.all(testIds.map(async (id) => [id, await storage.readValue(getStorageKey(id))]));
-    return Object.fromEntries(entries.filter(([, draft]) => draft !== null));
+    const testIds = await storage.listKeySuffixes(STORAGE_KEY_PREFIX);
+    return Object.fromEntries(
+      await Promise.all(testIds.map(async (id) => [id, await openDraftRecord(id).readValue()])),
+    );
   }
 
-  async function writeDraft(testId) {
-    const { draftsByTestId } = store.getState();
-    const draft = draftsByTestId[testId];
-    await (draft ? storage.writeValue(getStorageKey(testId), draft) : storage.removeValue(getStorageKey(testId)));
-    await storage.writeValue(IDS_STORAGE_KEY, Object.keys(draftsByTestId));
-  }
-
-  /** Writes run one at a time, and the keystrokes made during one are coalesced into the next. */
-  async function writePendingDrafts() {
-    isWriting = true;
-    for (const testId of unwrittenTestIds) {
-      unwrittenTestIds.delete(testId);
-      try {
-        await writeDraft(testId);
-        store.setState({ hasStorageError: false });
-      } catch {
-        store.setState({ hasStorageError: true });
-      }
-    }
-    isWriting = false;
+  function writeDraft(testId, draft) {
+    const record = openDraftRecord(testId);
+    return draft ? record.writeValue(draft) : record.deleteValue();
   }
 
   function deleteUnusedImages(previousDraft) {
@@ -67,10 +49,10 @@ export function createTestDraftsStore({ adapters, storage, unsentWorkCounters })
     const { [testId]: previousDraft, ...otherDrafts } = store.getState().draftsByTestId;
     store.setState({ draftsByTestId: draft ? { ...otherDrafts, [testId]: draft } : otherDrafts });
     deleteUnusedImages(previousDraft);
-    unwrittenTestIds.add(testId);
-    if (!isWriting) {
-      writePendingDrafts();
-    }
+    writeDraft(testId, draft).then(
+      () => store.setState({ hasStorageError: false }),
+      () => store.setState({ hasStorageError: true }),
+    );
   }
 
   readDrafts().then(

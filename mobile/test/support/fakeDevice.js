@@ -5,10 +5,11 @@ import { createFakeMedia } from "./fakeMedia.js";
 import { createFakeNetwork } from "./fakeNetwork.js";
 import { createFakeNotifications } from "./fakeNotifications.js";
 
-function createKeyValueStore() {
+export function createKeyValueStore() {
   const values = new Map();
   return {
     values,
+    getAllKeys: async () => [...values.keys()],
     getItem: async (key) => values.get(key) ?? null,
     setItem: async (key, value) => void values.set(key, value),
     removeItem: async (key) => void values.delete(key),

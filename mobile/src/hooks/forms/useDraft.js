@@ -18,10 +18,13 @@ export function useStoredDraft(path) {
   const [state, setState] = useState({ isLoaded: false, draft: null });
 
   useEffect(() => {
-    storage.readValue(getDraftKey(path)).then(
-      (draft) => setState({ isLoaded: true, draft }),
-      () => setState({ isLoaded: true, draft: null }),
-    );
+    storage
+      .openRecord(getDraftKey(path))
+      .readValue()
+      .then(
+        (draft) => setState({ isLoaded: true, draft }),
+        () => setState({ isLoaded: true, draft: null }),
+      );
   }, [storage, path]);
 
   return state;
@@ -34,20 +37,22 @@ export function useDraftForm(path, { onSuccess, ...options }) {
   const form = useRequestForm({
     ...options,
     async onSuccess() {
-      await storage.removeValue(getDraftKey(path));
+      await storage.openRecord(getDraftKey(path)).deleteValue();
       onSuccess();
     },
   });
   const { subscribe } = form;
 
   useEffect(() => {
-    const storeDraft = ({ values }) => storage.writeValue(getDraftKey(path), values).catch(console.warn);
+    const storeDraft = ({ values }) => storage.openRecord(getDraftKey(path)).writeValue(values).catch(console.warn);
     return subscribe({ formState: { values: true }, callback: storeDraft });
   }, [subscribe, storage, path]);
 
   useEffect(() => {
-    storage.writeValue(OPEN_DRAFT_PATH_KEY, path).catch(console.warn);
-    return navigation.addListener("beforeRemove", () => storage.removeValue(OPEN_DRAFT_PATH_KEY).catch(console.warn));
+    storage.openRecord(OPEN_DRAFT_PATH_KEY).writeValue(path).catch(console.warn);
+    return navigation.addListener("beforeRemove", () =>
+      storage.openRecord(OPEN_DRAFT_PATH_KEY).deleteValue().catch(console.warn),
+    );
   }, [navigation, storage, path]);
 
   return form;
@@ -59,13 +64,13 @@ export function useDraftRecovery() {
   const { recoverPendingImages } = useImagePicker();
 
   const recoverDraft = useStableCallback(async () => {
-    const path = await storage.readValue(OPEN_DRAFT_PATH_KEY);
-    await storage.removeValue(OPEN_DRAFT_PATH_KEY);
+    const path = await storage.openRecord(OPEN_DRAFT_PATH_KEY).readValue();
+    await storage.openRecord(OPEN_DRAFT_PATH_KEY).deleteValue();
     // The picker's result is always consumed, so that it cannot reach the next account on this phone.
     const images = await recoverPendingImages();
     if (path && images.length > 0) {
-      const draft = await storage.readValue(getDraftKey(path));
-      await storage.writeValue(getDraftKey(path), { ...draft, files: [...(draft?.files ?? []), ...images] });
+      const draft = await storage.openRecord(getDraftKey(path)).readValue();
+      await storage.openRecord(getDraftKey(path)).writeValue({ ...draft, files: [...(draft?.files ?? []), ...images] });
       router.push(path);
     }
   });

@@ -7,10 +7,10 @@ const getImageFileName = (attemptId, questionId) => `question-${attemptId}-${que
 /** One account's attempts, questions and question images on the phone. */
 export function createAttemptStorage({ storage, httpClient, adapters: { files } }) {
   return {
-    readAttempts: async () => (await storage.readValue(ATTEMPTS_KEY)) ?? {},
-    writeAttempts: (attemptsById) => storage.writeValue(ATTEMPTS_KEY, attemptsById),
-    readQuestions: (attemptId) => storage.readValue(getQuestionsKey(attemptId)),
-    writeQuestions: (attemptId, questions) => storage.writeValue(getQuestionsKey(attemptId), questions),
+    readAttempts: async () => (await storage.openRecord(ATTEMPTS_KEY).readValue()) ?? {},
+    writeAttempts: (attemptsById) => storage.openRecord(ATTEMPTS_KEY).writeValue(attemptsById),
+    readQuestions: (attemptId) => storage.openRecord(getQuestionsKey(attemptId)).readValue(),
+    writeQuestions: (attemptId, questions) => storage.openRecord(getQuestionsKey(attemptId)).writeValue(questions),
     getImageUri: (attemptId, questionId) => files.getStoredFileUri(getImageFileName(attemptId, questionId)),
 
     async downloadImage(attemptId, question) {
@@ -19,7 +19,7 @@ export function createAttemptStorage({ storage, httpClient, adapters: { files } 
     },
 
     async deleteQuestions({ id, storedImageQuestionIds }) {
-      await storage.removeValue(getQuestionsKey(id));
+      await storage.openRecord(getQuestionsKey(id)).deleteValue();
       for (const questionId of storedImageQuestionIds) {
         await files.deleteStoredFile(getImageFileName(id, questionId));
       }

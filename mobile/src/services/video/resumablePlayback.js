@@ -20,7 +20,7 @@ export function startResumablePlayback(player, uri, { storage, positionKey, onEr
   function savePosition() {
     if (currentSeconds !== null) {
       savedSeconds = currentSeconds;
-      storage.writeValue(storageKey, savedSeconds).catch(console.warn);
+      storage.openRecord(storageKey).writeValue(savedSeconds).catch(console.warn);
     }
   }
 
@@ -44,7 +44,7 @@ export function startResumablePlayback(player, uri, { storage, positionKey, onEr
   }
 
   async function loadVideo() {
-    savedSeconds = (await storage.readValue(storageKey)) ?? 0;
+    savedSeconds = (await storage.openRecord(storageKey).readValue()) ?? 0;
     await player.replaceAsync({ uri });
   }
 
