@@ -39,6 +39,24 @@ const IMPORT_ZONES = [
   ...createLayerZones("mobile", [["app"], ["src/components"], ["src/hooks"], ["src/store"], ["src/services"]]),
 ];
 
+// Not every Hermes release has these. Jest and the browser preview have them, so only this rule finds a use before a phone does.
+const HERMES_RESTRICTIONS = [
+  { property: "toSorted" },
+  { property: "throwIfAborted" },
+  ...["union", "intersection", "difference", "isSubsetOf"].map((property) => ({ property })),
+  ...["PluralRules", "RelativeTimeFormat", "ListFormat", "DisplayNames", "Segmenter", "Locale", "DurationFormat"].map(
+    (property) => ({ object: "Intl", property }),
+  ),
+  { object: "Object", property: "groupBy" },
+  { object: "Map", property: "groupBy" },
+  { object: "Array", property: "fromAsync" },
+].map((restriction) => ({ ...restriction, message: "Hermes may lack it." }));
+
+const INJECTION_RESTRICTIONS = [
+  { object: "Date", property: "now", message: "Read the time from the injected clock." },
+  { object: "process", property: "env", message: "Read settings from context.config." },
+];
+
 export default defineConfig([
   globalIgnores(["**/dist", "**/.expo", "data", "dev/.data", "e2e/output", "mobile/android", "mobile/ios"]),
   js.configs.recommended,
@@ -67,18 +85,19 @@ export default defineConfig([
     },
   },
   {
-    files: ["shared/*.js"],
-    rules: { "no-restricted-imports": ["error", { patterns: ["node:*"] }] },
+    files: ["mobile/app/**", "mobile/src/**/*.js", "mobile/index.js"],
+    rules: { "no-restricted-properties": ["error", ...HERMES_RESTRICTIONS] },
   },
   {
-    files: ["shared/*.js", "backend/src/**/*.js"],
-    ignores: ["backend/src/config/**", "backend/src/adapters/systemClock.js"],
+    files: ["shared/*.js"],
     rules: {
-      "no-restricted-properties": [
-        "error",
-        { object: "Date", property: "now", message: "Read the time from the injected clock." },
-        { object: "process", property: "env", message: "Read settings from context.config." },
-      ],
+      "no-restricted-imports": ["error", { patterns: ["node:*", "luxon"] }],
+      "no-restricted-properties": ["error", ...HERMES_RESTRICTIONS, ...INJECTION_RESTRICTIONS],
     },
+  },
+  {
+    files: ["backend/src/**/*.js"],
+    ignores: ["backend/src/config/**", "backend/src/adapters/systemClock.js"],
+    rules: { "no-restricted-properties": ["error", ...INJECTION_RESTRICTIONS] },
   },
 ]);

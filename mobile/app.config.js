@@ -11,6 +11,13 @@ const HINDI_PERMISSION_TEXTS = {
 };
 const PRIMARY_COLOR = "#2563EB";
 
+// Expo sets NODE_ENV before it reads this file for a release bundle.
+if (process.env.NODE_ENV === "production" && !URL.canParse(process.env.SERVER_URL)) {
+  throw new Error(
+    `SERVER_URL must be the server's URL in a release build, got ${JSON.stringify(process.env.SERVER_URL)}`,
+  );
+}
+
 module.exports = {
   name: "Frontbench",
   slug: "frontbench",

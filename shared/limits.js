@@ -8,10 +8,13 @@ export const LIMITS = Object.freeze({
   socketFrameBytes: 32 * KILOBYTE,
   studentFramesPerSecond: 20,
   teacherFramesPerSecond: 200,
+  socketsPerUser: 5,
   defaultPageSize: 50,
   maxPageSize: 200,
 
   uploadBytes: 20 * MEGABYTE,
+  familyUploadBytesPerDay: 300 * MEGABYTE,
+  staffUploadBytesPerDay: 5 * 1024 * MEGABYTE,
   filesPerSubmission: 5,
   imagePixelCount: 50_000_000,
   imageLongEdgePixels: 1600,
@@ -40,4 +43,6 @@ export const LIMITS = Object.freeze({
   questionsPerTest: 300,
   minOptionsPerQuestion: 2,
   maxOptionsPerQuestion: 10,
+  formulaLength: 1000,
+  formulasPerTest: 1000,
 });

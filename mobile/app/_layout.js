@@ -3,8 +3,10 @@ import { StatusBar } from "expo-status-bar";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { SafeAreaView } from "react-native-safe-area-context";
+import { useStore } from "zustand";
 import { ErrorState } from "../src/components/base/index.js";
-import { useAuthStore } from "../src/hooks/useApp.js";
+import { UpdateRequiredScreen } from "../src/components/shell/UpdateRequiredScreen.js";
+import { useApp, useAuthStore } from "../src/hooks/useApp.js";
 import { layout } from "../src/theme/index.js";
 
 /** expo-router renders this in place of a screen that throws. */
@@ -18,6 +20,7 @@ export function ErrorBoundary({ error, retry }) {
 
 export default function RootLayout() {
   const isSignedIn = useAuthStore((state) => state.user !== null);
+  const requiredUpdate = useStore(useApp().appUpdateStore, (state) => state.requiredUpdate);
   return (
     <GestureHandlerRootView style={layout.fill}>
       <KeyboardProvider>
@@ -32,6 +35,7 @@ export default function RootLayout() {
             <Stack.Screen name="auth/password-reset" />
           </Stack.Protected>
         </Stack>
+        {requiredUpdate && <UpdateRequiredScreen appUpdateUrl={requiredUpdate.appUpdateUrl} />}
       </KeyboardProvider>
     </GestureHandlerRootView>
   );

@@ -1,15 +1,20 @@
 import fs from "node:fs";
 import path from "node:path";
+import { ERROR_CODES } from "@frontbench/shared/errorCodes.js";
 import { TRANSLATIONS } from "../src/i18n/translations.js";
 
 // No screen shows these codes: they mean a defect in a client, or reach only a native image or video loader.
 const UNSHOWN_ERROR_CODES = [
   "IDEMPOTENCY_KEY_REUSED",
+  "INVALID_REQUEST",
   "MALFORMED_JSON",
   "UNKNOWN_EVENT",
   "URL_EXPIRED",
   "URL_SIGNATURE_INVALID",
 ];
+
+// SQLite, Multer and Node.
+const LIBRARY_CODE_PATTERN = /^(SQLITE|LIMIT|ERR)_/;
 
 function flattenTexts(texts, keyPrefix = "") {
   return Object.entries(texts).flatMap(([key, value]) =>
@@ -46,11 +51,20 @@ test("every literal key in the screens has a text", () => {
   expect(missingKeys).toEqual([]);
 });
 
-test("every error code of the backend has a text", () => {
-  const codes = searchSource("../../backend/src", /(?:ApiError\(\s*\d+,|code:)\s*"([A-Z_]+)"/g);
-
+test("every error code has a text", () => {
   const keyParts = new Set(listKeys("en").flatMap((key) => key.split(".")));
-  const untranslatedCodes = codes.filter((code) => !keyParts.has(code));
+
+  const untranslatedCodes = ERROR_CODES.filter((code) => !keyParts.has(code));
 
   expect(untranslatedCodes.sort()).toEqual(UNSHOWN_ERROR_CODES);
+});
+
+test("ERROR_CODES lists every code in the backend's source", () => {
+  const directories = ["importers", "middleware", "realtime", "routes", "services", "storage"];
+  const codes = directories.flatMap((name) => searchSource(`../../backend/src/${name}`, /"([A-Z]+(?:_[A-Z]+)+)"/g));
+
+  const unlistedCodes = codes.filter((code) => !ERROR_CODES.includes(code) && !LIBRARY_CODE_PATTERN.test(code));
+
+  expect(codes).toContain("BATCH_FULL");
+  expect(unlistedCodes).toEqual([]);
 });

@@ -9,10 +9,11 @@ export function assertExpectedVersion({ database }, entity, expectedVersion) {
   if (expectedVersion === undefined || expectedVersion === entity.version) {
     return;
   }
-  const details = selectFieldEditsAfter(database, entity.id, expectedVersion).map(({ fieldName, editorName }) => ({
-    path: fieldName,
-    message: `was changed after version ${expectedVersion}`,
-    editorName,
+  const details = selectFieldEditsAfter(database, entity.id, expectedVersion).map((edit) => ({
+    path: edit.fieldName,
+    message: `was changed in version ${edit.version}`,
+    editorName: edit.editorName,
+    version: edit.version,
   }));
   throw new ApiError(
     409,

@@ -14,13 +14,14 @@ const files = {
   compressImage,
 
   /** Resolves with {status, body} for any HTTP status. `onProgress` receives a fraction from 0 to 1. */
-  uploadFile: ({ uri, mimeType }, url, { headers, fields, onProgress }) =>
+  uploadFile: ({ uri, mimeType }, url, { headers, fields, signal, onProgress }) =>
     new File(uri).upload(url, {
       uploadType: UploadType.MULTIPART,
       fieldName: "file",
       mimeType,
       headers,
       parameters: fields,
+      signal,
       // A background session on iOS waits for the network instead of failing.
       sessionType: "foreground",
       onProgress: ({ bytesSent, totalBytes }) => onProgress(bytesSent / totalBytes),

@@ -1,4 +1,5 @@
 import { useEffect } from "react";
+import { refreshResources } from "../services/cacheUpdates.js";
 import { useAccount } from "./useAccount.js";
 import { useAppStateChange } from "./useAppStateChange.js";
 import { useIsOnline } from "./useIsOnline.js";
@@ -12,6 +13,9 @@ export function useSocketConnection() {
   const isOnline = useIsOnline();
 
   useSocketEvent("connection:open", () => queryClient.invalidateQueries());
+  useSocketEvent("data:changed", ({ resources }) => refreshResources(queryClient, resources));
+  useSocketEvent("session:status", () => refreshResources(queryClient, ["sessions"]));
+  useSocketEvent("test:results", () => refreshResources(queryClient, ["tests", "results"]));
   useSocketEvent("session:status", () =>
     queryClient.invalidateQueries({
       predicate: ({ queryKey: [path] }) => path === "/home" || path.startsWith("/sessions"),

@@ -16,6 +16,8 @@ const TRANSIENT_ERROR_CODES = new Set([
   "INTERNAL_ERROR",
   "STORAGE_FULL",
   "RATE_LIMITED",
+  // Queued work waits for the updated app.
+  "APP_UPDATE_REQUIRED",
 ]);
 
 /** Whether the same request may succeed when it is sent again. */

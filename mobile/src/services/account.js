@@ -4,7 +4,7 @@ import { createCachePersistence, createQueryClient } from "./queryCache.js";
 import { SocketClient } from "./SocketClient.js";
 
 /** Builds everything that belongs to one signed-in account. Signing out discards all of it. */
-export function createAccount({ adapters, serverClock, userId, token, onUnauthenticated }) {
+export function createAccount({ adapters, serverClock, userId, token, onUnauthenticated, onErrorResponse = () => {} }) {
   const cachePersistence = createCachePersistence(adapters.storage, userId);
   const instancesByFactory = new Map();
 
@@ -13,12 +13,19 @@ export function createAccount({ adapters, serverClock, userId, token, onUnauthen
     onUnauthenticated();
   }
 
+  function handleErrorResponse(error) {
+    if (error.code === "UNAUTHENTICATED") {
+      handleUnauthenticated();
+    }
+    onErrorResponse(error);
+  }
+
   const account = {
     adapters,
     serverClock,
     userId,
     cachePersistence,
-    httpClient: createHttpClient({ adapters, serverClock, token, onUnauthenticated: handleUnauthenticated }),
+    httpClient: createHttpClient({ adapters, serverClock, token, onErrorResponse: handleErrorResponse }),
     socketClient: new SocketClient({ adapters, token, onUnauthenticated: handleUnauthenticated }),
     queryClient: createQueryClient(),
     storage: createAccountStorage(adapters.storage, userId),

@@ -1,8 +1,11 @@
 import { SECOND_MS } from "@frontbench/shared/time.js";
 import { create as createAxios } from "axios";
+import packageJson from "../../package.json";
 import { RequestError } from "./RequestError.js";
 
 const REQUEST_TIMEOUT_MS = 15 * SECOND_MS;
+// An upload may take any time while it makes progress.
+const UPLOAD_STALL_TIMEOUT_MS = 45 * SECOND_MS;
 
 /** Returns the parsed body of a 2xx response, and throws a RequestError for any other. */
 function parseResponse({ status, body }) {
@@ -24,13 +27,39 @@ function throwTransportError(error) {
   throw new RequestError({ code: error.code === "ETIMEDOUT" ? "TIMEOUT" : "NETWORK_ERROR", message: error.message });
 }
 
-/** The only HTTP client. Each method resolves with the response body, or rejects with a RequestError. */
-export function createHttpClient({ adapters, serverClock, token = null, onUnauthenticated = () => {} }) {
-  const authorizationHeaders = token ? { Authorization: `Bearer ${token}` } : {};
+/** Calls `startUpload({signal, onProgress})`, and aborts it when it stalls or when the optional `signal` aborts. */
+async function runUploadWithTimeout(startUpload, { signal, onProgress }) {
+  const controller = new AbortController();
+  const abortUpload = () => controller.abort();
+  let timer = setTimeout(abortUpload, UPLOAD_STALL_TIMEOUT_MS);
+  signal?.addEventListener("abort", abortUpload);
+
+  function handleProgress(fraction) {
+    clearTimeout(timer);
+    timer = setTimeout(abortUpload, UPLOAD_STALL_TIMEOUT_MS);
+    onProgress?.(fraction);
+  }
+
+  try {
+    return await startUpload({ signal: controller.signal, onProgress: handleProgress });
+  } catch (error) {
+    throw new RequestError({ code: controller.signal.aborted ? "TIMEOUT" : "NETWORK_ERROR", message: error.message });
+  } finally {
+    clearTimeout(timer);
+    signal?.removeEventListener("abort", abortUpload);
+  }
+}
+
+/**
+ * The only HTTP client. Each method resolves with the response body, or rejects with a RequestError.
+ * `onErrorResponse` sees every error that the server answers.
+ */
+export function createHttpClient({ adapters, serverClock, token = null, onErrorResponse = () => {} }) {
+  const commonHeaders = { "X-App-Version": packageJson.version, ...(token && { Authorization: `Bearer ${token}` }) };
   const transport = createAxios({
     adapter: adapters.httpAdapter,
     baseURL: adapters.serverUrl,
-    headers: authorizationHeaders,
+    headers: commonHeaders,
     timeout: REQUEST_TIMEOUT_MS,
     transitional: { clarifyTimeoutError: true },
     responseType: "text",
@@ -42,16 +71,15 @@ export function createHttpClient({ adapters, serverClock, token = null, onUnauth
     try {
       return parseResponse(response);
     } catch (error) {
-      if (error.code === "UNAUTHENTICATED") {
-        onUnauthenticated();
-      }
+      onErrorResponse(error);
       throw error;
     }
   }
 
-  async function sendRequest(config) {
+  async function sendRequest({ idempotencyKey, ...config }) {
     const startTime = adapters.clock.getTime();
-    const response = await transport.request(config).catch(throwTransportError);
+    const headers = { "Idempotency-Key": idempotencyKey };
+    const response = await transport.request({ ...config, headers }).catch(throwTransportError);
     if (response.headers["x-server-time"]) {
       serverClock.synchronizeTime(Number(response.headers["x-server-time"]), adapters.clock.getTime() - startTime);
     }
@@ -59,11 +87,11 @@ export function createHttpClient({ adapters, serverClock, token = null, onUnauth
   }
 
   /** A POST that is repeated after a lost response reuses its Idempotency-Key, so the server applies it once. */
-  async function postOnce(url, data = {}, { idempotencyKey } = {}) {
+  async function postOnce(url, data = {}, { idempotencyKey, signal } = {}) {
     const requestIdentity = JSON.stringify([url, data]);
     const key = idempotencyKey ?? unconfirmedIdempotencyKeys.get(requestIdentity) ?? adapters.createUuid();
     unconfirmedIdempotencyKeys.set(requestIdentity, key);
-    const result = await sendRequest({ method: "post", url, data, headers: { "Idempotency-Key": key } });
+    const result = await sendRequest({ method: "post", url, data, idempotencyKey: key, signal });
     unconfirmedIdempotencyKeys.delete(requestIdentity);
     return result;
   }
@@ -83,25 +111,25 @@ export function createHttpClient({ adapters, serverClock, token = null, onUnauth
     return url.startsWith("/") ? adapters.serverUrl + url : url;
   }
 
+  // `options` is {idempotencyKey, signal}.
   return {
-    get: (url, params, { signal } = {}) => sendRequest({ method: "get", url, params, signal }),
+    get: (url, params, options) => sendRequest({ method: "get", url, params, ...options }),
     post: postOnce,
+    put: (url, data, options) => sendRequest({ method: "put", url, data, ...options }),
+    patch: (url, data, options) => sendRequest({ method: "patch", url, data, ...options }),
+    delete: (url, params, options) => sendRequest({ method: "delete", url, params, ...options }),
     postSdpOffer,
-    put: (url, data) => sendRequest({ method: "put", url, data }),
-    patch: (url, data) => sendRequest({ method: "patch", url, data }),
-    delete: (url, params) => sendRequest({ method: "delete", url, params }),
     resolveUrl,
 
     /** `file` is {uri, mimeType}. `fields` are extra multipart text fields. */
-    async uploadFile(file, { path = "/uploads", fields = {}, onProgress = () => {} } = {}) {
-      const options = { headers: authorizationHeaders, fields, onProgress };
-      return handleResponse(
-        await adapters.files.uploadFile(file, resolveUrl(path), options).catch(throwTransportError),
-      );
+    async uploadFile(file, { path = "/uploads", fields = {}, signal, onProgress } = {}) {
+      const startUpload = (options) =>
+        adapters.files.uploadFile(file, resolveUrl(path), { headers: commonHeaders, fields, ...options });
+      return handleResponse(await runUploadWithTimeout(startUpload, { signal, onProgress }));
     },
 
     /** Resolves with the URI of a local copy. */
     downloadFile: (path, fileName) =>
-      adapters.files.downloadFile(resolveUrl(path), fileName, authorizationHeaders).catch(throwTransportError),
+      adapters.files.downloadFile(resolveUrl(path), fileName, commonHeaders).catch(throwTransportError),
   };
 }

@@ -18,11 +18,11 @@ export function createFakeFiles(network) {
 
   const files = {
     compressImage: async (uri) => uri,
-    async uploadFile({ uri, mimeType }, url, { headers, fields, onProgress }) {
+    async uploadFile({ uri, mimeType }, url, { headers, fields, signal, onProgress }) {
       const body = new FormData();
       Object.entries(fields).forEach(([name, value]) => body.append(name, value));
       body.append("file", new Blob([bytesByUri.get(uri)], { type: mimeType }), uri.split("/").at(-1));
-      const response = await network.fetchUrl(url, { method: "POST", headers, body });
+      const response = await network.fetchUrl(url, { method: "POST", headers, body, signal });
       onProgress(1);
       return { status: response.status, body: await response.text() };
     },

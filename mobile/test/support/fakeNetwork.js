@@ -70,6 +70,25 @@ export function createFakeNetwork() {
       });
     },
 
+    /** The server handles the request, and the phone goes offline before the response. */
+    disconnectBeforeNextResponse(pattern) {
+      interceptNextRequest(pattern, async (forwardRequest) => {
+        await forwardRequest();
+        this.setOnline(false);
+        throw new Error("response was lost");
+      });
+    },
+
+    /** The request stays in transit until the phone aborts it. Returns a function that delivers it afterwards. */
+    holdNextRequest(pattern) {
+      let deliverRequest;
+      interceptNextRequest(pattern, (_forwardRequest, { signal, ...config }) => {
+        deliverRequest = () => httpAdapter({ ...config, proxy: false });
+        return new Promise((_resolve, reject) => signal.addEventListener("abort", () => reject(new Error("aborted"))));
+      });
+      return () => deliverRequest();
+    },
+
     /** Returns a function that lets the response through. */
     delayNextResponse(pattern) {
       let releaseResponse;

@@ -19,6 +19,9 @@ jest.mock("react-native-reanimated", () => require("react-native-reanimated/mock
 // The test renderer has no native views, and the sheet warns when its scroll view has no handle.
 jest.spyOn(require("react-native"), "findNodeHandle", "get").mockReturnValue(() => 1);
 
+// React captures a stack for each element, and Jest's limit of 100 frames makes that a tenth of a test's time.
+Error.stackTraceLimit = 10;
+
 configure({ asyncUtilTimeout: 20_000 });
 
 // Responses of the real backend arrive outside act(), as they do on a phone.

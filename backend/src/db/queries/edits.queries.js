@@ -13,7 +13,7 @@ export function upsertFieldEdits(database, { entityId, fieldNames, version, edit
 
 export function selectFieldEditsAfter(database, entityId, version) {
   return database.getRows(
-    `SELECT field_name AS fieldName, users.name AS editorName
+    `SELECT field_name AS fieldName, users.name AS editorName, field_edits.version
      FROM field_edits JOIN users ON users.id = editor_id
      WHERE entity_id = ? AND field_edits.version > ? ORDER BY field_edits.version, field_name`,
     entityId,

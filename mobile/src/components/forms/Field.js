@@ -20,7 +20,8 @@ export function useFormField({ form, name, isRequired = false, validate }) {
   }
 
   const { field, fieldState } = useController({ control: form.control, name, rules: { validate: validateValue } });
-  return { value: field.value, setValue: field.onChange, setInput: field.ref, errorText: fieldState.error?.message };
+  const setValue = form.isLocked ? () => {} : field.onChange;
+  return { value: field.value, setValue, setInput: field.ref, errorText: fieldState.error?.message };
 }
 
 /** A label above a control, with its error or hint under it. */

@@ -6,11 +6,12 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useLeaveConfirmation } from "../../hooks/forms/useLeaveConfirmation.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { layout, spacing } from "../../theme/index.js";
-import { Banner, Button } from "../base/index.js";
+import { Banner, Button, ProgressBar } from "../base/index.js";
 import { Screen, ScreenFooter } from "../base/Screen.js";
 
 /**
- * A screen for the result of useRequestForm or useApiForm. The submit button stays above the keyboard.
+ * A screen for the result of useRequestForm, useServerForm or useEditForm.
+ * The submit button stays above the keyboard.
  * Leaving with unsaved input asks first; a form that stores its own draft passes `confirmsDiscard={false}`.
  */
 export function FormScreen({ form, submitLabel, isSubmitDisabled, confirmsDiscard = true, children, ...screenProps }) {
@@ -26,7 +27,15 @@ export function FormScreen({ form, submitLabel, isSubmitDisabled, confirmsDiscar
     confirmLabel: t("form.discard"),
     cancelLabel: t("form.keepEditing"),
   };
-  useLeaveConfirmation(confirmsDiscard && isDirty, discardConfirmation, form.isCompleting);
+  const stopConfirmation = {
+    title: t("save.pendingTitle"),
+    message: t("save.pendingMessage"),
+    confirmLabel: t("save.stop"),
+    cancelLabel: t("save.wait"),
+    onLeave: form.cancelWrite,
+  };
+  const isGuarded = form.isLocked || (confirmsDiscard && isDirty);
+  useLeaveConfirmation(isGuarded, form.isLocked ? stopConfirmation : discardConfirmation, form.isCompleting);
 
   return (
     <Screen {...screenProps}>
@@ -43,6 +52,8 @@ export function FormScreen({ form, submitLabel, isSubmitDisabled, confirmsDiscar
         onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
       >
         <ScreenFooter>
+          {form.uploadProgress > 0 && <ProgressBar fraction={form.uploadProgress} label={t("attachments.uploading")} />}
+          {form.isUnconfirmed && <Banner tone="warning" text={t("save.unconfirmed")} />}
           {errorText && <Banner tone="error" text={errorText} />}
           <Button label={submitLabel} isLoading={form.isSubmitting} disabled={isSubmitDisabled} onPress={form.submit} />
         </ScreenFooter>

@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 import { useUser } from "../../hooks/useAccount.js";
-import { useHome } from "../../hooks/useHome.js";
+import { useHome } from "../../hooks/home.api.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { TOUCH_TARGET_SIZE } from "../../theme/index.js";
 import { Avatar, IconButton, QueryContent, Screen, StudentScope, Touchable } from "../base/index.js";

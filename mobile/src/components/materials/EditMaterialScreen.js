@@ -1,15 +1,15 @@
 import { useLocalSearchParams } from "expo-router";
-import { useApiQuery } from "../../hooks/useApiQuery.js";
+import { useMaterial } from "../../hooks/coursework/materials.api.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { QueryBoundary, Screen } from "../base/index.js";
-import { MaterialForm } from "./MaterialForm.js";
+import { EditMaterialForm } from "./MaterialForm.js";
 
 export function EditMaterialScreen() {
   const { t } = useTranslation();
   const { materialId } = useLocalSearchParams();
-  const query = useApiQuery(`/materials/${materialId}`);
+  const query = useMaterial(materialId);
   if (query.data) {
-    return <MaterialForm material={query.data} />;
+    return <EditMaterialForm material={query.data} />;
   }
   return (
     <Screen title={t("materials.edit")}>

@@ -1,17 +1,17 @@
 import { COURSEWORK_LIMITS, MATERIAL_KINDS } from "@frontbench/shared/coursework.js";
 import { LIMITS } from "@frontbench/shared/limits.js";
 import { useWatch } from "react-hook-form";
-import { useCachedUpload } from "../../hooks/files/useCachedUpload.js";
 import { useDocumentPicker } from "../../hooks/files/useDocumentPicker.js";
-import { useMaterialCatalog } from "../../hooks/coursework/useMaterials.js";
-import { useApiForm } from "../../hooks/forms/useRequestForm.js";
+import { CREATE_MATERIAL, UPDATE_MATERIAL, useMaterialCatalog } from "../../hooks/coursework/materials.api.js";
+import { useEditForm } from "../../hooks/forms/useEditForm.js";
+import { useServerForm } from "../../hooks/forms/useServerForm.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
-import { Button, ListRow, navigateBack, ProgressBar } from "../base/index.js";
+import { Button, ListRow, navigateBack } from "../base/index.js";
 import { ChoiceField, Field, FormScreen, TextField, useFormField } from "../forms/index.js";
 
 const MIME_TYPES_BY_KIND = { pdf: "application/pdf", video: "video/mp4" };
 
-/** Each kind has its own value: null, a picked document, or {url} for the material's current file. */
+/** Each kind has its own value: null, a picked document, or {isCurrent: true} for the material's current file. */
 function FileField({ form, kind }) {
   const { t } = useTranslation();
   const pickDocument = useDocumentPicker();
@@ -46,40 +46,15 @@ function FileField({ form, kind }) {
   );
 }
 
-/** Edits `material`, or creates one when it holds only a `courseId` and a `subject`. */
-export function MaterialForm({ material }) {
-  const { id, courseId, subject, title = "", kind = "pdf", fileUrl, noteText } = material;
+function MaterialFormScreen({ form, title, courseId }) {
   const { t } = useTranslation();
-  const { uploadFileOnce, progress } = useCachedUpload();
   const course = useMaterialCatalog().data?.courses.find((candidate) => candidate.id === courseId);
-  const subjects = course?.subjects.filter(({ isArchived }) => !isArchived).map((summary) => summary.subject) ?? [
-    subject,
-  ];
-
-  const form = useApiForm({
-    defaultValues: {
-      subject,
-      title,
-      kind,
-      noteText: noteText ?? "",
-      filesByKind: { pdf: null, video: null, ...(fileUrl && { [kind]: { url: fileUrl } }) },
-    },
-    async sendRequest(httpClient, { filesByKind, ...values }) {
-      const file = filesByKind[values.kind];
-      const body = { ...values, fileUrl: file && (file.url ?? (await uploadFileOnce(file))) };
-      return id ? httpClient.put(`/materials/${id}`, body) : httpClient.post("/materials", { ...body, courseId });
-    },
-    onSuccess: navigateBack,
-  });
+  const offeredSubjects = course?.subjects.filter(({ isArchived }) => !isArchived).map((summary) => summary.subject);
+  const subjects = offeredSubjects ?? [form.getValues("subject")];
   const selectedKind = useWatch({ control: form.control, name: "kind" });
 
   return (
-    <FormScreen
-      form={form}
-      title={t(id ? "materials.edit" : "materials.add")}
-      subtitle={course?.title}
-      submitLabel={t("common.save")}
-    >
+    <FormScreen form={form} title={title} subtitle={course?.title} submitLabel={t("common.save")}>
       <TextField form={form} name="title" label={t("materials.titleField")} isRequired maxLength={LIMITS.titleLength} />
       <ChoiceField
         form={form}
@@ -99,7 +74,6 @@ export function MaterialForm({ material }) {
       ) : (
         <FileField key={selectedKind} form={form} kind={selectedKind} />
       )}
-      {progress !== null && <ProgressBar fraction={progress} label={t("attachments.uploading")} />}
       <ChoiceField
         form={form}
         name="subject"
@@ -108,4 +82,43 @@ export function MaterialForm({ material }) {
       />
     </FormScreen>
   );
+}
+
+function getFormValues({ subject, title = "", kind = "pdf", fileUrl, noteText }) {
+  const filesByKind = { pdf: null, video: null, ...(fileUrl && { [kind]: { isCurrent: true } }) };
+  return { subject, title, kind, noteText: noteText ?? "", filesByKind };
+}
+
+/** `fields` is all or some of the form's `values`. */
+function buildMaterialFields({ filesByKind, ...fields }, values) {
+  const file = values.filesByKind[values.kind];
+  return { ...fields, file: file?.isCurrent ? null : file };
+}
+
+export function NewMaterialForm({ courseId, subject }) {
+  const { t } = useTranslation();
+  const form = useServerForm(CREATE_MATERIAL, {
+    defaultValues: getFormValues({ subject }),
+    buildVariables: (values) => ({ courseId, ...buildMaterialFields(values, values) }),
+    onSuccess: navigateBack,
+  });
+  return <MaterialFormScreen form={form} title={t("materials.add")} courseId={courseId} />;
+}
+
+export function EditMaterialForm({ material }) {
+  const { t } = useTranslation();
+  const form = useEditForm(UPDATE_MATERIAL, {
+    entity: material,
+    getFormValues,
+    buildChanges: buildMaterialFields,
+    fieldLabels: {
+      title: t("materials.titleField"),
+      kind: t("materials.kind"),
+      noteText: t("materials.noteText"),
+      fileUrl: t("materials.file"),
+      subject: t("materials.subject"),
+    },
+    onSuccess: navigateBack,
+  });
+  return <MaterialFormScreen form={form} title={t("materials.edit")} courseId={material.courseId} />;
 }

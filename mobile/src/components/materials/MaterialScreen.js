@@ -1,8 +1,7 @@
 import { router, useLocalSearchParams } from "expo-router";
 import { useUser } from "../../hooks/useAccount.js";
-import { useApiMutation } from "../../hooks/useApiMutation.js";
-import { useApiQuery } from "../../hooks/useApiQuery.js";
-import { useConfirmation } from "../../hooks/useConfirmation.js";
+import { DELETE_MATERIAL, useMaterial } from "../../hooks/coursework/materials.api.js";
+import { useServerMutation } from "../../hooks/useServerMutation.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { PdfViewer } from "../attachments/PdfViewer.js";
 import { AppText, Card, IconButton, navigateBack, QueryBoundary, Screen, ScrollContent } from "../base/index.js";
@@ -10,21 +9,14 @@ import { VideoPlayer } from "../video/VideoPlayer.js";
 
 function MaterialActions({ material }) {
   const { t } = useTranslation();
-  const requestConfirmation = useConfirmation();
-  const deletion = useApiMutation((httpClient) => httpClient.delete(`/materials/${material.id}`), {
-    onSuccess: navigateBack,
-  });
-
-  async function deleteMaterial() {
-    const confirmation = {
+  const deletion = useServerMutation(DELETE_MATERIAL, {
+    confirmation: {
       title: t("materials.deleteTitle"),
       message: t("materials.deleteMessage", { title: material.title }),
       confirmLabel: t("common.delete"),
-    };
-    if (await requestConfirmation(confirmation)) {
-      deletion.mutate();
-    }
-  }
+    },
+    onSuccess: navigateBack,
+  });
 
   return (
     <>
@@ -38,7 +30,7 @@ function MaterialActions({ material }) {
         tone="error"
         label={t("common.delete")}
         disabled={deletion.isPending}
-        onPress={deleteMaterial}
+        onPress={() => deletion.mutate(material.id)}
       />
     </>
   );
@@ -71,7 +63,7 @@ export function MaterialScreen() {
   const { t, formatDay } = useTranslation();
   const { materialId } = useLocalSearchParams();
   const isTeacher = useUser().role === "teacher";
-  const query = useApiQuery(`/materials/${materialId}`);
+  const query = useMaterial(materialId);
   const material = query.data;
   return (
     <Screen

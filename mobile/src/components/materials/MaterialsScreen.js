@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import { useMaterialCatalog, useMaterialPrefetch } from "../../hooks/coursework/useMaterials.js";
+import { useMaterialCatalog, useMaterialPrefetch } from "../../hooks/coursework/materials.api.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { EmptyState, ListRow, PagedList, Screen } from "../base/index.js";
 import { NewPill } from "./NewPill.js";

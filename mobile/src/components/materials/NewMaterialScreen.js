@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from "expo-router";
-import { MaterialForm } from "./MaterialForm.js";
+import { NewMaterialForm } from "./MaterialForm.js";
 
 export function NewMaterialScreen() {
   const { courseId, subject } = useLocalSearchParams();
-  return <MaterialForm material={{ courseId, subject }} />;
+  return <NewMaterialForm courseId={courseId} subject={subject} />;
 }

@@ -1,7 +1,6 @@
 import { router, useLocalSearchParams } from "expo-router";
 import { useUser } from "../../hooks/useAccount.js";
-import { usePagedQuery } from "../../hooks/useApiQuery.js";
-import { useMaterialCatalog } from "../../hooks/coursework/useMaterials.js";
+import { useMaterialCatalog, useMaterials } from "../../hooks/coursework/materials.api.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { Button, EmptyState, ListRow, PagedList, Screen } from "../base/index.js";
 import { NewPill } from "./NewPill.js";
@@ -27,7 +26,7 @@ export function SubjectMaterialsScreen() {
   const { courseId, subject } = useLocalSearchParams();
   const isTeacher = useUser().role === "teacher";
   const course = useMaterialCatalog().data?.courses.find(({ id }) => id === courseId);
-  const query = usePagedQuery("/materials", { courseId, subject });
+  const query = useMaterials({ courseId, subject });
   const openForm = () => router.push({ pathname: "/materials/new", params: { courseId, subject } });
   return (
     <Screen

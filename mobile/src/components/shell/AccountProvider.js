@@ -27,10 +27,11 @@ function BackgroundTasks() {
 
 /** Provides one account. The caller keys it by `token`, so that nothing carries over to the next account. */
 export function AccountProvider({ user, token, children }) {
-  const { adapters, serverClock, authStore } = useApp();
+  const { adapters, serverClock, authStore, appUpdateStore } = useApp();
   const [account] = useState(() => {
     const onUnauthenticated = () => authStore.getState().handleRevokedToken(token).catch(console.warn);
-    return createAccount({ adapters, serverClock, userId: user.id, token, onUnauthenticated });
+    const onErrorResponse = appUpdateStore.getState().handleErrorResponse;
+    return createAccount({ adapters, serverClock, userId: user.id, token, onUnauthenticated, onErrorResponse });
   });
 
   return (

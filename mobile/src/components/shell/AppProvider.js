@@ -8,17 +8,21 @@ import { createTranslator } from "../../i18n/translator.js";
 import { createHttpClient } from "../../services/httpClient.js";
 import { createServerClock } from "../../services/serverClock.js";
 import { createTokenRevocation } from "../../services/accounts/tokenRevocation.js";
+import { createAppUpdateStore } from "../../store/appUpdate.store.js";
 import { createAuthStore } from "../../store/auth.store.js";
 import { createLanguageStore } from "../../store/language.store.js";
 
 function createAppServices(adapters) {
   const serverClock = createServerClock(adapters);
   const tokenRevocation = createTokenRevocation({ adapters, serverClock });
+  const appUpdateStore = createAppUpdateStore();
+  const onErrorResponse = appUpdateStore.getState().handleErrorResponse;
   return {
     adapters,
     serverClock,
     tokenRevocation,
-    publicHttpClient: createHttpClient({ adapters, serverClock }),
+    appUpdateStore,
+    publicHttpClient: createHttpClient({ adapters, serverClock, onErrorResponse }),
     authStore: createAuthStore({ adapters, tokenRevocation }),
     languageStore: createLanguageStore(adapters),
   };

@@ -3,7 +3,7 @@ import { Tabs } from "expo-router/js-tabs";
 import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useUser } from "../../hooks/useAccount.js";
-import { useHome } from "../../hooks/useHome.js";
+import { useHome } from "../../hooks/home.api.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { colors, spacing } from "../../theme/index.js";
 import { Icon } from "../base/index.js";

@@ -1,5 +1,5 @@
 import { useNavigation } from "expo-router";
-import { usePreventRemove } from "expo-router/react-navigation";
+import { usePreventRemove, useRoute } from "expo-router/react-navigation";
 import { useConfirmation } from "../useConfirmation.js";
 
 /**
@@ -10,8 +10,11 @@ import { useConfirmation } from "../useConfirmation.js";
 export function useLeaveConfirmation(isGuarded, confirmation, canLeave = () => false) {
   const navigation = useNavigation();
   const requestConfirmation = useConfirmation();
+  const { key } = useRoute();
+  const isOnStack = () => navigation.getState().routes.some((route) => route.key === key);
   usePreventRemove(isGuarded, async ({ data }) => {
-    if (canLeave() || (await requestConfirmation(confirmation))) {
+    // A save can finish, and leave the screen, while the confirmation is open.
+    if (canLeave() || ((await requestConfirmation(confirmation)) && isOnStack())) {
       confirmation.onLeave?.();
       navigation.dispatch(data.action);
     }

@@ -1,4 +1,4 @@
-const PATHS_WITH_UNREAD_STATE = ["/home", "/notifications", "/chat-threads", "/announcements"];
+const PATHS_WITH_UNREAD_STATE = ["home", "/notifications", "/chat-threads", "/announcements"];
 
 /** Refreshes the visible badges and lists that show what is unread. */
 export function refreshUnreadState(queryClient) {
