@@ -2,8 +2,11 @@ import * as DocumentPicker from "expo-document-picker";
 import * as ImagePicker from "expo-image-picker";
 import { compressImage } from "../../mobile/src/adapters/compressImage.js";
 
-// A file is a blob URL here, so unlike on a phone a stored file does not survive a reload.
-// A downloaded file is then read from its source URL instead.
+// A file's URI is a blob URL, which ends with the page. Stored files are also kept in Cache Storage, which stands in
+// for the phone's document directory.
+const DOCUMENT_CACHE_NAME = "documents";
+const MISSING_FILE_URI = "blob:missing";
+
 const storedUrisByName = new Map();
 const fileNamesByUri = new Map();
 
@@ -21,6 +24,18 @@ async function fetchBlob(url, options) {
   return response.blob();
 }
 
+const getCacheKey = (fileName) => `/${encodeURIComponent(fileName)}`;
+
+/** Must resolve before the app starts, because `getStoredFileUri` is synchronous. */
+export async function restoreStoredFiles() {
+  const cache = await caches.open(DOCUMENT_CACHE_NAME);
+  for (const request of await cache.keys()) {
+    const fileName = decodeURIComponent(new URL(request.url).pathname.slice(1));
+    const response = await cache.match(request);
+    storedUrisByName.set(fileName, createFileUri(await response.blob(), fileName));
+  }
+}
+
 const files = {
   compressImage,
 
@@ -33,15 +48,21 @@ const files = {
     return { status: response.status, body: await response.text() };
   },
 
-  async downloadFile(url, fileName, headers) {
-    localStorage.setItem(`sourceUrl:${fileName}`, url);
-    return createFileUri(await fetchBlob(url, { headers }), fileName);
-  },
+  downloadFile: async (url, fileName, headers) => createFileUri(await fetchBlob(url, { headers }), fileName),
   writeTextFile: async (fileName, text) => createFileUri(new Blob([text]), fileName),
-  storeFile: async (uri, fileName) => storedUrisByName.set(fileName, uri),
-  getStoredFileUri: (fileName) =>
-    storedUrisByName.get(fileName) ?? localStorage.getItem(`sourceUrl:${fileName}`) ?? "data:,",
-  deleteStoredFile: async (fileName) => storedUrisByName.delete(fileName),
+
+  async storeFile(uri, fileName) {
+    const blob = await fetchBlob(uri);
+    const cache = await caches.open(DOCUMENT_CACHE_NAME);
+    await cache.put(getCacheKey(fileName), new Response(blob));
+    storedUrisByName.set(fileName, createFileUri(blob, fileName));
+  },
+  getStoredFileUri: (fileName) => storedUrisByName.get(fileName) ?? MISSING_FILE_URI,
+  async deleteStoredFile(fileName) {
+    storedUrisByName.delete(fileName);
+    const cache = await caches.open(DOCUMENT_CACHE_NAME);
+    await cache.delete(getCacheKey(fileName));
+  },
 
   async shareFile(uri) {
     Object.assign(document.createElement("a"), { href: uri, download: fileNamesByUri.get(uri) }).click();
