@@ -4,7 +4,7 @@ import "@expo/metro-runtime";
 import { registerRootComponent } from "expo";
 import { App } from "../../mobile/src/App.js";
 import { browserDeviceAdapters } from "./browserDeviceAdapters.js";
-import { browserFileAdapters } from "./browserFileAdapters.js";
+import { browserFileAdapters, restoreStoredFiles } from "./browserFileAdapters.js";
 import { browserNotificationAdapters } from "./browserNotificationAdapters.js";
 import { browserMediaAdapters } from "./browserMediaAdapters.js";
 import "./preview.css";
@@ -16,4 +16,4 @@ const adapters = {
   ...browserMediaAdapters,
 };
 
-registerRootComponent(() => <App adapters={adapters} />);
+restoreStoredFiles().then(() => registerRootComponent(() => <App adapters={adapters} />));
