@@ -2,7 +2,7 @@
 
 import { parseArgs } from "node:util";
 import { systemClock } from "../src/adapters/systemClock.js";
-import { readDataDirectory } from "../src/config/readConfig.js";
+import { readStorageConfig } from "../src/config/readConfig.js";
 import { createBackup } from "../src/storage/backups.js";
 
 try {
@@ -12,7 +12,7 @@ try {
     throw new Error(`--keep must be a positive integer, got ${JSON.stringify(keep)}`);
   }
   const backupDirectory = createBackup({
-    dataDirectory: readDataDirectory(),
+    dataDirectory: readStorageConfig().dataDirectory,
     outputDirectory,
     keepCount: Number(keep),
     currentTime: systemClock.getTime(),

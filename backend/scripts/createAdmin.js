@@ -6,7 +6,7 @@ import { parseArgs } from "node:util";
 import pino from "pino";
 import { z } from "zod";
 import { systemClock } from "../src/adapters/systemClock.js";
-import { readDataDirectory } from "../src/config/readConfig.js";
+import { readStorageConfig } from "../src/config/readConfig.js";
 import { getDatabasePath, openDatabase } from "../src/db/openDatabase.js";
 import { emailSchema, nameSchema, passwordSchema } from "../src/schemas.js";
 import { createUser } from "../src/services/accounts/users.service.js";
@@ -26,7 +26,7 @@ try {
   const { values } = parseArgs({ options: { name: { type: "string" }, email: { type: "string" } } });
   const { name, email } = z.object({ name: nameSchema, email: emailSchema }).parse(values);
   const { password } = z.object({ password: passwordSchema }).parse({ password: await readPassword() });
-  const database = openDatabase(getDatabasePath(readDataDirectory()), pino());
+  const database = openDatabase(getDatabasePath(readStorageConfig().dataDirectory), pino());
   const admin = await createUser({ database, clock: systemClock }, { role: "admin", name, email, password });
   database.close();
   console.log(`Created admin ${admin.id}`);

@@ -1,7 +1,7 @@
 // Usage: npm run restore -- --from BACKUP_DIRECTORY
 
 import { parseArgs } from "node:util";
-import { readDataDirectory } from "../src/config/readConfig.js";
+import { readStorageConfig } from "../src/config/readConfig.js";
 import { restoreBackup } from "../src/storage/backups.js";
 
 try {
@@ -9,7 +9,7 @@ try {
   if (!backupDirectory) {
     throw new Error("--from BACKUP_DIRECTORY is required");
   }
-  const dataDirectory = readDataDirectory();
+  const dataDirectory = readStorageConfig().dataDirectory;
   restoreBackup({ backupDirectory, dataDirectory });
   console.log(`Restored ${backupDirectory} to ${dataDirectory}`);
 } catch (error) {

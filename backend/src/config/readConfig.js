@@ -7,6 +7,11 @@ import { z } from "zod";
 const optionalUrlSchema = z.url().optional();
 const optionalTextSchema = z.string().optional();
 
+const storageSchema = z.object({
+  DATA_DIRECTORY: z.string().default("data"),
+  DISK_RESERVE_MB: z.coerce.number().int().min(0).optional(),
+});
+
 const environmentSchema = z.object({
   HOST: z.string().default("127.0.0.1"),
   PORT: z.coerce.number().int().min(0).max(65535).default(4000),
@@ -52,21 +57,31 @@ function readIntegration(variables, variableNames) {
   return Object.fromEntries(Object.entries(variableNames).map(([setting, name]) => [setting, variables[name]]));
 }
 
-export function readDataDirectory(environment = process.env) {
-  return path.resolve(environment.DATA_DIRECTORY || "data");
-}
-
-export function readConfig(environment = process.env) {
+function parseEnvironment(schema, environment) {
   const nonEmptyVariables = Object.fromEntries(Object.entries(environment).filter(([, value]) => value !== ""));
-  const { data: variables, error } = environmentSchema.safeParse(nonEmptyVariables);
+  const { data: variables, error } = schema.safeParse(nonEmptyVariables);
   if (error) {
     const descriptions = error.issues.map((issue) => `${issue.path[0]} ${issue.message}`);
     throw new Error(`Invalid environment: ${descriptions.join("; ")}`);
   }
+  return variables;
+}
+
+/** The part of the configuration that the command-line scripts need. */
+export function readStorageConfig(environment = process.env) {
+  const { DATA_DIRECTORY, DISK_RESERVE_MB } = parseEnvironment(storageSchema, environment);
+  return {
+    dataDirectory: path.resolve(DATA_DIRECTORY),
+    diskReserveBytes: DISK_RESERVE_MB === undefined ? null : DISK_RESERVE_MB * 2 ** 20,
+  };
+}
+
+export function readConfig(environment = process.env) {
+  const variables = parseEnvironment(environmentSchema, environment);
   return {
     host: variables.HOST,
     port: variables.PORT,
-    dataDirectory: readDataDirectory(environment),
+    ...readStorageConfig(environment),
     signingSecret: variables.SIGNING_SECRET,
     publicUrl: variables.PUBLIC_URL ? new URL(variables.PUBLIC_URL).origin : null,
     trustedProxies: variables.TRUSTED_PROXIES,

@@ -1,10 +1,18 @@
 import { DAY_MS } from "@frontbench/shared/time.js";
-import { deleteUploads, findUpload, insertUpload, selectUnreferencedFileNames } from "../db/queries/uploads.queries.js";
+import {
+  deleteDiscardedFileNames,
+  selectDiscardedFileNames,
+  deleteUploads,
+  findUpload,
+  insertUpload,
+  selectUnreferencedFileNames,
+} from "../db/queries/uploads.queries.js";
 import { createFieldError } from "../errors.js";
 import { assertSignedUrl, createFileUrl, parseFileUrl } from "../storage/signedUrls.js";
 import { deleteUploadedFiles, getUploadDirectory, storeUploadedFile } from "../storage/uploadedFiles.js";
 
 const UNREFERENCED_UPLOAD_LIFETIME_MS = 30 * DAY_MS;
+const FILES_PER_STEP = 200;
 
 export async function createUpload(context, user, temporaryPath) {
   const { fileName, kind } = await storeUploadedFile(context.config, temporaryPath);
@@ -49,4 +57,14 @@ export async function deleteExpiredUploads({ database, clock, config }) {
   const fileNames = selectUnreferencedFileNames(database, { createdUntil, ownerId: null });
   deleteUploads(database, fileNames);
   await deleteUploadedFiles(config, fileNames);
+}
+
+/** Deletes a file before its name, so that the next run finishes what a crash interrupted. */
+export async function deleteDiscardedFiles({ database, config }) {
+  let fileNames = selectDiscardedFileNames(database, FILES_PER_STEP);
+  while (fileNames.length > 0) {
+    await deleteUploadedFiles(config, fileNames);
+    deleteDiscardedFileNames(database, fileNames);
+    fileNames = selectDiscardedFileNames(database, FILES_PER_STEP);
+  }
 }
