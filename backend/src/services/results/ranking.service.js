@@ -62,3 +62,16 @@ export function getRankedTest(context, user, testId) {
   }
   return test;
 }
+
+/** Call it in the transaction that changes an attempt's answers. Does nothing for a test that is not ranked yet. */
+export function requestRanking(context, testId) {
+  const test = findTest(context.database, testId);
+  if (test.rankedAt !== null) {
+    storeTestResults(context, test, selectQuestions(context.database, testId));
+  }
+}
+
+/** Ranks one closed test in a single transaction. */
+export function rankTestNow(context, testId) {
+  context.database.runInTransaction(() => rankTest(context, findTest(context.database, testId)));
+}
