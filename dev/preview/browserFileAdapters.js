@@ -1,3 +1,4 @@
+import axios from "axios";
 import * as DocumentPicker from "expo-document-picker";
 import * as ImagePicker from "expo-image-picker";
 import { compressImage } from "../../mobile/src/adapters/compressImage.js";
@@ -39,13 +40,14 @@ export async function restoreStoredFiles() {
 const files = {
   compressImage,
 
-  async uploadFile({ uri }, url, { headers, fields, onProgress }) {
+  async uploadFile({ uri }, url, { headers, fields, signal, onProgress }) {
     const body = new FormData();
     Object.entries(fields).forEach(([name, value]) => body.append(name, value));
     body.append("file", await fetchBlob(uri));
-    const response = await fetch(url, { method: "POST", headers, body });
-    onProgress(1);
-    return { status: response.status, body: await response.text() };
+    const onUploadProgress = ({ progress }) => onProgress(progress);
+    const options = { headers, signal, onUploadProgress, responseType: "text", validateStatus: null };
+    const response = await axios.post(url, body, options);
+    return { status: response.status, body: response.data };
   },
 
   downloadFile: async (url, fileName, headers) => createFileUri(await fetchBlob(url, { headers }), fileName),
@@ -62,6 +64,11 @@ const files = {
     storedUrisByName.delete(fileName);
     const cache = await caches.open(DOCUMENT_CACHE_NAME);
     await cache.delete(getCacheKey(fileName));
+  },
+
+  async deleteStoredFiles(namePrefix) {
+    const fileNames = [...storedUrisByName.keys()].filter((fileName) => fileName.startsWith(namePrefix));
+    await Promise.all(fileNames.map(files.deleteStoredFile));
   },
 
   async shareFile(uri) {

@@ -3,6 +3,7 @@
 
 import { selectBatchStudentIds } from "../db/queries/access.queries.js";
 import {
+  deleteEntityNotificationRows,
   deleteNotificationChunk,
   findOldestNotificationChunk,
   insertNotificationChunk,
@@ -19,6 +20,15 @@ function writeChunk(context, chunk) {
   insertNotifications(context.database, chunk);
   const userIds = JSON.parse(chunk.recipients).map(({ userId }) => userId);
   publishChange(context, userIds, ["notifications", ...NOTIFICATION_TYPES[chunk.type].resources]);
+}
+
+/** Keeps one recipient for each user. That of a parent with several children names no child. */
+function mergeRecipientsByUser(recipients) {
+  const recipientsByUserId = new Map();
+  for (const { userId, studentId } of recipients) {
+    recipientsByUserId.set(userId, { userId, studentId: recipientsByUserId.has(userId) ? null : studentId });
+  }
+  return [...recipientsByUserId.values()];
 }
 
 /**
@@ -66,6 +76,17 @@ export function notifyAttemptOwners(context, test, attempts, type) {
 /** Notifies the students of the batches and their parents. */
 export function notifyBatches(context, batchIds, notification) {
   notifyStudents(context, selectBatchStudentIds(context.database, batchIds), notification);
+}
+
+/** Like notifyBatches for something that is the same for every student, so a parent of several gets it once. */
+export function notifyBatchesOncePerUser(context, batchIds, notification) {
+  const recipients = selectFamilyRecipients(context.database, selectBatchStudentIds(context.database, batchIds));
+  storeNotification(context, mergeRecipientsByUser(recipients), notification);
+}
+
+/** Deletes everyone's inbox items and unsent pushes about `entityId`. */
+export function deleteEntityNotifications(context, entityId) {
+  publishChange(context, deleteEntityNotificationRows(context.database, entityId), ["notifications"]);
 }
 
 export function writeQueuedChunk(context) {

@@ -3,6 +3,7 @@ const SELECT_NOTIFICATIONS = `
   SELECT notifications.id, notifications.user_id AS userId, notifications.student_id AS studentId, notifications.type,
     notifications.entity_id AS entityId, notifications.parameters, notifications.created_at AS createdAt,
     notifications.read_at AS readAt, notifications.push_failure_count AS pushFailureCount,
+    notifications.parameters ->> 'examMode' AS examMode,
     recipients.language, students.name AS studentName, senders.name AS senderName
   FROM notifications
   JOIN users AS recipients ON recipients.id = notifications.user_id
@@ -79,8 +80,14 @@ export function updateNotificationReadTimes(database, change) {
   );
 }
 
-export function deleteEntityNotifications(database, userId, entityId) {
+export function deleteUserEntityNotifications(database, userId, entityId) {
   database.runStatement("DELETE FROM notifications WHERE user_id = ? AND entity_id = ?", userId, entityId);
+}
+
+/** Also deletes the queued chunks. Returns the user id of each deleted row. */
+export function deleteEntityNotificationRows(database, entityId) {
+  database.runStatement("DELETE FROM notification_chunks WHERE entity_id = ?", entityId);
+  return database.getValues("DELETE FROM notifications WHERE entity_id = ? RETURNING user_id", entityId);
 }
 
 /** Examines only the `limit` oldest rows, which needs no index on created_at. */

@@ -21,6 +21,7 @@ function serializeNotification(context, notification) {
     type: notification.type,
     group: NOTIFICATION_TYPES[notification.type].group,
     entityId: notification.entityId,
+    examMode: notification.examMode ?? undefined,
     studentId: notification.studentId,
     studentName: notification.studentName,
     title,

@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { toTimestamp } from "@frontbench/shared/time.js";
 import { insertMessage, selectMessagePage, updateMessageReadTimes } from "../../db/queries/messaging/chat.queries.js";
-import { deleteEntityNotifications } from "../../db/queries/notifications.queries.js";
+import { deleteUserEntityNotifications } from "../../db/queries/notifications.queries.js";
 import { ApiError } from "../../errors.js";
 import { buildPage } from "../../pagination.js";
 import { createFileUrl } from "../../storage/signedUrls.js";
@@ -31,7 +31,7 @@ function broadcastToParticipants({ database, connections }, thread, type, payloa
 /** Keeps one inbox item per thread. It omits the text, which the lock screen of a shared phone would show. */
 function notifyRecipient(context, thread, senderId) {
   const recipientId = senderId === thread.parentId ? thread.teacherId : thread.parentId;
-  deleteEntityNotifications(context.database, recipientId, thread.id);
+  deleteUserEntityNotifications(context.database, recipientId, thread.id);
   notifyUsers(context, [recipientId], {
     type: "chat_message",
     entityId: thread.id,

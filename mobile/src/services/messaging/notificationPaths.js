@@ -1,5 +1,5 @@
 /** Returns the path of the screen that a notification opens. */
-export function getNotificationPath({ type, entityId }) {
+export function getNotificationPath({ type, entityId, studentId, examMode }) {
   switch (type) {
     case "session_added":
     case "session_moved":
@@ -16,10 +16,11 @@ export function getNotificationPath({ type, entityId }) {
       return `/tests/${entityId}`;
     case "rank_available":
     case "test_regraded":
-      return `/attempts/${entityId}/result`;
+      return examMode === "paper" ? `/students/${studentId}/results/${entityId}` : `/attempts/${entityId}/result`;
     case "material_added":
       return `/materials/${entityId}`;
     case "assignment_set":
+    case "assignment_moved":
     case "assignment_graded":
       return `/assignments/${entityId}`;
     case "doubt_posted":
@@ -29,10 +30,13 @@ export function getNotificationPath({ type, entityId }) {
     case "chat_message":
       return `/chat-threads/${entityId}`;
     case "announcement_posted":
+    case "announcement_updated":
       return `/announcements/${entityId}`;
     case "fee_due":
       return "/fee-dues";
     case "fee_paid":
+    case "fee_voided":
+    case "fee_payment_reversed":
       return `/fee-dues/${entityId}`;
     // A new course has no screen of its own, and a newer server may send a type that this version lacks.
     default:

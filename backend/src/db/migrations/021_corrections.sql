@@ -1,0 +1,11 @@
+-- Deleting an item deletes its notifications.
+CREATE INDEX notifications_by_entity ON notifications (entity_id);
+
+ALTER TABLE announcements ADD COLUMN edited_at INTEGER;
+
+-- Until its first message, a thread is listed only for the participant who opened it last.
+ALTER TABLE chat_threads ADD COLUMN opener_role TEXT NOT NULL DEFAULT 'parent';
+
+-- With the subject, a teacher's list is still read from the index alone.
+DROP INDEX doubts_by_student;
+CREATE INDEX doubts_by_student ON doubts (student_id, status, created_at, id, subject);
