@@ -10,6 +10,7 @@ export const RESOURCES = Object.freeze([
   "hands",
   "home",
   "materials",
+  "messages",
   "notifications",
   "practice",
   "profile",

@@ -47,6 +47,10 @@ const files = {
       file.delete();
     }
   },
+  async deleteStoredFiles(namePrefix) {
+    const storedFiles = Paths.document.list().filter((file) => file.name.startsWith(namePrefix));
+    storedFiles.forEach((file) => file.delete());
+  },
 
   shareFile: (uri, mimeType) => shareAsync(uri, { mimeType }),
 

@@ -3,15 +3,17 @@
 //   isPersisted  false keeps the response off the phone's storage
 
 import { LIMITS } from "@frontbench/shared/limits.js";
-import { SECOND_MS } from "@frontbench/shared/time.js";
+import { HOUR_MS, SECOND_MS } from "@frontbench/shared/time.js";
 import { useInfiniteQuery, useQuery } from "@tanstack/react-query";
 import { useIsFocused } from "expo-router";
 import { useEffect, useMemo } from "react";
-import { findCachedItem, getQueryKey } from "../services/cacheUpdates.js";
+import { findCachedItem, getQueryKey, updateCachedData } from "../services/cacheUpdates.js";
 import { useAccount } from "./useAccount.js";
+import { useStableCallback } from "./useStableCallback.js";
 
 // Socket frames report most changes at once. This bounds the delay of the others.
 const DEFAULT_STALE_TIME_MS = 30 * SECOND_MS;
+const PREFETCH_STALE_TIME_MS = HOUR_MS;
 
 export function createQueryOptions(httpClient, { resource, path, params, dependsOn, isPersisted = true, ...options }) {
   return {
@@ -33,6 +35,19 @@ export function createPagedQueryOptions(httpClient, query) {
   };
 }
 
+/** Caches `query` for reading offline, and resolves with its cached data, if any. It never rejects. */
+export async function prefetchQuery({ httpClient, queryClient }, query) {
+  await queryClient.prefetchQuery(createQueryOptions(httpClient, { staleTime: PREFETCH_STALE_TIME_MS, ...query }));
+  return queryClient.getQueryData(getQueryKey(query));
+}
+
+/** Like prefetchQuery for a list. It resolves with the cached items. */
+export async function prefetchPages({ httpClient, queryClient }, query) {
+  const options = createPagedQueryOptions(httpClient, { staleTime: PREFETCH_STALE_TIME_MS, ...query });
+  await queryClient.prefetchInfiniteQuery(options);
+  return queryClient.getQueryData(options.queryKey)?.pages.flatMap((page) => page.items) ?? [];
+}
+
 /** A screen that is not in focus does not fetch. */
 export function useServerQuery(query) {
   return useQuery({ subscribed: useIsFocused(), ...createQueryOptions(useAccount().httpClient, query) });
@@ -42,7 +57,17 @@ export function useServerQuery(query) {
 export function useListedItemQuery(query, listFilter, id) {
   const { queryClient } = useAccount();
   const initialData = () => findCachedItem(queryClient, listFilter, id);
-  return useServerQuery({ ...query, initialData, initialDataUpdatedAt: 0 });
+  const result = useServerQuery({ ...query, initialData, initialDataUpdatedAt: 0 });
+
+  // An item that was opened before may have changed in a list that was fetched since.
+  const adoptListedItem = useStableCallback(() => {
+    const newerItem = findCachedItem(queryClient, listFilter, id, { fetchedAfter: result.dataUpdatedAt });
+    if (newerItem) {
+      updateCachedData(queryClient, query, (item) => ({ ...item, ...newerItem }));
+    }
+  });
+  useEffect(adoptListedItem, [adoptListedItem, id]);
+  return result;
 }
 
 /** The result's `items` holds every loaded page. */

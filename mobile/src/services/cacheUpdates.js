@@ -68,7 +68,16 @@ export function prependCachedItem(queryClient, filter, item) {
   updateCachedPages(queryClient, filter, (items, pageIndex) => (pageIndex === 0 ? [item, ...items] : items));
 }
 
-export function findCachedItem(queryClient, filter, id) {
-  const pages = queryClient.getQueriesData({ queryKey: getQueryKey(filter) }).flatMap(([, data]) => data?.pages ?? []);
-  return pages.flatMap((page) => page.items).find((item) => item.id === id);
+/** Returns the items of the matching lists, those of the most recently fetched list first. */
+export function listCachedItems(queryClient, filter, { fetchedAfter = 0 } = {}) {
+  return queryClient
+    .getQueryCache()
+    .findAll({ queryKey: getQueryKey(filter), predicate: ({ state }) => state.dataUpdatedAt > fetchedAfter })
+    .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
+    .flatMap(({ state }) => state.data.pages ?? [])
+    .flatMap((page) => page.items);
+}
+
+export function findCachedItem(queryClient, filter, id, options) {
+  return listCachedItems(queryClient, filter, options).find((item) => item.id === id);
 }

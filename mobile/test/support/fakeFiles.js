@@ -37,6 +37,10 @@ export function createFakeFiles(network) {
     storeFile: async (uri, fileName) => bytesByUri.set(getStoredFileUri(fileName), bytesByUri.get(uri)),
     getStoredFileUri,
     deleteStoredFile: async (fileName) => bytesByUri.delete(getStoredFileUri(fileName)),
+    async deleteStoredFiles(namePrefix) {
+      const uris = [...bytesByUri.keys()].filter((uri) => uri.startsWith(getStoredFileUri(namePrefix)));
+      uris.forEach((uri) => bytesByUri.delete(uri));
+    },
     shareFile: jest.fn(async () => {}),
     shareHtmlAsPdf: jest.fn(async () => {}),
   };

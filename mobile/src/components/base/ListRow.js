@@ -14,6 +14,7 @@ export function ListRow({
   trailing,
   onPress,
   hasChevron = true,
+  truncatesTitle = true,
   children,
   ...props
 }) {
@@ -22,7 +23,7 @@ export function ListRow({
       {icon && <IconSquare name={icon} tone={tone} />}
       {leading}
       <View style={layout.fill}>
-        <AppText variant="bodyStrong" numberOfLines={2}>
+        <AppText variant="bodyStrong" numberOfLines={truncatesTitle ? 2 : undefined}>
           {title}
         </AppText>
         {Boolean(subtitle) && (

@@ -30,6 +30,16 @@ export function EmptyState({ icon, tone = "primary", title, message, actionLabel
 export function ErrorState({ error, onRetry }) {
   const { t } = useTranslation();
   const getErrorText = useErrorText();
+  if (error.code === "NOT_FOUND") {
+    return (
+      <EmptyState
+        icon="eye-off-outline"
+        tone="neutral"
+        title={getErrorText(error)}
+        message={t("common.notFoundMessage")}
+      />
+    );
+  }
   return (
     <EmptyState
       icon="alert-circle-outline"

@@ -67,7 +67,7 @@ export function StudentHome({ home }) {
           }
         />
         <Tile area="attendance" />
-        {isStudent && <Tile area="materials" />}
+        <Tile area="materials" />
         {isStudent && <Tile area="newDoubt" />}
       </TileGrid>
     </>

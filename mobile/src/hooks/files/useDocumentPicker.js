@@ -3,7 +3,7 @@ import { useAdapters } from "../useApp.js";
 import { useToast } from "../useToast.js";
 import { useTranslation } from "../useTranslation.js";
 
-/** Returns `pickDocument`, which resolves with {uri, name, mimeType}, or null after a cancel or an oversized file. */
+/** Returns `pickDocument`, which resolves with {uri, name, mimeType}, or null after a cancel or a file of the wrong size. */
 export function useDocumentPicker() {
   const { documentPicker } = useAdapters();
   const { t } = useTranslation();
@@ -15,6 +15,10 @@ export function useDocumentPicker() {
       return null;
     }
     const [{ uri, name, mimeType, size }] = assets;
+    if (size === 0) {
+      showToast(t("common.fileEmpty", { name }));
+      return null;
+    }
     if (size > maxBytes) {
       showToast(t("common.fileTooLarge", { megabytes: maxBytes / 2 ** 20 }));
       return null;
