@@ -1,5 +1,6 @@
 import { DAY_MS } from "@frontbench/shared/time.js";
-import { createBatch, createCourse } from "../../backend/src/services/school/batches.service.js";
+import { createBatch } from "../../backend/src/services/school/batches.service.js";
+import { createCourse } from "../../backend/src/services/school/courses.service.js";
 import { createUser, linkParent } from "../../backend/src/services/accounts/users.service.js";
 import { DEV_PASSWORD, LOGINS } from "../logins.js";
 

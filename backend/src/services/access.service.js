@@ -1,6 +1,7 @@
 // Access follows relationship as well as role: a teacher's batches, a parent's children, a student's own rows.
 
 import {
+  hasBatch,
   isBatchArchived,
   isBatchStudent,
   isBatchTeacher,
@@ -11,7 +12,6 @@ import {
   selectUserBatchIds,
 } from "../db/queries/access.queries.js";
 import { isAnyStudentEnrolled, selectEnrolledBatchIds } from "../db/queries/enrolments.queries.js";
-import { findBatch } from "../db/queries/school/batches.queries.js";
 import { findUser } from "../db/queries/accounts/users.queries.js";
 import { ApiError, createFieldError, createNotFoundError } from "../errors.js";
 
@@ -35,7 +35,7 @@ export function canViewBatch({ database }, user, batchId) {
     case "parent":
       return selectUserBatchIds(database, user).includes(batchId);
     default:
-      return findBatch(database, batchId) !== undefined;
+      return hasBatch(database, batchId);
   }
 }
 

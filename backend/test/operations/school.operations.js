@@ -1,9 +1,25 @@
-import { createCourse } from "../../src/services/school/batches.service.js";
+import { randomUUID } from "node:crypto";
+import { createCourse } from "../../src/services/school/courses.service.js";
 import { createTestBatch, enrolUser } from "../support/school.js";
 import { createOperations } from "./createOperations.js";
 import { USER_KEYS } from "./users.js";
 
 const enrolStudent = ({ server }) => enrolUser(server, { role: "student" });
+
+function createBatchWith({ server, course }, students) {
+  return createTestBatch(server, { name: randomUUID(), course, teachers: [], students });
+}
+
+async function buildPromotionRequest(school) {
+  const students = [await enrolStudent(school), await enrolStudent(school)];
+  const entry = {
+    batchId: createBatchWith(school, students).id,
+    nextBatch: { name: randomUUID(), courseId: school.course.id },
+    repeatingStudentIds: [students[0].id],
+    leavingStudentIds: [],
+  };
+  return { body: { batches: [entry] } };
+}
 
 const ADMIN_REQUEST_BUILDERS = {
   "POST /courses": () => ({ body: { title: "Class 9", subjects: ["Hindi"] } }),
@@ -18,7 +34,7 @@ const ADMIN_REQUEST_BUILDERS = {
 
   "POST /batches": async (school) => ({
     body: {
-      name: "Class 10 B",
+      name: randomUUID(),
       courseId: school.course.id,
       teacherIds: [school.teacher.id],
       studentIds: [(await enrolStudent(school)).id],
@@ -29,9 +45,7 @@ const ADMIN_REQUEST_BUILDERS = {
     parameters: { batchId: id },
     body: { name, courseId },
   }),
-  "DELETE /batches/:batchId": ({ server, course }) => ({
-    parameters: { batchId: createTestBatch(server, { name: "Class 10 B", course, teachers: [], students: [] }).id },
-  }),
+  "DELETE /batches/:batchId": (school) => ({ parameters: { batchId: createBatchWith(school, []).id } }),
   "POST /batches/:batchId/members": async (school) => ({
     parameters: { batchId: school.batch.id },
     body: { teacherIds: [school.teacher.id], studentIds: [(await enrolStudent(school)).id] },
@@ -43,6 +57,14 @@ const ADMIN_REQUEST_BUILDERS = {
   "DELETE /batches/:batchId/members/:userId": async (school) => ({
     parameters: { batchId: school.batch.id, userId: (await enrolStudent(school)).id },
   }),
+  "POST /students/:studentId/move": async (school) => {
+    const student = await enrolStudent(school);
+    return {
+      parameters: { studentId: student.id },
+      body: { fromBatchId: createBatchWith(school, [student]).id, toBatchId: school.batch.id },
+    };
+  },
+  "POST /promotions": buildPromotionRequest,
 };
 
 const USER_REQUEST_BUILDERS = {
@@ -54,4 +76,10 @@ const USER_REQUEST_BUILDERS = {
 export const OPERATIONS = [
   ...createOperations(ADMIN_REQUEST_BUILDERS, { allowedUsers: ["admin"] }),
   ...createOperations(USER_REQUEST_BUILDERS, { allowedUsers: USER_KEYS }),
+  {
+    name: "POST /promotions/preview",
+    buildRequest: buildPromotionRequest,
+    allowedUsers: ["admin"],
+    ignoresIdempotencyKey: true,
+  },
 ];

@@ -22,6 +22,17 @@ const ADMIN_REQUEST_BUILDERS = {
   "POST /users": () => ({ body: { role: "student", ...buildUserFields() } }),
   "GET /users": ({ batch }) => ({ query: { role: "student", batchId: batch.id, search: "a", limit: 50 } }),
   "GET /users/:userId": ({ student }) => ({ parameters: { userId: student.id } }),
+  "PATCH /users/:userId": async (school) => ({
+    parameters: { userId: (await enrolStudent(school)).id },
+    body: { ...buildUserFields(), isActive: false, expectedVersion: 1 },
+  }),
+  "DELETE /users/:userId": async (school) => ({
+    parameters: { userId: requestDeletion(school.server.context, await enrolStudent(school)).id },
+  }),
+  "POST /users/:userId/relatives": async ({ server, student }) => ({
+    parameters: { userId: student.id },
+    body: { relativeIds: [(await enrolParent(server, {}, [])).id] },
+  }),
   "GET /deletion-requests": () => ({ query: { limit: 50 } }),
   "POST /parent-links": async ({ server, student }) => ({
     body: { parentId: (await enrolParent(server, {}, [])).id, studentId: student.id },
@@ -36,6 +47,11 @@ const USER_REQUEST_BUILDERS = {
   "PATCH /me": async (_school, user) => ({
     body: { name: user.name, photoUrl: await uploadImage(user), language: "hi" },
   }),
+  // A new account of the same role, because a first password needs no current one.
+  "PUT /me/password": async ({ server }, { role }) => ({
+    token: (await enrolUser(server, { role, email: createEmail() })).token,
+    body: { currentPassword: "", newPassword: "correct horse" },
+  }),
   "PUT /me/deletion-request": () => ({}),
   "DELETE /me/deletion-request": () => ({}),
 };
@@ -43,26 +59,5 @@ const USER_REQUEST_BUILDERS = {
 export const OPERATIONS = [
   ...createOperations(ADMIN_REQUEST_BUILDERS, { allowedUsers: ["admin"] }),
   ...createOperations(USER_REQUEST_BUILDERS, { allowedUsers: USER_KEYS }),
-  ...createOperations(
-    {
-      "PATCH /users/:userId": async (school) => ({
-        parameters: { userId: (await enrolStudent(school)).id },
-        body: { ...buildUserFields(), isActive: false },
-      }),
-      "DELETE /users/:userId": async (school) => ({
-        parameters: { userId: requestDeletion(school.server.context, await enrolStudent(school)).id },
-      }),
-    },
-    { allowedUsers: ["admin"], ignoresIdempotencyKey: true },
-  ),
-  ...createOperations(
-    {
-      // A new account of the same role, because a first password needs no current one.
-      "PUT /me/password": async ({ server }, { role }) => ({
-        token: (await enrolUser(server, { role, email: createEmail() })).token,
-        body: { currentPassword: "", newPassword: "correct horse" },
-      }),
-    },
-    { allowedUsers: USER_KEYS, ignoresIdempotencyKey: true },
-  ),
+  { name: "GET /deleted-users", isPublic: true, buildRequest: ({ student }) => ({ query: { userIds: student.id } }) },
 ];

@@ -20,7 +20,9 @@ test("a student lists only the courses of their batches", async (testContext) =>
 
   const response = await student.api.get("/courses").expect(200);
 
-  assert.deepEqual(response.body.items, [{ id: course.id, title: "Class 10", subjects: ["Physics", "Mathematics"] }]);
+  assert.deepEqual(response.body.items, [
+    { id: course.id, title: "Class 10", subjects: ["Physics", "Mathematics"], version: 1 },
+  ]);
 });
 
 test("a course's new subjects appear on its batch", async (testContext) => {

@@ -1,5 +1,16 @@
 ALTER TABLE batches ADD COLUMN archived_at INTEGER;
 
+-- A repeated name gets a number. The second statement is for a numbered name that another batch already has.
+CREATE TEMP VIEW repeated_batch_names AS
+SELECT * FROM (
+  SELECT id, row_number() OVER (PARTITION BY course_id, name COLLATE NOCASE ORDER BY rowid) AS occurrence FROM batches)
+WHERE occurrence > 1;
+UPDATE batches SET name = format('%s (%d)', name, occurrence) FROM repeated_batch_names AS repeated
+WHERE repeated.id = batches.id;
+UPDATE batches SET name = format('%s (%.8s)', name, id) WHERE id IN (SELECT id FROM repeated_batch_names);
+DROP VIEW repeated_batch_names;
+CREATE UNIQUE INDEX current_batches_by_name ON batches (course_id, name COLLATE NOCASE) WHERE archived_at IS NULL;
+
 -- One row for each interval [joined_at, left_at) in which a student or a teacher was in a batch.
 CREATE TABLE batch_memberships (
   id INTEGER PRIMARY KEY,
@@ -20,6 +31,28 @@ FROM batch_students JOIN users ON users.id = student_id
 UNION ALL
 SELECT batch_id, id, 'teacher', created_at, max(created_at, deactivated_at), deactivated_at IS NOT NULL
 FROM batch_teachers JOIN users ON users.id = teacher_id;
+
+-- Schema 13 deleted a removed student's row. Such a student gets the interval from the first to the last row that
+-- proves a membership. A `batch_joined` notification alone does not, because it may record a mistake.
+INSERT INTO batch_memberships (batch_id, user_id, role, joined_at, left_at)
+SELECT batch_id, student_id, 'student', min(proven_at), max(proven_at) FILTER (WHERE is_activity) + 1
+FROM (
+  SELECT batch_id, student_id, joined_at AS proven_at, TRUE AS is_activity
+  FROM sessions JOIN attendance_records ON session_id = sessions.id
+  UNION ALL
+  SELECT batch_id, student_id, started_at, TRUE FROM tests JOIN attempts ON test_id = tests.id
+  UNION ALL
+  SELECT batch_id, student_id, tests.closes_at, TRUE FROM tests JOIN test_results ON test_id = tests.id
+  WHERE rank IS NULL
+  UNION ALL
+  SELECT batch_id, student_id, submitted_at, TRUE FROM assignments JOIN submissions ON assignment_id = assignments.id
+  UNION ALL
+  SELECT entity_id, student_id, created_at, FALSE FROM notifications WHERE type = 'batch_joined' AND user_id = student_id
+) AS proofs
+WHERE NOT EXISTS (
+  SELECT 1 FROM batch_students
+  WHERE batch_id = proofs.batch_id AND student_id = proofs.student_id AND joined_at <= proven_at)
+GROUP BY batch_id, student_id HAVING max(is_activity);
 
 DROP TABLE batch_students;
 DROP TABLE batch_teachers;
@@ -48,6 +81,39 @@ INSERT OR IGNORE INTO subjects (course_id, name, subject_index)
 SELECT courses.id, value, key FROM courses, json_each(courses.subjects) ORDER BY courses.id, key;
 
 ALTER TABLE courses DROP COLUMN subjects;
+
+CREATE TEMP TABLE test_spellings AS
+SELECT test_id, course_id, spelling FROM (
+  SELECT id AS test_id, batch_id, subject AS spelling FROM tests
+  UNION
+  SELECT test_id, batch_id, questions.subject FROM questions JOIN tests ON tests.id = test_id
+  WHERE questions.subject IS NOT NULL)
+JOIN batches ON batches.id = batch_id;
+
+-- A free-text subject becomes a record that the course does not offer, in its most frequent letter case.
+INSERT OR IGNORE INTO subjects (course_id, name)
+SELECT course_id, spelling
+FROM (SELECT course_id, spelling FROM test_spellings UNION ALL SELECT course_id, subject FROM materials)
+GROUP BY course_id, spelling ORDER BY count(*) DESC, spelling;
+
+CREATE TEMP TABLE respellings AS
+SELECT test_id, spelling, name FROM test_spellings JOIN subjects USING (course_id)
+WHERE name = spelling AND name <> spelling COLLATE BINARY;
+
+UPDATE tests SET subject = name FROM respellings WHERE id = test_id AND subject = spelling;
+UPDATE questions SET subject = name FROM respellings WHERE questions.test_id = respellings.test_id AND subject = spelling;
+INSERT INTO topic_results (test_id, student_id, subject, topic, question_count, right_count)
+SELECT test_id, student_id, name, topic, question_count, right_count
+FROM respellings CROSS JOIN topic_results USING (test_id) WHERE subject = spelling
+ON CONFLICT DO UPDATE SET
+  question_count = question_count + excluded.question_count, right_count = right_count + excluded.right_count;
+DELETE FROM topic_results
+WHERE test_id IN (SELECT test_id FROM respellings) AND (test_id, subject) IN (SELECT test_id, spelling FROM respellings);
+UPDATE materials SET subject = name FROM subjects
+WHERE subjects.course_id = materials.course_id AND name = subject AND name <> subject COLLATE BINARY;
+
+DROP TABLE respellings;
+DROP TABLE test_spellings;
 
 -- A teacher with no row for a batch has all of its subjects.
 CREATE TABLE teacher_subjects (

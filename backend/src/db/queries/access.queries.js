@@ -1,5 +1,9 @@
 // The relationships that decide who may see what.
 
+export function hasBatch(database, batchId) {
+  return database.hasRow("SELECT 1 FROM batches WHERE id = ?", batchId);
+}
+
 export function isBatchTeacher(database, batchId, teacherId) {
   return database.hasRow("SELECT 1 FROM batch_teachers WHERE batch_id = ? AND teacher_id = ?", batchId, teacherId);
 }
@@ -28,6 +32,15 @@ const BATCH_IDS_SQL_BY_ROLE = {
 /** Returns the current batches. An archived batch has no students, and keeps its teachers so that they can read it. */
 export function selectUserBatchIds(database, { id, role }) {
   return database.getValues(BATCH_IDS_SQL_BY_ROLE[role], { id });
+}
+
+/** Only staff open an archived batch as a whole. */
+export function selectArchivedBatchIds(database, { id, role }) {
+  return database.getValues(
+    `SELECT id FROM batches WHERE archived_at IS NOT NULL
+       AND (:role = 'admin' OR id IN (SELECT batch_id FROM batch_teachers WHERE teacher_id = :id))`,
+    { id, role },
+  );
 }
 
 export function selectChildIds(database, parentId) {

@@ -1,6 +1,6 @@
 import { LIMITS } from "@frontbench/shared/limits.js";
 import { z } from "zod";
-import { runRequestOnce } from "../../middleware/idempotency.js";
+import { getWriteIdentity, runRequestOnce } from "../../middleware/idempotency.js";
 import { fileUrlSchema, nameSchema, passwordSchema } from "../../schemas.js";
 import { changePassword, refreshProfile, updateProfile } from "../../services/accounts/profile.service.js";
 
@@ -26,6 +26,7 @@ export function registerProfileRoutes(router, context) {
   });
 
   router.put("/me/password", async (request, response) => {
-    response.json(await changePassword(context, request.user, passwordChangeSchema.parse(request.body)));
+    const input = passwordChangeSchema.parse(request.body);
+    response.json(await changePassword(context, request.user, input, getWriteIdentity(request)));
   });
 }

@@ -1,24 +1,25 @@
 import { ACCOUNT_LIMITS, ROLES } from "@frontbench/shared/accounts.js";
 import { z } from "zod";
 import { requireRole } from "../../middleware/authentication.js";
-import { runRequestOnce } from "../../middleware/idempotency.js";
+import { getWriteIdentity, runRequestOnce } from "../../middleware/idempotency.js";
 import {
   createOptionalTextSchema,
   createTextSchema,
   emailSchema,
+  expectedVersionSchema,
   idSchema,
   nameSchema,
   pageQuerySchema,
   passwordSchema,
   phoneSchema,
 } from "../../schemas.js";
+import { getUser, listUsers } from "../../services/accounts/userDirectory.service.js";
 import {
   createUser,
-  updateUser,
-  getUser,
   linkParent,
-  listUsers,
+  linkRelatives,
   unlinkParent,
+  updateUser,
 } from "../../services/accounts/users.service.js";
 
 const userFieldsSchema = z.object({
@@ -29,18 +30,20 @@ const userFieldsSchema = z.object({
   admissionNumber: createTextSchema(ACCOUNT_LIMITS.admissionNumberLength).nullish(),
 });
 const newUserSchema = userFieldsSchema.extend({ role: z.enum(ROLES) });
-const userChangesSchema = userFieldsSchema.extend({ isActive: z.boolean() }).partial();
+const userChangesSchema = userFieldsSchema
+  .extend({ isActive: z.boolean(), expectedVersion: expectedVersionSchema })
+  .partial();
 const userQuerySchema = pageQuerySchema.extend({
   role: z.enum(ROLES).optional(),
   batchId: idSchema.optional(),
   search: createOptionalTextSchema(ACCOUNT_LIMITS.searchTextLength),
 });
 const parentLinkSchema = z.object({ parentId: idSchema, studentId: idSchema });
+const relativesSchema = z.object({ relativeIds: z.array(idSchema).min(1).max(ACCOUNT_LIMITS.relativesPerRequest) });
 
 export function registerUserRoutes(router, context) {
   router.post("/users", requireRole("admin"), async (request, response) => {
-    const writeIdentity = { userId: request.user.id, idempotencyKey: request.get("Idempotency-Key") };
-    response.status(201).json(await createUser(context, newUserSchema.parse(request.body), writeIdentity));
+    response.status(201).json(await createUser(context, newUserSchema.parse(request.body), getWriteIdentity(request)));
   });
 
   router.get("/users", requireRole("admin"), (request, response) => {
@@ -52,7 +55,14 @@ export function registerUserRoutes(router, context) {
   });
 
   router.patch("/users/:userId", requireRole("admin"), async (request, response) => {
-    response.json(await updateUser(context, request.params.userId, userChangesSchema.parse(request.body)));
+    const changes = userChangesSchema.parse(request.body);
+    response.json(await updateUser(context, request.params.userId, changes, getWriteIdentity(request)));
+  });
+
+  router.post("/users/:userId/relatives", requireRole("admin"), (request, response) => {
+    const { relativeIds } = relativesSchema.parse(request.body);
+    runRequestOnce(context, request, () => linkRelatives(context, request.params.userId, relativeIds));
+    response.status(204).end();
   });
 
   router.post("/parent-links", requireRole("admin"), (request, response) => {
@@ -62,7 +72,7 @@ export function registerUserRoutes(router, context) {
   });
 
   router.delete("/parent-links/:parentId/:studentId", requireRole("admin"), (request, response) => {
-    runRequestOnce(context, request, () => unlinkParent(context, request.params));
+    runRequestOnce(context, request, () => unlinkParent(context, request.user, request.params));
     response.status(204).end();
   });
 }

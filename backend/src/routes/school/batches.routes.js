@@ -2,7 +2,7 @@ import { LIMITS } from "@frontbench/shared/limits.js";
 import { z } from "zod";
 import { requireRole } from "../../middleware/authentication.js";
 import { runRequestOnce } from "../../middleware/idempotency.js";
-import { idSchema, nameSchema, studentPageQuerySchema, subjectSchema } from "../../schemas.js";
+import { expectedVersionSchema, idSchema, nameSchema, studentPageQuerySchema, subjectSchema } from "../../schemas.js";
 import {
   addBatchMembers,
   createBatch,
@@ -10,17 +10,11 @@ import {
   getBatch,
   listBatches,
   deleteBatch,
+  moveStudent,
   removeBatchMember,
 } from "../../services/school/batches.service.js";
 import { setTeacherSubjects } from "../../services/school/subjects.service.js";
-
-function createIdSetSchema(maxLength) {
-  return z
-    .array(idSchema)
-    .max(maxLength)
-    .default([])
-    .transform((ids) => [...new Set(ids)]);
-}
+import { createIdSetSchema } from "./idSetSchema.js";
 
 const batchFieldsSchema = z.object({ name: nameSchema, courseId: idSchema });
 const membersSchema = z.object({
@@ -28,7 +22,14 @@ const membersSchema = z.object({
   studentIds: createIdSetSchema(LIMITS.studentsPerBatch),
 });
 const newBatchSchema = batchFieldsSchema.extend(membersSchema.shape);
-const batchChangesSchema = batchFieldsSchema.partial();
+const batchChangesSchema = batchFieldsSchema.partial().extend({ expectedVersion: expectedVersionSchema });
+const batchQuerySchema = studentPageQuerySchema.extend({ isArchived: z.stringbool().default(false) });
+const moveSchema = z
+  .object({ fromBatchId: idSchema, toBatchId: idSchema })
+  .refine((move) => move.toBatchId !== move.fromBatchId, {
+    path: ["toBatchId"],
+    error: "must differ from fromBatchId",
+  });
 const teacherSchema = z.object({ subjects: z.array(subjectSchema).min(1).max(LIMITS.subjectsPerCourse).nullable() });
 
 export function registerBatchRoutes(router, context) {
@@ -38,7 +39,7 @@ export function registerBatchRoutes(router, context) {
   });
 
   router.get("/batches", (request, response) => {
-    response.json(listBatches(context, request.user, studentPageQuerySchema.parse(request.query)));
+    response.json(listBatches(context, request.user, batchQuerySchema.parse(request.query)));
   });
 
   router.get("/batches/:batchId", requireRole("admin"), (request, response) => {
@@ -46,10 +47,9 @@ export function registerBatchRoutes(router, context) {
   });
 
   router.patch("/batches/:batchId", requireRole("admin"), (request, response) => {
+    const changes = batchChangesSchema.parse(request.body);
     response.json(
-      runRequestOnce(context, request, () =>
-        updateBatch(context, request.params.batchId, batchChangesSchema.parse(request.body)),
-      ),
+      runRequestOnce(context, request, () => updateBatch(context, request.user, request.params.batchId, changes)),
     );
   });
 
@@ -73,6 +73,12 @@ export function registerBatchRoutes(router, context) {
 
   router.delete("/batches/:batchId/members/:userId", requireRole("admin"), (request, response) => {
     runRequestOnce(context, request, () => removeBatchMember(context, request.params.batchId, request.params.userId));
+    response.status(204).end();
+  });
+
+  router.post("/students/:studentId/move", requireRole("admin"), (request, response) => {
+    const input = { ...request.params, ...moveSchema.parse(request.body) };
+    runRequestOnce(context, request, () => moveStudent(context, input));
     response.status(204).end();
   });
 }

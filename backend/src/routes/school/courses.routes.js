@@ -1,25 +1,36 @@
+import { isSameSubject, listDistinctSubjects } from "@frontbench/shared/school.js";
 import { LIMITS } from "@frontbench/shared/limits.js";
 import { z } from "zod";
 import { requireRole } from "../../middleware/authentication.js";
 import { runRequestOnce } from "../../middleware/idempotency.js";
-import { studentPageQuerySchema, subjectSchema, titleSchema } from "../../schemas.js";
+import { expectedVersionSchema, studentPageQuerySchema, subjectSchema, titleSchema } from "../../schemas.js";
 import {
   createCourse,
   updateCourse,
   getCourse,
   listCourses,
   deleteCourse,
-} from "../../services/school/batches.service.js";
+} from "../../services/school/courses.service.js";
+
+/** Renames are applied in turn, so a chain or a swap would merge subjects that were meant to stay apart. */
+function hasNoChain(renames) {
+  return renames.every((rename) =>
+    renames.every((other) => other === rename || !isSameSubject(rename.name, other.previousName)),
+  );
+}
 
 const newCourseSchema = z.object({
   title: titleSchema,
-  subjects: z
-    .array(subjectSchema)
-    .min(1)
-    .max(LIMITS.subjectsPerCourse)
-    .transform((subjects) => [...new Set(subjects)]),
+  subjects: z.array(subjectSchema).min(1).max(LIMITS.subjectsPerCourse).transform(listDistinctSubjects),
 });
-const courseChangesSchema = newCourseSchema.partial();
+const courseChangesSchema = newCourseSchema.partial().extend({
+  renamedSubjects: z
+    .array(z.object({ previousName: subjectSchema, name: subjectSchema }))
+    .max(LIMITS.subjectsPerCourse)
+    .refine(hasNoChain, "a name must not be the previousName of another rename")
+    .optional(),
+  expectedVersion: expectedVersionSchema,
+});
 
 export function registerCourseRoutes(router, context) {
   router.post("/courses", requireRole("admin"), (request, response) => {
@@ -36,10 +47,9 @@ export function registerCourseRoutes(router, context) {
   });
 
   router.patch("/courses/:courseId", requireRole("admin"), (request, response) => {
+    const changes = courseChangesSchema.parse(request.body);
     response.json(
-      runRequestOnce(context, request, () =>
-        updateCourse(context, request.params.courseId, courseChangesSchema.parse(request.body)),
-      ),
+      runRequestOnce(context, request, () => updateCourse(context, request.user, request.params.courseId, changes)),
     );
   });
 

@@ -1,19 +1,20 @@
 import { getDeletionDeadline } from "@frontbench/shared/accounts.js";
 import { DAY_MS } from "@frontbench/shared/time.js";
 import {
-  erasePersonalData,
+  markUserDeleted,
+  selectDeletedUserIds,
   selectDeletionRequestPage,
-  truncateWriteAheadLog,
 } from "../../db/queries/accounts/deletions.queries.js";
+import { selectChildIdsWithOnlyParentPhone, updateUserRow } from "../../db/queries/accounts/users.queries.js";
 import { endMemberships } from "../../db/queries/school/memberships.queries.js";
-import { deleteUploads, selectUnreferencedFileNames } from "../../db/queries/uploads.queries.js";
-import { updateUserRow } from "../../db/queries/accounts/users.queries.js";
 import { ApiError } from "../../errors.js";
 import { buildPage } from "../../pagination.js";
-import { deleteUploadedFiles } from "../../storage/uploadedFiles.js";
+import { runWriteOnce } from "../idempotency.service.js";
+import { completeDeparture, publishAdminChange } from "../school/schoolChanges.service.js";
+import { completePendingErasures } from "./erasures.service.js";
 import { getProfile } from "./profile.service.js";
 import { revokeUserTokens } from "./tokens.service.js";
-import { assertAdminRemains, getUserRow, serializeUser } from "./users.service.js";
+import { assertAdminRemains, getUserRow, removeChildPhone, serializeUser } from "./users.service.js";
 
 /** A repeated request keeps the first one's deadline. */
 export function requestDeletion(context, user) {
@@ -22,11 +23,13 @@ export function requestDeletion(context, user) {
     ...account,
     deletionRequestedAt: account.deletionRequestedAt ?? context.clock.getTime(),
   });
+  publishAdminChange(context);
   return getProfile(context, user.id);
 }
 
 export function withdrawDeletionRequest(context, user) {
   updateUserRow(context.database, { ...getUserRow(context, user.id), deletionRequestedAt: null });
+  publishAdminChange(context);
   return getProfile(context, user.id);
 }
 
@@ -39,34 +42,30 @@ export function listDeletionRequests(context, { cursor, limit }) {
   }));
 }
 
-/** Returns the files to delete: the user's own unused uploads, and anyone's that only the erased rows referred to. */
-function eraseUser({ database, clock }, user) {
-  const currentTime = clock.getTime();
-  const selectUnusedFiles = (ownerId) => selectUnreferencedFileNames(database, { createdUntil: currentTime, ownerId });
-  const ownFileNames = selectUnusedFiles(user.id);
-  const previouslyUnusedFileNames = new Set(selectUnusedFiles(null));
-  endMemberships(database, { userId: user.id, leftAt: currentTime });
-  erasePersonalData(database, user, currentTime);
-  return [...ownFileNames, ...selectUnusedFiles(null).filter((fileName) => !previouslyUnusedFileNames.has(fileName))];
-}
-
-/** A deactivated user cannot send a request, so an admin may delete one without it. */
-export async function deleteUser(context, userId) {
-  const { database, config, logger } = context;
+function closeAccount(context, editor, userId) {
+  const { database, clock } = context;
   const user = getUserRow(context, userId);
+  // A deactivated user cannot send a request, so an admin may delete one without it.
   if (user.deletionRequestedAt === null && user.deactivatedAt === null) {
     throw new ApiError(409, "DELETION_NOT_REQUESTED", "user must have deletionRequestedAt set or be deactivated");
   }
-  const fileNames = database.runInTransaction(() => {
-    const unusedFileNames = eraseUser(context, user);
-    assertAdminRemains(context);
-    revokeUserTokens(context, userId);
-    return unusedFileNames;
-  });
-  // The rows are deleted last, so that after a crash the clean-up job still finds the files.
-  await deleteUploadedFiles(config, fileNames);
-  deleteUploads(database, fileNames);
-  if (!truncateWriteAheadLog(database)) {
-    logger.warn({ userId }, "a reader blocked the truncation of the write-ahead log; a restart removes the log");
-  }
+  selectChildIdsWithOnlyParentPhone(database, user).forEach((childId) => removeChildPhone(context, editor, childId));
+  completeDeparture(context, [userId], endMemberships(database, { userIds: [userId], leftAt: clock.getTime() }));
+  markUserDeleted(database, userId, clock.getTime());
+  assertAdminRemains(context);
+  revokeUserTokens(context, userId);
+}
+
+/** The first transaction decides the outcome. If a later step fails, a job completes the erasure. */
+export async function deleteUser(context, userId, writeIdentity = { userId }) {
+  const { database, logger } = context;
+  runWriteOnce(context, { ...writeIdentity, requestContent: { deletedUserId: userId } }, () =>
+    database.runInTransaction(() => closeAccount(context, { id: writeIdentity.userId }, userId)),
+  );
+  await completePendingErasures(context).catch((error) => logger.error({ userId, err: error }, "erasure failed"));
+}
+
+/** A phone asks this about the accounts whose drafts it holds. */
+export function listDeletedUserIds({ database }, { userIds }) {
+  return { userIds: selectDeletedUserIds(database, userIds) };
 }

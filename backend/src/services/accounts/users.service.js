@@ -1,8 +1,6 @@
 import { randomUUID } from "node:crypto";
-import { LIMITS } from "@frontbench/shared/limits.js";
+import { RESOURCES } from "@frontbench/shared/resources.js";
 import { toTimestamp } from "@frontbench/shared/time.js";
-import { selectUserBatchIds } from "../../db/queries/access.queries.js";
-import { selectBatchPage } from "../../db/queries/school/batches.queries.js";
 import { resumeMemberships, suspendMemberships } from "../../db/queries/school/memberships.queries.js";
 import {
   countUsableAdmins,
@@ -13,18 +11,25 @@ import {
   findUserByEmail,
   insertParentLink,
   insertUser,
-  selectActiveUsersByPhone,
-  selectChildren,
-  selectParents,
-  selectUserPage,
+  selectActiveUserIds,
+  selectChildIdsWithOnlyParentPhone,
+  selectUsersByPhone,
   updateUserRow,
 } from "../../db/queries/accounts/users.queries.js";
 import { ApiError, createFieldError, createNotFoundError } from "../../errors.js";
-import { buildPage } from "../../pagination.js";
 import { hashPassword } from "../../passwords.js";
 import { createFileUrl } from "../../storage/signedUrls.js";
 import { isStaff } from "../access.service.js";
+import { publishChange } from "../changes.service.js";
+import { assertExpectedVersion, listChangedFields, recordEdit } from "../edits.service.js";
 import { runWriteOnce } from "../idempotency.service.js";
+import { notifyUsers } from "../notifications.service.js";
+import {
+  completeDeparture,
+  publishAdminChange,
+  publishFamilyChange,
+  publishRosterChange,
+} from "../school/schoolChanges.service.js";
 import { clearAccountFailures } from "./signInLimits.service.js";
 import { revokeUserTokens } from "./tokens.service.js";
 
@@ -37,6 +42,7 @@ export function serializeUser(context, user) {
     id: user.id,
     role: user.role,
     name: user.name,
+    preferredName: user.preferredName,
     phone: user.phone,
     email: user.email,
     admissionNumber: user.admissionNumber,
@@ -45,11 +51,8 @@ export function serializeUser(context, user) {
     hasPassword: user.passwordHash !== null,
     isActive: user.deactivatedAt === null,
     deletionRequestedAt: toTimestamp(user.deletionRequestedAt),
+    version: user.version,
   };
-}
-
-function serializeListedUser(context, user) {
-  return { ...serializeUser(context, user), batchName: user.batchName };
 }
 
 export function getUserRow({ database }, userId) {
@@ -77,11 +80,12 @@ export function assertAdminRemains({ database }) {
   }
 }
 
-/** Staff cannot sign in by code on a number that a student shares, so they need an email address. */
+/** Staff cannot sign in by code on a number that a student, active or not, shares, so they need an email address. */
 export function assertStaffCanSignIn({ database }, phone) {
-  const accounts = selectActiveUsersByPhone(database, phone);
+  const accounts = selectUsersByPhone(database, phone);
   const hasStudent = accounts.some((account) => account.role === "student");
-  if (hasStudent && accounts.some((account) => isStaff(account) && account.email === null)) {
+  const activeStaff = accounts.filter((account) => isStaff(account) && account.deactivatedAt === null);
+  if (hasStudent && activeStaff.some((account) => account.email === null)) {
     const message = "a teacher or admin who shares a number with a student must have an email address";
     throw createFieldError("phone", message, { status: 409, code: "STAFF_EMAIL_REQUIRED" });
   }
@@ -111,73 +115,93 @@ export async function createUser(context, input, writeIdentity = {}) {
       assertIdentifiersAreUnique(context, user);
       insertUser(database, user);
       assertStaffCanSignIn(context, phone);
+      publishAdminChange(context);
       return serializeUser(context, findUser(database, user.id));
     }),
   );
 }
 
-/** Changes the fields that `changes` holds and keeps the others. */
-export async function updateUser(context, userId, { password, isActive, ...changes }) {
+function updateMemberships(context, user) {
   const { database, clock } = context;
-  const passwordHash = password ? await hashPassword(password) : null;
-  return database.runInTransaction(() => {
-    const storedUser = getUserRow(context, userId);
-    const user = { ...storedUser, ...changes, passwordHash: passwordHash ?? storedUser.passwordHash };
-    if (isActive !== undefined) {
-      user.deactivatedAt = isActive ? null : (storedUser.deactivatedAt ?? clock.getTime());
-    }
-    assertIdentifiersAreUnique(context, user);
-    updateUserRow(database, user);
-    if (user.deactivatedAt === null) {
-      resumeMemberships(database, userId, clock.getTime());
-    } else {
-      suspendMemberships(database, userId, user.deactivatedAt);
-    }
-    assertStaffCanSignIn(context, user.phone);
-    if (user.role === "admin") {
-      assertAdminRemains(context);
-    }
-    if (CREDENTIAL_FIELDS.some((field) => user[field] !== storedUser[field])) {
-      revokeUserTokens(context, userId);
-      clearAccountFailures(context, userId);
-    }
-    return serializeUser(context, user);
-  });
+  if (user.deactivatedAt === null) {
+    publishRosterChange(context, resumeMemberships(database, user.id, clock.getTime()));
+    publishFamilyChange(context, [user.id], RESOURCES);
+  } else {
+    completeDeparture(context, [user.id], suspendMemberships(database, user.id, user.deactivatedAt));
+  }
 }
 
-/** A user with their parents, children and batches. */
-export function getUser(context, userId) {
-  const { database } = context;
-  const user = getUserRow(context, userId);
-  const isBatchMember = user.role === "student" || user.role === "teacher";
-  const batchIds = isBatchMember ? selectUserBatchIds(database, user) : [];
-  const batches = selectBatchPage(database, { batchIds, limit: LIMITS.maxPageSize });
-  return {
-    ...serializeUser(context, user),
-    parents: selectParents(database, userId).map((parent) => serializeUser(context, parent)),
-    children: selectChildren(database, userId).map((child) => serializeListedUser(context, child)),
-    batches: batches.map(({ id, name, courseTitle }) => ({ id, name, courseTitle })),
-  };
+function applyUserChanges(context, editor, userId, { expectedVersion, passwordHash, ...changes }) {
+  const { database, clock } = context;
+  const storedUser = getUserRow(context, userId);
+  assertExpectedVersion(context, storedUser, expectedVersion);
+  const fieldNames = listChangedFields(serializeUser(context, storedUser), { ...changes, password: passwordHash });
+  const user = { ...storedUser, ...changes, passwordHash: passwordHash ?? storedUser.passwordHash };
+  if (fieldNames.includes("isActive")) {
+    user.deactivatedAt = changes.isActive ? null : clock.getTime();
+  }
+  assertIdentifiersAreUnique(context, user);
+  updateUserRow(database, user);
+  assertStaffCanSignIn(context, user.phone);
+  if (user.role === "admin") {
+    assertAdminRemains(context);
+  }
+  if (fieldNames.includes("isActive")) {
+    updateMemberships(context, user);
+  }
+  if (CREDENTIAL_FIELDS.some((field) => user[field] !== storedUser[field])) {
+    revokeUserTokens(context, userId);
+    clearAccountFailures(context, userId);
+  }
+  recordEdit(context, editor, { tableName: "users", entityId: userId, fieldNames });
+  publishFamilyChange(context, [userId], ["profile"]);
+  publishAdminChange(context);
+  return serializeUser(context, findUser(database, userId));
 }
 
-/** Returns the digits of a whole or partial phone number without its trunk prefix, or null for other text. */
-function extractPhoneDigits(search) {
-  return /^[\d\s()+-]+$/.test(search) ? search.replace(/\D/g, "").replace(/^0(?=\d{5})/, "") || null : null;
-}
-
-export function listUsers(context, { role, batchId, search, cursor, limit }) {
-  const phoneDigits = search && extractPhoneDigits(search);
-  const rows = selectUserPage(context.database, { role, batchId, search, phoneDigits, cursor, limit });
-  return buildPage(rows, { limit, sortField: "name" }, (user) => serializeListedUser(context, user));
+/** Changes the fields that are given and keeps the others. The editor is `writeIdentity.userId`. */
+export async function updateUser(context, userId, { password, ...changes }, writeIdentity = { userId }) {
+  const passwordHash = password ? await hashPassword(password) : undefined;
+  const editor = { id: writeIdentity.userId };
+  return runWriteOnce(context, { ...writeIdentity, requestContent: { userId, changes } }, () =>
+    context.database.runInTransaction(() => applyUserChanges(context, editor, userId, { ...changes, passwordHash })),
+  );
 }
 
 export function linkParent(context, { parentId, studentId }) {
   assertUsersHaveRole(context, "parentId", [parentId], "parent");
   assertUsersHaveRole(context, "studentId", [studentId], "student");
   insertParentLink(context.database, { parentId, studentId });
+  publishChange(context, [parentId], RESOURCES);
+  publishAdminChange(context);
   return { parentId, studentId };
 }
 
-export function unlinkParent({ database }, parentLink) {
-  deleteParentLink(database, parentLink);
+/** `relativeIds` are the parents of a student, or the children of a parent. */
+export function linkRelatives(context, userId, relativeIds) {
+  const isStudent = getUserRow(context, userId).role === "student";
+  const links = relativeIds.map((relativeId) =>
+    isStudent ? { parentId: relativeId, studentId: userId } : { parentId: userId, studentId: relativeId },
+  );
+  context.database.runInTransaction(() => links.forEach((link) => linkParent(context, link)));
+}
+
+/** A former parent must not be able to sign in as the child with a code. */
+export function removeChildPhone(context, editor, studentId) {
+  applyUserChanges(context, editor, studentId, { phone: null });
+  const adminIds = selectActiveUserIds(context.database, "admin");
+  notifyUsers(context, adminIds, { type: "student_phone_removed", entityId: studentId, studentId });
+}
+
+export function unlinkParent(context, editor, { parentId, studentId }) {
+  const { database } = context;
+  database.runInTransaction(() => {
+    const parent = findUser(database, parentId);
+    if (parent && selectChildIdsWithOnlyParentPhone(database, parent).includes(studentId)) {
+      removeChildPhone(context, editor, studentId);
+    }
+    deleteParentLink(database, { parentId, studentId });
+    publishChange(context, [parentId], RESOURCES);
+    publishAdminChange(context);
+  });
 }

@@ -1,82 +1,64 @@
-// Courses and their batches.
+// Batches and their members.
 
 import { randomUUID } from "node:crypto";
 import { LIMITS } from "@frontbench/shared/limits.js";
-import { selectBatchStudentIds, selectBatchTeacherIds } from "../../db/queries/access.queries.js";
+import { RESOURCES } from "@frontbench/shared/resources.js";
+import { toTimestamp } from "@frontbench/shared/time.js";
+import { selectArchivedBatchIds } from "../../db/queries/access.queries.js";
 import {
   deleteBatchRow,
-  deleteCourseRow,
   findBatch,
-  findCourse,
+  findCurrentBatchId,
   insertBatch,
-  insertCourse,
   selectBatchPage,
-  selectCoursePage,
   updateBatchRow,
-  updateCourseRow,
 } from "../../db/queries/school/batches.queries.js";
-import { endMemberships, insertMemberships } from "../../db/queries/school/memberships.queries.js";
-import { selectActiveUserIds } from "../../db/queries/accounts/users.queries.js";
-import { ApiError, createNotFoundError } from "../../errors.js";
+import {
+  endMemberships,
+  insertMemberships,
+  selectListedMemberIds,
+} from "../../db/queries/school/memberships.queries.js";
+import {
+  replaceTeacherSubjects,
+  selectTeacherSubjectNames,
+  upsertBatchSubject,
+} from "../../db/queries/school/subjects.queries.js";
+import { renameBatchSubjectUses, selectUsedSubjectNames } from "../../db/queries/school/subjectUses.queries.js";
+import { ApiError, createFieldError, createNotFoundError } from "../../errors.js";
 import { buildPage } from "../../pagination.js";
-import { listVisibleBatchIds } from "../access.service.js";
-import { notifyStudents, notifyUsers } from "../notifications.service.js";
+import { assertBatchIsCurrent, listVisibleBatchIds } from "../access.service.js";
 import { assertUsersHaveRole, getUserRow, serializeUser } from "../accounts/users.service.js";
+import { publishBatchChange } from "../changes.service.js";
+import { assertExpectedVersion, listChangedFields, recordEdit } from "../edits.service.js";
+import { notifyStudents, notifyUsers } from "../notifications.service.js";
+import { getCourse } from "./courses.service.js";
+import { deleteUnlessReferenced } from "./deleteUnlessReferenced.js";
+import { completeDeparture, publishAdminChange, publishRosterChange } from "./schoolChanges.service.js";
 
-function serializeCourse({ id, title, subjects }) {
-  return { id, title, subjects };
+export { createCourse, getCourse } from "./courses.service.js";
+
+function serializeBatch(batch) {
+  return {
+    id: batch.id,
+    name: batch.name,
+    courseId: batch.courseId,
+    courseTitle: batch.courseTitle,
+    subjects: batch.subjects,
+    studentCount: batch.studentCount,
+    teacherCount: batch.teacherCount,
+    isArchived: batch.archivedAt !== null,
+    archivedAt: toTimestamp(batch.archivedAt),
+    version: batch.version,
+  };
 }
 
-function serializeBatch({ id, name, courseId, courseTitle, subjects, studentCount, teacherCount }) {
-  return { id, name, courseId, courseTitle, subjects, studentCount, teacherCount };
-}
-
-/** Runs `deleteRows` in a transaction, and throws `conflictError` when a foreign key still refers to a row. */
-function deleteUnlessReferenced({ database }, deleteRows, conflictError) {
-  try {
-    database.runInTransaction(deleteRows);
-  } catch (error) {
-    throw error.code === "SQLITE_CONSTRAINT_FOREIGNKEY" ? conflictError : error;
-  }
-}
-
-export function getCourse({ database }, courseId) {
-  const course = findCourse(database, courseId);
-  if (!course) {
-    throw createNotFoundError("course", courseId);
-  }
-  return serializeCourse(course);
-}
-
-/** A new course has no batch yet, so every student and parent is notified of it. */
-export function createCourse(context, { title, subjects }) {
-  const { database } = context;
-  const course = { id: randomUUID(), title, subjects };
-  database.runInTransaction(() => {
-    insertCourse(database, course);
-    const userIds = ["student", "parent"].flatMap((role) => selectActiveUserIds(database, role));
-    notifyUsers(context, userIds, { type: "course_added", entityId: course.id, parameters: { title } });
-  });
-  return course;
-}
-
-export function updateCourse(context, courseId, changes) {
-  const course = { ...getCourse(context, courseId), ...changes };
-  updateCourseRow(context.database, course);
-  return course;
-}
-
-export function deleteCourse(context, courseId) {
-  const { id } = getCourse(context, courseId);
-  const conflictError = new ApiError(409, "COURSE_IN_USE", "a course with batches or materials cannot be deleted");
-  deleteUnlessReferenced(context, () => deleteCourseRow(context.database, id), conflictError);
-}
-
-export function listCourses(context, user, { studentId, cursor, limit }) {
-  const isUnrestricted = user.role === "admin" && studentId === undefined;
-  const batchIds = isUnrestricted ? null : listVisibleBatchIds(context, user, { studentId });
-  const rows = selectCoursePage(context.database, { batchIds, cursor, limit });
-  return buildPage(rows, { limit, sortField: "title" }, serializeCourse);
+function serializeOwnBatch({ database }, user, batch) {
+  const taughtSubjects = user.role === "teacher" ? selectTeacherSubjectNames(database, batch.id, user.id) : null;
+  return {
+    ...serializeBatch(batch),
+    ownSubjects: batch.subjects.filter((subject) => taughtSubjects?.includes(subject) ?? true),
+    hasAllSubjects: taughtSubjects === null,
+  };
 }
 
 function getBatchRow({ database }, batchId) {
@@ -87,17 +69,35 @@ function getBatchRow({ database }, batchId) {
   return batch;
 }
 
+export function getCurrentBatchRow(context, batchId) {
+  assertBatchIsCurrent(context, batchId);
+  return getBatchRow(context, batchId);
+}
+
 /** Holds the teachers' contact details, so it is only for admins. */
 export function getBatch(context, batchId) {
+  const { database } = context;
   const batch = getBatchRow(context, batchId);
-  const teacherIds = selectBatchTeacherIds(context.database, batchId);
-  const teachers = teacherIds.map((teacherId) => serializeUser(context, getUserRow(context, teacherId)));
+  const teacherIds = selectListedMemberIds(database, batchId, "teacher");
+  const teachers = teacherIds.map((teacherId) => ({
+    ...serializeUser(context, getUserRow(context, teacherId)),
+    subjects: selectTeacherSubjectNames(database, batchId, teacherId),
+  }));
   return {
     ...serializeBatch(batch),
     teacherIds,
-    studentIds: selectBatchStudentIds(context.database, [batchId]),
+    studentIds: selectListedMemberIds(database, batchId, "student"),
     teachers: teachers.sort((first, second) => first.name.localeCompare(second.name)),
   };
+}
+
+export function listBatches(context, user, { studentId, isArchived, cursor, limit }) {
+  const { database } = context;
+  const batchIds = isArchived
+    ? selectArchivedBatchIds(database, user)
+    : listVisibleBatchIds(context, user, { studentId });
+  const rows = selectBatchPage(database, { batchIds, cursor, limit });
+  return buildPage(rows, { limit, sortField: "name" }, (batch) => serializeOwnBatch(context, user, batch));
 }
 
 /** Adds and notifies those of the users who are not yet in the batch. */
@@ -108,7 +108,7 @@ export function addBatchMembers(
   { defersNotifications = false } = {},
 ) {
   const { database, clock } = context;
-  const { name: batchName, courseTitle } = getBatchRow(context, batchId);
+  const { name: batchName, courseTitle } = getCurrentBatchRow(context, batchId);
   assertUsersHaveRole(context, "teacherIds", teacherIds, "teacher");
   assertUsersHaveRole(context, "studentIds", studentIds, "student");
   const notification = {
@@ -127,42 +127,96 @@ export function addBatchMembers(
     }
     notifyUsers(context, addedTeacherIds, notification);
     notifyStudents(context, addedStudentIds, notification);
+    publishRosterChange(context, [batchId]);
   });
+}
+
+function removeBatchMembers(context, batchId, userIds) {
+  const { database, clock } = context;
+  const memberships = { userIds, batchId: getCurrentBatchRow(context, batchId).id, leftAt: clock.getTime() };
+  database.runInTransaction(() => completeDeparture(context, userIds, endMemberships(database, memberships)));
 }
 
 export function removeBatchMember(context, batchId, userId) {
-  const { database, clock } = context;
-  const membership = { userId, batchId: getBatchRow(context, batchId).id, leftAt: clock.getTime() };
-  database.runInTransaction(() => endMemberships(database, membership));
+  removeBatchMembers(context, batchId, [userId]);
+}
+
+/** `options` are those of addBatchMembers. */
+export function moveStudents(context, { studentIds, fromBatchId, toBatchId }, options) {
+  const { database } = context;
+  const memberIds = new Set(selectListedMemberIds(database, getCurrentBatchRow(context, fromBatchId).id, "student"));
+  const absentId = studentIds.find((studentId) => !memberIds.has(studentId));
+  if (absentId) {
+    throw new ApiError(409, "STUDENT_NOT_IN_BATCH", `student ${JSON.stringify(absentId)} is not in fromBatchId`);
+  }
+  database.runInTransaction(() => {
+    removeBatchMembers(context, fromBatchId, studentIds);
+    addBatchMembers(context, toBatchId, { studentIds }, options);
+  });
+}
+
+export function moveStudent(context, { studentId, ...batchIds }) {
+  assertUsersHaveRole(context, "studentId", [studentId], "student");
+  moveStudents(context, { studentIds: [studentId], ...batchIds });
+}
+
+function assertNameIsFree({ database }, batch) {
+  if ((findCurrentBatchId(database, batch) ?? batch.id) !== batch.id) {
+    const message = `${JSON.stringify(batch.name)} is the name of another current batch of the course`;
+    throw createFieldError("name", message, { status: 409, code: "BATCH_NAME_IN_USE" });
+  }
 }
 
 export function createBatch(context, { name, courseId, teacherIds, studentIds }) {
-  const batch = { id: randomUUID(), name, courseId: getCourse(context, courseId).id, teacherIds, studentIds };
+  const batch = { id: randomUUID(), name, courseId: getCourse(context, courseId).id };
   context.database.runInTransaction(() => {
+    assertNameIsFree(context, batch);
     insertBatch(context.database, batch);
     addBatchMembers(context, batch.id, { teacherIds, studentIds });
   });
-  return batch;
+  return { ...serializeBatch(getBatchRow(context, batch.id)), teacherIds, studentIds };
 }
 
-export function updateBatch(context, batchId, changes) {
-  const { name, courseId } = { ...getBatchRow(context, batchId), ...changes };
-  updateBatchRow(context.database, { id: batchId, name, courseId: getCourse(context, courseId).id });
-  return getBatch(context, batchId);
+/** Call it after a batch's course has changed: its work and its teachers keep their subjects, by name. */
+function transferSubjects({ database }, batchId) {
+  for (const previousName of selectUsedSubjectNames(database, batchId)) {
+    const { name } = upsertBatchSubject(database, batchId, previousName);
+    renameBatchSubjectUses(database, [batchId], { previousName, name });
+  }
+  for (const teacherId of selectListedMemberIds(database, batchId, "teacher")) {
+    const subjects = selectTeacherSubjectNames(database, batchId, teacherId);
+    replaceTeacherSubjects(database, { batchId, teacherId, subjects });
+  }
+}
+
+export function updateBatch(context, editor, batchId, { expectedVersion, ...changes }) {
+  const { database } = context;
+  return database.runInTransaction(() => {
+    const storedBatch = getCurrentBatchRow(context, batchId);
+    assertExpectedVersion(context, storedBatch, expectedVersion);
+    const { name, courseId } = { ...storedBatch, ...changes };
+    const batch = { id: batchId, name, courseId: getCourse(context, courseId).id };
+    assertNameIsFree(context, batch);
+    updateBatchRow(database, batch);
+    if (courseId !== storedBatch.courseId) {
+      transferSubjects(context, batchId);
+    }
+    const fieldNames = listChangedFields(storedBatch, changes);
+    recordEdit(context, editor, { tableName: "batches", entityId: batchId, fieldNames });
+    publishBatchChange(context, [batchId], RESOURCES);
+    publishAdminChange(context);
+    return getBatch(context, batchId);
+  });
 }
 
 export function deleteBatch(context, batchId) {
-  const { id } = getBatchRow(context, batchId);
+  const { id } = getCurrentBatchRow(context, batchId);
   const message = "a batch with sessions, tests, assignments or announcements cannot be deleted";
-  deleteUnlessReferenced(
-    context,
-    () => deleteBatchRow(context.database, id),
-    new ApiError(409, "BATCH_IN_USE", message),
-  );
-}
 
-export function listBatches(context, user, { studentId, cursor, limit }) {
-  const batchIds = listVisibleBatchIds(context, user, { studentId });
-  const rows = selectBatchPage(context.database, { batchIds, cursor, limit });
-  return buildPage(rows, { limit, sortField: "name" }, serializeBatch);
+  function deleteRows() {
+    publishBatchChange(context, [id], RESOURCES);
+    deleteBatchRow(context.database, id);
+  }
+
+  deleteUnlessReferenced(context, deleteRows, new ApiError(409, "BATCH_IN_USE", message));
 }

@@ -1,6 +1,5 @@
-import { RESOURCES } from "@frontbench/shared/resources.js";
 import { replaceTeacherSubjects, upsertBatchSubject } from "../../db/queries/school/subjects.queries.js";
-import { publishChange } from "../changes.service.js";
+import { publishBatchChange } from "../changes.service.js";
 import { addBatchMembers } from "./batches.service.js";
 
 /** Returns `name` as the batch's course spells it, or null for no name. Call it in the transaction that stores it. */
@@ -13,8 +12,8 @@ export function setTeacherSubjects(context, { batchId, teacherId, subjects }) {
   const { database } = context;
   database.runInTransaction(() => {
     addBatchMembers(context, batchId, { teacherIds: [teacherId] });
-    const subjectIds = (subjects ?? []).map((name) => upsertBatchSubject(database, batchId, name).id);
-    replaceTeacherSubjects(database, { batchId, teacherId, subjectIds });
-    publishChange(context, [teacherId], RESOURCES);
+    replaceTeacherSubjects(database, { batchId, teacherId, subjects });
+    // Parents see each teacher's subjects in Chat.
+    publishBatchChange(context, [batchId], ["chats"]);
   });
 }

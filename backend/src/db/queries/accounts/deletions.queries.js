@@ -8,32 +8,24 @@ export function selectDeletionRequestPage(database, { cursor, limit }) {
   );
 }
 
-const USER_THREAD_IDS = "SELECT id FROM chat_threads WHERE parent_id = :id OR teacher_id = :id OR student_id = :id";
-
-// Rows that are not named here, such as attempts, attendance and payments, hold only the user's id and stay.
-const ERASURE_STATEMENTS = [
-  // The stored response to another user's request, such as an enrolment or a message, can describe this user.
-  `DELETE FROM idempotency_keys
-   WHERE user_id = :id OR instr(result_json, :id) OR instr(result_json, json_quote(:name))
-     OR result_json ->> 'threadId' IN (${USER_THREAD_IDS})`,
-  "DELETE FROM parent_links WHERE parent_id = :id OR student_id = :id",
-  "DELETE FROM doubts WHERE student_id = :id",
-  "DELETE FROM submissions WHERE student_id = :id",
-  `DELETE FROM chat_threads WHERE id IN (${USER_THREAD_IDS})`,
-  "DELETE FROM notifications WHERE user_id = :id OR student_id = :id",
-  "DELETE FROM muted_notification_groups WHERE user_id = :id",
-  "DELETE FROM announcement_reads WHERE user_id = :id",
-  "UPDATE hand_raises SET question_text = NULL WHERE student_id = :id",
-  `UPDATE users SET name = 'Deleted user', phone = NULL, email = NULL, password_hash = NULL, admission_number = NULL,
-     photo_file_name = NULL, deactivated_at = :deletedAt, deleted_at = :deletedAt
-   WHERE id = :id`,
+const DELETION_STATEMENTS = [
+  "INSERT INTO pending_erasures (user_id, name) SELECT id, name FROM users WHERE id = :userId",
+  `INSERT INTO former_parent_links (parent_id, student_id)
+   SELECT parent_id, student_id FROM parent_links WHERE student_id = :userId`,
+  `UPDATE users SET name = 'Deleted user', preferred_name = NULL, phone = NULL, email = NULL, password_hash = NULL,
+     admission_number = NULL, photo_file_name = NULL, deactivated_at = coalesce(deactivated_at, :deletedAt),
+     deleted_at = :deletedAt
+   WHERE id = :userId`,
 ];
 
-export function erasePersonalData(database, { id, name }, deletedAt) {
-  ERASURE_STATEMENTS.forEach((sql) => database.runStatement(sql, { id, name, deletedAt }));
+/** Anonymizes the user's own row, and queues the erasure of the other tables. */
+export function markUserDeleted(database, userId, deletedAt) {
+  DELETION_STATEMENTS.forEach((sql) => database.runStatement(sql, { userId, deletedAt }));
 }
 
-/** The write-ahead log holds earlier versions of erased rows until it is truncated. Returns whether it was. */
-export function truncateWriteAheadLog(database) {
-  return database.getRow("PRAGMA wal_checkpoint(TRUNCATE)").busy === 0;
+export function selectDeletedUserIds(database, userIds) {
+  return database.getValues(
+    "SELECT id FROM users WHERE id IN (SELECT value FROM json_each(?)) AND deleted_at IS NOT NULL",
+    JSON.stringify(userIds),
+  );
 }

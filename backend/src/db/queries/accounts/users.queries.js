@@ -1,12 +1,12 @@
 import { DEFAULT_SUBJECTS } from "@frontbench/shared/accounts.js";
-import { COURSE_SUBJECTS_SQL } from "../school/subjects.queries.js";
+import { LISTED_MEMBER_CONDITION } from "../school/memberships.queries.js";
 
 const USER_COLUMNS = `
-  id, role, name, phone, email, password_hash AS passwordHash, admission_number AS admissionNumber,
-  photo_file_name AS photoFileName, language, deactivated_at AS deactivatedAt,
-  deletion_requested_at AS deletionRequestedAt`;
+  id, role, name, preferred_name AS preferredName, phone, email, password_hash AS passwordHash,
+  admission_number AS admissionNumber, photo_file_name AS photoFileName, language, has_language AS hasLanguage,
+  deactivated_at AS deactivatedAt, deletion_requested_at AS deletionRequestedAt, version`;
 
-const BATCH_NAME_COLUMN = `
+export const BATCH_NAME_COLUMN = `
   (SELECT group_concat(batches.name, ', ' ORDER BY batches.name)
    FROM batch_students JOIN batches ON batches.id = batch_students.batch_id
    WHERE batch_students.student_id = users.id) AS batchName`;
@@ -66,16 +66,17 @@ export function updatePasswordHash(database, userId, passwordHash) {
 
 export function updateUserRow(database, user) {
   database.runStatement(
-    `UPDATE users SET name = :name, phone = :phone, email = :email, password_hash = :passwordHash,
-       admission_number = :admissionNumber, photo_file_name = :photoFileName, language = :language,
-       deactivated_at = :deactivatedAt, deletion_requested_at = :deletionRequestedAt
+    `UPDATE users SET name = :name, preferred_name = nullif(:preferredName, :name), phone = :phone, email = :email,
+       password_hash = :passwordHash, admission_number = :admissionNumber, photo_file_name = :photoFileName,
+       language = :language, has_language = :hasLanguage, deactivated_at = :deactivatedAt,
+       deletion_requested_at = :deletionRequestedAt
      WHERE id = :id`,
     user,
   );
 }
 
 const SEARCH_CONDITION = `(
-  instr(lower(name), lower(:search)) OR instr(email, lower(:search))
+  instr(lower(name), lower(:search)) OR instr(lower(preferred_name), lower(:search)) OR instr(email, lower(:search))
   OR instr(lower(admission_number), lower(:search)) OR instr(phone, :phoneDigits))`;
 
 /** `role`, `batchId` (its students) and `search` are optional filters. */
@@ -87,7 +88,7 @@ export function selectUserPage(database, { role, batchId, search, phoneDigits, c
     batchId &&
       `id IN (
       SELECT user_id FROM batch_memberships
-      WHERE batch_id = :batchId AND role = 'student' AND (left_at IS NULL OR is_suspended))`,
+      WHERE batch_id = :batchId AND role = 'student' AND ${LISTED_MEMBER_CONDITION})`,
     search && SEARCH_CONDITION,
     cursor && "(name, id) > (:sortValue COLLATE NOCASE, :id)",
   ];
@@ -111,17 +112,21 @@ export function countUsableAdmins(database) {
   );
 }
 
+/** A course is configured once it offers more than the subject that an import gave it. */
 export function selectSchoolCounts(database) {
   return database.getRow(
     `SELECT
-       (SELECT count(*) FROM users WHERE role = 'student' AND deactivated_at IS NULL) AS studentCount,
-       (SELECT count(*) FROM users WHERE role = 'teacher' AND deactivated_at IS NULL) AS teacherCount,
-       (SELECT count(*) FROM courses WHERE ${COURSE_SUBJECTS_SQL} <> ?) AS configuredCourseCount,
-       (SELECT count(DISTINCT batch_id) FROM batch_teachers) AS staffedBatchCount,
-       (SELECT count(*) FROM batches) AS batchCount,
+       (SELECT user_count FROM active_user_counts WHERE role = 'student') AS studentCount,
+       (SELECT user_count FROM active_user_counts WHERE role = 'teacher') AS teacherCount,
+       (SELECT count(*) FROM subjects AS first_subjects WHERE subject_index = 0 AND (name <> ? OR EXISTS (
+          SELECT 1 FROM subjects WHERE course_id = first_subjects.course_id AND subject_index > 0)))
+         AS configuredCourseCount,
+       (SELECT count(*) FROM batches WHERE archived_at IS NULL AND EXISTS (
+          SELECT 1 FROM batch_teachers WHERE batch_id = batches.id)) AS staffedBatchCount,
+       (SELECT count(*) FROM batches WHERE archived_at IS NULL) AS batchCount,
        (SELECT count(*) FROM users WHERE deletion_requested_at IS NOT NULL AND deleted_at IS NULL)
          AS deletionRequestCount`,
-    JSON.stringify(DEFAULT_SUBJECTS),
+    DEFAULT_SUBJECTS[0],
   );
 }
 
@@ -141,7 +146,7 @@ export function selectChildren(database, parentId) {
   return database.getRows(
     `SELECT ${USER_COLUMNS}, ${BATCH_NAME_COLUMN}
      FROM parent_links JOIN users ON users.id = parent_links.student_id
-     WHERE parent_links.parent_id = ?
+     WHERE parent_links.parent_id = ? AND deleted_at IS NULL
      ORDER BY users.name, users.id`,
     parentId,
   );
@@ -151,8 +156,19 @@ export function selectParents(database, studentId) {
   return database.getRows(
     `SELECT ${USER_COLUMNS}
      FROM parent_links JOIN users ON users.id = parent_links.parent_id
-     WHERE parent_links.student_id = ?
+     WHERE parent_links.student_id = ? AND deleted_at IS NULL
      ORDER BY users.name, users.id`,
     studentId,
+  );
+}
+
+/** Returns the ids of the children who have the parent's phone number, and no other parent with it. */
+export function selectChildIdsWithOnlyParentPhone(database, { id, phone }) {
+  return database.getValues(
+    `SELECT children.id FROM parent_links JOIN users AS children ON children.id = student_id
+     WHERE parent_id = :id AND children.phone = :phone AND NOT EXISTS (
+       SELECT 1 FROM parent_links AS other_links JOIN users AS parents ON parents.id = other_links.parent_id
+       WHERE other_links.student_id = children.id AND parents.id <> :id AND parents.phone = :phone)`,
+    { id, phone },
   );
 }

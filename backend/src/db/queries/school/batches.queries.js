@@ -1,10 +1,10 @@
 import { COURSE_SUBJECTS_SQL, replaceCourseSubjects } from "./subjects.queries.js";
 
-const COURSE_SELECT = `SELECT id, title, ${COURSE_SUBJECTS_SQL} AS subjects FROM courses`;
+const COURSE_SELECT = `SELECT id, title, version, ${COURSE_SUBJECTS_SQL} AS subjects FROM courses`;
 const BATCH_SELECT = `
-  SELECT batches.id, batches.name, courses.id AS courseId, courses.title AS courseTitle,
+  SELECT batches.id, batches.name, batches.version, courses.id AS courseId, courses.title AS courseTitle,
     batches.archived_at AS archivedAt, ${COURSE_SUBJECTS_SQL} AS subjects,
-    (SELECT count(*) FROM batch_students WHERE batch_id = batches.id) AS studentCount,
+    (SELECT count(*) FROM enrolments WHERE batch_id = batches.id AND left_at IS batches.archived_at) AS studentCount,
     (SELECT count(*) FROM batch_teachers WHERE batch_id = batches.id) AS teacherCount
   FROM batches JOIN courses ON courses.id = batches.course_id`;
 
@@ -30,6 +30,10 @@ export function findCourse(database, courseId) {
   return parseSubjects(database.getRow(`${COURSE_SELECT} WHERE id = ?`, courseId));
 }
 
+export function findCourseIdByTitle(database, title) {
+  return database.getValue("SELECT id FROM courses WHERE title = ? COLLATE NOCASE", title);
+}
+
 /** With `batchIds` null, covers every course, including one that has no batch. */
 export function selectCoursePage(database, { batchIds, cursor, limit }) {
   const rows = database.getRows(
@@ -41,6 +45,11 @@ export function selectCoursePage(database, { batchIds, cursor, limit }) {
     { batchIds: batchIds && JSON.stringify(batchIds), limit, ...cursor },
   );
   return rows.map(parseSubjects);
+}
+
+/** Includes archived batches. */
+export function selectCourseBatchIds(database, courseId) {
+  return database.getValues("SELECT id FROM batches WHERE course_id = ?", courseId);
 }
 
 export function insertBatch(database, { id, name, courseId }) {
@@ -61,21 +70,27 @@ export function findBatch(database, batchId) {
   return parseSubjects(database.getRow(`${BATCH_SELECT} WHERE batches.id = ?`, batchId));
 }
 
+/** Letter case is ignored. */
+export function findCurrentBatchId(database, { courseId, name }) {
+  const sql = "SELECT id FROM batches WHERE course_id = ? AND name = ? COLLATE NOCASE AND archived_at IS NULL";
+  return database.getValue(sql, courseId, name);
+}
+
+/** The inner query picks the page, so that the counts are computed for its rows only. */
 export function selectBatchPage(database, { batchIds, cursor, limit }) {
   const rows = database.getRows(
     `${BATCH_SELECT}
-     WHERE batches.id IN (SELECT value FROM json_each(:batchIds))
-       ${cursor ? "AND (batches.name, batches.id) > (:sortValue, :id)" : ""}
-     ORDER BY batches.name, batches.id LIMIT :limit + 1`,
+     WHERE batches.id IN (
+       SELECT id FROM batches
+       WHERE id IN (SELECT value FROM json_each(:batchIds)) ${cursor ? "AND (name, id) > (:sortValue, :id)" : ""}
+       ORDER BY name, id LIMIT :limit + 1)
+     ORDER BY batches.name, batches.id`,
     { batchIds: JSON.stringify(batchIds), limit, ...cursor },
   );
   return rows.map(parseSubjects);
 }
 
+/** Covers the current batches. */
 export function selectBatchNames(database) {
-  return database.getRows("SELECT id, name FROM batches");
-}
-
-export function findCourseIdByTitle(database, title) {
-  return database.getValue("SELECT id FROM courses WHERE title = ? COLLATE NOCASE", title);
+  return database.getRows("SELECT id, name FROM batches WHERE archived_at IS NULL");
 }

@@ -24,13 +24,48 @@ export function upsertBatchSubject(database, batchId, name) {
   );
 }
 
-/** With no `subjectIds`, the teacher has all subjects. */
-export function replaceTeacherSubjects(database, { batchId, teacherId, subjectIds }) {
+/** `subjects` is a list of names, or null for all. */
+export function replaceTeacherSubjects(database, { batchId, teacherId, subjects }) {
   database.runStatement("DELETE FROM teacher_subjects WHERE batch_id = ? AND teacher_id = ?", batchId, teacherId);
-  database.runStatement(
-    "INSERT OR IGNORE INTO teacher_subjects (batch_id, teacher_id, subject_id) SELECT ?, ?, value FROM json_each(?)",
+  for (const name of subjects ?? []) {
+    const sql = "INSERT OR IGNORE INTO teacher_subjects (batch_id, teacher_id, subject_id) VALUES (?, ?, ?)";
+    database.runStatement(sql, batchId, teacherId, upsertBatchSubject(database, batchId, name).id);
+  }
+}
+
+/** Returns the names, or null when the teacher has all of the batch's subjects. */
+export function selectTeacherSubjectNames(database, batchId, teacherId) {
+  const names = database.getValues(
+    `SELECT name FROM teacher_subjects JOIN subjects ON subjects.id = subject_id
+     WHERE batch_id = ? AND teacher_id = ? ORDER BY subject_index NULLS LAST, name`,
     batchId,
     teacherId,
-    JSON.stringify(subjectIds),
   );
+  return names.length > 0 ? names : null;
+}
+
+/** Returns the names of the course's subject records that it does not offer. */
+export function selectFormerSubjectNames(database, courseId) {
+  const sql = "SELECT name FROM subjects WHERE course_id = ? AND subject_index IS NULL ORDER BY name";
+  return database.getValues(sql, courseId);
+}
+
+/** Letter case is ignored. */
+export function findSubject(database, courseId, name) {
+  return database.getRow("SELECT id, name FROM subjects WHERE course_id = ? AND name = ?", courseId, name);
+}
+
+export function updateSubjectName(database, subjectId, name) {
+  database.runStatement("UPDATE subjects SET name = ? WHERE id = ?", name, subjectId);
+}
+
+/** Gives the source's teachers and list position to the target, and deletes the source. */
+export function mergeSubjectRows(database, { sourceId, targetId }) {
+  const statements = [
+    "UPDATE OR REPLACE teacher_subjects SET subject_id = :targetId WHERE subject_id = :sourceId",
+    `UPDATE subjects SET subject_index = (SELECT subject_index FROM subjects WHERE id = :sourceId)
+     WHERE id = :targetId AND subject_index IS NULL`,
+    "DELETE FROM subjects WHERE id = :sourceId",
+  ];
+  statements.forEach((sql) => database.runStatement(sql, { sourceId, targetId }));
 }
