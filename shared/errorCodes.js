@@ -43,9 +43,12 @@ export const ERROR_CODES = Object.freeze([
   "UNAUTHENTICATED",
 
   // School
+  "BATCH_BUSY",
   "BATCH_FULL",
   "BATCH_IN_USE",
+  "BATCH_NAME_IN_USE",
   "COURSE_IN_USE",
+  "STUDENT_NOT_IN_BATCH",
 
   // Sessions
   "SERIES_EMPTY",

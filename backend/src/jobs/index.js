@@ -1,3 +1,4 @@
+import { ACCOUNT_JOBS } from "./accounts.jobs.js";
 import { ATTEMPT_JOBS } from "./attempts.jobs.js";
 import { CLEANUP_JOBS } from "./cleanup.jobs.js";
 import { DOUBT_JOBS } from "./doubts.jobs.js";
@@ -14,6 +15,7 @@ export const JOBS = [
   ...ATTEMPT_JOBS,
   ...RESULT_JOBS,
   ...DOUBT_JOBS,
+  ...ACCOUNT_JOBS,
   ...PAYMENT_JOBS,
   ...NOTIFICATION_JOBS,
 ];

@@ -6,7 +6,8 @@ import { registerAuthRoutes, registerPublicAuthRoutes } from "./accounts/auth.ro
 import { registerBatchRoutes } from "./school/batches.routes.js";
 import { registerChatRoutes } from "./messaging/chat.routes.js";
 import { registerCourseRoutes } from "./school/courses.routes.js";
-import { registerDeletionRoutes } from "./accounts/deletions.routes.js";
+import { registerPromotionRoutes } from "./school/promotions.routes.js";
+import { registerDeletionRoutes, registerPublicDeletionRoutes } from "./accounts/deletions.routes.js";
 import { registerDoubtRoutes } from "./coursework/doubts.routes.js";
 import { registerFeeRoutes } from "./fees/fees.routes.js";
 import { registerHandRoutes } from "./hands/hands.routes.js";
@@ -37,6 +38,7 @@ export const PUBLIC_ROUTE_GROUPS = [
   registerPublicMediaRoutes,
   registerPublicHealthRoutes,
   registerPublicAuthRoutes,
+  registerPublicDeletionRoutes,
   registerPublicUploadRoutes,
   registerPublicRecordingRoutes,
   registerPublicPdfViewerRoutes,
@@ -70,6 +72,7 @@ export const AUTHENTICATED_ROUTE_GROUPS = [
   registerUserRoutes,
   registerCourseRoutes,
   registerBatchRoutes,
+  registerPromotionRoutes,
   registerRosterImportRoutes,
   registerDeletionRoutes,
 ];

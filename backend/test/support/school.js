@@ -1,6 +1,7 @@
 // Fixtures. They call the real services, so they cannot create a state that the product cannot.
 
-import { createBatch, createCourse } from "../../src/services/school/batches.service.js";
+import { createBatch } from "../../src/services/school/batches.service.js";
+import { createCourse } from "../../src/services/school/courses.service.js";
 import { setTeacherSubjects } from "../../src/services/school/subjects.service.js";
 import { issueToken } from "../../src/services/accounts/tokens.service.js";
 import { createUser, linkParent } from "../../src/services/accounts/users.service.js";

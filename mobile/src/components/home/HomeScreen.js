@@ -1,3 +1,4 @@
+import { getGivenName } from "@frontbench/shared/accounts.js";
 import { router } from "expo-router";
 import { useUser } from "../../hooks/useAccount.js";
 import { useHome } from "../../hooks/home.api.js";
@@ -10,11 +11,6 @@ import { StudentHome } from "./StudentHome.js";
 import { TeacherHome } from "./TeacherHome.js";
 
 const HOME_COMPONENTS_BY_ROLE = { student: StudentHome, parent: StudentHome, teacher: TeacherHome, admin: AdminHome };
-
-/** Skips initials and titles, so that "Dr. K S Lakshmi" gives "Lakshmi". */
-function getGivenName(name) {
-  return name.split(" ").find((word) => word.length > 1 && !word.endsWith(".")) ?? name;
-}
 
 export function HomeScreen() {
   const { t } = useTranslation();
