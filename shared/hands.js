@@ -6,7 +6,10 @@ export const INVITATION_TIMEOUT_MS = 30 * SECOND_MS;
 /** A disconnected student keeps a raised hand for this long. */
 export const RECONNECT_GRACE_PERIOD_MS = 2 * MINUTE_MS;
 
-/** Whether a closed hand still needed an answer: the student neither lowered nor replaced it. */
-export function isUnansweredHand({ dismissalReason }) {
-  return ["teacher", "left", "session_ended"].includes(dismissalReason);
+/** What a student cannot receive: "Can't hear" and "Can't see". */
+export const PROBLEM_KINDS = ["audio", "video"];
+
+/** Whether the student closed the hand, by lowering or replacing it. */
+export function isWithdrawnHand({ dismissalReason }) {
+  return dismissalReason === "student" || dismissalReason === "replaced";
 }

@@ -5,6 +5,12 @@ export const JOIN_WINDOW_MS = 10 * MINUTE_MS;
 /** A session that nobody ends is ended this long after its planned end. */
 export const AUTO_END_DELAY_MS = 30 * MINUTE_MS;
 
+/** Teachers are warned this long before the automatic end. */
+export const END_WARNING_MS = 5 * MINUTE_MS;
+
+/** One extension moves the planned end by this many minutes. */
+export const EXTENSION_MIN = 15;
+
 /** `startTime` and `currentTime` are epoch milliseconds. */
 export function canJoinSession({ status, startTime }, currentTime) {
   return status === "live" || (status === "scheduled" && currentTime >= startTime - JOIN_WINDOW_MS);

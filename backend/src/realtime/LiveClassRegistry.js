@@ -40,11 +40,13 @@ export class LiveClassRegistry {
     this.#roomsBySessionId.delete(sessionId);
   }
 
-  getJoinedSessionIds(connection) {
+  hasConnection(sessionId, connection) {
     const { id: userId, role } = connection.user;
-    return [...this.#roomsBySessionId.keys()].filter((sessionId) =>
-      this.#getConnectionsByUserId(sessionId, role).get(userId)?.has(connection),
-    );
+    return this.#getConnectionsByUserId(sessionId, role).get(userId)?.has(connection) ?? false;
+  }
+
+  getJoinedSessionIds(connection) {
+    return [...this.#roomsBySessionId.keys()].filter((sessionId) => this.hasConnection(sessionId, connection));
   }
 
   getConnections(sessionId, roles = ["teacher", "student"]) {
@@ -57,7 +59,7 @@ export class LiveClassRegistry {
     return [...this.#getConnectionsByUserId(sessionId, "student").keys()];
   }
 
-  countStudents(sessionId) {
-    return this.#getConnectionsByUserId(sessionId, "student").size;
+  countUsers(sessionId, role) {
+    return this.#getConnectionsByUserId(sessionId, role).size;
   }
 }

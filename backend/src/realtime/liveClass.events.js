@@ -1,36 +1,49 @@
+import { PROBLEM_KINDS } from "@frontbench/shared/hands.js";
 import { LIMITS } from "@frontbench/shared/limits.js";
 import { z } from "zod";
-import { createOptionalTextSchema, idSchema } from "../schemas.js";
+import { createOptionalTextSchema, createTextSchema, handQuestionSchema, idSchema } from "../schemas.js";
+import { holdHand, updateHand } from "../services/hands/handQuestions.service.js";
 import {
   answerHand,
   dismissAllHands,
   dismissHand,
-  updateHand,
   lowerHand,
   pauseHands,
   raiseHand,
 } from "../services/hands/hands.service.js";
+import { castVote, closePoll, startPoll } from "../services/hands/polls.service.js";
 import { joinSession, leaveSession } from "../services/hands/presence.service.js";
+import { clearProblemReports, reportProblem } from "../services/hands/problemReports.service.js";
 import {
   acceptInvitation,
   declineInvitation,
   inviteNextHand,
+  inviteStudent,
   muteHand,
   unmuteHand,
 } from "../services/hands/speaker.service.js";
 
 const sessionSchema = z.object({ sessionId: idSchema });
 const handSchema = z.object({ handRaiseId: idSchema });
-const questionField = { questionText: createOptionalTextSchema(LIMITS.handTextLength) };
+const raiseSchema = handQuestionSchema.extend({ sessionId: idSchema, handRaiseId: z.uuid().optional() });
 const nextHandSchema = sessionSchema.extend({ speakerHandRaiseId: idSchema.nullable().default(null) });
 const pauseSchema = sessionSchema.extend({ isPaused: z.boolean() });
+const pollSchema = z.object({ pollId: idSchema });
+const newPollSchema = sessionSchema.extend({
+  options: z
+    .array(createTextSchema(LIMITS.pollOptionLength))
+    .min(LIMITS.minOptionsPerQuestion)
+    .max(LIMITS.maxOptionsPerQuestion),
+  questionText: createOptionalTextSchema(LIMITS.handTextLength),
+});
+const problemSchema = sessionSchema.extend({ kind: z.enum(PROBLEM_KINDS), isActive: z.boolean().default(true) });
 
 // Presence belongs to one connection, so a repeat on a new connection must run again.
 function definePresenceEvent(handleEvent) {
   return { roles: ["student", "teacher"], schema: sessionSchema, isDeduplicated: false, handleEvent };
 }
 
-function defineHandEvent(role, schema, handleEvent) {
+function defineWriteEvent(role, schema, handleEvent) {
   return { roles: [role], schema, isDeduplicated: true, handleEvent };
 }
 
@@ -38,17 +51,26 @@ export const LIVE_CLASS_EVENTS = {
   "session:join": definePresenceEvent(joinSession),
   "session:leave": definePresenceEvent(leaveSession),
 
-  "hand:raise": defineHandEvent("student", sessionSchema.extend(questionField), raiseHand),
-  "hand:edit": defineHandEvent("student", handSchema.extend(questionField), updateHand),
-  "hand:lower": defineHandEvent("student", handSchema, lowerHand),
-  "hand:accept": defineHandEvent("student", handSchema, acceptInvitation),
-  "hand:decline": defineHandEvent("student", handSchema, declineInvitation),
+  "hand:raise": defineWriteEvent("student", raiseSchema, raiseHand),
+  "hand:edit": defineWriteEvent("student", handQuestionSchema.extend(handSchema.shape), updateHand),
+  "hand:hold": defineWriteEvent("student", handSchema.extend({ isHeld: z.boolean() }), holdHand),
+  "hand:lower": defineWriteEvent("student", handSchema, lowerHand),
+  "hand:accept": defineWriteEvent("student", handSchema, acceptInvitation),
+  "hand:decline": defineWriteEvent("student", handSchema, declineInvitation),
 
-  "hand:unmute": defineHandEvent("teacher", handSchema, unmuteHand),
-  "hand:mute": defineHandEvent("teacher", handSchema, muteHand),
-  "hand:answer": defineHandEvent("teacher", handSchema, answerHand),
-  "hand:dismiss": defineHandEvent("teacher", handSchema, dismissHand),
-  "hand:next": defineHandEvent("teacher", nextHandSchema, inviteNextHand),
-  "hand:dismissAll": defineHandEvent("teacher", sessionSchema, dismissAllHands),
-  "hand:pause": defineHandEvent("teacher", pauseSchema, pauseHands),
+  "hand:unmute": defineWriteEvent("teacher", handSchema, unmuteHand),
+  "hand:invite": defineWriteEvent("teacher", sessionSchema.extend({ studentId: idSchema }), inviteStudent),
+  "hand:mute": defineWriteEvent("teacher", handSchema, muteHand),
+  "hand:answer": defineWriteEvent("teacher", handSchema, answerHand),
+  "hand:dismiss": defineWriteEvent("teacher", handSchema, dismissHand),
+  "hand:next": defineWriteEvent("teacher", nextHandSchema, inviteNextHand),
+  "hand:dismissAll": defineWriteEvent("teacher", sessionSchema, dismissAllHands),
+  "hand:pause": defineWriteEvent("teacher", pauseSchema, pauseHands),
+
+  "poll:start": defineWriteEvent("teacher", newPollSchema, startPoll),
+  "poll:vote": defineWriteEvent("student", pollSchema.extend({ optionIndex: z.int().min(0) }), castVote),
+  "poll:close": defineWriteEvent("teacher", pollSchema, closePoll),
+
+  "problem:report": defineWriteEvent("student", problemSchema, reportProblem),
+  "problem:clear": defineWriteEvent("teacher", sessionSchema, clearProblemReports),
 };

@@ -30,6 +30,7 @@ export const OPERATIONS = [
     buildRequest: (school) => ({ body: { batchId: school.batch.id, ...buildSessionFields(school) } }),
   },
   { name: "POST /session-series", allowedUsers: STAFF_KEYS, buildRequest: buildSeriesRequest },
+  { name: "POST /session-clashes/preview", allowedUsers: STAFF_KEYS, buildRequest: buildSeriesRequest },
   {
     name: "GET /sessions",
     allowedUsers: USER_KEYS,
@@ -57,6 +58,11 @@ export const OPERATIONS = [
     name: "POST /sessions/:sessionId/cancel",
     allowedUsers: STAFF_KEYS,
     buildRequest: (school) => buildScheduledRequest(school, { scope: "following" }),
+  },
+  {
+    name: "POST /sessions/:sessionId/extend",
+    allowedUsers: STAFF_KEYS,
+    buildRequest: (school) => buildLiveRequest(school),
   },
   {
     name: "POST /sessions/:sessionId/end",

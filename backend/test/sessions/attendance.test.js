@@ -14,8 +14,18 @@ async function getAttendance(student, user = student) {
   return (await user.api.get(`/students/${student.id}/attendance`).expect(200)).body;
 }
 
-async function getSummary({ teacher, session }) {
-  return (await teacher.api.get(`/sessions/${session.id}/summary`).expect(200)).body;
+async function getRegister({ admin, session }, presence = "all") {
+  return (await admin.api.get(`/sessions/${session.id}/attendance?presence=${presence}`).expect(200)).body;
+}
+
+/** Holds a class that was planned for 45 minutes. Aarav leaves it after `attendedMs`; the others stay. */
+async function holdClass(testContext, { attendedMs, heldMs }) {
+  const liveClass = await startLiveClass(testContext);
+  liveClass.server.clock.advanceTime(attendedMs);
+  await liveClass.studentClient.sendEvent("session:leave");
+  liveClass.server.clock.advanceTime(heldMs - attendedMs);
+  await endSession(liveClass);
+  return liveClass;
 }
 
 test("a session cannot be joined 11 minutes before its start", async (testContext) => {
@@ -138,31 +148,47 @@ test("batch attendance totals each student's sessions", async (testContext) => {
   assert.deepEqual([student.name, student.presentCount, student.sessionCount], ["Aarav Sharma", 1, 2]);
 });
 
-test("the summary gives the median wait of the answered hands", async (testContext) => {
-  const liveClass = await startLiveClass(testContext);
-  const hands = await liveClass.raiseAllHands();
-  for (const [index, elapsedSeconds] of [10, 20, 300].entries()) {
-    liveClass.server.clock.advanceTime(elapsedSeconds * SECOND_MS);
-    await liveClass.teacherClient.sendEvent("hand:answer", hands[index]);
-  }
+test("a one-second visit is partly attended", async (testContext) => {
+  const { student } = await holdClass(testContext, { attendedMs: SECOND_MS, heldMs: 45 * MINUTE_MS });
 
-  await endSession(liveClass);
+  const { presentCount, partialCount, items } = await getAttendance(student);
 
-  assert.equal((await getSummary(liveClass)).medianWaitMs, 30_000);
+  assert.deepEqual([presentCount, partialCount, items[0].isPresent, items[0].presence], [0, 1, false, "partial"]);
 });
 
-test("the summary's unanswered questions leave out replaced and lowered hands", async (testContext) => {
-  const liveClass = await startLiveClass(testContext);
-  const [firstClient, secondClient] = liveClass.studentClients;
-  await firstClient.raiseHand("Replaced");
-  await firstClient.raiseHand("Still waiting");
-  await secondClient.sendEvent("hand:lower", await secondClient.raiseHand("Lowered"));
+for (const [attendedMin, heldMin, expectedPresence] of [
+  [9, 20, "partial"],
+  [10, 20, "present"],
+  [22, 70, "partial"],
+  [23, 70, "present"],
+]) {
+  test(`${attendedMin} of ${heldMin} minutes of a 45-minute class is ${expectedPresence}`, async (testContext) => {
+    const durations = { attendedMs: attendedMin * MINUTE_MS, heldMs: heldMin * MINUTE_MS };
+    const { student } = await holdClass(testContext, durations);
 
-  await endSession(liveClass);
+    assert.equal((await getAttendance(student)).items[0].presence, expectedPresence);
+  });
+}
 
-  const { unansweredHands } = await getSummary(liveClass);
-  assert.deepEqual(
-    unansweredHands.map((hand) => hand.questionText),
-    ["Still waiting"],
-  );
+test("the register lists and counts those who partly attended", async (testContext) => {
+  const liveClass = await holdClass(testContext, { attendedMs: MINUTE_MS, heldMs: 45 * MINUTE_MS });
+
+  const { items, presentCount, partialCount } = await getRegister(liveClass, "partial");
+
+  assert.deepEqual([items.map((student) => student.name), presentCount, partialCount], [["Aarav Sharma"], 2, 1]);
+});
+
+test("a join that is rolled back and sent again counts as attendance", async (testContext) => {
+  const school = await startSchool(testContext);
+  const session = await startLiveSession(school);
+  const { connection } = school.server.database;
+  const client = await school.server.connectSocket(school.student);
+  school.server.logger.level = "silent";
+  connection.exec("CREATE TRIGGER fail BEFORE INSERT ON attendance_records BEGIN SELECT raise(ROLLBACK, 'full'); END");
+  assert.equal((await client.sendRequest("session:join", { sessionId: session.id })).type, "error");
+  connection.exec("DROP TRIGGER fail");
+
+  await client.sendRequest("session:join", { sessionId: session.id });
+
+  assert.equal((await getRegister({ ...school, session })).presentCount, 1);
 });

@@ -1,7 +1,8 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { HOUR_MS, MINUTE_MS } from "@frontbench/shared/time.js";
-import { scheduleSession, startSchool } from "../support/school.js";
+import { getInboxItems } from "../support/messaging.js";
+import { enrolSubjectTeacher, scheduleSession, startSchool } from "../support/school.js";
 
 // Monday 11, Wednesday 13 and Monday 18 January. 16:30 in India is 11:00 UTC.
 const SERIES_FIELDS = {
@@ -35,6 +36,10 @@ function countNotifications({ server, student }, type) {
   );
 }
 
+async function getNotificationBodies(user, type) {
+  return (await getInboxItems(user, type)).map((item) => item.body.replace(/\s/g, " "));
+}
+
 test("a series generates a session on each weekday at the school's local time", async (testContext) => {
   const school = await startSeries(testContext);
 
@@ -66,6 +71,12 @@ test("creating a series again adds no session and keeps a cancelled one cancelle
   await postSeries(school).expect(201);
 
   assert.deepEqual(await getSessionValues(school, "status"), ["scheduled", "cancelled", "scheduled"]);
+});
+
+test("creating a series again reports that no session was added", async (testContext) => {
+  const school = await startSeries(testContext);
+
+  assert.equal((await postSeries(school)).body.addedCount, 0);
 });
 
 for (const [description, fields, expectedCode] of [
@@ -119,6 +130,58 @@ test("cancelling three sessions together notifies a student once", async (testCo
   await school.teacher.api.post(`/sessions/${school.sessionIds[0]}/cancel`, { scope: "following" });
 
   assert.equal(countNotifications(school, "session_cancelled"), 1);
+});
+
+test("cancelling later classes tells a family all the dates", async (testContext) => {
+  const { teacher, parent, sessionIds } = await startSeries(testContext);
+
+  await teacher.api.post(`/sessions/${sessionIds[0]}/cancel`, { scope: "following" });
+
+  assert.deepEqual(await getNotificationBodies(parent, "session_cancelled"), [
+    "Physics · all 3 classes from Mon, 11 Jan, 4:30 pm to Mon, 18 Jan, 4:30 pm",
+  ]);
+});
+
+for (const [scope, expectedBody] of [
+  ["single", "Physics is now on Wed, 13 Jan, 5:30 pm. It was on Wed, 13 Jan, 4:30 pm."],
+  [
+    "following",
+    "Physics is now on Wed, 13 Jan, 5:30 pm. It was on Wed, 13 Jan, 4:30 pm. " +
+      "This applies to all 2 classes up to Mon, 18 Jan, 5:30 pm.",
+  ],
+]) {
+  test(`a move with scope ${scope} tells a family the old time and the classes moved`, async (testContext) => {
+    const { teacher, parent, sessionIds } = await startSeries(testContext);
+
+    await teacher.api.patch(`/sessions/${sessionIds[1]}`, { startAt: "2027-01-13T12:00:00.000Z", scope });
+
+    assert.deepEqual(await getNotificationBodies(parent, "session_moved"), [expectedBody]);
+  });
+}
+
+test("a new length is told to a family", async (testContext) => {
+  const { teacher, parent, sessionIds } = await startSeries(testContext);
+
+  await teacher.api.patch(`/sessions/${sessionIds[0]}`, { durationMin: 90 });
+
+  assert.deepEqual(await getNotificationBodies(parent, "session_length_changed"), [
+    "Physics · Mon, 11 Jan, 4:30 pm. It now lasts 90 minutes.",
+  ]);
+});
+
+test("a cancellation is told to the batch's teachers, except the one who cancelled", async (testContext) => {
+  const school = await startSeries(testContext);
+  const colleague = await enrolSubjectTeacher(school, ["Mathematics"]);
+
+  await school.teacher.api.post(`/sessions/${school.sessionIds[0]}/cancel`);
+
+  const inboxes = await Promise.all(
+    [school.teacher, colleague].map((user) => getInboxItems(user, "session_cancelled")),
+  );
+  assert.deepEqual(
+    inboxes.map((items) => items.length),
+    [0, 1],
+  );
 });
 
 test("a student is reminded once, 10 minutes before the start", async (testContext) => {

@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { HOUR_MS, MINUTE_MS } from "@frontbench/shared/time.js";
+import { HOUR_MS } from "@frontbench/shared/time.js";
 import { scheduleSession, startLiveSession, startSchool } from "../support/school.js";
 
 function getTitles(response) {
@@ -54,17 +54,15 @@ test("starting a session sends session:status to the batch", async (testContext)
   assert.deepEqual(await client.waitForEvent("session:status"), { sessionId: session.id, status: "live" });
 });
 
-for (const [elapsedMin, expectedStatus] of [
-  [74, "live"],
-  [75, "ended"],
-]) {
-  test(`a 45-minute session that nobody ends is ${expectedStatus} after ${elapsedMin} minutes`, async (testContext) => {
-    const school = await startSchool(testContext);
-    const session = await startLiveSession(school, { durationMin: 45 });
+test("an edit of an older version is refused, and names the other editor", async (testContext) => {
+  const school = await startSchool(testContext);
+  const { id, version } = await scheduleSession(school);
+  await school.admin.api.patch(`/sessions/${id}`, { startAt: "2027-01-12T11:00:00.000Z" }).expect(200);
 
-    school.server.clock.advanceTime(elapsedMin * MINUTE_MS);
-    await school.server.runJobs();
+  const { body } = await school.teacher.api.patch(`/sessions/${id}`, { title: "Optics", expectedVersion: version });
 
-    assert.equal((await school.student.api.get(`/sessions/${session.id}`)).body.status, expectedStatus);
-  });
-}
+  assert.deepEqual(
+    [body.code, body.details[0].path, body.details[0].editorName],
+    ["EDIT_CONFLICT", "startAt", "Lata Menon"],
+  );
+});

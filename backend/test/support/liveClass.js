@@ -2,6 +2,11 @@ import assert from "node:assert/strict";
 import { setImmediate } from "node:timers/promises";
 import { startLiveSession, startSchool } from "./school.js";
 
+export async function runJobsAfter(server, durationMs) {
+  server.clock.advanceTime(durationMs);
+  await server.runJobs();
+}
+
 /** Connects a new device of `user` and joins the session. The result is a test socket with hand helpers. */
 export async function joinSession(server, user, session) {
   const client = await server.connectSocket(user);
@@ -56,6 +61,8 @@ export async function startLiveClass(testContext, overrides) {
     studentClient: studentClients[0],
     getHands,
     getQueueNames: async () => (await getHands(school.teacher)).map((hand) => hand.studentName),
+    endClass: () => school.teacher.api.post(`/sessions/${session.id}/end`).expect(200),
+    getSummary: async () => (await school.teacher.api.get(`/sessions/${session.id}/summary`).expect(200)).body,
     /** Raises the hands of Aarav, Diya and Kabir, in that order. */
     async raiseAllHands() {
       const hands = [];

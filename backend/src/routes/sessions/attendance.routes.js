@@ -1,13 +1,16 @@
 import { z } from "zod";
 import { requireRole } from "../../middleware/authentication.js";
-import { pageQuerySchema } from "../../schemas.js";
+import { idSchema, pageQuerySchema } from "../../schemas.js";
 import {
   getBatchAttendance,
   getSessionAttendance,
   getStudentAttendance,
 } from "../../services/sessions/attendance.service.js";
 
-const presenceQuerySchema = pageQuerySchema.extend({ presence: z.enum(["all", "present", "absent"]).default("all") });
+const presenceQuerySchema = pageQuerySchema.extend({
+  presence: z.enum(["all", "present", "partial", "absent"]).default("all"),
+});
+const studentQuerySchema = pageQuerySchema.extend({ sessionId: idSchema.optional() });
 
 export function registerAttendanceRoutes(router, context) {
   router.get("/sessions/:sessionId/attendance", requireRole("teacher", "admin"), (request, response) => {
@@ -21,7 +24,7 @@ export function registerAttendanceRoutes(router, context) {
   });
 
   router.get("/students/:studentId/attendance", (request, response) => {
-    const query = pageQuerySchema.parse(request.query);
+    const query = studentQuerySchema.parse(request.query);
     response.json(getStudentAttendance(context, request.user, request.params.studentId, query));
   });
 }

@@ -3,7 +3,15 @@ import { isValidSeriesRange, MAX_SERIES_DAY_COUNT } from "@frontbench/shared/ses
 import { z } from "zod";
 import { requireRole } from "../../middleware/authentication.js";
 import { runRequestOnce } from "../../middleware/idempotency.js";
-import { idSchema, studentPageQuerySchema, timestampSchema, titleSchema } from "../../schemas.js";
+import {
+  expectedVersionSchema,
+  idSchema,
+  studentPageQuerySchema,
+  subjectSchema,
+  timestampSchema,
+  titleSchema,
+} from "../../schemas.js";
+import { previewClashes } from "../../services/sessions/clashes.service.js";
 import {
   cancelSession,
   createSeries,
@@ -11,17 +19,17 @@ import {
   updateSession,
 } from "../../services/sessions/scheduling.service.js";
 import { getSession, listSessions } from "../../services/sessions/sessions.service.js";
-import { endSession, startSession } from "../../services/sessions/sessionStatus.service.js";
+import { endSession, extendSession, startSession } from "../../services/sessions/sessionStatus.service.js";
 
-const newSessionSchema = z.object({
+const commonFields = {
   batchId: idSchema,
-  title: titleSchema,
-  startAt: timestampSchema,
+  subject: subjectSchema.nullish(),
   durationMin: z.int().min(1).max(LIMITS.sessionDurationMin),
-});
-const newSeriesSchema = newSessionSchema
-  .omit({ startAt: true })
-  .extend({
+};
+const sessionPlanSchema = z.object({ ...commonFields, startAt: timestampSchema });
+const seriesPlanSchema = z
+  .object({
+    ...commonFields,
     weekdays: z
       .array(z.int().min(1).max(7))
       .min(1)
@@ -35,10 +43,21 @@ const newSeriesSchema = newSessionSchema
     path: ["lastDate"],
     message: `firstDate to lastDate must span 1 to ${MAX_SERIES_DAY_COUNT} days`,
   });
+const newSessionSchema = sessionPlanSchema.extend({ title: titleSchema });
+const newSeriesSchema = seriesPlanSchema.safeExtend({ title: titleSchema });
 const scopeSchema = z.object({ scope: z.enum(["single", "following"]).default("single") });
-const sessionChangeSchema = newSessionSchema.omit({ batchId: true }).partial().extend(scopeSchema.shape);
+const sessionChangeSchema = newSessionSchema
+  .omit({ batchId: true })
+  .partial()
+  .extend({ ...scopeSchema.shape, expectedVersion: expectedVersionSchema });
+const clashPreviewSchema = z.union([
+  sessionChangeSchema.extend({ sessionId: idSchema }),
+  seriesPlanSchema,
+  sessionPlanSchema,
+]);
 const sessionQuerySchema = studentPageQuerySchema.extend({
   batchId: idSchema.optional(),
+  subjects: z.enum(["own", "all"]).default("own"),
   period: z.enum(["all", "upcoming", "past"]).default("all"),
 });
 
@@ -51,6 +70,10 @@ export function registerSessionRoutes(router, context) {
   router.post("/session-series", requireRole("teacher", "admin"), (request, response) => {
     const input = newSeriesSchema.parse(request.body);
     response.status(201).json(runRequestOnce(context, request, () => createSeries(context, request.user, input)));
+  });
+
+  router.post("/session-clashes/preview", requireRole("teacher", "admin"), (request, response) => {
+    response.json(previewClashes(context, request.user, clashPreviewSchema.parse(request.body)));
   });
 
   router.get("/sessions", (request, response) => {
@@ -71,6 +94,12 @@ export function registerSessionRoutes(router, context) {
   router.post("/sessions/:sessionId/start", requireRole("teacher"), (request, response) => {
     response.json(
       runRequestOnce(context, request, () => startSession(context, request.user, request.params.sessionId)),
+    );
+  });
+
+  router.post("/sessions/:sessionId/extend", requireRole("teacher", "admin"), (request, response) => {
+    response.json(
+      runRequestOnce(context, request, () => extendSession(context, request.user, request.params.sessionId)),
     );
   });
 

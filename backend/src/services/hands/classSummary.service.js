@@ -1,6 +1,7 @@
-import { isUnansweredHand } from "@frontbench/shared/hands.js";
+import { isWithdrawnHand } from "@frontbench/shared/hands.js";
 import { selectSessionAttendanceTotals } from "../../db/queries/sessions/attendance.queries.js";
 import { getNamedHands, serializeNamedHand } from "./handViews.service.js";
+import { listPollResults } from "./polls.service.js";
 import { getSessionWithStatus } from "../sessions/sessionAccess.service.js";
 
 /** Returns null for an empty list. */
@@ -16,19 +17,24 @@ function calculateMedian(values) {
 export function getClassSummary(context, user, sessionId) {
   const session = getSessionWithStatus(context, user, sessionId, "ended");
   const attendance = selectSessionAttendanceTotals(context.database, { sessionId, currentTime: session.endedAt });
-  const answeredHands = getNamedHands(context, session, { state: "answered" });
   // A replaced hand and its replacement are one question.
-  const dismissedHands = getNamedHands(context, session, { state: "dismissed" }).filter(
-    (hand) => hand.dismissalReason !== "replaced",
+  const hands = getNamedHands(context, session, { state: "all" }).filter(
+    (hand) => !hand.isTeacherInitiated && hand.dismissalReason !== "replaced",
   );
+  const answeredHands = hands.filter((hand) => hand.state === "answered");
+  const waitTimes = answeredHands
+    .filter((hand) => hand.replyId === null || hand.closedAt <= session.endedAt)
+    .map((hand) => (hand.spokeAt ?? hand.closedAt) - hand.raisedAt);
   return {
     studentCount: attendance.studentCount,
     presentCount: attendance.presentCount,
-    handCount: answeredHands.length + dismissedHands.length,
+    partialCount: attendance.partialCount,
+    handCount: hands.length,
     answeredCount: answeredHands.length,
-    medianWaitMs: calculateMedian(answeredHands.map((hand) => (hand.spokeAt ?? hand.closedAt) - hand.raisedAt)),
-    unansweredHands: dismissedHands
-      .filter(isUnansweredHand)
-      .map((hand) => ({ ...serializeNamedHand(hand), dismissalReason: hand.dismissalReason })),
+    medianWaitMs: calculateMedian(waitTimes),
+    unansweredHands: hands
+      .filter((hand) => hand.state === "dismissed" && !isWithdrawnHand(hand) && hand.resolution === null)
+      .map((hand) => ({ ...serializeNamedHand(context, hand), dismissalReason: hand.dismissalReason })),
+    polls: listPollResults(context, sessionId),
   };
 }

@@ -2,14 +2,17 @@
 
 import { INVITATION_TIMEOUT_MS } from "@frontbench/shared/hands.js";
 import { DAY_MS, toTimestamp } from "@frontbench/shared/time.js";
+import { findHandReply } from "../../db/queries/hands/handReplies.queries.js";
 import {
   countRaisedHands,
   findNamedSpeakerHand,
   findNextHandId,
   selectNamedHands,
+  selectParticipantsByTurns,
   selectStudentHands,
 } from "../../db/queries/hands/hands.queries.js";
-import { getVisibleSession } from "../sessions/sessionAccess.service.js";
+import { createFileUrl } from "../../storage/signedUrls.js";
+import { getSessionWithStatus, getVisibleSession } from "../sessions/sessionAccess.service.js";
 
 const QUEUE_FRAME_HAND_COUNT = 100;
 const CALLED_ON_PERIOD_MS = 30 * DAY_MS;
@@ -19,14 +22,25 @@ export function getQueuePosition({ database }, hand) {
   return hand.state === "raised" ? countRaisedHands(database, hand.sessionId, hand.sequenceNumber) : null;
 }
 
-export function serializeOwnHand(hand, queuePosition) {
+function serializeReply(context, { text, imageFileName, teacherName, repliedAt }) {
+  return { text, imageUrl: createFileUrl(context, imageFileName), teacherName, repliedAt: toTimestamp(repliedAt) };
+}
+
+export function serializeOwnHand(context, hand, queuePosition = getQueuePosition(context, hand)) {
   return {
     id: hand.id,
     studentId: hand.studentId,
     state: hand.state,
     queuePosition,
     questionText: hand.questionText,
+    imageUrl: createFileUrl(context, hand.imageFileName),
+    reply: hand.replyId && serializeReply(context, findHandReply(context.database, hand.replyId)),
+    isUnanswered: hand.isUnanswered,
+    resolution: hand.resolution,
     speakerState: hand.speakerState,
+    isAudioConnected: hand.isAudioConnected,
+    isTeacherInitiated: hand.isTeacherInitiated,
+    hasMissedInvitation: hand.hasMissedInvitation,
     dismissalReason: hand.dismissalReason,
     raisedAt: toTimestamp(hand.raisedAt),
     invitationExpiresAt: hand.speakerState === "invited" ? toTimestamp(hand.invitedAt + INVITATION_TIMEOUT_MS) : null,
@@ -35,19 +49,33 @@ export function serializeOwnHand(hand, queuePosition) {
   };
 }
 
-export function serializeNamedHand(hand) {
+/** Who asked what, as a teacher sees it. */
+export function serializeQuestion(context, hand) {
   return {
     id: hand.id,
     studentId: hand.studentId,
     studentName: hand.studentName,
-    state: hand.state,
     raisedAt: toTimestamp(hand.raisedAt),
     questionText: hand.questionText,
+    imageUrl: createFileUrl(context, hand.imageFileName),
+  };
+}
+
+export function serializeNamedHand(context, hand) {
+  return {
+    ...serializeQuestion(context, hand),
+    state: hand.state,
     calledOnCount: hand.calledOnCount,
     isReconnecting: hand.disconnectedAt !== null,
+    isTakingPhoto: hand.heldUntil !== null,
     wasInvited: hand.invitedAt !== null,
     hasSpoken: hand.spokeAt !== null,
   };
+}
+
+function serializeSpeaker(context, hand) {
+  const { speakerState, isAudioConnected, isTeacherInitiated } = hand;
+  return { ...serializeNamedHand(context, hand), speakerState, isAudioConnected, isTeacherInitiated };
 }
 
 function buildNamedHandFilter({ clock }, session) {
@@ -63,11 +91,12 @@ export function getNamedHands(context, session, { state, limit }) {
 export function describeQueue(context, session) {
   const { database } = context;
   const speaker = findNamedSpeakerHand(database, buildNamedHandFilter(context, session));
+  const hands = getNamedHands(context, session, { state: "raised", limit: QUEUE_FRAME_HAND_COUNT });
   return {
     sessionId: session.id,
     handCount: countRaisedHands(database, session.id),
-    hands: getNamedHands(context, session, { state: "raised", limit: QUEUE_FRAME_HAND_COUNT }).map(serializeNamedHand),
-    speaker: speaker ? { ...serializeNamedHand(speaker), speakerState: speaker.speakerState } : null,
+    hands: hands.map((hand) => serializeNamedHand(context, hand)),
+    speaker: speaker ? serializeSpeaker(context, speaker) : null,
     nextHandRaiseId: findNextHandId(database, session.id),
   };
 }
@@ -75,8 +104,18 @@ export function describeQueue(context, session) {
 export function listHands(context, user, sessionId, { state }) {
   const session = getVisibleSession(context, user, sessionId);
   if (user.role === "teacher") {
-    return { hands: getNamedHands(context, session, { state }).map(serializeNamedHand) };
+    return { hands: getNamedHands(context, session, { state }).map((hand) => serializeNamedHand(context, hand)) };
   }
   const ownHands = selectStudentHands(context.database, { sessionId, studentId: user.id, state });
-  return { hands: ownHands.map((hand) => serializeOwnHand(hand, getQueuePosition(context, hand))) };
+  return { hands: ownHands.map((hand) => serializeOwnHand(context, hand)) };
+}
+
+/** Lists the connected students, starting with those who have had no turn. */
+export function listParticipants(context, teacher, sessionId) {
+  const session = getSessionWithStatus(context, teacher, sessionId, "live");
+  const filter = { ...buildNamedHandFilter(context, session), startedAt: session.startedAt };
+  const students = selectParticipantsByTurns(context.database, filter).map(
+    ({ id, name, calledOnCount, hasTurnInSession }) => ({ id, name, calledOnCount, hasTurnInSession }),
+  );
+  return { students };
 }

@@ -1,14 +1,10 @@
 // Socket events that add hands to the queue and remove them. Each runs inside the transaction of its frame.
 
 import { randomUUID } from "node:crypto";
-import {
-  findLatestHand,
-  insertHand,
-  selectRaisedHands,
-  updateHandQuestion,
-} from "../../db/queries/hands/hands.queries.js";
+import { findLatestHand, insertHand, selectRaisedHands } from "../../db/queries/hands/hands.queries.js";
 import { updateHandsPaused } from "../../db/queries/sessions/sessions.queries.js";
 import { ApiError } from "../../errors.js";
+import { findOwnHand, resolveQuestion } from "./handQuestions.service.js";
 import {
   closeAsAnswered,
   closeAsDismissed,
@@ -20,29 +16,27 @@ import { broadcastHandsPaused } from "./liveClassBroadcasts.service.js";
 import { addParticipant } from "./presence.service.js";
 import { getSessionWithStatus } from "../sessions/sessionAccess.service.js";
 
-export function raiseHand(context, connection, { sessionId, questionText }) {
+/** A phone that chooses `handRaiseId` can repeat the raise, or send its question, without knowing whether it arrived. */
+export function raiseHand(context, connection, { sessionId, handRaiseId = randomUUID(), ...question }) {
   const { database, clock } = context;
-  const studentId = connection.user.id;
-  const session = getSessionWithStatus(context, connection.user, sessionId, "live");
+  const student = connection.user;
+  const session = getSessionWithStatus(context, student, sessionId, "live");
+  if (findOwnHand(context, student, { sessionId, handRaiseId })) {
+    return { handRaiseId };
+  }
   if (session.areHandsPaused) {
     throw new ApiError(409, "HANDS_PAUSED", `hands are paused in session "${sessionId}"`);
   }
+  const hand = { id: handRaiseId, sessionId, studentId: student.id, ...resolveQuestion(context, student, question) };
   // A raise implies a join; otherwise no disconnect would ever expire the hand.
   addParticipant(context, connection, session);
-  const earlierHand = findLatestHand(database, sessionId, studentId);
+  const earlierHand = findLatestHand(database, sessionId, student.id);
   if (earlierHand?.state === "raised") {
     removeFromQueue(context, session, earlierHand, "replaced");
   }
-  const handRaiseId = randomUUID();
-  insertHand(database, { id: handRaiseId, sessionId, studentId, raisedAt: clock.getTime(), questionText });
-  publishHandChange(context, session, studentId);
+  insertHand(database, { ...hand, raisedAt: clock.getTime() });
+  publishHandChange(context, session, student.id);
   return { handRaiseId };
-}
-
-export function updateHand(context, { user }, { handRaiseId, questionText }) {
-  const { session, hand } = getRaisedHand(context, user, handRaiseId);
-  updateHandQuestion(context.database, hand.id, questionText);
-  publishHandChange(context, session, hand.studentId);
 }
 
 export function lowerHand(context, { user }, { handRaiseId }) {

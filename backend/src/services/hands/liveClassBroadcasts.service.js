@@ -1,21 +1,29 @@
 // The frames of a live class. Each is sent after the commit and holds the current state, never a delta, so a client
 // that misses one loses nothing.
 
-import { selectBatchUserIds } from "../../db/queries/access.queries.js";
+import { selectBatchTeacherIds, selectBatchUserIds } from "../../db/queries/access.queries.js";
 import { findLatestHand, selectRaisedHands } from "../../db/queries/hands/hands.queries.js";
+import { publishChange } from "../changes.service.js";
 import { describeQueue, getQueuePosition, serializeOwnHand } from "./handViews.service.js";
 
 // Cooldowns grow with the size of a broadcast, which keeps the traffic of a burst linear in the class size.
 const COOLDOWN_MS_PER_LISTED_HAND = 0.5;
 const COOLDOWN_MS_PER_RECIPIENT = 1;
+const COUNT_COOLDOWN_MS = 25;
+// Each of these frames makes a phone fetch a list again.
+const REFETCH_COOLDOWN_MS = 250;
 
 function describeHandState(context, sessionId, studentId) {
   const hand = findLatestHand(context.database, sessionId, studentId);
-  return { sessionId, hand: hand ? serializeOwnHand(hand, getQueuePosition(context, hand)) : null };
+  return { sessionId, hand: hand ? serializeOwnHand(context, hand) : null };
 }
 
 function describeParticipants({ liveClasses }, sessionId) {
-  return { sessionId, participantCount: liveClasses.countStudents(sessionId) };
+  return {
+    sessionId,
+    participantCount: liveClasses.countUsers(sessionId, "student"),
+    teacherCount: liveClasses.countUsers(sessionId, "teacher"),
+  };
 }
 
 function scheduleAfterCommit({ database, broadcasts }, key, sendBroadcast, change) {
@@ -38,6 +46,25 @@ export function broadcastQueue(context, session) {
   });
 }
 
+/** Sends the session's teachers `getPayload()`, which counts something that many students change at once. */
+export function broadcastToTeachers(context, sessionId, type, getPayload) {
+  scheduleAfterCommit(context, `${type}:${sessionId}`, () => {
+    context.connections.sendToConnections(
+      context.liveClasses.getConnections(sessionId, ["teacher"]),
+      type,
+      getPayload(),
+    );
+    return COUNT_COOLDOWN_MS;
+  });
+}
+
+export function broadcastUnansweredChange(context, batchId) {
+  scheduleAfterCommit(context, `unanswered:${batchId}`, () => {
+    publishChange(context, selectBatchTeacherIds(context.database, batchId), ["hands"]);
+    return REFETCH_COOLDOWN_MS;
+  });
+}
+
 /** Sends the new position to every student who was behind `closedHand`. */
 export function broadcastQueuePositions(context, closedHand) {
   const { sessionId, sequenceNumber } = closedHand;
@@ -46,7 +73,7 @@ export function broadcastQueuePositions(context, closedHand) {
     const hands = selectRaisedHands(context.database, sessionId, Math.min(...closedSequenceNumbers));
     const firstPosition = hands.length > 0 ? getQueuePosition(context, hands[0]) : null;
     hands.forEach((hand, index) => {
-      const payload = { sessionId, hand: serializeOwnHand(hand, firstPosition + index) };
+      const payload = { sessionId, hand: serializeOwnHand(context, hand, firstPosition + index) };
       context.connections.sendToUsers([hand.studentId], "hand:state", payload);
     });
     return hands.length * COOLDOWN_MS_PER_RECIPIENT;
@@ -76,18 +103,16 @@ export function sendHandState(context, sessionId, studentId) {
   );
 }
 
-/** Sends a joining connection everything that it may have missed. */
-export function sendSessionSnapshot(context, connection, session) {
+/** Sends a joining connection the participants and the hands that it may see. */
+export function sendHandSnapshot(context, connection, session) {
   const sessionId = session.id;
-  context.database.runAfterCommit(() => {
-    connection.sendFrame("session:participants", describeParticipants(context, sessionId));
-    connection.sendFrame("hand:paused", { sessionId, isPaused: session.areHandsPaused });
-    if (connection.user.role === "teacher") {
-      connection.sendFrame("hand:queue", describeQueue(context, session));
-      return;
-    }
-    const { hand } = describeHandState(context, sessionId, connection.user.id);
-    const isClosed = hand !== null && hand.state !== "raised";
-    connection.sendFrame("hand:state", isClosed ? { sessionId, hand: null, closedHand: hand } : { sessionId, hand });
-  });
+  connection.sendFrame("session:participants", describeParticipants(context, sessionId));
+  connection.sendFrame("hand:paused", { sessionId, isPaused: session.areHandsPaused });
+  if (connection.user.role === "teacher") {
+    connection.sendFrame("hand:queue", describeQueue(context, session));
+    return;
+  }
+  const { hand } = describeHandState(context, sessionId, connection.user.id);
+  const isClosed = hand !== null && hand.state !== "raised";
+  connection.sendFrame("hand:state", isClosed ? { sessionId, hand: null, closedHand: hand } : { sessionId, hand });
 }

@@ -1,9 +1,8 @@
 // Who is in a session. `context.liveClasses` holds the connections; the attendance records and the "reconnecting" mark
-// of a hand follow a student's first and last connection.
+// of a hand follow a student's first and last connection. A rollback also undoes the change to the connections.
 
 import { RECONNECT_GRACE_PERIOD_MS } from "@frontbench/shared/hands.js";
-import { canJoinSession, JOIN_WINDOW_MS } from "@frontbench/shared/sessions.js";
-import { toTimestamp } from "@frontbench/shared/time.js";
+import { JOIN_WINDOW_MS } from "@frontbench/shared/sessions.js";
 import { selectBatchStudentIds, selectBatchTeacherIds } from "../../db/queries/access.queries.js";
 import {
   closeAttendanceRecord,
@@ -23,10 +22,12 @@ import {
   selectJoinableSessions,
   updatePresenceCheckTime,
 } from "../../db/queries/sessions/sessions.queries.js";
-import { ApiError } from "../../errors.js";
+import { publishChange } from "../changes.service.js";
 import { removeFromQueue } from "./handTransitions.service.js";
-import { broadcastParticipantCount, broadcastQueue, sendSessionSnapshot } from "./liveClassBroadcasts.service.js";
-import { getVisibleSession } from "../sessions/sessionAccess.service.js";
+import { broadcastParticipantCount, broadcastQueue, sendHandSnapshot } from "./liveClassBroadcasts.service.js";
+import { closeSessionPoll, refreshOpenTally, sendPollSnapshot } from "./polls.service.js";
+import { sendProblemSnapshot } from "./problemReports.service.js";
+import { assertSessionIsJoinable, getVisibleSession } from "../sessions/sessionAccess.service.js";
 
 function publishPresenceChange(context, session, studentId, disconnectedAt) {
   const hasRaisedHand = updateHandDisconnectTime(context.database, {
@@ -37,7 +38,7 @@ function publishPresenceChange(context, session, studentId, disconnectedAt) {
   if (hasRaisedHand) {
     broadcastQueue(context, session);
   }
-  broadcastParticipantCount(context, session.id);
+  refreshOpenTally(context, session.id);
 }
 
 function recordDeparture(context, session, studentId, leftAt) {
@@ -46,30 +47,43 @@ function recordDeparture(context, session, studentId, leftAt) {
 }
 
 export function addParticipant(context, connection, session) {
+  const { database, clock, liveClasses } = context;
+  if (liveClasses.hasConnection(session.id, connection)) {
+    return;
+  }
   const { id: userId, role } = connection.user;
-  const isFirstConnection = context.liveClasses.addConnection(session.id, connection);
+  const isFirstConnection = liveClasses.addConnection(session.id, connection);
+  database.runAfterRollback(() => liveClasses.removeConnection(session.id, connection));
   if (isFirstConnection && role === "student") {
-    const joinedAt = context.clock.getTime();
-    openAttendanceRecord(context.database, { sessionId: session.id, studentId: userId, joinedAt });
+    openAttendanceRecord(database, { sessionId: session.id, studentId: userId, joinedAt: clock.getTime() });
     publishPresenceChange(context, session, userId, null);
   }
+  broadcastParticipantCount(context, session.id);
 }
 
 function removeParticipant(context, connection, session) {
-  const wasLastConnection = context.liveClasses.removeConnection(session.id, connection);
-  if (wasLastConnection && connection.user.role === "student") {
-    recordDeparture(context, session, connection.user.id, context.clock.getTime());
+  const { database, clock, liveClasses } = context;
+  if (!liveClasses.hasConnection(session.id, connection)) {
+    return;
   }
+  const wasLastConnection = liveClasses.removeConnection(session.id, connection);
+  // A closed connection stays removed, and reconcilePresence closes its record.
+  database.runAfterRollback(() => connection.isOpen && liveClasses.addConnection(session.id, connection));
+  if (wasLastConnection && connection.user.role === "student") {
+    recordDeparture(context, session, connection.user.id, clock.getTime());
+  }
+  broadcastParticipantCount(context, session.id);
 }
 
 export function joinSession(context, connection, { sessionId }) {
   const session = getVisibleSession(context, connection.user, sessionId);
-  if (!canJoinSession({ status: session.status, startTime: session.startAt }, context.clock.getTime())) {
-    const message = `a session with status "${session.status}" and startAt ${toTimestamp(session.startAt)} is not open`;
-    throw new ApiError(409, "SESSION_NOT_JOINABLE", message);
-  }
+  assertSessionIsJoinable(context, session);
   addParticipant(context, connection, session);
-  sendSessionSnapshot(context, connection, session);
+  context.database.runAfterCommit(() => {
+    sendHandSnapshot(context, connection, session);
+    sendPollSnapshot(context, connection, sessionId);
+    sendProblemSnapshot(context, connection, sessionId);
+  });
 }
 
 /** Unlike a lost connection, leaving on the last device lowers the student's hand at once. */
@@ -102,6 +116,7 @@ export function removeAllParticipants(context, session, removedAt) {
     for (const hand of selectRaisedHands(context.database, session.id)) {
       removeFromQueue(context, session, hand, "session_ended");
     }
+    closeSessionPoll(context, session.id);
     closeSessionAttendance(context.database, session.id, removedAt);
   } else {
     deleteSessionAttendance(context.database, session.id);
@@ -109,17 +124,26 @@ export function removeAllParticipants(context, session, removedAt) {
   context.database.runAfterCommit(() => context.liveClasses.removeSession(session.id));
 }
 
-function removeFormerBatchMembers(context, session) {
+function evictFromSession(context, session) {
   const { database, liveClasses } = context;
   const memberIds = new Set([
     ...selectBatchTeacherIds(database, session.batchId),
     ...selectBatchStudentIds(database, [session.batchId]),
   ]);
-  for (const connection of liveClasses.getConnections(session.id)) {
-    if (!memberIds.has(connection.user.id)) {
-      removeParticipant(context, connection, session);
-    }
+  for (const connection of liveClasses.getConnections(session.id).filter(({ user }) => !memberIds.has(user.id))) {
+    removeParticipant(context, connection, session);
+    publishChange(context, [connection.user.id], ["sessions"]);
   }
+  for (const hand of selectRaisedHands(database, session.id).filter(({ studentId }) => !memberIds.has(studentId))) {
+    removeFromQueue(context, session, hand, "left");
+  }
+}
+
+/** Call inside the transaction that ends memberships of the batch. */
+export function evictFormerMembers(context, batchId) {
+  selectJoinableSessions(context.database, context.clock.getTime() + JOIN_WINDOW_MS)
+    .filter((session) => session.batchId === batchId)
+    .forEach((session) => evictFromSession(context, session));
 }
 
 /** A crash runs no disconnect handler, so it leaves records open that have no connection. */
@@ -136,7 +160,6 @@ export function reconcilePresence(context) {
   const { database, clock } = context;
   database.runInTransaction(() => {
     for (const session of selectJoinableSessions(database, clock.getTime() + JOIN_WINDOW_MS)) {
-      removeFormerBatchMembers(context, session);
       closeOrphanedRecords(context, session);
       updatePresenceCheckTime(database, session.id, clock.getTime());
     }

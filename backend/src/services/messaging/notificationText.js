@@ -18,8 +18,9 @@ function formatParameter(name, value, { locale, zone }) {
 
 /** Returns the {title, body} of a notification row, in its recipient's language and the school's time zone. */
 export function renderNotification({ config }, { type, language, parameters, senderName }) {
-  const [title, bodyTemplate] = NOTIFICATION_TYPES[type][language];
+  const [title, template] = NOTIFICATION_TYPES[type][language];
   const values = { ...JSON.parse(parameters), senderName };
+  const bodyTemplate = typeof template === "function" ? template(values) : template;
   const formatOptions = { locale: `${language}-IN`, zone: config.schoolTimeZone };
   const body = bodyTemplate.replace(/\{(\w+)\}/g, (_placeholder, name) =>
     formatParameter(name, values[name], formatOptions),

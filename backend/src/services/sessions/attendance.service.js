@@ -1,14 +1,17 @@
 import { DAY_MS, MINUTE_MS, toTimestamp } from "@frontbench/shared/time.js";
 import {
-  selectBatchStudentPage,
+  selectRosterPage,
   selectSessionAttendancePage,
   selectSessionAttendanceTotals,
   selectStudentAttendancePage,
   selectStudentAttendanceTotals,
 } from "../../db/queries/sessions/attendance.queries.js";
+import { selectUserBatchIds } from "../../db/queries/access.queries.js";
+import { selectEnrolledBatchIds } from "../../db/queries/enrolments.queries.js";
+import { findBatch } from "../../db/queries/school/batches.queries.js";
 import { findUser } from "../../db/queries/accounts/users.queries.js";
 import { buildPage } from "../../pagination.js";
-import { assertCanManageBatch, listVisibleBatchIds } from "../access.service.js";
+import { assertCanManageBatch, canViewBatch, resolveStudentId } from "../access.service.js";
 import { getVisibleSession } from "./sessionAccess.service.js";
 
 const TOTALS_PERIOD_MS = 30 * DAY_MS;
@@ -17,10 +20,26 @@ function toMinutes(durationMs) {
   return Math.round((durationMs ?? 0) / MINUTE_MS);
 }
 
+function serializePresence({ presence, attendedMs }) {
+  return { presence, isPresent: presence === "present", attendedMin: toMinutes(attendedMs) };
+}
+
+/** Covers the 30 days before `filter.currentTime`. */
 function getStudentTotals({ database }, filter) {
   const minStartAt = filter.currentTime - TOTALS_PERIOD_MS;
-  const { sessionCount, presentCount, attendedMs } = selectStudentAttendanceTotals(database, { ...filter, minStartAt });
-  return { sessionCount, presentCount, attendedMin: toMinutes(attendedMs) };
+  const { sessionCount, presentCount, partialCount, attendedMs } = selectStudentAttendanceTotals(database, {
+    ...filter,
+    minStartAt,
+  });
+  return { sessionCount, presentCount, partialCount, attendedMin: toMinutes(attendedMs) };
+}
+
+/** Returns the student's former batches, and the current ones that `user` belongs to. */
+function listReadableBatchIds(context, user, studentId) {
+  const currentBatchIds = selectUserBatchIds(context.database, { id: studentId, role: "student" });
+  return selectEnrolledBatchIds(context.database, [studentId]).filter(
+    (batchId) => !currentBatchIds.includes(batchId) || canViewBatch(context, user, batchId),
+  );
 }
 
 /** Lists a session's students by name. */
@@ -30,35 +49,34 @@ export function getSessionAttendance(context, user, sessionId, { presence, curso
   const page = buildPage(rows, { limit, sortField: "name" }, (student) => ({
     id: student.id,
     name: student.name,
-    isPresent: student.isPresent,
-    attendedMin: toMinutes(student.attendedMs),
+    ...serializePresence(student),
   }));
-  const { studentCount, presentCount } = selectSessionAttendanceTotals(context.database, filter);
-  return { ...page, studentCount, presentCount };
+  const { studentCount, presentCount, partialCount } = selectSessionAttendanceTotals(context.database, filter);
+  return { ...page, studentCount, presentCount, partialCount };
 }
 
-/** Lists the sessions that were held for a student, newest first. A teacher gets only those of the teacher's batches. */
-export function getStudentAttendance(context, user, studentId, { cursor, limit }) {
-  const batchIds = listVisibleBatchIds(context, user, { studentId });
+/** Lists the sessions that were held for a student, newest first. */
+export function getStudentAttendance(context, user, studentId, { sessionId, cursor, limit }) {
+  const batchIds = listReadableBatchIds(context, user, resolveStudentId(context, user, studentId));
   const filter = { studentId, batchIds, currentTime: context.clock.getTime() };
-  const rows = selectStudentAttendancePage(context.database, { ...filter, cursor, limit });
+  const rows = selectStudentAttendancePage(context.database, { ...filter, sessionId, cursor, limit });
   const page = buildPage(rows, { limit, sortField: "startAt" }, (session) => ({
     id: session.id,
     title: session.title,
     batchName: session.batchName,
     startAt: toTimestamp(session.startAt),
     heldMin: toMinutes(session.heldMs),
-    isPresent: session.attendedMs !== null,
-    attendedMin: toMinutes(session.attendedMs),
+    ...serializePresence(session),
   }));
   return { ...page, studentName: findUser(context.database, studentId).name, ...getStudentTotals(context, filter) };
 }
 
-/** Lists a batch's students by name, each with totals over the sessions of that batch. */
+/** Lists a batch's students by name, each with totals over the sessions of that batch, up to its archiving. */
 export function getBatchAttendance(context, user, batchId, { cursor, limit }) {
   assertCanManageBatch(context, user, batchId);
-  const filter = { batchIds: [batchId], currentTime: context.clock.getTime() };
-  const rows = selectBatchStudentPage(context.database, { batchId, cursor, limit });
+  const currentTime = findBatch(context.database, batchId).archivedAt ?? context.clock.getTime();
+  const filter = { batchIds: [batchId], currentTime };
+  const rows = selectRosterPage(context.database, { batchId, cursor, limit });
   return buildPage(rows, { limit, sortField: "name" }, (student) => ({
     id: student.id,
     name: student.name,

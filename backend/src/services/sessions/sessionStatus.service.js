@@ -1,24 +1,27 @@
 // A session goes from scheduled to live to ended, or from scheduled to cancelled or ended.
 
-import { AUTO_END_DELAY_MS } from "@frontbench/shared/sessions.js";
-import { MINUTE_MS, toTimestamp } from "@frontbench/shared/time.js";
+import { LIMITS } from "@frontbench/shared/limits.js";
+import { AUTO_END_DELAY_MS, END_WARNING_MS, EXTENSION_MIN } from "@frontbench/shared/sessions.js";
+import { MINUTE_MS } from "@frontbench/shared/time.js";
 import { selectBatchTeacherIds } from "../../db/queries/access.queries.js";
 import {
   clearSessionReminder,
   selectSessionsToRemind,
+  selectUnfinishedBatchSessions,
   selectUnfinishedSessions,
+  updatePlannedEnd,
   updateSessionStatus,
 } from "../../db/queries/sessions/sessions.queries.js";
+import { ApiError } from "../../errors.js";
+import { publishChange } from "../changes.service.js";
 import { broadcastSessionStatus } from "../hands/liveClassBroadcasts.service.js";
-import { synchronizeSessionMedia } from "../video/media.service.js";
-import { notifyBatches, notifyUsers } from "../notifications.service.js";
 import { removeAllParticipants, startAttendance } from "../hands/presence.service.js";
-import { getSessionWithStatus } from "./sessionAccess.service.js";
+import { notifyBatches } from "../notifications.service.js";
+import { synchronizeSessionMedia } from "../video/media.service.js";
+import { storeAttendanceTotals } from "./classFigures.service.js";
+import { assertSessionIsJoinable, getEditableSession } from "./sessionAccess.service.js";
+import { buildSessionNotification, notifyTeachers } from "./sessionNotifications.service.js";
 import { getSession } from "./sessions.service.js";
-
-export function buildSessionNotification(session, type) {
-  return { type, entityId: session.id, parameters: { title: session.title, startAt: toTimestamp(session.startAt) } };
-}
 
 function changeStatus(context, session, status, changedAt) {
   updateSessionStatus(context.database, { sessionId: session.id, status, changedAt });
@@ -26,45 +29,81 @@ function changeStatus(context, session, status, changedAt) {
   broadcastSessionStatus(context, session, status);
 }
 
+function movePlannedEnd({ database }, sessionId, plannedEndAt) {
+  updatePlannedEnd(database, { sessionId, plannedEndAt, remindAt: plannedEndAt + AUTO_END_DELAY_MS - END_WARNING_MS });
+}
+
 function markSessionEnded(context, session, endedAt) {
   context.database.runInTransaction(() => {
     removeAllParticipants(context, session, endedAt);
     changeStatus(context, session, "ended", endedAt);
+    if (session.startedAt !== null) {
+      storeAttendanceTotals(context, session.id);
+    }
   });
 }
 
+/** A late start moves the planned end, so that the class keeps its length. */
 export function startSession(context, user, sessionId) {
-  const session = getSessionWithStatus(context, user, sessionId, "scheduled");
+  const session = getEditableSession(context, user, sessionId, "scheduled");
+  assertSessionIsJoinable(context, session);
   const startedAt = context.clock.getTime();
   context.database.runInTransaction(() => {
     startAttendance(context, session, startedAt);
     changeStatus(context, session, "live", startedAt);
+    movePlannedEnd(context, sessionId, Math.max(startedAt, session.startAt) + session.durationMin * MINUTE_MS);
     notifyBatches(context, [session.batchId], buildSessionNotification(session, "session_live"));
   });
   return getSession(context, user, sessionId);
 }
 
+export function extendSession(context, user, sessionId) {
+  const session = getEditableSession(context, user, sessionId, "live");
+  const plannedEndAt = session.plannedEndAt + EXTENSION_MIN * MINUTE_MS;
+  if (plannedEndAt - session.startedAt > LIMITS.sessionDurationMin * MINUTE_MS) {
+    throw new ApiError(409, "SESSION_TOO_LONG", `a session lasts at most ${LIMITS.sessionDurationMin} minutes`);
+  }
+  movePlannedEnd(context, sessionId, plannedEndAt);
+  publishChange(context, selectBatchTeacherIds(context.database, session.batchId), ["sessions"]);
+  return getSession(context, user, sessionId);
+}
+
 export function endSession(context, user, sessionId) {
-  markSessionEnded(context, getSessionWithStatus(context, user, sessionId, "live"), context.clock.getTime());
+  markSessionEnded(context, getEditableSession(context, user, sessionId, "live"), context.clock.getTime());
   return getSession(context, user, sessionId);
 }
 
 export function endOverdueSessions(context) {
   for (const session of selectUnfinishedSessions(context.database, context.clock.getTime() - AUTO_END_DELAY_MS)) {
-    const overdueAt = session.startAt + session.durationMin * MINUTE_MS + AUTO_END_DELAY_MS;
-    markSessionEnded(context, session, Math.max(overdueAt, session.startedAt ?? 0));
+    markSessionEnded(context, session, Math.max(session.plannedEndAt + AUTO_END_DELAY_MS, session.startedAt ?? 0));
   }
 }
 
-/** Notifies a session's students, parents and teachers when its join window opens. */
+/** For a batch that is being archived: ends a live session, and cancels the scheduled ones without a notification. */
+export function closeBatchSessions(context, batchId) {
+  const changedAt = context.clock.getTime();
+  for (const session of selectUnfinishedBatchSessions(context.database, batchId)) {
+    if (session.status === "live") {
+      markSessionEnded(context, session, changedAt);
+    } else {
+      removeAllParticipants(context, session, changedAt);
+      updateSessionStatus(context.database, { sessionId: session.id, status: "cancelled", changedAt });
+    }
+  }
+}
+
+/** Reminds everyone when a session's join window opens, and warns its teachers before its automatic end. */
 export function sendSessionReminders(context) {
   const { database, clock } = context;
   for (const session of selectSessionsToRemind(database, clock.getTime())) {
-    const notification = buildSessionNotification(session, "session_starting");
+    const isLive = session.status === "live";
+    const notification = buildSessionNotification(session, isLive ? "session_ending" : "session_starting");
     database.runInTransaction(() => {
       clearSessionReminder(database, session.id);
-      notifyBatches(context, [session.batchId], notification);
-      notifyUsers(context, selectBatchTeacherIds(database, session.batchId), notification);
+      notifyTeachers(context, session, notification);
+      if (!isLive) {
+        notifyBatches(context, [session.batchId], notification);
+      }
     });
   }
 }

@@ -1,23 +1,18 @@
-const HAND_COLUMNS = `
-  hands.id, hands.sequence_number AS sequenceNumber, hands.session_id AS sessionId, hands.student_id AS studentId,
-  hands.raised_at AS raisedAt, hands.question_text AS questionText, hands.state,
-  hands.dismissal_reason AS dismissalReason, hands.closed_at AS closedAt, hands.disconnected_at AS disconnectedAt,
-  hands.speaker_state AS speakerState, hands.invited_at AS invitedAt, hands.spoke_at AS spokeAt`;
+import { buildTurnCount, HAND_COLUMNS, STUDENT_NAME } from "./handColumns.js";
+
 const SELECT_HANDS = `SELECT ${HAND_COLUMNS} FROM hand_raises AS hands`;
 
 // Adds what only teachers see.
 const SELECT_NAMED_HANDS = `
-  SELECT ${HAND_COLUMNS}, (SELECT name FROM users WHERE users.id = hands.student_id) AS studentName,
-    (SELECT count(*) FROM hand_raises AS earlier JOIN sessions ON sessions.id = earlier.session_id
-     WHERE earlier.student_id = hands.student_id AND earlier.state = 'answered'
-       AND earlier.closed_at >= :calledOnSince AND sessions.batch_id = :batchId) AS calledOnCount
+  SELECT ${HAND_COLUMNS}, ${STUDENT_NAME} AS studentName,
+    ${buildTurnCount("hands.student_id", ":calledOnSince")} AS calledOnCount
   FROM hand_raises AS hands`;
 
 export function insertHand(database, hand) {
   database.runStatement(
-    `INSERT INTO hand_raises (id, session_id, student_id, raised_at, question_text)
-     VALUES (:id, :sessionId, :studentId, :raisedAt, :questionText)`,
-    hand,
+    `INSERT INTO hand_raises (id, session_id, student_id, raised_at, question_text, image_file_name, is_teacher_initiated)
+     VALUES (:id, :sessionId, :studentId, :raisedAt, :questionText, :imageFileName, :isTeacherInitiated)`,
+    { questionText: null, imageFileName: null, isTeacherInitiated: false, ...hand },
   );
 }
 
@@ -25,10 +20,10 @@ export function findHand(database, handRaiseId) {
   return database.getRow(`${SELECT_HANDS} WHERE id = ?`, handRaiseId);
 }
 
-/** A student's raised hand, when there is one, is also the latest. */
+/** Returns the student's raised hand, or else the latest closed one. */
 export function findLatestHand(database, sessionId, studentId) {
   return database.getRow(
-    `${SELECT_HANDS} WHERE student_id = ? AND session_id = ? ORDER BY sequence_number DESC LIMIT 1`,
+    `${SELECT_HANDS} WHERE student_id = ? AND session_id = ? ORDER BY state = 'raised' DESC, sequence_number DESC LIMIT 1`,
     studentId,
     sessionId,
   );
@@ -47,11 +42,11 @@ export function selectCalledHands(database, sessionId) {
   );
 }
 
-/** Returns the id of the oldest connected hand that was never invited, or else of the one invited longest ago. */
+/** Returns the id of the oldest available hand that was never invited, or else of the one invited longest ago. */
 export function findNextHandId(database, sessionId) {
   const selectWaitingIds = `SELECT id FROM hand_raises
     WHERE session_id = :sessionId AND state = 'raised'
-      AND speaker_state IS NULL AND spoke_at IS NULL AND disconnected_at IS NULL`;
+      AND speaker_state IS NULL AND spoke_at IS NULL AND disconnected_at IS NULL AND held_until IS NULL`;
   return database.getValue(
     `SELECT coalesce(
        (${selectWaitingIds} AND invited_at IS NULL ORDER BY sequence_number LIMIT 1),
@@ -76,9 +71,10 @@ export function selectRaisedHands(database, sessionId, minSequenceNumber = 0) {
   );
 }
 
+/** `filter` is {sessionId, studentId, state}; `state` may be "all". */
 export function selectStudentHands(database, filter) {
   return database.getRows(
-    `${SELECT_HANDS} WHERE student_id = :studentId AND session_id = :sessionId AND state = :state
+    `${SELECT_HANDS} WHERE student_id = :studentId AND session_id = :sessionId AND :state IN ('all', state)
      ORDER BY sequence_number`,
     filter,
   );
@@ -86,8 +82,9 @@ export function selectStudentHands(database, filter) {
 
 /** `filter` is {sessionId, batchId, calledOnSince, state, limit?}. */
 export function selectNamedHands(database, { limit = -1, ...filter }) {
+  const stateCondition = filter.state === "all" ? "TRUE" : "state = :state";
   return database.getRows(
-    `${SELECT_NAMED_HANDS} WHERE session_id = :sessionId AND state = :state ORDER BY sequence_number LIMIT :limit`,
+    `${SELECT_NAMED_HANDS} WHERE session_id = :sessionId AND ${stateCondition} ORDER BY sequence_number LIMIT :limit`,
     { ...filter, limit },
   );
 }
@@ -97,29 +94,57 @@ export function findNamedSpeakerHand(database, filter) {
   return database.getRow(`${SELECT_NAMED_HANDS} WHERE session_id = :sessionId AND speaker_state IS NOT NULL`, filter);
 }
 
+/** Returns the connected students, fewest turns first. `filter` is {sessionId, batchId, calledOnSince, startedAt}. */
+export function selectParticipantsByTurns(database, filter) {
+  return database.getRows(
+    `SELECT users.id, name, ${buildTurnCount("users.id", ":calledOnSince")} AS calledOnCount,
+       ${buildTurnCount("users.id", ":startedAt")} > 0 AS hasTurnInSession
+     FROM attendance_records JOIN users ON users.id = student_id
+     WHERE session_id = :sessionId AND left_at IS NULL
+     ORDER BY hasTurnInSession, calledOnCount, name COLLATE NOCASE`,
+    filter,
+  );
+}
+
 export function selectHandsInvitedBefore(database, cutoffTime) {
   return database.getRows(`${SELECT_HANDS} WHERE speaker_state = 'invited' AND invited_at <= ?`, cutoffTime);
 }
 
 export function selectHandsDisconnectedBefore(database, cutoffTime) {
-  return database.getRows(`${SELECT_HANDS} WHERE disconnected_at <= ?`, cutoffTime);
+  return database.getRows(`${SELECT_HANDS} WHERE disconnected_at <= ? AND held_until IS NULL`, cutoffTime);
 }
 
-export function updateHandQuestion(database, handRaiseId, questionText) {
-  database.runStatement("UPDATE hand_raises SET question_text = ? WHERE id = ?", questionText, handRaiseId);
+export function selectHandsHeldUntil(database, cutoffTime) {
+  return database.getRows(`${SELECT_HANDS} WHERE held_until <= ?`, cutoffTime);
 }
 
-export function updateHandSpeakerState(database, change) {
+export function updateHandHold(database, handRaiseId, heldUntil) {
+  database.runStatement("UPDATE hand_raises SET held_until = ? WHERE id = ?", heldUntil, handRaiseId);
+}
+
+/** A student who adds a question to a teacher's invitation makes the hand the student's own. */
+export function updateHandQuestion(database, change) {
   database.runStatement(
-    `UPDATE hand_raises SET speaker_state = :speakerState, invited_at = :invitedAt, spoke_at = :spokeAt
+    `UPDATE hand_raises SET question_text = :questionText, image_file_name = :imageFileName, is_teacher_initiated = 0,
+       resolution = iif((question_text, image_file_name) IS (:questionText, :imageFileName), resolution, NULL)
      WHERE id = :id`,
     change,
   );
 }
 
-/** Returns true when the student has a raised hand. A `disconnectedAt` of null marks it as connected. */
+export function updateHandSpeakerState(database, change) {
+  database.runStatement(
+    `UPDATE hand_raises SET speaker_state = :speakerState, invited_at = :invitedAt, spoke_at = :spokeAt,
+       is_audio_connected = :isAudioConnected, has_missed_invitation = :hasMissedInvitation
+     WHERE id = :id`,
+    change,
+  );
+}
+
+/** Returns true when the student has a raised hand. A `disconnectedAt` of null marks it as connected, and ends a hold. */
 export function updateHandDisconnectTime(database, change) {
-  const sql = `UPDATE hand_raises SET disconnected_at = :disconnectedAt
+  const sql = `UPDATE hand_raises SET disconnected_at = :disconnectedAt,
+      held_until = iif(:disconnectedAt IS NULL, NULL, held_until)
     WHERE session_id = :sessionId AND student_id = :studentId AND state = 'raised'`;
   return database.runStatement(sql, change) > 0;
 }
@@ -127,8 +152,22 @@ export function updateHandDisconnectTime(database, change) {
 export function markHandClosed(database, change) {
   database.runStatement(
     `UPDATE hand_raises SET state = :state, dismissal_reason = :dismissalReason, closed_at = :closedAt,
-       speaker_state = NULL, disconnected_at = NULL
+       speaker_state = NULL, is_audio_connected = 0, disconnected_at = NULL, held_until = NULL
      WHERE id = :id`,
     change,
+  );
+}
+
+/** Keeps the rows, so that no count changes. A reply that other students also got stays theirs. */
+export function erasePersonalHandData(database, studentId) {
+  database.runStatement(
+    `UPDATE hand_replies SET text = NULL, image_file_name = NULL
+     WHERE id IN (SELECT reply_id FROM hand_raises WHERE student_id = :studentId)
+       AND NOT EXISTS (SELECT 1 FROM hand_raises WHERE reply_id = hand_replies.id AND student_id != :studentId)`,
+    { studentId },
+  );
+  database.runStatement(
+    "UPDATE hand_raises SET question_text = NULL, image_file_name = NULL WHERE student_id = ?",
+    studentId,
   );
 }

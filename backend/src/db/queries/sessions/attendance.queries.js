@@ -1,3 +1,5 @@
+import { buildOverlapCondition, ROSTER_CONDITION } from "../enrolments.queries.js";
+
 /** Does nothing when the student already has an open record. */
 export function openAttendanceRecord(database, record) {
   database.runStatement(
@@ -34,71 +36,88 @@ export function selectOpenRecordStudentIds(database, sessionId) {
   );
 }
 
-// One row for each session and each student who was in its batch before it ended. attendedMs is NULL for an absence.
-const SELECT_ATTENDANCE = `
-  SELECT sessions.id AS sessionId, batch_students.student_id AS studentId, sessions.batch_id AS batchId,
-    sessions.title, sessions.status, sessions.start_at AS startAt, sessions.ended_at - sessions.started_at AS heldMs,
-    (SELECT sum(coalesce(left_at, :currentTime) - joined_at) FROM attendance_records
-     WHERE session_id = sessions.id AND student_id = batch_students.student_id) AS attendedMs
-  FROM sessions JOIN batch_students USING (batch_id)
-  WHERE sessions.ended_at IS NULL OR sessions.ended_at >= batch_students.joined_at`;
+const SESSION_START = "coalesce(started_at, min(start_at, :currentTime))";
+const IS_ENROLLED_DURING_SESSION = buildOverlapCondition(SESSION_START, "coalesce(ended_at, :currentTime)");
+// A student who left and rejoined the batch during a session has two such enrolments, and counts once.
+const SELECT_EARLIER_OVERLAP = `SELECT 1 FROM enrolments AS earlier
+  WHERE earlier.batch_id = enrolments.batch_id AND earlier.student_id = enrolments.student_id
+    AND earlier.joined_at < enrolments.joined_at AND earlier.left_at > ${SESSION_START}`;
+
+// One row for each session and each student who was enrolled during it. attendedMs is NULL for an absence.
+const buildAttendanceSelection = (condition) => `
+  SELECT sessions.id AS sessionId, student_id AS studentId, batch_id AS batchId, title, status, start_at AS startAt,
+    ended_at - started_at AS heldMs, duration_min * 60000 AS plannedMs,
+    (SELECT sum(coalesce(records.left_at, :currentTime) - records.joined_at) FROM attendance_records AS records
+     WHERE records.session_id = sessions.id AND records.student_id = enrolments.student_id) AS attendedMs
+  FROM sessions JOIN enrolments USING (batch_id)
+  WHERE ${condition} AND ${IS_ENROLLED_DURING_SESSION}
+    AND NOT EXISTS (${SELECT_EARLIER_OVERLAP})`;
+
+const PRESENCE = `CASE
+  WHEN attendedMs IS NULL THEN 'absent'
+  WHEN attendedMs * 2 >= min(heldMs, plannedMs) THEN 'present'
+  ELSE 'partial' END`;
+
+const COUNT_PRESENCE = `count(*) FILTER (WHERE presence = 'present') AS presentCount,
+  count(*) FILTER (WHERE presence = 'partial') AS partialCount`;
 
 // Until a session ends, present means connected now.
-const SELECT_SESSION_STUDENTS = `
-  SELECT users.id, users.name, attendedMs,
-    iif(status = 'ended', attendedMs IS NOT NULL, EXISTS (
-      SELECT 1 FROM attendance_records WHERE session_id = :sessionId AND student_id = users.id AND left_at IS NULL
-    )) AS isPresent
-  FROM (${SELECT_ATTENDANCE}) JOIN users ON users.id = studentId
-  WHERE sessionId = :sessionId AND (users.deactivated_at IS NULL OR attendedMs IS NOT NULL)`;
+const SELECT_REGISTER = `
+  WITH attendance AS MATERIALIZED (${buildAttendanceSelection("sessions.id = :sessionId")})
+  SELECT studentId, attendedMs, CASE
+    WHEN status = 'ended' THEN ${PRESENCE}
+    WHEN studentId IN (SELECT student_id FROM attendance_records WHERE session_id = :sessionId AND left_at IS NULL)
+      THEN 'present'
+    ELSE 'absent' END AS presence
+  FROM attendance`;
 
-// heldMs is NULL for a session that has not ended or never started.
-const SELECT_STUDENT_SESSIONS = `
-  SELECT sessionId AS id, (SELECT name FROM batches WHERE batches.id = batchId) AS batchName, title, startAt, heldMs,
-    attendedMs
-  FROM (${SELECT_ATTENDANCE})
-  WHERE studentId = :studentId AND batchId IN (SELECT value FROM json_each(:batchIds)) AND heldMs IS NOT NULL`;
+const IS_HELD_FOR_STUDENT = `student_id = :studentId AND batch_id IN (SELECT value FROM json_each(:batchIds))
+  AND started_at IS NOT NULL AND ended_at IS NOT NULL`;
 
-const PRESENCE_CONDITIONS = { all: "TRUE", present: "isPresent", absent: "NOT isPresent" };
-
-export function selectSessionAttendancePage(database, { presence, cursor, ...parameters }) {
+/** `presence` is "all", "present", "partial" or "absent". */
+export function selectSessionAttendancePage(database, { cursor, ...parameters }) {
   return database.getRows(
-    `SELECT * FROM (${SELECT_SESSION_STUDENTS})
-     WHERE ${PRESENCE_CONDITIONS[presence]} ${cursor ? "AND (name COLLATE NOCASE, id) > (:sortValue, :id)" : ""}
+    `SELECT id, name, attendedMs, presence FROM (${SELECT_REGISTER}) JOIN users ON users.id = studentId
+     WHERE :presence IN ('all', presence) ${cursor ? "AND (name COLLATE NOCASE, id) > (:sortValue, :id)" : ""}
      ORDER BY name COLLATE NOCASE, id LIMIT :limit + 1`,
     { ...parameters, ...cursor },
   );
 }
 
 export function selectSessionAttendanceTotals(database, { sessionId, currentTime }) {
-  return database.getRow(
-    `SELECT count(*) AS studentCount, count(*) FILTER (WHERE isPresent) AS presentCount
-     FROM (${SELECT_SESSION_STUDENTS})`,
-    { sessionId, currentTime },
-  );
+  return database.getRow(`SELECT count(*) AS studentCount, ${COUNT_PRESENCE} FROM (${SELECT_REGISTER})`, {
+    sessionId,
+    currentTime,
+  });
 }
 
+/** The optional `sessionId` narrows the page to that session. */
 export function selectStudentAttendancePage(database, { batchIds, cursor, ...parameters }) {
+  const condition = `${IS_HELD_FOR_STUDENT}
+    ${parameters.sessionId ? "AND sessions.id = :sessionId" : ""}
+    ${cursor ? "AND (start_at, sessions.id) < (:sortValue, :id)" : ""}`;
   return database.getRows(
-    `${SELECT_STUDENT_SESSIONS} ${cursor ? "AND (startAt, sessionId) < (:sortValue, :id)" : ""}
-     ORDER BY startAt DESC, sessionId DESC LIMIT :limit + 1`,
+    `SELECT sessionId AS id, (SELECT name FROM batches WHERE batches.id = batchId) AS batchName, title, startAt, heldMs,
+       attendedMs, ${PRESENCE} AS presence
+     FROM (${buildAttendanceSelection(condition)} ORDER BY startAt DESC, sessionId DESC LIMIT :limit + 1)
+     ORDER BY startAt DESC, sessionId DESC`,
     { ...parameters, ...cursor, batchIds: JSON.stringify(batchIds) },
   );
 }
 
 export function selectStudentAttendanceTotals(database, { batchIds, ...parameters }) {
   return database.getRow(
-    `WITH attendance AS MATERIALIZED (SELECT attendedMs FROM (${SELECT_STUDENT_SESSIONS}) WHERE startAt >= :minStartAt)
-     SELECT count(*) AS sessionCount, count(attendedMs) AS presentCount, total(attendedMs) AS attendedMs
-     FROM attendance`,
+    `WITH attendance AS MATERIALIZED (${buildAttendanceSelection(`${IS_HELD_FOR_STUDENT} AND start_at >= :minStartAt`)})
+     SELECT count(*) AS sessionCount, ${COUNT_PRESENCE}, total(attendedMs) AS attendedMs
+     FROM (SELECT attendedMs, ${PRESENCE} AS presence FROM attendance)`,
     { ...parameters, batchIds: JSON.stringify(batchIds) },
   );
 }
 
-export function selectBatchStudentPage(database, { batchId, cursor, limit }) {
+export function selectRosterPage(database, { batchId, cursor, limit }) {
   return database.getRows(
-    `SELECT id, name FROM batch_students JOIN users ON users.id = student_id
-     WHERE batch_id = :batchId AND deactivated_at IS NULL
+    `SELECT id, name FROM enrolments JOIN users ON users.id = student_id
+     WHERE batch_id = :batchId AND ${ROSTER_CONDITION}
        ${cursor ? "AND (name COLLATE NOCASE, id) > (:sortValue, :id)" : ""}
      ORDER BY name COLLATE NOCASE, id LIMIT :limit + 1`,
     { batchId, limit, ...cursor },

@@ -4,8 +4,9 @@ function toParameters(series) {
 
 export function insertSeries(database, series) {
   database.runStatement(
-    `INSERT INTO session_series (id, batch_id, title, weekdays, start_time, duration_min, first_date, last_date)
-     VALUES (:id, :batchId, :title, :weekdays, :startTime, :durationMin, :firstDate, :lastDate)`,
+    `INSERT INTO session_series
+       (id, batch_id, title, subject, weekdays, start_time, duration_min, first_date, last_date)
+     VALUES (:id, :batchId, :title, :subject, :weekdays, :startTime, :durationMin, :firstDate, :lastDate)`,
     toParameters(series),
   );
 }
@@ -16,7 +17,7 @@ export function findIdenticalSeriesId(database, series) {
     `SELECT id FROM session_series
      WHERE (batch_id, title, weekdays, start_time, duration_min, first_date, last_date)
          = (:batchId, :title, :weekdays, :startTime, :durationMin, :firstDate, :lastDate)
-       AND cancelled_at IS NULL`,
+       AND subject IS :subject AND cancelled_at IS NULL`,
     toParameters(series),
   );
 }

@@ -1,12 +1,26 @@
+import { buildTeacherSubjectCondition } from "../access.queries.js";
+import { buildOverlapCondition } from "../enrolments.queries.js";
+
+const PLANNED_END = "coalesce(planned_end_at, start_at + duration_min * 60000)";
+
 const SELECT_SESSIONS = `
   SELECT id, batch_id AS batchId, (SELECT name FROM batches WHERE batches.id = batch_id) AS batchName,
-    series_id AS seriesId, title, start_at AS startAt, duration_min AS durationMin, status,
-    started_at AS startedAt, ended_at AS endedAt, are_hands_paused AS areHandsPaused,
-    presence_checked_at AS presenceCheckedAt
+    series_id AS seriesId, title, subject, start_at AS startAt, duration_min AS durationMin,
+    ${PLANNED_END} AS plannedEndAt, status, started_at AS startedAt, ended_at AS endedAt,
+    are_hands_paused AS areHandsPaused, presence_checked_at AS presenceCheckedAt, version
   FROM sessions`;
 
-const IS_IN_BATCHES = "batch_id IN (SELECT value FROM json_each(:batchIds))";
-const PLANNED_END = "start_at + duration_min * 60000";
+/** A condition on `sessions`: it is in one of :batchIds and, unless :teacherId is NULL, has that teacher's subject. */
+export const SESSION_SCOPE_CONDITION = `sessions.batch_id IN (SELECT value FROM json_each(:batchIds))
+  AND (:teacherId IS NULL
+    OR ${buildTeacherSubjectCondition({ teacherId: ":teacherId", batchId: "sessions.batch_id", subject: "sessions.subject" })})`;
+
+// Of a former batch, a family reads the finished sessions of the student's time in it.
+const IS_READABLE = `(batch_id NOT IN (SELECT value FROM json_each(:formerBatchIds))
+  OR (status IN ('ended', 'cancelled') AND EXISTS (
+    SELECT 1 FROM enrolments
+    WHERE enrolments.batch_id = sessions.batch_id AND student_id IN (SELECT value FROM json_each(:studentIds))
+      AND ${buildOverlapCondition("coalesce(started_at, start_at)", "coalesce(ended_at, start_at)")})))`;
 const IS_PAST = `(status IN ('ended', 'cancelled') AND (status = 'ended' OR ${PLANNED_END} <= :currentTime))`;
 const PERIOD_CONDITIONS = {
   all: "TRUE",
@@ -16,9 +30,9 @@ const PERIOD_CONDITIONS = {
 
 export function insertSession(database, session) {
   database.runStatement(
-    `INSERT INTO sessions (id, batch_id, series_id, title, start_at, duration_min, remind_at)
-     VALUES (:id, :batchId, :seriesId, :title, :startAt, :durationMin, :remindAt)`,
-    { seriesId: null, remindAt: null, ...session },
+    `INSERT INTO sessions (id, batch_id, series_id, title, subject, start_at, duration_min, remind_at)
+     VALUES (:id, :batchId, :seriesId, :title, :subject, :startAt, :durationMin, :remindAt)`,
+    { seriesId: null, subject: null, remindAt: null, ...session },
   );
 }
 
@@ -27,32 +41,39 @@ export function findSession(database, sessionId) {
 }
 
 /** Past sessions come newest first; the other periods come oldest first. */
-export function selectSessionPage(database, { batchIds, period, cursor, ...parameters }) {
+export function selectSessionPage(database, { batchIds, formerBatchIds, studentIds, period, cursor, ...parameters }) {
   const [comparison, direction] = period === "past" ? ["<", "DESC"] : [">", "ASC"];
   // Without the hint, SQLite chooses sessions_by_status and reads every ended session of the school.
   const indexName = period === "past" ? "sessions_finished_by_batch" : "sessions_by_batch";
   return database.getRows(
     `${SELECT_SESSIONS} INDEXED BY ${indexName}
-     WHERE ${IS_IN_BATCHES} AND ${PERIOD_CONDITIONS[period]}
+     WHERE ${SESSION_SCOPE_CONDITION} AND ${PERIOD_CONDITIONS[period]} AND ${IS_READABLE}
        ${cursor ? `AND (start_at, id) ${comparison} (:sortValue, :id)` : ""}
      ORDER BY start_at ${direction}, id ${direction} LIMIT :limit + 1`,
-    { ...parameters, ...cursor, batchIds: JSON.stringify(batchIds) },
+    {
+      ...parameters,
+      ...cursor,
+      batchIds: JSON.stringify(batchIds),
+      formerBatchIds: JSON.stringify(formerBatchIds),
+      studentIds: JSON.stringify(studentIds),
+    },
   );
 }
 
 /** Returns the earliest session of the batches that has `status` and starts at or after `minStartAt`. */
-export function findFirstSession(database, { batchIds, status, minStartAt }) {
+export function findFirstSession(database, { batchIds, ...parameters }) {
   return database.getRow(
-    `${SELECT_SESSIONS} WHERE ${IS_IN_BATCHES} AND status = :status AND start_at >= :minStartAt
+    `${SELECT_SESSIONS} WHERE ${SESSION_SCOPE_CONDITION} AND status = :status AND start_at >= :minStartAt
      ORDER BY start_at LIMIT 1`,
-    { batchIds: JSON.stringify(batchIds), status, minStartAt },
+    { ...parameters, batchIds: JSON.stringify(batchIds) },
   );
 }
 
-export function selectSessionsStartingBetween(database, { batchIds, minStartAt, maxStartAt }) {
+export function selectSessionsStartingBetween(database, { batchIds, ...parameters }) {
   return database.getRows(
-    `${SELECT_SESSIONS} WHERE ${IS_IN_BATCHES} AND start_at BETWEEN :minStartAt AND :maxStartAt ORDER BY start_at, id`,
-    { batchIds: JSON.stringify(batchIds), minStartAt, maxStartAt },
+    `${SELECT_SESSIONS} WHERE ${SESSION_SCOPE_CONDITION} AND start_at BETWEEN :minStartAt AND :maxStartAt
+     ORDER BY start_at, id`,
+    { ...parameters, batchIds: JSON.stringify(batchIds) },
   );
 }
 
@@ -81,6 +102,34 @@ export function selectUnfinishedSessions(database, plannedEndCutoff) {
   );
 }
 
+export function selectUnfinishedBatchSessions(database, batchId) {
+  return database.getRows(`${SELECT_SESSIONS} WHERE batch_id = ? AND +status IN ('scheduled', 'live')`, batchId);
+}
+
+/** Returns the school's unfinished sessions that overlap [startAt, endAt) and start at or after `minStartAt`. */
+export function selectOverlappingSessions(database, period) {
+  return database.getRows(
+    `${SELECT_SESSIONS}
+     WHERE status IN ('scheduled', 'live') AND start_at >= :minStartAt AND start_at < :endAt
+       AND ${PLANNED_END} > :startAt
+     ORDER BY start_at`,
+    period,
+  );
+}
+
+/** A session names no teacher. Returns those who were given its subject, or else all who may teach it. */
+export function selectLikelyTeachers(database, { batchId, subject }) {
+  const expressions = { teacherId: "users.id", batchId: ":batchId", subject: ":subject" };
+  const teachers = database.getRows(
+    `SELECT id, name, :subject IS NOT NULL
+         AND EXISTS (SELECT 1 FROM teacher_subjects WHERE batch_id = :batchId AND teacher_id = users.id) AS isAssigned
+     FROM batch_teachers JOIN users ON users.id = teacher_id
+     WHERE batch_id = :batchId AND ${buildTeacherSubjectCondition(expressions)}`,
+    { batchId, subject },
+  );
+  return teachers.some(({ isAssigned }) => isAssigned) ? teachers.filter(({ isAssigned }) => isAssigned) : teachers;
+}
+
 export function selectSessionsToRemind(database, currentTime) {
   return database.getRows(`${SELECT_SESSIONS} WHERE remind_at <= ?`, currentTime);
 }
@@ -91,9 +140,17 @@ export function clearSessionReminder(database, sessionId) {
 
 export function updateSessionSchedule(database, session) {
   database.runStatement(
-    `UPDATE sessions SET title = :title, start_at = :startAt, duration_min = :durationMin, remind_at = :remindAt
+    `UPDATE sessions SET title = :title, subject = :subject, start_at = :startAt, duration_min = :durationMin,
+       remind_at = :remindAt
      WHERE id = :id`,
     session,
+  );
+}
+
+export function updatePlannedEnd(database, change) {
+  database.runStatement(
+    "UPDATE sessions SET planned_end_at = :plannedEndAt, remind_at = :remindAt WHERE id = :sessionId",
+    change,
   );
 }
 
