@@ -1,4 +1,3 @@
-import { isUnansweredHand } from "@frontbench/shared/hands.js";
 import { router } from "expo-router";
 import { useApiQuery } from "../../hooks/useApiQuery.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
@@ -8,9 +7,7 @@ import { AppText, Button, Card } from "../base/index.js";
 export function UnansweredQuestions({ session }) {
   const { t } = useTranslation();
   const hands = useApiQuery(`/sessions/${session.id}/hands`, { state: "dismissed" }).data?.hands ?? [];
-  const questionTexts = hands
-    .filter((hand) => isUnansweredHand(hand) && hand.questionText)
-    .map((hand) => hand.questionText);
+  const questionTexts = hands.filter((hand) => hand.isUnanswered && hand.questionText).map((hand) => hand.questionText);
 
   return [...new Set(questionTexts)].map((text) => (
     <Card key={text} title={t("hand.unansweredTitle")} icon="help-circle-outline" tone="doubts">

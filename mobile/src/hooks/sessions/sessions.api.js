@@ -1,0 +1,66 @@
+import { setCachedData, updateCachedItem } from "../../services/cacheUpdates.js";
+import { updateCachedHome } from "../home.api.js";
+import { useAccount } from "../useAccount.js";
+import { prefetchPages, useListedItemQuery, useServerPages } from "../useServerQuery.js";
+
+const resource = "sessions";
+const getListQuery = (params) => ({ resource, path: "/sessions", params });
+const getSessionQuery = (id) => ({ resource, path: `/sessions/${id}` });
+
+/** `filter` is {period, studentId, batchId, subjects}. */
+export const useSessions = (filter) => useServerPages(getListQuery(filter));
+
+export function useSession(id, options) {
+  return useListedItemQuery({ ...getSessionQuery(id), ...options }, getListQuery(), id);
+}
+
+/** Caches the upcoming list, which also opens its sessions, and the sessions on Home, some of which have ended. */
+export function prefetchSchedule(account, { studentId, home }) {
+  for (const session of home.todaySessions?.filter(({ status }) => status === "ended") ?? []) {
+    setCachedData(account.queryClient, getSessionQuery(session.id), (cachedSession) =>
+      cachedSession ? undefined : session,
+    );
+  }
+  return prefetchPages(account, getListQuery({ period: "upcoming", studentId }));
+}
+
+/** Returns a function that resolves with the {clashCount, clashes} of a new session, a new series or an edit. */
+export function useClashPreview() {
+  const { httpClient } = useAccount();
+  return (plan) => httpClient.post("/session-clashes/preview", plan);
+}
+
+function cacheSession(queryClient, session) {
+  const replaceSession = (cachedSession) => (cachedSession?.id === session.id ? session : cachedSession);
+  setCachedData(queryClient, getSessionQuery(session.id), session);
+  updateCachedItem(queryClient, getListQuery(), session);
+  updateCachedHome(queryClient, (home) => ({
+    nextSession: replaceSession(home.nextSession),
+    todaySessions: home.todaySessions?.map(replaceSession),
+  }));
+}
+
+function defineSessionAction(action) {
+  return {
+    resources: [resource],
+    sendRequest: (client, { id, ...body }) => client.post(`/sessions/${id}/${action}`, body),
+    updateCache: cacheSession,
+  };
+}
+
+/** Fields with `weekdays` create a weekly series. */
+export const CREATE_SESSIONS = {
+  resources: [resource],
+  sendRequest: (client, fields) => client.post(fields.weekdays ? "/session-series" : "/sessions", fields),
+};
+
+export const UPDATE_SESSION = {
+  resources: [resource],
+  sendRequest: (client, { id, ...changes }) => client.patch(`/sessions/${id}`, changes),
+  updateCache: cacheSession,
+};
+
+export const START_SESSION = defineSessionAction("start");
+export const EXTEND_SESSION = defineSessionAction("extend");
+export const END_SESSION = defineSessionAction("end");
+export const CANCEL_SESSION = defineSessionAction("cancel");
