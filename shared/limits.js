@@ -33,6 +33,9 @@ export const LIMITS = Object.freeze({
   signInCodeLength: 6,
   passwordResetCodeLength: 8,
   handTextLength: 200,
+  handReplyLength: 2000,
+  handsPerReply: 200,
+  pollOptionLength: 100,
   doubtTextLength: 1000,
   chatMessageLength: 4000,
 

@@ -42,6 +42,12 @@ export const emailSchema = z.string().trim().toLowerCase().max(LIMITS.emailLengt
 export const passwordSchema = z.string().min(LIMITS.minPasswordLength).max(LIMITS.maxPasswordLength);
 export const phoneSchema = createParsedSchema(32, normalizePhoneNumber, "expected a valid phone number");
 
+/** The text and photo of a hand. An omitted field stays undefined, so that an edit keeps its stored value. */
+export const handQuestionSchema = z.object({
+  questionText: z.string().pipe(createOptionalTextSchema(LIMITS.handTextLength)).nullish(),
+  imageUrl: fileUrlSchema.nullish(),
+});
+
 /** An ISO 8601 timestamp, converted to epoch milliseconds. */
 export const timestampSchema = z.iso.datetime({ offset: true }).transform((timestamp) => Date.parse(timestamp));
 

@@ -1,9 +1,10 @@
 import { decodeBooleans, encodeBooleans, listBooleanColumnNames } from "./booleans.js";
 
-/** A better-sqlite3 connection with a prepared-statement cache, after-commit callbacks and group commit. */
+/** A better-sqlite3 connection with a prepared-statement cache, commit and rollback callbacks, and group commit. */
 export class Database {
   #statements = new Map();
   #afterCommitCallbacks = [];
+  #rollbackCallbacks = [];
   #queuedWrites = [];
   #transaction;
   #logger;
@@ -60,11 +61,13 @@ export class Database {
   /** Runs the synchronous `work` atomically and returns its result. A nested call uses a savepoint. */
   runInTransaction(work) {
     const callbackCount = this.#afterCommitCallbacks.length;
+    const rollbackCallbackCount = this.#rollbackCallbacks.length;
     let result;
     try {
       result = this.#transaction.immediate(work);
     } catch (error) {
       this.#afterCommitCallbacks.splice(callbackCount);
+      this.#runRollbackCallbacks(rollbackCallbackCount);
       throw error;
     }
     this.#runCommittedCallbacks();
@@ -78,6 +81,7 @@ export class Database {
       return work();
     } finally {
       this.#afterCommitCallbacks = [];
+      this.#runRollbackCallbacks(0);
       // SQLITE_FULL and I/O errors have already rolled back.
       if (this.connection.inTransaction) {
         this.connection.exec("ROLLBACK");
@@ -91,10 +95,24 @@ export class Database {
     this.#runCommittedCallbacks();
   }
 
+  /** Undoes a change in memory if the current transaction, or one around it, is rolled back. */
+  runAfterRollback(callback) {
+    if (this.connection.inTransaction) {
+      this.#rollbackCallbacks.push(callback);
+    }
+  }
+
+  #runRollbackCallbacks(firstIndex) {
+    for (const callback of this.#rollbackCallbacks.splice(firstIndex).reverse()) {
+      callback();
+    }
+  }
+
   #runCommittedCallbacks() {
     if (this.connection.inTransaction) {
       return;
     }
+    this.#rollbackCallbacks = [];
     for (const callback of this.#afterCommitCallbacks.splice(0)) {
       try {
         callback();
