@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { DAY_MS } from "@frontbench/shared/time.js";
+import { listOldestOpenDoubts } from "../../src/services/coursework/doubts.service.js";
 import { addBatchMembers, removeBatchMember } from "../../src/services/school/batches.service.js";
 import { postAnsweredDoubt, postDoubt } from "../support/coursework.js";
 import { uploadImage } from "../support/files.js";
@@ -175,4 +176,46 @@ test("a reopened doubt does not close automatically", async (testContext) => {
   await school.student.api.post(`/doubts/${doubt.id}/reopen`).expect(200);
 
   assert.equal(await getStatusAfter(school, doubt, 15 * DAY_MS), "open");
+});
+
+test("an answer that was written before the follow-up is refused", async (testContext) => {
+  const school = await startSchool(testContext);
+  const { id } = await postAnsweredDoubt(school);
+  await school.student.api.post(`/doubts/${id}/reopen`).expect(200);
+
+  const { body } = await school.teacher.api
+    .post(`/doubts/${id}/answer`, { text: "Yes.", reopenedAt: null })
+    .expect(409);
+
+  assert.equal(body.code, "DOUBT_REOPENED");
+});
+
+test("the open doubt of a deactivated student does not go to every teacher", async (testContext) => {
+  const { server, admin, student, otherTeacher } = await startSchool(testContext);
+  await postDoubt(student, { text: "Why?" });
+
+  await admin.api.patch(`/users/${student.id}`, { isActive: false }).expect(200);
+  await server.runJobs();
+
+  assert.deepEqual(await listDoubtTexts(otherTeacher), []);
+});
+
+test("an admin lists the doubts of one batch", async (testContext) => {
+  const { admin, batch, student, otherStudent } = await startSchool(testContext);
+  await postDoubt(student, { text: "Why?" });
+  await postDoubt(otherStudent, { text: "Other batch" });
+
+  assert.deepEqual(await listDoubtTexts(admin, `batchId=${batch.id}`), ["Why?"]);
+});
+
+test("listOldestOpenDoubts gives one row for two spellings of a subject", async (testContext) => {
+  const { server, batch, student } = await startSchool(testContext);
+  const oldestOpenDoubtAt = server.clock.getTime();
+  await postDoubt(student, { subject: "physics" });
+  server.clock.advanceTime(DAY_MS);
+  await postDoubt(student, { subject: "Physics" });
+
+  assert.deepEqual(listOldestOpenDoubts(server.context), [
+    { batchId: batch.id, subject: "Physics", oldestOpenDoubtAt },
+  ]);
 });

@@ -148,3 +148,12 @@ test("the PDF viewer's library needs no token and is not downloaded twice", asyn
 
   await server.api.get(libraryPath).set("If-None-Match", headers.etag).expect(304);
 });
+
+test("deleting a material deletes its notifications", async (testContext) => {
+  const school = await startSchool(testContext);
+  const { id } = await addMaterial(school);
+
+  await school.teacher.api.delete(`/materials/${id}`).expect(204);
+
+  assert.deepEqual(await getInboxItems(school.student, "material_added"), []);
+});

@@ -123,3 +123,24 @@ test("a teacher is notified of the admin's announcement but not of their own", a
     ["By the admin"],
   );
 });
+
+test("a parent with a child in each target batch is notified once", async (testContext) => {
+  const school = await startSchool(testContext);
+  const parent = await enrolParent(school.server, {}, [school.student, school.otherStudent]);
+
+  await postToBothBatches(school);
+
+  assert.equal((await getInboxItems(parent, "announcement_posted")).length, 1);
+});
+
+test("a former member opens an announcement from the time of the enrolment, and no newer one", async (testContext) => {
+  const school = await startSchool(testContext);
+  const olderAnnouncement = await postAnnouncement(school);
+  school.server.clock.advanceTime(1);
+  await school.admin.api.delete(`/batches/${school.batch.id}/members/${school.student.id}`).expect(204);
+
+  const newerAnnouncement = await postAnnouncement(school);
+
+  await school.student.api.get(`/announcements/${olderAnnouncement.id}`).expect(200);
+  await school.student.api.get(`/announcements/${newerAnnouncement.id}`).expect(404);
+});

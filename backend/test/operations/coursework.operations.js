@@ -35,13 +35,13 @@ const MATERIAL_OPERATIONS = [
   { name: "GET /materials/:materialId", allowedUsers: BATCH_USER_KEYS, buildRequest: buildMaterialRequest },
   {
     name: "PUT /materials/:materialId",
-    allowedUsers: ["teacher"],
+    allowedUsers: ["teacher", "admin"],
     buildRequest: async (school) => ({
       ...(await buildMaterialRequest(school)),
       body: { subject: "Mathematics", title: "Algebra", kind: "pdf", fileUrl: await uploadPdf(school.teacher) },
     }),
   },
-  { name: "DELETE /materials/:materialId", allowedUsers: ["teacher"], buildRequest: buildMaterialRequest },
+  { name: "DELETE /materials/:materialId", allowedUsers: ["teacher", "admin"], buildRequest: buildMaterialRequest },
 ];
 
 const ASSIGNMENT_OPERATIONS = [
@@ -51,6 +51,7 @@ const ASSIGNMENT_OPERATIONS = [
     buildRequest: ({ server, batch }) => ({
       body: {
         batchId: batch.id,
+        subject: "Physics",
         title: "Lenses",
         brief: "Draw all six cases.",
         dueAt: server.clock.getTimestamp(),
@@ -62,7 +63,7 @@ const ASSIGNMENT_OPERATIONS = [
     name: "GET /assignments",
     allowedUsers: BATCH_USER_KEYS,
     buildRequest: ({ batch, student }) => ({
-      query: { batchId: batch.id, studentId: student.id, filter: "all", limit: 50 },
+      query: { batchId: batch.id, studentId: student.id, filter: "all", subjects: "all", limit: 50 },
     }),
   },
   {
@@ -73,7 +74,26 @@ const ASSIGNMENT_OPERATIONS = [
       query: { studentId: school.student.id },
     }),
   },
-  { name: "DELETE /assignments/:assignmentId", allowedUsers: ["teacher"], buildRequest: buildAssignmentRequest },
+  {
+    name: "PATCH /assignments/:assignmentId",
+    allowedUsers: ["teacher", "admin"],
+    buildRequest: async (school) => ({
+      ...(await buildAssignmentRequest(school)),
+      body: {
+        subject: "Physics",
+        title: "Lenses",
+        brief: "Draw all six cases.",
+        dueAt: school.server.clock.getTimestamp(),
+        maxMarks: 20,
+        expectedVersion: 1,
+      },
+    }),
+  },
+  {
+    name: "DELETE /assignments/:assignmentId",
+    allowedUsers: ["teacher", "admin"],
+    buildRequest: buildAssignmentRequest,
+  },
   {
     name: "GET /assignments/:assignmentId/roster",
     allowedUsers: ["teacher", "admin"],
@@ -115,20 +135,24 @@ const DOUBT_OPERATIONS = [
   },
   {
     name: "GET /doubts",
-    allowedUsers: ["student", "teacher", "otherStudent", "otherTeacher"],
+    allowedUsers: ["student", "teacher", "admin", "otherStudent", "otherTeacher"],
     async buildRequest(school) {
       const { id } = await postAnsweredDoubt(school);
       await school.student.api.post(`/doubts/${id}/close`).expect(200);
-      return { query: { status: "closed", limit: 50 }, privateText: id };
+      return { query: { batchId: school.batch.id, status: "closed", limit: 50 }, privateText: id };
     },
   },
-  { name: "GET /doubts/:doubtId", allowedUsers: ["student", "teacher"], buildRequest: buildAnsweredDoubtRequest },
+  {
+    name: "GET /doubts/:doubtId",
+    allowedUsers: ["student", "teacher", "admin"],
+    buildRequest: buildAnsweredDoubtRequest,
+  },
   {
     name: "POST /doubts/:doubtId/answer",
     allowedUsers: ["teacher"],
     buildRequest: async ({ student }, user) => ({
       parameters: { doubtId: (await postDoubt(student)).id },
-      body: { text: "Use F = ma.", imageUrl: await uploadImage(user) },
+      body: { text: "Use F = ma.", imageUrl: await uploadImage(user), reopenedAt: null },
     }),
   },
   {

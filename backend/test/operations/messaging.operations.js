@@ -24,9 +24,19 @@ export const OPERATIONS = [
     buildRequest: ({ student }) => ({ parameters: { studentId: student.id } }),
   },
   {
+    name: "GET /students/:studentId/parents",
+    allowedUsers: ["teacher"],
+    buildRequest: ({ student }) => ({ parameters: { studentId: student.id } }),
+  },
+  {
     name: "POST /chat-threads",
-    allowedUsers: ["parent"],
-    buildRequest: ({ teacher, student }) => ({ body: { teacherId: teacher.id, studentId: student.id } }),
+    allowedUsers: PARTICIPANTS,
+    buildRequest: ({ teacher, parent, student }, user) => ({
+      body: {
+        studentId: student.id,
+        ...(user.role === "teacher" ? { parentId: parent.id } : { teacherId: teacher.id }),
+      },
+    }),
   },
   {
     name: "GET /chat-threads",
@@ -72,6 +82,19 @@ export const OPERATIONS = [
     }),
   },
   { name: "GET /announcements/:announcementId", allowedUsers: BATCH_USER_KEYS, buildRequest: buildAnnouncementRequest },
+  {
+    name: "PATCH /announcements/:announcementId",
+    allowedUsers: ["teacher", "admin"],
+    buildRequest: async (school) => ({
+      ...(await buildAnnouncementRequest(school)),
+      body: { kind: "event", title: "Sports day", body: "On Friday.", expectedVersion: 1 },
+    }),
+  },
+  {
+    name: "DELETE /announcements/:announcementId",
+    allowedUsers: ["teacher", "admin"],
+    buildRequest: buildAnnouncementRequest,
+  },
   {
     name: "POST /announcements/:announcementId/read",
     allowedUsers: BATCH_USER_KEYS,

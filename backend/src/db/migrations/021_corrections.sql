@@ -2,6 +2,7 @@
 CREATE INDEX notifications_by_entity ON notifications (entity_id);
 
 ALTER TABLE announcements ADD COLUMN edited_at INTEGER;
+CREATE INDEX announcement_reads_by_announcement ON announcement_reads (announcement_id);
 
 -- Until its first message, a thread is listed only for the participant who opened it last.
 ALTER TABLE chat_threads ADD COLUMN opener_role TEXT NOT NULL DEFAULT 'parent';

@@ -6,10 +6,12 @@ import { runRequestOnce } from "../../middleware/idempotency.js";
 import {
   createOptionalTextSchema,
   createTextSchema,
+  expectedVersionSchema,
   fileUrlSchema,
   idSchema,
   pageQuerySchema,
   studentPageQuerySchema,
+  subjectSchema,
   timestampSchema,
   titleSchema,
 } from "../../schemas.js";
@@ -18,6 +20,7 @@ import {
   getAssignment,
   listAssignments,
   deleteAssignment,
+  updateAssignment,
 } from "../../services/coursework/assignments.service.js";
 import {
   getSubmission,
@@ -26,8 +29,8 @@ import {
   submitAssignment,
 } from "../../services/coursework/submissions.service.js";
 
-const newAssignmentSchema = z.object({
-  batchId: idSchema,
+const assignmentFieldsSchema = z.object({
+  subject: subjectSchema.nullish(),
   title: titleSchema,
   brief: createTextSchema(COURSEWORK_LIMITS.briefLength),
   dueAt: timestampSchema,
@@ -35,10 +38,13 @@ const newAssignmentSchema = z.object({
     .number()
     .refine(isValidMaxMarks, `expected 0.01 to ${COURSEWORK_LIMITS.maxMarks} with at most 2 decimals`),
 });
+const newAssignmentSchema = assignmentFieldsSchema.extend({ batchId: idSchema });
+const assignmentChangesSchema = assignmentFieldsSchema.partial().extend({ expectedVersion: expectedVersionSchema });
 const assignmentQuerySchema = z.object({ studentId: idSchema.optional() });
 const assignmentListQuerySchema = studentPageQuerySchema.extend({
   batchId: idSchema.optional(),
   filter: z.enum(["all", "pending", "ungraded"]).default("all"),
+  subjects: z.enum(["own", "all"]).default("own"),
 });
 const rosterQuerySchema = pageQuerySchema.extend({ state: z.enum(["submitted", "graded", "missing"]).optional() });
 const submissionSchema = z.object({ fileUrls: z.array(fileUrlSchema).min(1).max(LIMITS.filesPerSubmission) });
@@ -63,7 +69,15 @@ export function registerAssignmentRoutes(router, context) {
     response.json(getAssignment(context, request.user, request.params.assignmentId, query));
   });
 
-  router.delete("/assignments/:assignmentId", requireRole("teacher"), (request, response) => {
+  router.patch("/assignments/:assignmentId", requireRole("teacher", "admin"), (request, response) => {
+    const { user, params } = request;
+    const changes = assignmentChangesSchema.parse(request.body);
+    response.json(
+      runRequestOnce(context, request, () => updateAssignment(context, user, params.assignmentId, changes)),
+    );
+  });
+
+  router.delete("/assignments/:assignmentId", requireRole("teacher", "admin"), (request, response) => {
     runRequestOnce(context, request, () => deleteAssignment(context, request.user, request.params.assignmentId));
     response.status(204).end();
   });

@@ -7,8 +7,10 @@ import {
   createOptionalTextSchema,
   createTextSchema,
   fileUrlSchema,
+  idSchema,
   pageQuerySchema,
   subjectSchema,
+  timestampSchema,
 } from "../../schemas.js";
 import {
   answerDoubt,
@@ -24,16 +26,18 @@ const newDoubtSchema = z.object({ subject: subjectSchema, imageUrl: fileUrlSchem
 const answerSchema = z.object({
   text: createTextSchema(COURSEWORK_LIMITS.answerTextLength),
   imageUrl: fileUrlSchema.nullish(),
+  reopenedAt: timestampSchema.nullish(),
 });
 const reopenSchema = z.object({ text: doubtTextSchema }).prefault({});
-const doubtQuerySchema = pageQuerySchema.extend({ status: z.enum(DOUBT_STATUSES).optional() });
+const doubtQuerySchema = pageQuerySchema.extend({
+  batchId: idSchema.optional(),
+  status: z.enum(DOUBT_STATUSES).optional(),
+});
 
 export function registerDoubtRoutes(router, context) {
-  /** The doubt is read after the write, so that no teacher's idempotency record holds a student's name or text. */
   function applyTransition(request, transitionDoubt, input) {
     const { user, params } = request;
-    runRequestOnce(context, request, () => transitionDoubt(context, user, params.doubtId, input));
-    return getDoubt(context, user, params.doubtId);
+    return runRequestOnce(context, request, () => transitionDoubt(context, user, params.doubtId, input));
   }
 
   router.post("/doubts", requireRole("student"), (request, response) => {
@@ -41,11 +45,11 @@ export function registerDoubtRoutes(router, context) {
     response.status(201).json(runRequestOnce(context, request, () => createDoubt(context, request.user, input)));
   });
 
-  router.get("/doubts", requireRole("student", "teacher"), (request, response) => {
+  router.get("/doubts", requireRole("student", "teacher", "admin"), (request, response) => {
     response.json(listDoubts(context, request.user, doubtQuerySchema.parse(request.query)));
   });
 
-  router.get("/doubts/:doubtId", requireRole("student", "teacher"), (request, response) => {
+  router.get("/doubts/:doubtId", requireRole("student", "teacher", "admin"), (request, response) => {
     response.json(getDoubt(context, request.user, request.params.doubtId));
   });
 

@@ -48,7 +48,7 @@ export function registerMaterialRoutes(router, context) {
     response.json(getMaterial(context, request.user, request.params.materialId));
   });
 
-  router.put("/materials/:materialId", requireRole("teacher"), (request, response) => {
+  router.put("/materials/:materialId", requireRole("teacher", "admin"), (request, response) => {
     // An omitted field keeps its value.
     const material = getMaterial(context, request.user, request.params.materialId);
     const input = editedMaterialSchema.parse({ ...material, ...z.looseObject({}).parse(request.body) });
@@ -57,7 +57,7 @@ export function registerMaterialRoutes(router, context) {
     );
   });
 
-  router.delete("/materials/:materialId", requireRole("teacher"), (request, response) => {
+  router.delete("/materials/:materialId", requireRole("teacher", "admin"), (request, response) => {
     runRequestOnce(context, request, () => deleteMaterial(context, request.user, request.params.materialId));
     response.status(204).end();
   });

@@ -5,12 +5,16 @@ import { idSchema, pageQuerySchema, studentPageQuerySchema } from "../../schemas
 import {
   findOrCreateThread,
   getThread,
+  listChatParents,
   listChatTeachers,
   listThreads,
 } from "../../services/messaging/chatThreads.service.js";
 import { listMessages, markMessagesRead } from "../../services/messaging/messages.service.js";
 
-const newThreadSchema = z.object({ teacherId: idSchema, studentId: idSchema });
+const NEW_THREAD_SCHEMAS_BY_ROLE = {
+  parent: z.object({ teacherId: idSchema, studentId: idSchema }),
+  teacher: z.object({ parentId: idSchema, studentId: idSchema }),
+};
 const readReceiptSchema = z.object({ sequenceNumber: z.int().min(1) });
 
 const requireChatRole = requireRole("parent", "teacher");
@@ -20,15 +24,13 @@ export function registerChatRoutes(router, context) {
     response.json(listChatTeachers(context, request.user, request.params.studentId));
   });
 
-  // A repeat returns the existing thread, so this route needs no idempotency key.
-  router.post("/chat-threads", requireRole("parent"), (request, response) => {
-    response
-      .status(201)
-      .json(
-        runRequestOnce(context, request, () =>
-          findOrCreateThread(context, request.user, newThreadSchema.parse(request.body)),
-        ),
-      );
+  router.get("/students/:studentId/parents", requireRole("teacher"), (request, response) => {
+    response.json(listChatParents(context, request.user, request.params.studentId));
+  });
+
+  router.post("/chat-threads", requireChatRole, (request, response) => {
+    const input = NEW_THREAD_SCHEMAS_BY_ROLE[request.user.role].parse(request.body);
+    response.status(201).json(runRequestOnce(context, request, () => findOrCreateThread(context, request.user, input)));
   });
 
   router.get("/chat-threads", requireChatRole, (request, response) => {

@@ -35,8 +35,8 @@ export function registerNotificationRoutes(router, context) {
     response.status(204).end();
   });
 
-  router.post("/notifications/:notificationId/read", (request, response) => {
-    markNotificationRead(context, request.user, request.params.notificationId);
+  router.post("/notifications/:notificationId/read", async (request, response) => {
+    await markNotificationRead(context, request.user, request.params.notificationId);
     response.status(204).end();
   });
 

@@ -1,12 +1,17 @@
 import { findAssignment } from "../../db/queries/coursework/assignments.queries.js";
 import { findSubmission } from "../../db/queries/coursework/submissions.queries.js";
 import { createNotFoundError } from "../../errors.js";
-import { canViewBatch, canViewStudent, isStaff } from "../access.service.js";
+import { canViewBatch, canViewStudent, isStaff, resolveStudentId } from "../access.service.js";
 
-/** Returns the assignment's row, or throws 404 when it is missing or outside the user's batches. */
-export function getVisibleAssignment(context, user, assignmentId) {
-  const assignment = findAssignment(context.database, assignmentId);
-  if (!assignment || !canViewBatch(context, user, assignment.batchId)) {
+/** Returns the `viewer` of assignments.queries.js. A parent passes `studentId`. */
+export function resolveViewer(context, user, studentId) {
+  return isStaff(user) ? { staffId: user.id } : { studentId: resolveStudentId(context, user, studentId) };
+}
+
+/** Returns the assignment's row for the batch's staff, or as `studentId` sees it. Throws 404 for others. */
+export function getVisibleAssignment(context, user, assignmentId, studentId) {
+  const assignment = findAssignment(context.database, resolveViewer(context, user, studentId), assignmentId);
+  if (!assignment || (isStaff(user) && !canViewBatch(context, user, assignment.batchId))) {
     throw createNotFoundError("assignment", assignmentId);
   }
   return assignment;
@@ -21,7 +26,8 @@ function canViewSubmission(context, user, submission, assignment) {
 /** Returns {submission, assignment} for the student, their parents and the batch's staff, and throws 404 for others. */
 export function getVisibleSubmission(context, user, submissionId) {
   const submission = findSubmission(context.database, submissionId);
-  const assignment = submission && findAssignment(context.database, submission.assignmentId);
+  const viewer = isStaff(user) ? { staffId: user.id } : { studentId: submission?.studentId };
+  const assignment = submission && findAssignment(context.database, viewer, submission.assignmentId);
   if (!submission || !canViewSubmission(context, user, submission, assignment)) {
     throw createNotFoundError("submission", submissionId);
   }

@@ -3,6 +3,7 @@ import { DOUBT_AUTO_CLOSE_DAYS, DOUBT_STATUSES } from "@frontbench/shared/course
 import { DAY_MS, toTimestamp } from "@frontbench/shared/time.js";
 import {
   findDoubt,
+  findStudentSubjectName,
   insertDoubt,
   insertDoubtAnswer,
   markAnsweredDoubtsClosed,
@@ -11,15 +12,17 @@ import {
   selectDoubtAnswers,
   selectDoubtCount,
   selectDoubtPage,
+  selectDoubtTeacherIds,
   selectMisroutedDoubts,
-  selectStudentTeacherIds,
+  selectOldestOpenDoubts,
   updateUnassignedFlag,
 } from "../../db/queries/coursework/doubts.queries.js";
 import { selectActiveUserIds } from "../../db/queries/accounts/users.queries.js";
-import { ApiError, createNotFoundError } from "../../errors.js";
+import { ApiError, createFieldError, createNotFoundError } from "../../errors.js";
 import { buildPage } from "../../pagination.js";
 import { createFileUrl } from "../../storage/signedUrls.js";
 import { canViewStudent } from "../access.service.js";
+import { publishChange } from "../changes.service.js";
 import { notifyUsers } from "../notifications.service.js";
 import { resolveFileUrl } from "../uploads.service.js";
 
@@ -35,7 +38,10 @@ function serializeAnswer(context, answer) {
   };
 }
 
-function summarizeDoubt(context, doubt) {
+/** `answerText`, `answerImageUrl` and `answeredBy` are those of the latest of `answers`. */
+function serializeDoubt(context, doubt) {
+  const answers = selectDoubtAnswers(context.database, doubt.id).map((answer) => serializeAnswer(context, answer));
+  const latestAnswer = answers.at(-1);
   return {
     id: doubt.id,
     studentId: doubt.studentId,
@@ -46,11 +52,18 @@ function summarizeDoubt(context, doubt) {
     status: doubt.status,
     createdAt: toTimestamp(doubt.createdAt),
     reopenedAt: toTimestamp(doubt.reopenedAt),
+    reopenText: doubt.reopenText,
+    answers,
+    answerText: latestAnswer?.text ?? null,
+    answerImageUrl: latestAnswer?.imageUrl ?? null,
+    answeredBy: latestAnswer?.teacherId ?? null,
   };
 }
 
 function canViewDoubt(context, user, doubt) {
-  return (user.role === "teacher" && doubt.isUnassigned) || canViewStudent(context, user, doubt.studentId);
+  return user.role === "teacher"
+    ? doubt.isUnassigned || selectDoubtTeacherIds(context.database, doubt.id).includes(user.id)
+    : canViewStudent(context, user, doubt.studentId);
 }
 
 function getVisibleDoubt(context, user, doubtId) {
@@ -72,44 +85,43 @@ function resolveImageUrl(context, user, imageUrl) {
   return resolveFileUrl(context, user, imageUrl, { fieldName: "imageUrl", kinds: ["image"] });
 }
 
-/** Sends the doubt to the teachers of the student's batches, or to every teacher when there are none. */
+/** The doubt of a student who has no teacher goes to every teacher. */
+function listRecipientIds({ database }, { id, isUnassigned }) {
+  return isUnassigned ? selectActiveUserIds(database, "teacher") : selectDoubtTeacherIds(database, id);
+}
+
+function publishDoubtChange(context, doubt) {
+  publishChange(context, [doubt.studentId, ...listRecipientIds(context, doubt)], ["doubts"]);
+}
+
 function routeDoubt(context, { id, studentId, subject }, notificationType) {
-  const { database } = context;
-  const studentTeacherIds = selectStudentTeacherIds(database, studentId);
-  const isUnassigned = studentTeacherIds.length === 0;
-  updateUnassignedFlag(database, id, isUnassigned);
-  const teacherIds = isUnassigned ? selectActiveUserIds(database, "teacher") : studentTeacherIds;
-  notifyUsers(context, teacherIds, { type: notificationType, entityId: id, parameters: { subject } });
+  const isUnassigned = selectDoubtTeacherIds(context.database, id).length === 0;
+  updateUnassignedFlag(context.database, id, isUnassigned);
+  const notification = { type: notificationType, entityId: id, parameters: { subject } };
+  notifyUsers(context, listRecipientIds(context, { id, isUnassigned }), notification);
+  publishChange(context, [studentId], ["doubts"]);
 }
 
-/** `answerText`, `answerImageUrl` and `answeredBy` are those of the latest of `answers`. */
 export function getDoubt(context, user, doubtId) {
-  const doubt = getVisibleDoubt(context, user, doubtId);
-  const answers = selectDoubtAnswers(context.database, doubtId).map((answer) => serializeAnswer(context, answer));
-  const latestAnswer = answers.at(-1);
-  return {
-    ...summarizeDoubt(context, doubt),
-    reopenText: doubt.reopenText,
-    answers,
-    answerText: latestAnswer?.text ?? null,
-    answerImageUrl: latestAnswer?.imageUrl ?? null,
-    answeredBy: latestAnswer?.teacherId ?? null,
-  };
+  return serializeDoubt(context, getVisibleDoubt(context, user, doubtId));
 }
 
-/** A teacher's list with open doubts is a queue, oldest first. Any other list is newest first. */
-export function listDoubts(context, user, { status, cursor, limit }) {
+/** A staff list with open doubts is a queue, oldest first. Any other list is newest first. */
+export function listDoubts(context, user, { batchId, status, cursor, limit }) {
+  if (user.role === "admin" && batchId === undefined) {
+    throw createFieldError("batchId", "is required for role admin");
+  }
   const statuses = status ? [status] : DOUBT_STATUSES;
-  const isOldestFirst = user.role === "teacher" && statuses.includes("open");
-  const rows = selectDoubtPage(context.database, user, { statuses, isOldestFirst, cursor, limit });
-  return buildPage(rows, { limit, sortField: "createdAt" }, (doubt) => summarizeDoubt(context, doubt));
+  const isOldestFirst = user.role !== "student" && statuses.includes("open");
+  const rows = selectDoubtPage(context.database, user, { batchId, statuses, isOldestFirst, cursor, limit });
+  return buildPage(rows, { limit, sortField: "createdAt" }, (doubt) => serializeDoubt(context, doubt));
 }
 
 export function createDoubt(context, user, { subject, imageUrl, text }) {
   const doubt = {
     id: randomUUID(),
     studentId: user.id,
-    subject,
+    subject: findStudentSubjectName(context.database, user.id, subject) ?? subject,
     imageFileName: resolveImageUrl(context, user, imageUrl),
     text,
     createdAt: context.clock.getTime(),
@@ -121,16 +133,23 @@ export function createDoubt(context, user, { subject, imageUrl, text }) {
   return getDoubt(context, user, doubt.id);
 }
 
-export function answerDoubt(context, user, doubtId, { text, imageUrl }) {
+/** The optional `reopenedAt` is the doubt's as the teacher saw it: null before a follow-up. */
+export function answerDoubt(context, user, doubtId, { text, imageUrl, reopenedAt }) {
   const { database, clock } = context;
   const doubt = getVisibleDoubt(context, user, doubtId);
   assertDoubtStatus(doubt, "open");
+  if (reopenedAt !== undefined && reopenedAt !== doubt.reopenedAt) {
+    const message = `reopenedAt must be ${toTimestamp(doubt.reopenedAt)}, got ${toTimestamp(reopenedAt)}`;
+    throw new ApiError(409, "DOUBT_REOPENED", message);
+  }
   const imageFileName = resolveImageUrl(context, user, imageUrl);
   database.runInTransaction(() => {
     insertDoubtAnswer(database, { doubtId, teacherId: user.id, text, imageFileName, answeredAt: clock.getTime() });
     const parameters = { subject: doubt.subject };
     notifyUsers(context, [doubt.studentId], { type: "doubt_answered", entityId: doubtId, parameters });
+    publishDoubtChange(context, doubt);
   });
+  return getDoubt(context, user, doubtId);
 }
 
 export function reopenDoubt(context, user, doubtId, { text }) {
@@ -144,11 +163,15 @@ export function reopenDoubt(context, user, doubtId, { text }) {
     markDoubtReopened(context.database, { doubtId, reopenText: text, reopenedAt: context.clock.getTime() });
     routeDoubt(context, doubt, "doubt_reopened");
   });
+  return getDoubt(context, user, doubtId);
 }
 
 export function closeDoubt(context, user, doubtId) {
-  assertDoubtStatus(getVisibleDoubt(context, user, doubtId), "answered");
+  const doubt = getVisibleDoubt(context, user, doubtId);
+  assertDoubtStatus(doubt, "answered");
   markDoubtClosed(context.database, doubtId);
+  publishDoubtChange(context, doubt);
+  return getDoubt(context, user, doubtId);
 }
 
 export function closeExpiredDoubts({ database, clock }) {
@@ -164,4 +187,9 @@ export function rerouteOpenDoubts(context) {
 
 export function countOpenDoubts(context, user) {
   return selectDoubtCount(context.database, user, "open");
+}
+
+/** Returns {batchId, subject, oldestOpenDoubtAt} for each subject of each current batch that has an open doubt. */
+export function listOldestOpenDoubts({ database }) {
+  return selectOldestOpenDoubts(database);
 }

@@ -2,26 +2,42 @@
 
 import { randomUUID } from "node:crypto";
 import { toTimestamp } from "@frontbench/shared/time.js";
+import { selectBatchStudentIds } from "../../db/queries/access.queries.js";
 import {
   deleteMaterialRow,
   findMaterial,
   insertMaterial,
+  isCourseSubjectTeacher,
   selectBatchCourseIds,
-  selectCourseStudentIds,
+  selectCurrentCourseBatchIds,
   selectMaterialPage,
   selectSubjectSummaries,
   updateMaterialRow,
 } from "../../db/queries/coursework/materials.queries.js";
-import { createFieldError, createNotFoundError } from "../../errors.js";
+import { ApiError, createFieldError, createNotFoundError } from "../../errors.js";
 import { buildPage } from "../../pagination.js";
 import { createFileUrl } from "../../storage/signedUrls.js";
 import { listVisibleBatchIds } from "../access.service.js";
+import { publishBatchChange } from "../changes.service.js";
 import { assertExpectedVersion, listChangedFields, recordEdit } from "../edits.service.js";
 import { getCourse } from "../school/batches.service.js";
-import { notifyUsers } from "../notifications.service.js";
+import { deleteEntityNotifications, notifyUsers } from "../notifications.service.js";
 import { resolveFileUrl } from "../uploads.service.js";
 
-function serializeMaterial(context, material) {
+function canEditSubject({ database }, user, { courseId, subject }) {
+  return user.role === "teacher"
+    ? isCourseSubjectTeacher(database, { teacherId: user.id, courseId, subject })
+    : user.role === "admin";
+}
+
+function assertCanEditMaterial(context, user, material) {
+  if (!canEditSubject(context, user, material)) {
+    const message = `user does not teach subject ${JSON.stringify(material.subject)} in this course`;
+    throw new ApiError(403, "FORBIDDEN", message);
+  }
+}
+
+function serializeMaterial(context, user, material) {
   return {
     id: material.id,
     courseId: material.courseId,
@@ -32,6 +48,7 @@ function serializeMaterial(context, material) {
     noteText: material.noteText,
     updatedAt: toTimestamp(material.updatedAt),
     version: material.version,
+    canEdit: canEditSubject(context, user, material),
   };
 }
 
@@ -71,12 +88,16 @@ function resolveContent(context, user, { kind, fileUrl, noteText = null }, curre
 }
 
 function notifyCourseStudents(context, { id, courseId, title }) {
-  const studentIds = selectCourseStudentIds(context.database, courseId);
+  const studentIds = selectBatchStudentIds(context.database, selectCurrentCourseBatchIds(context.database, courseId));
   notifyUsers(context, studentIds, { type: "material_added", entityId: id, parameters: { title } });
 }
 
+function publishMaterialChange(context, { courseId }) {
+  publishBatchChange(context, selectCurrentCourseBatchIds(context.database, courseId), ["materials"]);
+}
+
 /** A subject that was removed from the course stays listed, as archived, while it has materials. */
-function summarizeCourse(context, { id, title, subjects }) {
+function summarizeCourse(context, user, { id, title, subjects }) {
   const summaries = new Map(selectSubjectSummaries(context.database, id).map((summary) => [summary.subject, summary]));
   return {
     id,
@@ -84,6 +105,7 @@ function summarizeCourse(context, { id, title, subjects }) {
     subjects: [...new Set([...subjects, ...summaries.keys()])].map((subject) => ({
       subject,
       isArchived: !subjects.includes(subject),
+      canEdit: canEditSubject(context, user, { courseId: id, subject }),
       materialCount: summaries.get(subject)?.materialCount ?? 0,
       updatedAt: toTimestamp(summaries.get(subject)?.updatedAt),
     })),
@@ -92,7 +114,7 @@ function summarizeCourse(context, { id, title, subjects }) {
 
 export function getMaterialCatalog(context, user) {
   const courses = listVisibleCourseIds(context, user).map((courseId) =>
-    summarizeCourse(context, getCourse(context, courseId)),
+    summarizeCourse(context, user, getCourse(context, courseId)),
   );
   return { courses: courses.sort((first, second) => first.title.localeCompare(second.title)) };
 }
@@ -100,16 +122,17 @@ export function getMaterialCatalog(context, user) {
 export function listMaterials(context, user, { courseId, subject, cursor, limit }) {
   assertCanViewCourse(context, user, courseId);
   const rows = selectMaterialPage(context.database, { courseId, subject, cursor, limit });
-  return buildPage(rows, { limit, sortField: "updatedAt" }, (material) => serializeMaterial(context, material));
+  return buildPage(rows, { limit, sortField: "updatedAt" }, (material) => serializeMaterial(context, user, material));
 }
 
 export function getMaterial(context, user, materialId) {
-  return serializeMaterial(context, getVisibleMaterial(context, user, materialId));
+  return serializeMaterial(context, user, getVisibleMaterial(context, user, materialId));
 }
 
 export function createMaterial(context, user, { courseId, subject, title, ...content }) {
   assertCanViewCourse(context, user, courseId);
   assertCourseSubject(context, courseId, subject);
+  assertCanEditMaterial(context, user, { courseId, subject });
   const material = {
     id: randomUUID(),
     courseId,
@@ -121,6 +144,7 @@ export function createMaterial(context, user, { courseId, subject, title, ...con
   context.database.runInTransaction(() => {
     insertMaterial(context.database, material);
     notifyCourseStudents(context, material);
+    publishMaterialChange(context, material);
   });
   return getMaterial(context, user, material.id);
 }
@@ -128,9 +152,11 @@ export function createMaterial(context, user, { courseId, subject, title, ...con
 /** New content makes the material new again and notifies the students; a new title or subject does neither. */
 export function updateMaterial(context, user, materialId, { expectedVersion, subject, title, ...content }) {
   const currentMaterial = getVisibleMaterial(context, user, materialId);
+  assertCanEditMaterial(context, user, currentMaterial);
   assertExpectedVersion(context, currentMaterial, expectedVersion);
   if (subject !== currentMaterial.subject) {
     assertCourseSubject(context, currentMaterial.courseId, subject);
+    assertCanEditMaterial(context, user, { ...currentMaterial, subject });
   }
   const material = {
     ...currentMaterial,
@@ -139,8 +165,8 @@ export function updateMaterial(context, user, materialId, { expectedVersion, sub
     ...resolveContent(context, user, content, currentMaterial.fileName),
   };
   const fieldNames = listChangedFields(
-    serializeMaterial(context, currentMaterial),
-    serializeMaterial(context, material),
+    serializeMaterial(context, user, currentMaterial),
+    serializeMaterial(context, user, material),
   );
   const hasNewContent =
     material.fileName !== currentMaterial.fileName || material.noteText !== currentMaterial.noteText;
@@ -151,10 +177,17 @@ export function updateMaterial(context, user, materialId, { expectedVersion, sub
     }
     updateMaterialRow(context.database, material);
     recordEdit(context, user, { tableName: "materials", entityId: materialId, fieldNames });
+    publishMaterialChange(context, material);
   });
   return getMaterial(context, user, material.id);
 }
 
 export function deleteMaterial(context, user, materialId) {
-  deleteMaterialRow(context.database, getVisibleMaterial(context, user, materialId).id);
+  const material = getVisibleMaterial(context, user, materialId);
+  assertCanEditMaterial(context, user, material);
+  context.database.runInTransaction(() => {
+    deleteMaterialRow(context.database, materialId);
+    deleteEntityNotifications(context, materialId);
+    publishMaterialChange(context, material);
+  });
 }

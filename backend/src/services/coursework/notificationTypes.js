@@ -11,6 +11,12 @@ export const COURSEWORK_NOTIFICATION_TYPES = {
     en: ["New assignment", "{title}"],
     hi: ["नया असाइनमेंट", "{title}"],
   },
+  assignment_moved: {
+    group: "coursework",
+    resources: ["assignments"],
+    en: ["Due date changed", "{title} is now due on {dueAt}"],
+    hi: ["जमा करने की तारीख़ बदली", "{title} अब {dueAt} तक जमा करना है"],
+  },
   assignment_graded: {
     group: "coursework",
     resources: ["assignments"],

@@ -2,26 +2,30 @@ import { randomUUID } from "node:crypto";
 import { isValidGrade } from "@frontbench/shared/coursework.js";
 import { fromHundredths, toHundredths } from "@frontbench/shared/scoring.js";
 import { toTimestamp } from "@frontbench/shared/time.js";
+import { selectBatchTeacherIds } from "../../db/queries/access.queries.js";
+import { selectUngradedSubmissionCount } from "../../db/queries/coursework/assignments.queries.js";
 import {
   findStudentSubmission,
   findSubmission,
   replaceSubmissionFiles,
   selectRosterPage,
   selectSubmissionFiles,
-  selectUngradedSubmissionCount,
   updateSubmissionGrade,
   upsertSubmission,
 } from "../../db/queries/coursework/submissions.queries.js";
 import { findUser } from "../../db/queries/accounts/users.queries.js";
-import { ApiError, createFieldError } from "../../errors.js";
+import { selectFamilyRecipients } from "../../db/queries/notifications.queries.js";
+import { ApiError, createFieldError, createNotFoundError } from "../../errors.js";
 import { buildPage } from "../../pagination.js";
 import { createFileUrl } from "../../storage/signedUrls.js";
-import { listVisibleBatchIds } from "../access.service.js";
+import { assertBatchIsCurrent, assertCanEditSubject, listVisibleBatchIds } from "../access.service.js";
+import { publishChange } from "../changes.service.js";
 import { getVisibleAssignment, getVisibleSubmission } from "./assignmentAccess.service.js";
 import { notifyStudents } from "../notifications.service.js";
 import { resolveFileUrl } from "../uploads.service.js";
 
-function summarizeSubmission(submission, assignment) {
+function serializeSubmission(context, submission, assignment) {
+  const files = selectSubmissionFiles(context.database, submission.id);
   return {
     id: submission.id,
     assignmentId: submission.assignmentId,
@@ -30,17 +34,25 @@ function summarizeSubmission(submission, assignment) {
     late: submission.submittedAt > assignment.dueAt,
     state: submission.state,
     marks: fromHundredths(submission.marksHundredths),
-  };
-}
-
-function serializeSubmission(context, submission, assignment) {
-  const files = selectSubmissionFiles(context.database, submission.id);
-  return {
-    ...summarizeSubmission(submission, assignment),
     comment: submission.comment,
     fileUrls: files.map((file) => createFileUrl(context, file.fileName)),
     fileKinds: files.map((file) => file.kind),
   };
+}
+
+/** What a submission needs in order to be shown apart from its assignment. */
+function serializeHeading(assignment, studentName) {
+  return {
+    studentName,
+    assignmentTitle: assignment.title,
+    maxMarks: fromHundredths(assignment.maxMarksHundredths),
+    canGrade: assignment.canEdit,
+  };
+}
+
+function publishSubmissionChange(context, { batchId }, studentId) {
+  const familyIds = selectFamilyRecipients(context.database, [studentId]).map((recipient) => recipient.userId);
+  publishChange(context, [...familyIds, ...selectBatchTeacherIds(context.database, batchId)], ["assignments"]);
 }
 
 /** Returns null when the student has not submitted. The caller has authorized `assignment` and `studentId`. */
@@ -49,36 +61,33 @@ export function getStudentSubmission(context, assignment, studentId) {
   return submission ? serializeSubmission(context, submission, assignment) : null;
 }
 
-/** Like getStudentSubmission, without the files and the comment, for a list. */
-export function getStudentSubmissionSummary(context, assignment, studentId) {
-  const submission = findStudentSubmission(context.database, assignment.id, studentId);
-  return submission ? summarizeSubmission(submission, assignment) : null;
-}
-
 export function getSubmission(context, user, submissionId) {
   const { submission, assignment } = getVisibleSubmission(context, user, submissionId);
-  return {
-    ...serializeSubmission(context, submission, assignment),
-    studentName: findUser(context.database, submission.studentId).name,
-    assignmentTitle: assignment.title,
-    maxMarks: fromHundredths(assignment.maxMarksHundredths),
-  };
+  const { name } = findUser(context.database, submission.studentId);
+  return { ...serializeSubmission(context, submission, assignment), ...serializeHeading(assignment, name) };
 }
 
 export function listAssignmentRoster(context, user, assignmentId, { state = null, cursor, limit }) {
   const assignment = getVisibleAssignment(context, user, assignmentId);
-  const rows = selectRosterPage(context.database, { assignmentId, batchId: assignment.batchId, state, cursor, limit });
-  return buildPage(rows, { limit, sortField: "name" }, (student) => ({
-    studentId: student.id,
-    studentName: student.name,
-    submission: getStudentSubmissionSummary(context, assignment, student.id),
-  }));
+  const rows = selectRosterPage(context.database, assignment, { state, cursor, limit });
+  return buildPage(rows, { limit, sortField: "name" }, ({ id, name }) => {
+    const submission = getStudentSubmission(context, assignment, id);
+    return {
+      studentId: id,
+      studentName: name,
+      submission: submission && { ...submission, ...serializeHeading(assignment, name) },
+    };
+  });
 }
 
 /** A resubmission keeps the submission's id and replaces its files and time, so it can turn the submission late. */
 export function submitAssignment(context, user, assignmentId, { fileUrls }) {
   const { database, clock } = context;
   const assignment = getVisibleAssignment(context, user, assignmentId);
+  assertBatchIsCurrent(context, assignment.batchId);
+  if (!assignment.canSubmit) {
+    throw createNotFoundError("assignment", assignmentId);
+  }
   const previousSubmission = findStudentSubmission(database, assignmentId, user.id);
   if (previousSubmission?.state === "graded") {
     throw new ApiError(409, "SUBMISSION_GRADED", 'submission.state must be "submitted" to resubmit, got "graded"');
@@ -90,6 +99,7 @@ export function submitAssignment(context, user, assignmentId, { fileUrls }) {
   database.runInTransaction(() => {
     upsertSubmission(database, { id, assignmentId, studentId: user.id, submittedAt: clock.getTime() });
     replaceSubmissionFiles(database, id, fileNames);
+    publishSubmissionChange(context, assignment, user.id);
   });
   return serializeSubmission(context, findSubmission(database, id), assignment);
 }
@@ -97,6 +107,7 @@ export function submitAssignment(context, user, assignmentId, { fileUrls }) {
 /** Sets or corrects a grade. The optional `submittedAt` names the version of the work that the teacher looked at. */
 export function gradeSubmission(context, user, submissionId, { marks, comment, submittedAt }) {
   const { submission, assignment } = getVisibleSubmission(context, user, submissionId);
+  assertCanEditSubject(context, user, assignment.batchId, assignment.subject);
   const maxMarks = fromHundredths(assignment.maxMarksHundredths);
   if (!isValidGrade(marks, maxMarks)) {
     throw createFieldError("marks", `expected 0 to ${maxMarks} with at most 2 decimals, got ${marks}`);
@@ -109,6 +120,7 @@ export function gradeSubmission(context, user, submissionId, { marks, comment, s
   if (marksHundredths !== submission.marksHundredths || comment !== submission.comment) {
     context.database.runInTransaction(() => {
       updateSubmissionGrade(context.database, { submissionId, marksHundredths, comment });
+      publishSubmissionChange(context, assignment, submission.studentId);
       const parameters = { title: assignment.title };
       notifyStudents(context, [submission.studentId], {
         type: "assignment_graded",

@@ -3,20 +3,34 @@ import { toTimestamp } from "@frontbench/shared/time.js";
 import { selectBatchTeacherIds } from "../../db/queries/access.queries.js";
 import {
   countUnreadBatchAnnouncements,
+  deleteAnnouncementReads,
+  deleteAnnouncementRow,
   findAnnouncement,
   insertAnnouncement,
   insertAnnouncementRead,
   selectAnnouncementBatches,
   selectBatchAnnouncementPage,
   selectSchoolAnnouncementPage,
+  updateAnnouncementRow,
 } from "../../db/queries/messaging/announcements.queries.js";
-import { createNotFoundError } from "../../errors.js";
+import { ApiError, createNotFoundError } from "../../errors.js";
 import { buildPage } from "../../pagination.js";
-import { listVisibleBatchIds } from "../access.service.js";
+import {
+  assertBatchIsCurrent,
+  assertCanManageBatch,
+  canViewBatchPeriod,
+  listVisibleBatchIds,
+} from "../access.service.js";
+import { publishBatchChange } from "../changes.service.js";
+import { assertExpectedVersion, listChangedFields, recordEdit } from "../edits.service.js";
+import { deleteEntityNotifications, notifyBatchesOncePerUser, notifyUsers } from "../notifications.service.js";
 import { markNotificationsRead } from "./inbox.service.js";
-import { notifyBatches, notifyUsers } from "../notifications.service.js";
 
-function serializeAnnouncement(announcement) {
+function isAuthorOrAdmin(user, announcement) {
+  return user.role === "admin" || user.id === announcement.authorId;
+}
+
+function serializeAnnouncement(user, announcement) {
   return {
     id: announcement.id,
     kind: announcement.kind,
@@ -24,22 +38,45 @@ function serializeAnnouncement(announcement) {
     body: announcement.body,
     authorName: announcement.authorName,
     createdAt: toTimestamp(announcement.createdAt),
+    editedAt: toTimestamp(announcement.editedAt),
+    version: announcement.version,
     isRead: announcement.isRead,
+    canEdit: isAuthorOrAdmin(user, announcement) && announcement.hasCurrentBatch,
   };
 }
 
-/** The result names only the target batches that `user` may see. */
-export function getAnnouncement(context, user, announcementId) {
-  const { database } = context;
-  const visibleBatchIds = new Set(listVisibleBatchIds(context, user));
-  const batches = selectAnnouncementBatches(database, announcementId).filter((batch) => visibleBatchIds.has(batch.id));
-  if (batches.length === 0) {
+/** Returns the row with all of its `batchIds`, and the `visibleBatches` that `user` is in, or was in when it was posted. */
+function getVisibleAnnouncement(context, user, announcementId) {
+  const announcement = findAnnouncement(context.database, user.id, announcementId);
+  const batches = selectAnnouncementBatches(context.database, announcementId);
+  const currentBatchIds = new Set(listVisibleBatchIds(context, user));
+  const visibleBatches = batches.filter(
+    ({ id }) =>
+      currentBatchIds.has(id) || canViewBatchPeriod(context, user, { batchId: id, startAt: announcement.createdAt }),
+  );
+  if (visibleBatches.length === 0) {
     throw createNotFoundError("announcement", announcementId);
   }
+  return { ...announcement, batchIds: batches.map((batch) => batch.id), visibleBatches };
+}
+
+function getEditableAnnouncement(context, user, announcementId) {
+  const announcement = getVisibleAnnouncement(context, user, announcementId);
+  if (!isAuthorOrAdmin(user, announcement)) {
+    throw new ApiError(403, "FORBIDDEN", "user must be the announcement's author or an admin");
+  }
+  if (!announcement.hasCurrentBatch) {
+    assertBatchIsCurrent(context, announcement.batchIds[0]);
+  }
+  return announcement;
+}
+
+export function getAnnouncement(context, user, announcementId) {
+  const announcement = getVisibleAnnouncement(context, user, announcementId);
   return {
-    ...serializeAnnouncement(findAnnouncement(database, user.id, announcementId)),
-    batchIds: batches.map((batch) => batch.id),
-    batchNames: batches.map((batch) => batch.name),
+    ...serializeAnnouncement(user, announcement),
+    batchIds: announcement.visibleBatches.map((batch) => batch.id),
+    batchNames: announcement.visibleBatches.map((batch) => batch.name),
   };
 }
 
@@ -51,37 +88,72 @@ export function listAnnouncements(context, user, { studentId, cursor, limit }) {
     user.role === "admin" && studentId === undefined
       ? selectSchoolAnnouncementPage(database, page)
       : selectBatchAnnouncementPage(database, listVisibleBatchIds(context, user, { studentId }), page);
-  return buildPage(rows, { limit, sortField: "createdAt" }, serializeAnnouncement);
+  return buildPage(rows, { limit, sortField: "createdAt" }, (row) => serializeAnnouncement(user, row));
 }
 
 export function countUnreadAnnouncements(context, user, studentId) {
   return countUnreadBatchAnnouncements(context.database, user.id, listVisibleBatchIds(context, user, { studentId }));
 }
 
+/** Marks the announcement as read for `sender`, and notifies everyone else in its batches. */
+function notifyReaders(context, sender, { id, title, batchIds }, type) {
+  const notification = { type, entityId: id, parameters: { title } };
+  const teacherIds = new Set(batchIds.flatMap((batchId) => selectBatchTeacherIds(context.database, batchId)));
+  teacherIds.delete(sender.id);
+  insertAnnouncementRead(context.database, sender.id, id);
+  notifyUsers(context, [...teacherIds], notification);
+  notifyBatchesOncePerUser(context, batchIds, notification);
+}
+
 export function createAnnouncement(context, author, { batchIds, kind, title, body }) {
   const { database, clock } = context;
-  const authorBatchIds = new Set(listVisibleBatchIds(context, author));
-  const unknownBatchId = batchIds.find((batchId) => !authorBatchIds.has(batchId));
-  if (unknownBatchId !== undefined) {
-    throw createNotFoundError("batch", unknownBatchId);
+  for (const batchId of batchIds) {
+    assertCanManageBatch(context, author, batchId);
+    assertBatchIsCurrent(context, batchId);
   }
   const id = randomUUID();
-  const notification = { type: "announcement_posted", entityId: id, parameters: { title } };
-  const teacherIds = new Set(batchIds.flatMap((batchId) => selectBatchTeacherIds(database, batchId)));
-  teacherIds.delete(author.id);
   database.runInTransaction(() => {
     insertAnnouncement(database, { id, authorId: author.id, kind, title, body, createdAt: clock.getTime() }, batchIds);
-    insertAnnouncementRead(database, author.id, id);
-    notifyUsers(context, [...teacherIds], notification);
-    notifyBatches(context, batchIds, notification);
+    notifyReaders(context, author, { id, title, batchIds }, "announcement_posted");
   });
   return getAnnouncement(context, author, id);
 }
 
-export function markAnnouncementRead(context, user, announcementId) {
-  const { id } = getAnnouncement(context, user, announcementId);
+/** An omitted field keeps its value. An edit may change a date, so the announcement becomes unread and notifies again. */
+export function updateAnnouncement(context, user, announcementId, { expectedVersion, ...changes }) {
+  const { database, clock } = context;
+  const storedAnnouncement = getEditableAnnouncement(context, user, announcementId);
+  assertExpectedVersion(context, storedAnnouncement, expectedVersion);
+  const fieldNames = listChangedFields(storedAnnouncement, changes);
+  if (fieldNames.length > 0) {
+    const announcement = { ...storedAnnouncement, ...changes, editedAt: clock.getTime() };
+    database.runInTransaction(() => {
+      updateAnnouncementRow(database, announcement);
+      recordEdit(context, user, { tableName: "announcements", entityId: announcementId, fieldNames });
+      deleteAnnouncementReads(database, announcementId);
+      deleteEntityNotifications(context, announcementId);
+      notifyReaders(context, user, announcement, "announcement_updated");
+    });
+  }
+  return getAnnouncement(context, user, announcementId);
+}
+
+export function deleteAnnouncement(context, user, announcementId) {
+  const { batchIds } = getEditableAnnouncement(context, user, announcementId);
   context.database.runInTransaction(() => {
-    insertAnnouncementRead(context.database, user.id, id);
-    markNotificationsRead(context, user, { entityId: id });
+    deleteAnnouncementRow(context.database, announcementId);
+    deleteEntityNotifications(context, announcementId);
+    publishBatchChange(context, batchIds, ["announcements"]);
   });
+}
+
+/** The optional `version` is the one that was read; a receipt that arrives after an edit changes nothing. */
+export function markAnnouncementRead(context, user, announcementId, { version } = {}) {
+  const announcement = getVisibleAnnouncement(context, user, announcementId);
+  if (version === undefined || version === announcement.version) {
+    context.database.runInTransaction(() => {
+      insertAnnouncementRead(context.database, user.id, announcementId);
+      markNotificationsRead(context, user, { entityId: announcementId });
+    });
+  }
 }

@@ -2,16 +2,22 @@ import { randomUUID } from "node:crypto";
 import { toTimestamp } from "@frontbench/shared/time.js";
 import {
   countUnreadThreads,
-  findThreadId,
   findVisibleThread,
-  insertThread,
+  selectActiveParents,
   selectStudentTeachers,
   selectThreadPage,
+  upsertThread,
 } from "../../db/queries/messaging/chat.queries.js";
 import { createNotFoundError } from "../../errors.js";
 import { buildPage } from "../../pagination.js";
 import { createFileUrl } from "../../storage/signedUrls.js";
 import { resolveStudentId } from "../access.service.js";
+
+/** Null stands for all subjects. */
+function parseSubjects(subjectsJson) {
+  const subjects = JSON.parse(subjectsJson);
+  return subjects.length > 0 ? subjects : null;
+}
 
 function serializeThread(context, thread) {
   return {
@@ -22,6 +28,7 @@ function serializeThread(context, thread) {
     teacherId: thread.teacherId,
     teacherName: thread.teacherName,
     teacherPhotoUrl: createFileUrl(context, thread.teacherPhotoFileName),
+    teacherSubjects: parseSubjects(thread.subjectsJson),
     studentId: thread.studentId,
     studentName: thread.studentName,
     lastMessageAt: toTimestamp(thread.lastMessageAt),
@@ -61,19 +68,37 @@ export function listChatTeachers(context, parent, studentId) {
     id: teacher.id,
     name: teacher.name,
     batchName: teacher.batchName,
+    subjects: parseSubjects(teacher.subjectsJson),
     photoUrl: createFileUrl(context, teacher.photoFileName),
   }));
   return { items, nextCursor: null };
 }
 
-export function findOrCreateThread(context, parent, { teacherId, studentId }) {
-  const { database, clock } = context;
-  if (!listChatTeachers(context, parent, studentId).items.some((teacher) => teacher.id === teacherId)) {
-    throw createNotFoundError("teacher", teacherId);
+/** Lists, in one page, the parents with whom `teacher` may chat about a student. */
+export function listChatParents(context, teacher, studentId) {
+  const parents = selectActiveParents(context.database, resolveStudentId(context, teacher, studentId));
+  const items = parents.map(({ id, name, photoFileName }) => ({
+    id,
+    name,
+    photoUrl: createFileUrl(context, photoFileName),
+  }));
+  return { items, nextCursor: null };
+}
+
+/** A parent passes `teacherId`, and a teacher passes `parentId`. */
+export function findOrCreateThread(context, user, { studentId, parentId = user.id, teacherId = user.id }) {
+  const [contactRole, contactId, listContacts] =
+    user.role === "parent" ? ["teacher", teacherId, listChatTeachers] : ["parent", parentId, listChatParents];
+  if (!listContacts(context, user, studentId).items.some((contact) => contact.id === contactId)) {
+    throw createNotFoundError(contactRole, contactId);
   }
-  const participants = { parentId: parent.id, teacherId, studentId };
-  const threadId =
-    findThreadId(database, participants) ??
-    insertThread(database, { ...participants, id: randomUUID(), lastMessageAt: clock.getTime() });
-  return getThread(context, parent, threadId);
+  const threadId = upsertThread(context.database, {
+    id: randomUUID(),
+    parentId,
+    teacherId,
+    studentId,
+    openerRole: user.role,
+    lastMessageAt: context.clock.getTime(),
+  });
+  return getThread(context, user, threadId);
 }

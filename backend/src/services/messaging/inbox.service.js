@@ -43,8 +43,10 @@ export function countUnreadNotifications({ database }, user) {
   return countUnreadNotificationRows(database, user.id);
 }
 
-export function markNotificationRead({ database, clock }, user, notificationId) {
-  if (!updateNotificationReadTime(database, { userId: user.id, notificationId, readAt: clock.getTime() })) {
+/** A whole batch opens a class or a test at once, so their receipts share a commit. */
+export async function markNotificationRead({ database, clock }, user, notificationId) {
+  const change = { userId: user.id, notificationId, readAt: clock.getTime() };
+  if (!(await database.runInGroupCommit(() => updateNotificationReadTime(database, change)))) {
     throw createNotFoundError("notification", notificationId);
   }
 }

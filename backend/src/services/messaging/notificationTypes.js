@@ -11,4 +11,10 @@ export const MESSAGING_NOTIFICATION_TYPES = {
     en: ["New announcement", "{title}"],
     hi: ["नई घोषणा", "{title}"],
   },
+  announcement_updated: {
+    group: "announcements",
+    resources: ["announcements"],
+    en: ["Announcement changed", "{title}"],
+    hi: ["घोषणा बदली गई", "{title}"],
+  },
 };

@@ -6,6 +6,9 @@ export function getNotificationPath({ type, entityId, studentId, examMode }) {
     case "session_cancelled":
     case "session_starting":
     case "session_live":
+    case "session_length_changed":
+    case "session_ending":
+    case "hand_replied":
       return `/sessions/${entityId}`;
     case "series_added":
     case "batch_joined":

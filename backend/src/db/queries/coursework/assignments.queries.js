@@ -1,22 +1,51 @@
-const ASSIGNMENT_COLUMNS = `
-  assignments.id, assignments.batch_id AS batchId, batches.name AS batchName, assignments.title,
-  assignments.due_at AS dueAt, assignments.max_marks_hundredths AS maxMarksHundredths`;
-const ASSIGNMENT_TABLES = "assignments JOIN batches ON batches.id = assignments.batch_id";
+// A `viewer` is {studentId} for a family's view of one student, or {staffId}.
+
+import { buildTeacherSubjectCondition } from "../access.queries.js";
+import { buildOverlapCondition } from "../enrolments.queries.js";
+
 const IS_IN_BATCHES = "assignments.batch_id IN (SELECT value FROM json_each(:batchIds))";
+const IS_OWN_SUBJECT = buildTeacherSubjectCondition({
+  teacherId: ":staffId",
+  batchId: "assignments.batch_id",
+  subject: "assignments.subject",
+});
+
+// Work is expected from those who are enrolled when it is due. A later member may still submit it.
+const IS_EXPECTED = `EXISTS (
+  SELECT 1 FROM enrolments WHERE enrolments.batch_id = assignments.batch_id AND enrolments.student_id = :studentId
+    AND ${buildOverlapCondition("assignments.due_at")})`;
+const CAN_SUBMIT = "assignments.batch_id IN (SELECT batch_id FROM batch_students WHERE student_id = :studentId)";
+const HAS_SUBMISSION =
+  "EXISTS (SELECT 1 FROM submissions WHERE student_id = :studentId AND assignment_id = assignments.id)";
+const IS_VISIBLE = `(:studentId IS NULL OR ${CAN_SUBMIT} OR ${HAS_SUBMISSION} OR ${IS_EXPECTED})`;
 
 const FILTER_CONDITIONS = {
-  all: "TRUE",
-  // Work that was due before the student joined the batch can be submitted, but is not pending.
-  pending: `
-    NOT EXISTS (SELECT 1 FROM submissions WHERE student_id = :studentId AND assignment_id = assignments.id)
-    AND due_at >= (SELECT joined_at FROM batch_students WHERE batch_id = assignments.batch_id AND student_id = :studentId)`,
+  all: IS_VISIBLE,
+  pending: `${CAN_SUBMIT} AND NOT ${HAS_SUBMISSION} AND ${IS_EXPECTED}`,
   ungraded: "EXISTS (SELECT 1 FROM submissions WHERE assignment_id = assignments.id AND state = 'submitted')",
 };
 
+const SELECT_ASSIGNMENTS = `
+  SELECT assignments.id, assignments.batch_id AS batchId, batches.name AS batchName, assignments.subject,
+    assignments.title, assignments.brief, assignments.due_at AS dueAt, assignments.version,
+    assignments.max_marks_hundredths AS maxMarksHundredths,
+    ${IS_EXPECTED} AS isExpected, ${CAN_SUBMIT} AS canSubmit,
+    :staffId IS NOT NULL AND batches.archived_at IS NULL AND ${IS_OWN_SUBJECT} AS canEdit
+  FROM assignments JOIN batches ON batches.id = assignments.batch_id`;
+
 export function insertAssignment(database, assignment) {
   database.runStatement(
-    `INSERT INTO assignments (id, batch_id, title, brief, due_at, max_marks_hundredths)
-     VALUES (:id, :batchId, :title, :brief, :dueAt, :maxMarksHundredths)`,
+    `INSERT INTO assignments (id, batch_id, subject, title, brief, due_at, max_marks_hundredths)
+     VALUES (:id, :batchId, :subject, :title, :brief, :dueAt, :maxMarksHundredths)`,
+    { subject: null, ...assignment },
+  );
+}
+
+export function updateAssignmentRow(database, assignment) {
+  database.runStatement(
+    `UPDATE assignments SET subject = :subject, title = :title, brief = :brief, due_at = :dueAt,
+       max_marks_hundredths = :maxMarksHundredths
+     WHERE id = :id`,
     assignment,
   );
 }
@@ -25,28 +54,51 @@ export function deleteAssignmentRow(database, assignmentId) {
   database.runStatement("DELETE FROM assignments WHERE id = ?", assignmentId);
 }
 
-export function findAssignment(database, assignmentId) {
-  return database.getRow(
-    `SELECT ${ASSIGNMENT_COLUMNS}, brief FROM ${ASSIGNMENT_TABLES} WHERE assignments.id = ?`,
-    assignmentId,
-  );
-}
-
-/** The whole list has the latest due date first; a filtered list has the most urgent first. Rows omit the brief. */
-export function selectAssignmentPage(database, { batchIds, studentId, filter, cursor, limit }) {
-  const [comparison, direction] = filter === "all" ? ["<", "DESC"] : [">", "ASC"];
-  return database.getRows(
-    `SELECT ${ASSIGNMENT_COLUMNS} FROM ${ASSIGNMENT_TABLES}
-     WHERE ${IS_IN_BATCHES} AND ${FILTER_CONDITIONS[filter]}
-       ${cursor ? `AND (due_at, assignments.id) ${comparison} (:sortValue, :id)` : ""}
-     ORDER BY due_at ${direction}, assignments.id ${direction} LIMIT :limit + 1`,
-    { batchIds: JSON.stringify(batchIds), studentId, limit, ...cursor },
-  );
-}
-
-export function selectPendingAssignmentCount(database, { batchIds, studentId }) {
-  return database.getValue(`SELECT count(*) FROM assignments WHERE ${IS_IN_BATCHES} AND ${FILTER_CONDITIONS.pending}`, {
-    batchIds: JSON.stringify(batchIds),
+export function findAssignment(database, { studentId, staffId }, assignmentId) {
+  return database.getRow(`${SELECT_ASSIGNMENTS} WHERE assignments.id = :assignmentId AND ${IS_VISIBLE}`, {
     studentId,
+    staffId,
+    assignmentId,
   });
+}
+
+/** The whole list has the latest due date first; a filtered list has the most urgent first. */
+export function selectAssignmentPage(database, { studentId, staffId }, { batchIds, subjects, filter, cursor, limit }) {
+  const [comparison, direction] = filter === "all" ? ["<", "DESC"] : [">", "ASC"];
+  const order = `ORDER BY due_at ${direction}, assignments.id ${direction}`;
+  return database.getRows(
+    `${SELECT_ASSIGNMENTS}
+     WHERE assignments.rowid IN (
+       SELECT rowid FROM assignments
+       WHERE ${IS_IN_BATCHES} AND ${FILTER_CONDITIONS[filter]}
+         ${staffId && subjects === "own" ? `AND ${IS_OWN_SUBJECT}` : ""}
+         ${cursor ? `AND (due_at, id) ${comparison} (:sortValue, :id)` : ""}
+       ${order} LIMIT :limit + 1)
+     ${order}`,
+    { batchIds: JSON.stringify(batchIds), studentId, staffId, limit, ...cursor },
+  );
+}
+
+export function selectPendingAssignmentCount(database, studentId) {
+  return database.getValue(`SELECT count(*) FROM assignments WHERE ${FILTER_CONDITIONS.pending}`, { studentId });
+}
+
+export function selectUngradedSubmissionCount(database, { staffId, batchIds }) {
+  return database.getValue(
+    `SELECT count(*) FROM assignments JOIN submissions ON assignment_id = assignments.id
+     WHERE ${IS_IN_BATCHES} AND ${IS_OWN_SUBJECT} AND state = 'submitted'`,
+    { staffId, batchIds: JSON.stringify(batchIds) },
+  );
+}
+
+export function selectStudentAssignmentFigures(database, { studentId, minDueAt }) {
+  return database.getRow(
+    `SELECT count(*) AS assignedCount, count(submissions.id) AS submittedCount,
+       count(*) FILTER (WHERE submitted_at > due_at) AS lateCount, count(marks_hundredths) AS gradedCount,
+       round(avg(1000.0 * marks_hundredths / max_marks_hundredths)) / 10 AS averagePercent
+     FROM assignments LEFT JOIN submissions ON assignment_id = assignments.id AND student_id = :studentId
+     WHERE batch_id IN (SELECT batch_id FROM enrolments WHERE student_id = :studentId) AND due_at >= :minDueAt
+       AND (submissions.id IS NOT NULL OR ${IS_EXPECTED})`,
+    { studentId, minDueAt },
+  );
 }

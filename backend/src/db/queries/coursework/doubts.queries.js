@@ -1,3 +1,5 @@
+import { buildTeacherSubjectCondition } from "../access.queries.js";
+
 const SELECT_DOUBTS = `
   SELECT doubts.id, student_id AS studentId, users.name AS studentName, subject, text, status,
     image_file_name AS imageFileName, is_unassigned AS isUnassigned, doubts.created_at AS createdAt,
@@ -6,19 +8,45 @@ const SELECT_DOUBTS = `
 
 const HAS_STATUS = "status IN (SELECT value FROM json_each(:statuses))";
 
-/** The id and created_at of each doubt that :userId may see, read from indexes alone. */
+const IS_SUBJECT_TEACHER = buildTeacherSubjectCondition({
+  teacherId: "batch_teachers.teacher_id",
+  batchId: "batch_teachers.batch_id",
+  subject: "doubts.subject",
+});
+
+const STUDENT_TEACHERS = `
+  SELECT 1 FROM batch_students CROSS JOIN batch_teachers USING (batch_id)
+  WHERE batch_students.student_id = doubts.student_id`;
+const SUBJECT_TEACHERS = `${STUDENT_TEACHERS} AND ${IS_SUBJECT_TEACHER}`;
+
+/** The condition that a doubt goes to one of its student's teachers: it does when they, or nobody, has its subject. */
+function buildRoutingCondition(teacherId) {
+  return `(EXISTS (${SUBJECT_TEACHERS} AND teacher_id = ${teacherId}) OR NOT EXISTS (${SUBJECT_TEACHERS}))`;
+}
+
+/** The id and created_at of each doubt in the list of :userId, read from indexes alone. */
 const VISIBLE_DOUBTS_BY_ROLE = {
   student: `SELECT id, created_at FROM doubts WHERE student_id = :userId AND ${HAS_STATUS}`,
   teacher: `
     SELECT id, created_at FROM doubts
     WHERE student_id IN (SELECT student_id FROM batch_teachers JOIN batch_students USING (batch_id) WHERE teacher_id = :userId)
-      AND ${HAS_STATUS}
+      AND ${HAS_STATUS} AND ${buildRoutingCondition(":userId")}
     UNION
     SELECT id, created_at FROM doubts WHERE is_unassigned = 1 AND ${HAS_STATUS}`,
+  admin: `
+    SELECT id, created_at FROM doubts
+    WHERE student_id IN (SELECT student_id FROM batch_students WHERE batch_id = :batchId) AND ${HAS_STATUS}`,
 };
 
-const ACTIVE_TEACHERS_OF_STUDENTS = `
-  batch_students JOIN batch_teachers USING (batch_id) JOIN users ON users.id = teacher_id AND deactivated_at IS NULL`;
+/** Returns `name` as one of the student's courses spells it, or undefined. */
+export function findStudentSubjectName(database, studentId, name) {
+  return database.getValue(
+    `SELECT subjects.name FROM batch_students JOIN batches ON batches.id = batch_id JOIN subjects USING (course_id)
+     WHERE student_id = ? AND subjects.name = ?`,
+    studentId,
+    name,
+  );
+}
 
 export function insertDoubt(database, doubt) {
   database.runStatement(
@@ -32,7 +60,7 @@ export function findDoubt(database, doubtId) {
   return database.getRow(`${SELECT_DOUBTS} WHERE doubts.id = ?`, doubtId);
 }
 
-export function selectDoubtPage(database, user, { statuses, isOldestFirst, cursor, limit }) {
+export function selectDoubtPage(database, user, { batchId, statuses, isOldestFirst, cursor, limit }) {
   const [comparison, direction] = isOldestFirst ? [">", "ASC"] : ["<", "DESC"];
   return database.getRows(
     `${SELECT_DOUBTS}
@@ -42,7 +70,7 @@ export function selectDoubtPage(database, user, { statuses, isOldestFirst, curso
        ORDER BY created_at ${direction}, id ${direction} LIMIT :limit + 1
      )
      ORDER BY doubts.created_at ${direction}, doubts.id ${direction}`,
-    { userId: user.id, statuses: JSON.stringify(statuses), limit, ...cursor },
+    { userId: user.id, batchId, statuses: JSON.stringify(statuses), limit, ...cursor },
   );
 }
 
@@ -53,10 +81,13 @@ export function selectDoubtCount(database, user, status) {
   });
 }
 
-export function selectStudentTeacherIds(database, studentId) {
+/** Returns those of the student's teachers to whom the doubt goes. */
+export function selectDoubtTeacherIds(database, doubtId) {
   return database.getValues(
-    `SELECT DISTINCT teacher_id FROM ${ACTIVE_TEACHERS_OF_STUDENTS} WHERE student_id = ?`,
-    studentId,
+    `SELECT DISTINCT teachers.teacher_id
+     FROM doubts JOIN batch_students USING (student_id) JOIN batch_teachers AS teachers USING (batch_id)
+     WHERE doubts.id = ? AND ${buildRoutingCondition("teachers.teacher_id")}`,
+    doubtId,
   );
 }
 
@@ -64,13 +95,11 @@ export function updateUnassignedFlag(database, doubtId, isUnassigned) {
   database.runStatement("UPDATE doubts SET is_unassigned = ? WHERE id = ?", isUnassigned, doubtId);
 }
 
-/** Returns the open doubts whose student has lost their last teacher, or gained a first one, since routing. */
+/** Returns the open doubts whose active student has lost their last teacher, or gained a first one, since routing. */
 export function selectMisroutedDoubts(database) {
   return database.getRows(
     `${SELECT_DOUBTS}
-     WHERE status = 'open' AND is_unassigned = EXISTS (
-       SELECT 1 FROM ${ACTIVE_TEACHERS_OF_STUDENTS} WHERE batch_students.student_id = doubts.student_id
-     )`,
+     WHERE status = 'open' AND users.deactivated_at IS NULL AND is_unassigned = EXISTS (${STUDENT_TEACHERS})`,
   );
 }
 
@@ -103,6 +132,13 @@ export function markDoubtReopened(database, change) {
 
 export function markDoubtClosed(database, doubtId) {
   database.runStatement("UPDATE doubts SET status = 'closed' WHERE id = ?", doubtId);
+}
+
+export function selectOldestOpenDoubts(database) {
+  return database.getRows(
+    `SELECT batch_id AS batchId, subject, min(created_at) AS oldestOpenDoubtAt
+     FROM doubts JOIN batch_students USING (student_id) WHERE status = 'open' GROUP BY batch_id, subject`,
+  );
 }
 
 export function markAnsweredDoubtsClosed(database, answeredUntil) {

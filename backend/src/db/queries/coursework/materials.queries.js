@@ -1,3 +1,8 @@
+import { buildTeacherSubjectCondition } from "../access.queries.js";
+
+// A page of longer notes would not fit in the phone's offline cache.
+const MAX_LISTED_NOTE_LENGTH = 2000;
+
 const MATERIAL_COLUMNS =
   "id, course_id AS courseId, subject, title, kind, file_name AS fileName, updated_at AS updatedAt, version";
 
@@ -26,10 +31,11 @@ export function findMaterial(database, materialId) {
   return database.getRow(`SELECT ${MATERIAL_COLUMNS}, note_text AS noteText FROM materials WHERE id = ?`, materialId);
 }
 
-/** Newest first, without the text of notes. */
+/** Newest first, without the text of long notes. */
 export function selectMaterialPage(database, { courseId, subject, cursor, limit }) {
   return database.getRows(
-    `SELECT ${MATERIAL_COLUMNS} FROM materials
+    `SELECT ${MATERIAL_COLUMNS}, iif(length(note_text) <= ${MAX_LISTED_NOTE_LENGTH}, note_text, NULL) AS noteText
+     FROM materials
      WHERE course_id = :courseId ${subject ? "AND subject = :subject" : ""}
        ${cursor ? "AND (updated_at, id) < (:sortValue, :id)" : ""}
      ORDER BY updated_at DESC, id DESC LIMIT :limit + 1`,
@@ -53,9 +59,17 @@ export function selectBatchCourseIds(database, batchIds) {
   );
 }
 
-export function selectCourseStudentIds(database, courseId) {
-  return database.getValues(
-    "SELECT DISTINCT student_id FROM batches JOIN batch_students ON batch_id = batches.id WHERE course_id = ?",
-    courseId,
+export function selectCurrentCourseBatchIds(database, courseId) {
+  return database.getValues("SELECT id FROM batches WHERE course_id = ? AND archived_at IS NULL", courseId);
+}
+
+/** Whether the teacher has `subject` in a current batch of the course. */
+export function isCourseSubjectTeacher(database, { teacherId, courseId, subject }) {
+  const expressions = { teacherId: ":teacherId", batchId: "batches.id", subject: ":subject" };
+  return database.hasRow(
+    `SELECT 1 FROM batch_teachers JOIN batches ON batches.id = batch_id
+     WHERE teacher_id = :teacherId AND batches.course_id = :courseId AND archived_at IS NULL
+       AND ${buildTeacherSubjectCondition(expressions)}`,
+    { teacherId, courseId, subject },
   );
 }

@@ -1,15 +1,19 @@
+import { buildOverlapCondition } from "../enrolments.queries.js";
+
 const SELECT_SUBMISSIONS = `
   SELECT id, assignment_id AS assignmentId, student_id AS studentId, submitted_at AS submittedAt, state,
     marks_hundredths AS marksHundredths, comment
   FROM submissions`;
 
-// A student who left the batch stays on the roster of an assignment that they submitted.
+const MISSING_STUDENT_IDS = `
+  SELECT DISTINCT student_id FROM enrolments
+  WHERE batch_id = :batchId AND ${buildOverlapCondition(":dueAt")}
+    AND NOT EXISTS (SELECT 1 FROM submissions WHERE student_id = enrolments.student_id AND assignment_id = :assignmentId)`;
+
 const ROSTER_STUDENT_IDS = `
   SELECT student_id FROM submissions WHERE assignment_id = :assignmentId AND (:state IS NULL OR state = :state)
   UNION ALL
-  SELECT student_id FROM batch_students
-  WHERE batch_id = :batchId AND (:state IS NULL OR :state = 'missing')
-    AND student_id NOT IN (SELECT student_id FROM submissions WHERE assignment_id = :assignmentId)`;
+  ${MISSING_STUDENT_IDS} AND (:state IS NULL OR :state = 'missing')`;
 
 export function findSubmission(database, submissionId) {
   return database.getRow(`${SELECT_SUBMISSIONS} WHERE id = ?`, submissionId);
@@ -52,32 +56,28 @@ export function updateSubmissionGrade(database, grade) {
   );
 }
 
-export function selectSubmissionCounts(database, { assignmentId, batchId }) {
+/** Returns 0 when no submission is graded. */
+export function selectHighestMarksHundredths(database, assignmentId) {
+  const sql = "SELECT coalesce(max(marks_hundredths), 0) FROM submissions WHERE assignment_id = ?";
+  return database.getValue(sql, assignmentId);
+}
+
+export function selectSubmissionCounts(database, { id: assignmentId, batchId, dueAt }) {
   return database.getRow(
     `SELECT count(*) FILTER (WHERE state = 'submitted') AS ungradedCount,
        count(*) FILTER (WHERE state = 'graded') AS gradedCount,
-       (SELECT count(*) FROM batch_students WHERE batch_id = :batchId AND NOT EXISTS (
-          SELECT 1 FROM submissions WHERE student_id = batch_students.student_id AND assignment_id = :assignmentId
-        )) AS missingCount
+       (SELECT count(*) FROM (${MISSING_STUDENT_IDS})) AS missingCount
      FROM submissions WHERE assignment_id = :assignmentId`,
-    { assignmentId, batchId },
+    { assignmentId, batchId, dueAt },
   );
 }
 
 /** Returns students by name. `state` is a submission's state, "missing", or null for every student. */
-export function selectRosterPage(database, { assignmentId, batchId, state, cursor, limit }) {
+export function selectRosterPage(database, { id: assignmentId, batchId, dueAt }, { state, cursor, limit }) {
   return database.getRows(
     `SELECT id, name FROM users
      WHERE id IN (${ROSTER_STUDENT_IDS}) ${cursor ? "AND (name COLLATE NOCASE, id) > (:sortValue, :id)" : ""}
      ORDER BY name COLLATE NOCASE, id LIMIT :limit + 1`,
-    { assignmentId, batchId, state, limit, ...cursor },
-  );
-}
-
-export function selectUngradedSubmissionCount(database, batchIds) {
-  return database.getValue(
-    `SELECT count(*) FROM assignments JOIN submissions ON assignment_id = assignments.id
-     WHERE batch_id IN (SELECT value FROM json_each(?)) AND state = 'submitted'`,
-    JSON.stringify(batchIds),
+    { assignmentId, batchId, dueAt, state, limit, ...cursor },
   );
 }

@@ -1,7 +1,11 @@
 const SELECT_ANNOUNCEMENTS = `
   SELECT announcements.id, announcements.kind, announcements.title, announcements.body,
-    announcements.created_at AS createdAt, authors.name AS authorName,
-    EXISTS (SELECT 1 FROM announcement_reads WHERE user_id = :userId AND announcement_id = announcements.id) AS isRead
+    announcements.created_at AS createdAt, announcements.edited_at AS editedAt, announcements.version,
+    announcements.author_id AS authorId, authors.name AS authorName,
+    EXISTS (SELECT 1 FROM announcement_reads WHERE user_id = :userId AND announcement_id = announcements.id) AS isRead,
+    EXISTS (
+      SELECT 1 FROM announcement_batches CROSS JOIN batches ON batches.id = batch_id
+      WHERE announcement_id = announcements.id AND archived_at IS NULL) AS hasCurrentBatch
   FROM announcements JOIN users AS authors ON authors.id = announcements.author_id`;
 
 const NEWEST_FIRST = "ORDER BY announcements.created_at DESC, announcements.id DESC";
@@ -17,6 +21,23 @@ export function insertAnnouncement(database, announcement, batchIds) {
      SELECT :id, value, :createdAt FROM json_each(:batchIds)`,
     { ...announcement, batchIds: JSON.stringify(batchIds) },
   );
+}
+
+export function updateAnnouncementRow(database, announcement) {
+  database.runStatement(
+    "UPDATE announcements SET kind = :kind, title = :title, body = :body, edited_at = :editedAt WHERE id = :id",
+    announcement,
+  );
+}
+
+export function deleteAnnouncementReads(database, announcementId) {
+  database.runStatement("DELETE FROM announcement_reads WHERE announcement_id = ?", announcementId);
+}
+
+export function deleteAnnouncementRow(database, announcementId) {
+  deleteAnnouncementReads(database, announcementId);
+  database.runStatement("DELETE FROM announcement_batches WHERE announcement_id = ?", announcementId);
+  database.runStatement("DELETE FROM announcements WHERE id = ?", announcementId);
 }
 
 export function findAnnouncement(database, userId, announcementId) {

@@ -13,16 +13,24 @@ const VISIBILITY_CONDITIONS = {
 const FROM_UNREAD_MESSAGES = `
   FROM messages INDEXED BY messages_unread WHERE thread_id = threads.id AND sender_id <> :userId AND read_at IS NULL`;
 
+/** Returns SQL for a JSON array of the subjects that a teacher has been given in a student's batches. */
+function buildSubjectNamesSql(teacherId, studentId) {
+  return `(
+    SELECT json_group_array(DISTINCT subjects.name ORDER BY subjects.name)
+    FROM batch_students JOIN teacher_subjects USING (batch_id) JOIN subjects ON subjects.id = subject_id
+    WHERE batch_students.student_id = ${studentId} AND teacher_subjects.teacher_id = ${teacherId})`;
+}
+
 const SELECT_THREADS = `
   SELECT threads.id, threads.last_message_at AS lastMessageAt,
     threads.parent_id AS parentId, parents.name AS parentName, parents.photo_file_name AS parentPhotoFileName,
     threads.teacher_id AS teacherId, teachers.name AS teacherName, teachers.photo_file_name AS teacherPhotoFileName,
+    ${buildSubjectNamesSql("threads.teacher_id", "threads.student_id")} AS subjectsJson,
     threads.student_id AS studentId, students.name AS studentName,
     last_message.sequence_number AS lastSequenceNumber, last_message.sender_id AS lastSenderId,
     substr(last_message.text, 1, 100) AS lastMessageText,
     (SELECT count(*) ${FROM_UNREAD_MESSAGES}) AS unreadCount,
-    ${IS_PARENT_LINKED} AND ${IS_TEACHER_ASSIGNED}
-      AND parents.deactivated_at IS NULL AND teachers.deactivated_at IS NULL AS canSend
+    ${IS_PARENT_LINKED} AND ${IS_TEACHER_ASSIGNED} AND parents.deactivated_at IS NULL AS canSend
   FROM chat_threads AS threads
   JOIN users AS parents ON parents.id = threads.parent_id
   JOIN users AS teachers ON teachers.id = threads.teacher_id
@@ -33,29 +41,32 @@ const SELECT_THREADS = `
 export function selectStudentTeachers(database, studentId) {
   return database.getRows(
     `SELECT users.id, users.name, users.photo_file_name AS photoFileName,
-       group_concat(batches.name, ', ' ORDER BY batches.name) AS batchName
+       group_concat(batches.name, ', ' ORDER BY batches.name) AS batchName,
+       ${buildSubjectNamesSql("users.id", ":studentId")} AS subjectsJson
      FROM batch_students
      JOIN batch_teachers USING (batch_id)
      JOIN batches ON batches.id = batch_students.batch_id
      JOIN users ON users.id = batch_teachers.teacher_id
-     WHERE batch_students.student_id = ? AND users.deactivated_at IS NULL
+     WHERE batch_students.student_id = :studentId
      GROUP BY users.id ORDER BY users.name, users.id`,
+    { studentId },
+  );
+}
+
+export function selectActiveParents(database, studentId) {
+  return database.getRows(
+    `SELECT id, name, photo_file_name AS photoFileName FROM parent_links JOIN users ON id = parent_id
+     WHERE student_id = ? AND deactivated_at IS NULL ORDER BY name, id`,
     studentId,
   );
 }
 
-export function findThreadId(database, participants) {
+/** Returns the id of the participants' thread, which is `thread.id` only if they had none. */
+export function upsertThread(database, thread) {
   return database.getValue(
-    "SELECT id FROM chat_threads WHERE student_id = :studentId AND parent_id = :parentId AND teacher_id = :teacherId",
-    participants,
-  );
-}
-
-/** Returns the id of the new row. */
-export function insertThread(database, thread) {
-  return database.getValue(
-    `INSERT INTO chat_threads (id, parent_id, teacher_id, student_id, last_message_at)
-     VALUES (:id, :parentId, :teacherId, :studentId, :lastMessageAt) RETURNING id`,
+    `INSERT INTO chat_threads (id, parent_id, teacher_id, student_id, opener_role, last_message_at)
+     VALUES (:id, :parentId, :teacherId, :studentId, :openerRole, :lastMessageAt)
+     ON CONFLICT DO UPDATE SET opener_role = :openerRole RETURNING id`,
     thread,
   );
 }
@@ -67,16 +78,16 @@ export function findVisibleThread(database, user, threadId) {
   });
 }
 
-/** A thread with no message is listed only for the parent who opened it. */
+/** A thread with no message is listed only for the participant who opened it. */
 export function selectThreadPage(database, user, { studentId = null, cursor, limit }) {
   return database.getRows(
     `${SELECT_THREADS}
      WHERE ${VISIBILITY_CONDITIONS[user.role]}
-       AND (last_message.id IS NOT NULL OR threads.parent_id = :userId)
+       AND (last_message.id IS NOT NULL OR threads.opener_role = :role)
        AND (:studentId IS NULL OR threads.student_id = :studentId)
        ${cursor ? "AND (threads.last_message_at, threads.id) < (:sortValue, :id)" : ""}
      ORDER BY threads.last_message_at DESC, threads.id DESC LIMIT :limit + 1`,
-    { userId: user.id, studentId, limit, ...cursor },
+    { userId: user.id, role: user.role, studentId, limit, ...cursor },
   );
 }
 
