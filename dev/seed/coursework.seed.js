@@ -1,4 +1,5 @@
 import { DAY_MS } from "@frontbench/shared/time.js";
+import { canManageSubject } from "../../backend/src/services/access.service.js";
 import { createAssignment } from "../../backend/src/services/coursework/assignments.service.js";
 import { answerDoubt, closeDoubt, createDoubt } from "../../backend/src/services/coursework/doubts.service.js";
 import { createMaterial } from "../../backend/src/services/coursework/materials.service.js";
@@ -8,7 +9,7 @@ import { uploadNotebookPhoto, uploadTextPdf } from "./sampleFiles.js";
 
 const MATERIALS = {
   lenses: {
-    courseKey: "class10",
+    batchKey: "class10A",
     subject: "Physics",
     kind: "pdf",
     ageDays: 2,
@@ -22,11 +23,11 @@ const MATERIALS = {
     ],
   },
   circuits: {
-    courseKey: "class10",
+    batchKey: "class10A",
     subject: "Physics",
     kind: "note",
     ageDays: 12,
-    title: "Electricity in five lines",
+    title: "Electricity in five lines: current, resistance, series and parallel circuits, part 1",
     lines: [
       "Current is the rate of flow of charge: I = Q/t.",
       "Ohm's law: V = IR at a constant temperature.",
@@ -36,7 +37,7 @@ const MATERIALS = {
     ],
   },
   acids: {
-    courseKey: "class10",
+    batchKey: "class10A",
     subject: "Chemistry",
     kind: "pdf",
     ageDays: 20,
@@ -44,7 +45,7 @@ const MATERIALS = {
     lines: ["An acid has a pH below 7, and a base has a pH above 7.", "An acid and a base form a salt and water."],
   },
   quadratics: {
-    courseKey: "class10",
+    batchKey: "class10A",
     subject: "Mathematics",
     kind: "note",
     ageDays: 5,
@@ -57,7 +58,7 @@ const MATERIALS = {
     ],
   },
   pressure: {
-    courseKey: "class8",
+    batchKey: "class8A",
     subject: "Science",
     kind: "note",
     ageDays: 3,
@@ -69,6 +70,7 @@ const MATERIALS = {
 const ASSIGNMENTS = {
   graded: {
     batchKey: "class10A",
+    subject: "Physics",
     title: "Resistors in series and parallel",
     brief: "Solve exercises 1 to 6. Draw each circuit before you calculate.",
     dueInDays: -9,
@@ -77,6 +79,7 @@ const ASSIGNMENTS = {
   },
   ungraded: {
     batchKey: "class10A",
+    subject: "Physics",
     title: "Electric power numericals",
     brief: "Solve exercises 7 to 12. Write the unit with every answer.",
     dueInDays: -1,
@@ -84,12 +87,21 @@ const ASSIGNMENTS = {
   },
   pending: {
     batchKey: "class10A",
+    subject: "Physics",
     title: "Ray diagrams for a convex lens",
     brief: "Draw the image for all six positions of the object. Use a ruler, and mark F and 2F on both sides.",
     dueInDays: 3,
   },
+  mathematics: {
+    batchKey: "class10A",
+    subject: "Mathematics",
+    title: "Word problems on quadratic equations",
+    brief: "Solve exercises 1 to 8. Reject a root that makes no sense, and say why.",
+    dueInDays: 5,
+  },
   class8: {
     batchKey: "class8A",
+    subject: "Science",
     title: "Friction around the house",
     brief: "List five places at home where friction helps, and five where it does not.",
     dueInDays: 2,
@@ -127,14 +139,19 @@ const DOUBTS = {
   },
 };
 
-async function seedMaterial(context, school, { courseKey, ageDays, lines, ...fields }) {
-  const teacher = school.users.secondTeacher;
+function findSubjectTeacher(context, batch, subject) {
+  return batch.teachers.find((teacher) => canManageSubject(context, teacher, batch.id, subject));
+}
+
+async function seedMaterial(context, school, { batchKey, ageDays, lines, ...fields }) {
+  const batch = school.batches[batchKey];
+  const teacher = findSubjectTeacher(context, batch, fields.subject);
   context.clock.setTime(school.currentTime - ageDays * DAY_MS);
   const content =
     fields.kind === "pdf"
       ? { fileUrl: await uploadTextPdf(context, teacher, { title: fields.title, lines }) }
       : { noteText: lines.join("\n") };
-  return createMaterial(context, teacher, { courseId: school.courses[courseKey].id, ...fields, ...content });
+  return createMaterial(context, teacher, { courseId: batch.course.id, ...fields, ...content });
 }
 
 async function seedSubmission(context, student, assignment) {
@@ -149,11 +166,12 @@ async function seedAssignment(
   school,
   { batchKey, dueInDays, submissionCount = 0, gradedCount = 0, ...fields },
 ) {
-  const { id: batchId, teachers, students } = school.batches[batchKey];
+  const { id: batchId, students } = school.batches[batchKey];
+  const teacher = findSubjectTeacher(context, school.batches[batchKey], fields.subject);
   // 8 pm in India.
   const dueAt = new Date(school.currentTime + dueInDays * DAY_MS).setUTCHours(14, 30, 0, 0);
   context.clock.setTime(dueAt - 7 * DAY_MS);
-  const assignment = createAssignment(context, teachers[0], { batchId, dueAt, maxMarks: 10, ...fields });
+  const assignment = createAssignment(context, teacher, { batchId, dueAt, maxMarks: 10, ...fields });
 
   context.clock.setTime(dueAt - DAY_MS);
   const submissions = await Promise.all(
@@ -162,7 +180,7 @@ async function seedAssignment(
 
   context.clock.setTime(dueAt + DAY_MS);
   for (const [index, submission] of submissions.slice(0, gradedCount).entries()) {
-    gradeSubmission(context, teachers[0], submission.id, {
+    gradeSubmission(context, teacher, submission.id, {
       marks: 8 - (index % 4),
       comment: "Clear working. Check the units in exercise 4.",
     });
@@ -179,7 +197,8 @@ async function seedDoubt(context, school, { studentKey, ageDays, photoLines, ans
   });
   if (answerText) {
     context.clock.advanceTime(DAY_MS / 8);
-    answerDoubt(context, school.users.teacher, doubt.id, { text: answerText });
+    const teacher = findSubjectTeacher(context, school.batches.class10A, fields.subject);
+    answerDoubt(context, teacher, doubt.id, { text: answerText });
   }
   return doubt;
 }

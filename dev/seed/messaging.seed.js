@@ -2,6 +2,7 @@ import { DAY_MS, HOUR_MS } from "@frontbench/shared/time.js";
 import {
   createAnnouncement,
   markAnnouncementRead,
+  updateAnnouncement,
 } from "../../backend/src/services/messaging/announcements.service.js";
 import { findOrCreateThread } from "../../backend/src/services/messaging/chatThreads.service.js";
 import { markMessagesRead, sendMessage } from "../../backend/src/services/messaging/messages.service.js";
@@ -36,12 +37,14 @@ function seedAnnouncements(context, { currentTime, users, batches: { class10A, c
     title: "Extra class on electricity",
     body: "We will solve last year's board questions on series and parallel circuits. Keep your notebook ready.",
   });
-  return postAnnouncement(users.teacher, [class10A, class10B], {
+  const { id, body } = postAnnouncement(users.teacher, [class10A, class10B], {
     ageInHours: 2,
     kind: "exam",
     title: "Pre-board exam dates",
     body: "The pre-board exams are in the second week of next month.\n\nMonday: Mathematics\nWednesday: Physics\nFriday: Chemistry\n\nEach paper starts at 9 am. Bring your school ID card and a geometry box.",
   });
+  context.clock.advanceTime(HOUR_MS / 2);
+  return updateAnnouncement(context, users.teacher, id, { body: body.replace("9 am", "10 am") });
 }
 
 /** Each sender has read everything before their own message, so only the last messages stay unread. */

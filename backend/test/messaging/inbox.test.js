@@ -9,7 +9,7 @@ import { enrolUser, scheduleSession, startSchool } from "../support/school.js";
 import { startTestServer } from "../support/testServer.js";
 
 test("each notification type has the same placeholders in English and Hindi", () => {
-  const getPlaceholders = ([, body]) => (typeof body === "function" ? body({}) : body).match(/\{\w+\}/g).sort();
+  const getPlaceholders = ([, body]) => (typeof body === "function" ? body({}) : body).match(/\{\w+\}/g)?.sort();
 
   for (const [type, { en, hi }] of Object.entries(NOTIFICATION_TYPES)) {
     assert.deepEqual(getPlaceholders(hi), getPlaceholders(en), type);

@@ -36,9 +36,9 @@ const MATERIAL_OPERATIONS = [
   {
     name: "PUT /materials/:materialId",
     allowedUsers: ["teacher", "admin"],
-    buildRequest: async (school) => ({
+    buildRequest: async (school, user) => ({
       ...(await buildMaterialRequest(school)),
-      body: { subject: "Mathematics", title: "Algebra", kind: "pdf", fileUrl: await uploadPdf(school.teacher) },
+      body: { subject: "Mathematics", title: "Algebra", kind: "pdf", fileUrl: await uploadPdf(user) },
     }),
   },
   { name: "DELETE /materials/:materialId", allowedUsers: ["teacher", "admin"], buildRequest: buildMaterialRequest },

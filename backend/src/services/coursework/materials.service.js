@@ -16,11 +16,13 @@ import {
 } from "../../db/queries/coursework/materials.queries.js";
 import { ApiError, createFieldError, createNotFoundError } from "../../errors.js";
 import { buildPage } from "../../pagination.js";
+import { getFileSize } from "../../storage/fileSizes.js";
 import { createFileUrl } from "../../storage/signedUrls.js";
+import { getUploadDirectory } from "../../storage/uploadedFiles.js";
 import { listVisibleBatchIds } from "../access.service.js";
 import { publishBatchChange } from "../changes.service.js";
 import { assertExpectedVersion, listChangedFields, recordEdit } from "../edits.service.js";
-import { getCourse } from "../school/batches.service.js";
+import { getCourse } from "../school/courses.service.js";
 import { deleteEntityNotifications, notifyUsers } from "../notifications.service.js";
 import { resolveFileUrl } from "../uploads.service.js";
 
@@ -45,6 +47,7 @@ function serializeMaterial(context, user, material) {
     title: material.title,
     kind: material.kind,
     fileUrl: createFileUrl(context, material.fileName),
+    fileSizeBytes: getFileSize(getUploadDirectory(context.config), material.fileName),
     noteText: material.noteText,
     updatedAt: toTimestamp(material.updatedAt),
     version: material.version,
@@ -105,7 +108,7 @@ function summarizeCourse(context, user, { id, title, subjects }) {
     subjects: [...new Set([...subjects, ...summaries.keys()])].map((subject) => ({
       subject,
       isArchived: !subjects.includes(subject),
-      canEdit: canEditSubject(context, user, { courseId: id, subject }),
+      ...(user.role === "teacher" && { canEdit: canEditSubject(context, user, { courseId: id, subject }) }),
       materialCount: summaries.get(subject)?.materialCount ?? 0,
       updatedAt: toTimestamp(summaries.get(subject)?.updatedAt),
     })),

@@ -133,5 +133,8 @@ export function gradeSubmission(context, user, submissionId, { marks, comment, s
 }
 
 export function countUngradedSubmissions(context, user) {
-  return selectUngradedSubmissionCount(context.database, listVisibleBatchIds(context, user));
+  return selectUngradedSubmissionCount(context.database, {
+    staffId: user.id,
+    batchIds: listVisibleBatchIds(context, user),
+  });
 }

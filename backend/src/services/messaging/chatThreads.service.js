@@ -6,7 +6,7 @@ import {
   selectActiveParents,
   selectStudentTeachers,
   selectThreadPage,
-  upsertThread,
+  insertThread,
 } from "../../db/queries/messaging/chat.queries.js";
 import { createNotFoundError } from "../../errors.js";
 import { buildPage } from "../../pagination.js";
@@ -24,6 +24,7 @@ function serializeThread(context, thread) {
     id: thread.id,
     parentId: thread.parentId,
     parentName: thread.parentName,
+    parentPreferredName: thread.parentPreferredName,
     parentPhotoUrl: createFileUrl(context, thread.parentPhotoFileName),
     teacherId: thread.teacherId,
     teacherName: thread.teacherName,
@@ -92,7 +93,7 @@ export function findOrCreateThread(context, user, { studentId, parentId = user.i
   if (!listContacts(context, user, studentId).items.some((contact) => contact.id === contactId)) {
     throw createNotFoundError(contactRole, contactId);
   }
-  const threadId = upsertThread(context.database, {
+  const threadId = insertThread(context.database, {
     id: randomUUID(),
     parentId,
     teacherId,

@@ -37,7 +37,7 @@ export function insertAssignment(database, assignment) {
   database.runStatement(
     `INSERT INTO assignments (id, batch_id, subject, title, brief, due_at, max_marks_hundredths)
      VALUES (:id, :batchId, :subject, :title, :brief, :dueAt, :maxMarksHundredths)`,
-    { subject: null, ...assignment },
+    assignment,
   );
 }
 

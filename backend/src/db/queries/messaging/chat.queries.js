@@ -24,6 +24,7 @@ function buildSubjectNamesSql(teacherId, studentId) {
 const SELECT_THREADS = `
   SELECT threads.id, threads.last_message_at AS lastMessageAt,
     threads.parent_id AS parentId, parents.name AS parentName, parents.photo_file_name AS parentPhotoFileName,
+    parents.preferred_name AS parentPreferredName,
     threads.teacher_id AS teacherId, teachers.name AS teacherName, teachers.photo_file_name AS teacherPhotoFileName,
     ${buildSubjectNamesSql("threads.teacher_id", "threads.student_id")} AS subjectsJson,
     threads.student_id AS studentId, students.name AS studentName,
@@ -62,7 +63,7 @@ export function selectActiveParents(database, studentId) {
 }
 
 /** Returns the id of the participants' thread, which is `thread.id` only if they had none. */
-export function upsertThread(database, thread) {
+export function insertThread(database, thread) {
   return database.getValue(
     `INSERT INTO chat_threads (id, parent_id, teacher_id, student_id, opener_role, last_message_at)
      VALUES (:id, :parentId, :teacherId, :studentId, :openerRole, :lastMessageAt)
