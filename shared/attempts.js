@@ -1,13 +1,17 @@
 // The timing rules of a test attempt. Every time is epoch milliseconds on the server's clock.
 
-import { MINUTE_MS } from "./time.js";
+import { DAY_MS, MINUTE_MS } from "./time.js";
 
 export const MAX_EXTRA_TIME_GRANT_MIN = 180;
 
+/** How long after its deadline an attempt can report late answers. */
+export const LATE_ANSWER_WINDOW_MS = DAY_MS;
+
 export const ATTEMPT_STATES = ["not_started", "writing", "submitted"];
 
-export function calculateDeadline({ startedAt, durationMin, extraTimeMin, closesAt }) {
-  return Math.min(startedAt + (durationMin + extraTimeMin) * MINUTE_MS, closesAt);
+/** `pausedMs` is the time for which the attempt was over before extra time reopened it. */
+export function calculateDeadline({ startedAt, pausedMs = 0, durationMin, extraTimeMin, closesAt }) {
+  return Math.min(startedAt + pausedMs + (durationMin + extraTimeMin) * MINUTE_MS, closesAt);
 }
 
 /** There is no grace period: an answer that arrives at `deadlineAt` is late. */
@@ -21,10 +25,18 @@ export function calculateAvailableTime({ opensAt, closesAt, durationMin, extraTi
   return Math.max(0, calculateDeadline({ startedAt, durationMin, extraTimeMin, closesAt }) - startedAt);
 }
 
-/** Returns the error code that says why `attempt` cannot receive extra time, or null when it can. */
-export function findExtraTimeErrorCode({ submittedAt, isAutoSubmitted, deadlineAt }, closesAt) {
-  if (submittedAt !== null && !isAutoSubmitted) {
-    return "ATTEMPT_SUBMITTED";
-  }
-  return deadlineAt >= closesAt ? "DEADLINE_AT_TEST_CLOSE" : null;
+/** A student's own submission is final. */
+export function canExtendAttempt({ submittedAt, isAutoSubmitted }) {
+  return submittedAt === null || isAutoSubmitted;
+}
+
+/**
+ * Returns {endsAt, usableMs}: when a grant of `grantMin` minutes would end, and how much of it is before closesAt.
+ * A student without a `deadlineAt` has not started, and is taken to start as early as possible.
+ */
+export function planExtraTime(test, { deadlineAt, extraTimeMin }, grantMin, currentTime) {
+  const plannedDeadline = Math.max(test.opensAt, currentTime) + (test.durationMin + extraTimeMin) * MINUTE_MS;
+  const startsAt = Math.min(deadlineAt ? Math.max(deadlineAt, currentTime) : plannedDeadline, test.closesAt);
+  const endsAt = startsAt + grantMin * MINUTE_MS;
+  return { endsAt, usableMs: Math.min(endsAt, test.closesAt) - startsAt };
 }

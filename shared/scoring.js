@@ -1,5 +1,6 @@
 // Marks are integer hundredths, so that sums such as 0.1 + 0.2 leave no floating-point residue.
-// A question here is {id, correct, marksHundredths, negativeHundredths, isAwardedToAll}.
+// A question here is {id, kind, correct, correctRange, marksHundredths, negativeHundredths, isAwardedToAll}.
+// An answer is an array: the selected option indexes, or the one number of a numeric question.
 
 export function toHundredths(marks) {
   return Math.round(marks * 100);
@@ -9,23 +10,29 @@ export function fromHundredths(hundredths) {
   return hundredths === null ? null : hundredths / 100;
 }
 
-/** Returns "right", "wrong" or "skipped". An answer is right only when it equals the answer key as a set. */
-export function classifyAnswer(question, selectedOptionIndexes = []) {
+function equalsAnswerKey({ correct }, answer) {
+  return correct.every((index) => answer.includes(index)) && answer.every((index) => correct.includes(index));
+}
+
+function isInAnswerRange({ correctRange }, [value]) {
+  return correctRange.min <= value && value <= correctRange.max;
+}
+
+/** The only place that decides whether an answer is right. Returns "right", "wrong" or "skipped". */
+export function classifyAnswer(question, answer = []) {
   if (question.isAwardedToAll) {
     return "right";
   }
-  if (selectedOptionIndexes.length === 0) {
+  if (answer.length === 0) {
     return "skipped";
   }
-  const equalsAnswerKey =
-    question.correct.every((optionIndex) => selectedOptionIndexes.includes(optionIndex)) &&
-    selectedOptionIndexes.every((optionIndex) => question.correct.includes(optionIndex));
-  return equalsAnswerKey ? "right" : "wrong";
+  const isRight = question.kind === "numeric" ? isInAnswerRange(question, answer) : equalsAnswerKey(question, answer);
+  return isRight ? "right" : "wrong";
 }
 
 /** Returns the signed hundredths that one answer contributes to a score. */
-export function calculateAnswerHundredths(question, selectedOptionIndexes) {
-  switch (classifyAnswer(question, selectedOptionIndexes)) {
+export function calculateAnswerHundredths(question, answer) {
+  switch (classifyAnswer(question, answer)) {
     case "right":
       return question.marksHundredths;
     case "wrong":
@@ -36,7 +43,7 @@ export function calculateAnswerHundredths(question, selectedOptionIndexes) {
   }
 }
 
-/** `answers` maps a question id to its selected option indexes. The score is never below 0. */
+/** `answers` maps a question id to its answer. The score is never below 0. */
 export function calculateScoreHundredths(questions, answers) {
   const sum = questions.reduce(
     (total, question) => total + calculateAnswerHundredths(question, answers[question.id]),

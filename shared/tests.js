@@ -1,6 +1,7 @@
 // Rules for writing a test. The API, the question importer and the app's editor all apply this one copy.
 
 import { LIMITS } from "./limits.js";
+import { isValidAnswerRange } from "./numericAnswers.js";
 import { fromHundredths, toHundredths } from "./scoring.js";
 
 export const TEST_LIMITS = Object.freeze({
@@ -10,7 +11,10 @@ export const TEST_LIMITS = Object.freeze({
   topicLength: 100,
   explanationLength: 5000,
   marksPerQuestion: 1000,
+  batchCount: 50,
 });
+
+export const QUESTION_KINDS = ["choice", "numeric"];
 
 const MAX_LENGTHS_BY_FIELD = {
   text: TEST_LIMITS.questionTextLength,
@@ -19,7 +23,7 @@ const MAX_LENGTHS_BY_FIELD = {
   explanation: TEST_LIMITS.explanationLength,
 };
 
-const ATTEMPT_DEPENDENT_FIELDS = ["questions", "subject", "opensAt", "durationMin"];
+const ATTEMPT_DEPENDENT_FIELDS = ["questions", "subject", "opensAt", "durationMin", "additionalBatchIds", "isShuffled"];
 
 /** Returns "draft", "upcoming", "open" or "closed". All times are epoch milliseconds. */
 export function getTestStatus({ published, opensAt, closesAt }, currentTime) {
@@ -75,14 +79,22 @@ export function isValidMarks(marks) {
 
 const MARKS_RANGE = `at most ${TEST_LIMITS.marksPerQuestion}, with at most 2 decimals`;
 
-const QUESTION_RULES = [
-  { field: "text", code: "QUESTION_TEXT_MISSING", message: "must not be empty", isMet: ({ text }) => text !== "" },
+const TEXT_RULES = [
+  {
+    field: "text",
+    code: "QUESTION_TEXT_MISSING",
+    message: "must not be empty",
+    isMet: ({ text, imageUrl }) => text !== "" || Boolean(imageUrl),
+  },
   ...Object.entries(MAX_LENGTHS_BY_FIELD).map(([field, maxLength]) => ({
     field,
     code: "TEXT_TOO_LONG",
     message: `must have at most ${maxLength} characters`,
     isMet: (question) => (question[field] ?? "").length <= maxLength,
   })),
+];
+
+const CHOICE_RULES = [
   {
     field: "options",
     code: "TOO_FEW_OPTIONS",
@@ -99,7 +111,7 @@ const QUESTION_RULES = [
     field: "options",
     code: "OPTION_TEXT_MISSING",
     message: "must not hold an empty option",
-    isMet: ({ options }) => !options.includes(""),
+    isMet: ({ options, optionImageUrls }) => options.every((text, index) => text !== "" || optionImageUrls?.[index]),
   },
   {
     field: "options",
@@ -127,6 +139,36 @@ const QUESTION_RULES = [
     isMet: ({ correct, isMultiSelect }) => isMultiSelect !== false || correct.length <= 1,
   },
   {
+    field: "correctRange",
+    code: "ANSWER_RANGE_INVALID",
+    message: 'must be null unless kind is "numeric"',
+    isMet: ({ correctRange }) => !correctRange,
+  },
+];
+
+const NUMERIC_RULES = [
+  {
+    field: "correctRange",
+    code: "ANSWER_RANGE_INVALID",
+    message: "must be {min, max} with min at most max, both of a magnitude below 1e15",
+    isMet: ({ correctRange }) => isValidAnswerRange(correctRange),
+  },
+  {
+    field: "options",
+    code: "TOO_MANY_OPTIONS",
+    message: 'must be empty when kind is "numeric"',
+    isMet: ({ options = [] }) => options.length === 0,
+  },
+  {
+    field: "correct",
+    code: "ANSWER_KEY_INVALID",
+    message: 'must be empty when kind is "numeric"',
+    isMet: ({ correct = [] }) => correct.length === 0,
+  },
+];
+
+const MARKS_RULES = [
+  {
     field: "marks",
     code: "MARKS_INVALID",
     message: `must be greater than 0 and ${MARKS_RANGE}`,
@@ -142,9 +184,6 @@ const QUESTION_RULES = [
 
 /** Returns a {field, code, message} for each rule that `question` breaks. Its texts must already be trimmed. */
 export function validateQuestion(question) {
-  return QUESTION_RULES.filter((rule) => !rule.isMet(question)).map(({ field, code, message }) => ({
-    field,
-    code,
-    message,
-  }));
+  const rules = [...TEXT_RULES, ...(question.kind === "numeric" ? NUMERIC_RULES : CHOICE_RULES), ...MARKS_RULES];
+  return rules.filter((rule) => !rule.isMet(question)).map(({ field, code, message }) => ({ field, code, message }));
 }

@@ -1,4 +1,5 @@
-import { startTestAttempt } from "../support/attempts.js";
+import { MINUTE_MS } from "@frontbench/shared/time.js";
+import { reportLateSelections, startTestAttempt } from "../support/attempts.js";
 import { createOpenTest } from "../support/tests.js";
 import { BATCH_USER_KEYS } from "./users.js";
 
@@ -20,6 +21,19 @@ async function buildSaveRequest(school) {
       timeSpentMs: { [questionId]: 4000 },
     },
   };
+}
+
+async function buildLateSaveRequest(school) {
+  const request = await buildSaveRequest(school);
+  school.server.clock.advanceTime(30 * MINUTE_MS);
+  return request;
+}
+
+async function createReportedAttempt(school) {
+  const attempt = await startNewAttempt(school);
+  school.server.clock.advanceTime(30 * MINUTE_MS);
+  await reportLateSelections(school.student, attempt, [[0]]).expect(201);
+  return attempt;
 }
 
 export const OPERATIONS = [
@@ -59,7 +73,29 @@ export const OPERATIONS = [
     allowedUsers: STAFF_USER_KEYS,
     buildRequest: async (school) => ({
       parameters: { testId: (await startNewAttempt(school)).testId },
-      body: { studentId: school.student.id, durationMin: 10 },
+      body: { studentId: school.student.id, durationMin: 10, movesClose: false },
     }),
+  },
+  { name: "POST /attempts/:attemptId/late-answers", allowedUsers: ["student"], buildRequest: buildLateSaveRequest },
+  {
+    name: "POST /attempts/:attemptId/late-answers/accept",
+    allowedUsers: STAFF_USER_KEYS,
+    buildRequest: async (school) => ({ parameters: { attemptId: (await createReportedAttempt(school)).id } }),
+  },
+  {
+    name: "GET /tests/:testId/late-answers",
+    allowedUsers: STAFF_USER_KEYS,
+    buildRequest: async (school) => ({
+      parameters: { testId: (await createReportedAttempt(school)).testId },
+      query: { limit: 50 },
+    }),
+  },
+  {
+    name: "POST /tests/:testId/late-answers/decide",
+    allowedUsers: STAFF_USER_KEYS,
+    async buildRequest(school) {
+      const attempt = await createReportedAttempt(school);
+      return { parameters: { testId: attempt.testId }, body: { attemptIds: [attempt.id], state: "declined" } };
+    },
   },
 ];

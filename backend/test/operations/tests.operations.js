@@ -1,18 +1,27 @@
 import { uploadImage } from "../support/files.js";
-import { buildQuestion, buildTest, createOpenTest } from "../support/tests.js";
+import { buildNumericQuestion, buildQuestion, buildTest, createOpenTest } from "../support/tests.js";
 import { BATCH_USER_KEYS } from "./users.js";
 
 const STAFF_USER_KEYS = ["teacher", "admin"];
 
 async function buildTestWithEveryField(school, user) {
+  const imageUrl = await uploadImage(user);
   const question = buildQuestion({
-    imageUrl: await uploadImage(user),
+    imageUrl,
+    optionImageUrls: [imageUrl, null, null, null],
     isMultiSelect: true,
     subject: "Mathematics",
     topic: "Units",
     explanation: "F = ma",
+    explanationImageUrl: imageUrl,
   });
-  return buildTest(school, { defaultMarks: 4, defaultNegative: 1, questions: [question] });
+  return buildTest(school, {
+    defaultMarks: 4,
+    defaultNegative: 1,
+    additionalBatchIds: [],
+    isShuffled: true,
+    questions: [question, buildNumericQuestion()],
+  });
 }
 
 async function createDraftParameters(school) {
@@ -61,6 +70,17 @@ export const OPERATIONS = [
       parameters: await createDraftParameters(school),
       body: { batchId: user === school.otherTeacher ? school.otherBatch.id : school.batch.id },
     }),
+  },
+  {
+    name: "GET /shareable-batches",
+    allowedUsers: STAFF_USER_KEYS,
+    buildRequest: ({ batch }) => ({ query: { batchId: batch.id } }),
+  },
+  {
+    name: "POST /formula-previews",
+    allowedUsers: [...STAFF_USER_KEYS, "otherTeacher"],
+    ignoresIdempotencyKey: true,
+    buildRequest: () => ({ body: { texList: ["x^2"] } }),
   },
   { name: "GET /question-imports/template", allowedUsers: [...STAFF_USER_KEYS, "otherTeacher"] },
   {

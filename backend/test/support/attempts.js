@@ -17,6 +17,14 @@ export function saveSelections(student, attempt, selections, { revision = 1, ...
   return student.api.put(`/attempts/${attempt.id}/answers`, { answers, revision, ...fields });
 }
 
+/** Returns the supertest request. */
+export function reportLateSelections(student, attempt, selections) {
+  return student.api.post(`/attempts/${attempt.id}/late-answers`, {
+    answers: buildAnswers(attempt, selections),
+    revision: 2,
+  });
+}
+
 /** Starts, answers and submits. Returns the submitted attempt. */
 export async function completeAttempt(student, schoolTest, selections) {
   const attempt = await startTestAttempt(student, schoolTest);

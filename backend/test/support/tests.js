@@ -12,6 +12,18 @@ export function buildQuestion(fields) {
   };
 }
 
+/** A numerical question that accepts 9.7 to 9.9, for 4 marks and 1 negative mark. */
+export function buildNumericQuestion(fields) {
+  return {
+    kind: "numeric",
+    text: "What is g in m/s²?",
+    correctRange: { min: 9.7, max: 9.9 },
+    marks: 4,
+    negative: 1,
+    ...fields,
+  };
+}
+
 /** The body of POST /tests for a published 30-minute test of three questions that opens now and closes in 2 hours. */
 export function buildTest({ server, batch }, fields) {
   return {

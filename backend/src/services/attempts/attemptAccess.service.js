@@ -1,14 +1,11 @@
 import { getTestStatus } from "@frontbench/shared/tests.js";
 import { findAttempt } from "../../db/queries/attempts/attempts.queries.js";
-import { findTest } from "../../db/queries/tests/tests.queries.js";
 import { ApiError, createNotFoundError } from "../../errors.js";
-import { canManageBatch, canViewStudent, isStaff } from "../access.service.js";
+import { canManageBatch, canViewStudent } from "../access.service.js";
 import { finalizeAttempt, isAttemptInProgress } from "./attemptSubmission.service.js";
 
 function canViewAttempt(context, user, attempt) {
-  return isStaff(user)
-    ? canManageBatch(context, user, findTest(context.database, attempt.testId).batchId)
-    : canViewStudent(context, user, attempt.studentId);
+  return canViewStudent(context, user, attempt.studentId) || canManageBatch(context, user, attempt.batchId);
 }
 
 /** Returns the row. An overdue attempt is submitted first, so that no reader depends on the job's interval. */
@@ -32,6 +29,10 @@ export function assertAttemptInProgress(context, attempt) {
   if (!isAttemptInProgress(context, attempt)) {
     throw new ApiError(409, "ATTEMPT_SUBMITTED", `attempt ${attempt.id} is submitted or past its deadlineAt`);
   }
+}
+
+export function createNotInBatchError(testId) {
+  return new ApiError(403, "NOT_IN_BATCH", `the student is no longer in a batch of test ${testId}`);
 }
 
 export function assertTestStatus({ clock }, test, allowedStatuses) {

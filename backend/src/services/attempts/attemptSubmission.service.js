@@ -5,8 +5,9 @@ import {
   findAttempt,
   markAttemptSubmitted,
   selectOverdueAttempts,
+  updateScore,
 } from "../../db/queries/attempts/attempts.queries.js";
-import { selectQuestions } from "../../db/queries/tests/tests.queries.js";
+import { selectQuestions } from "../../db/queries/tests/questions.queries.js";
 
 /** A submission at or after the deadline is automatic and is dated at the deadline, however late it runs. */
 function storeSubmission({ database, clock }, attempt, questions) {
@@ -30,6 +31,12 @@ export function finalizeAttempt(context, attempt) {
   }
   storeSubmission(context, attempt, selectQuestions(context.database, attempt.testId));
   return findAttempt(context.database, attempt.id);
+}
+
+/** Scores a submitted attempt again after its answers changed. Its submittedAt stays. */
+export function rescoreAttempt({ database }, attempt) {
+  const questions = selectQuestions(database, attempt.testId);
+  updateScore(database, attempt.id, calculateScoreHundredths(questions, findSelections(database, attempt.id)));
 }
 
 /** Submits every attempt whose deadline has passed, optionally for one `testId`, in one transaction. */

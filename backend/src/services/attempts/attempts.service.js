@@ -1,43 +1,31 @@
-// A student's writes. Each is synchronous and expects its caller's transaction: the routes use the group commit.
+// A student's writes. Each is synchronous and expects its caller's transaction. Its commit* form runs it in the group
+// commit, because a whole batch starts, saves and submits at the same time.
 
 import { randomUUID } from "node:crypto";
 import { calculatePercent, fromHundredths } from "@frontbench/shared/scoring.js";
 import { toTimestamp } from "@frontbench/shared/time.js";
 import { findAnswerMaps, findHighestRevision } from "../../db/queries/attempts/answers.queries.js";
 import { findAttempt, findStudentAttempt, insertAttempt } from "../../db/queries/attempts/attempts.queries.js";
-import { findTest, selectQuestions } from "../../db/queries/tests/tests.queries.js";
-import { createFileUrl } from "../../storage/signedUrls.js";
+import { findStudentBatchId, findTest } from "../../db/queries/tests/tests.queries.js";
 import { storeAnswers } from "./answers.service.js";
 import {
   assertAttemptInProgress,
   assertTestStatus,
+  createNotInBatchError,
   getOwnAttempt,
   getVisibleAttempt,
 } from "./attemptAccess.service.js";
 import { calculateStudentDeadline } from "./attemptDeadlines.service.js";
+import { getAttemptPaper } from "./attemptPaper.js";
 import { finalizeAttempt, isAttemptInProgress } from "./attemptSubmission.service.js";
+import { getLateAnswerSummary } from "./lateAnswerSummary.js";
 import { getVisibleTest } from "../tests/testAccess.service.js";
-
-/** Omits the answer key, the explanation and the topic. */
-function serializeQuestionForStudent(context, question) {
-  return {
-    id: question.id,
-    text: question.text,
-    options: question.options,
-    imageUrl: createFileUrl(context, question.imageFileName),
-    isMultiSelect: question.isMultiSelect,
-    subject: question.subject,
-    marks: fromHundredths(question.marksHundredths),
-    negative: fromHundredths(question.negativeHundredths),
-  };
-}
 
 function serializeAttempt(context, user, attempt) {
   const { database, clock } = context;
   const test = findTest(database, attempt.testId);
   const { answers, revisions, timeSpentMs } = findAnswerMaps(database, attempt.id);
   const isSubmitted = attempt.submittedAt !== null;
-  const questions = !isSubmitted && user.id === attempt.studentId ? selectQuestions(database, test.id) : undefined;
   return {
     id: attempt.id,
     testId: test.id,
@@ -57,14 +45,32 @@ function serializeAttempt(context, user, attempt) {
     score: fromHundredths(attempt.scoreHundredths),
     totalMarks: fromHundredths(test.totalMarksHundredths),
     percent: isSubmitted ? calculatePercent(attempt.scoreHundredths, test.totalMarksHundredths) : null,
-    questions: questions?.map((question) => serializeQuestionForStudent(context, question)),
+    lateAnswers: getLateAnswerSummary(context, attempt),
+    ...(!isSubmitted && user.id === attempt.studentId && getAttemptPaper(context, test, attempt.id)),
   };
+}
+
+function getStudentBatchId({ database }, { testId, studentId }) {
+  const batchId = findStudentBatchId(database, testId, studentId);
+  if (!batchId) {
+    throw createNotInBatchError(testId);
+  }
+  return batchId;
+}
+
+function assertCanAnswer(context, attempt) {
+  assertAttemptInProgress(context, attempt);
+  getStudentBatchId(context, attempt);
 }
 
 function createAttempt(context, test, studentId) {
   assertTestStatus(context, test, ["open"]);
   const attempt = { id: randomUUID(), testId: test.id, studentId, startedAt: context.clock.getTime() };
-  insertAttempt(context.database, { ...attempt, deadlineAt: calculateStudentDeadline(context, test, attempt) });
+  insertAttempt(context.database, {
+    ...attempt,
+    batchId: getStudentBatchId(context, attempt),
+    deadlineAt: calculateStudentDeadline(context, test, attempt),
+  });
   return findAttempt(context.database, attempt.id);
 }
 
@@ -73,7 +79,7 @@ export function startAttempt(context, user, testId) {
   const test = getVisibleTest(context, user, testId);
   const existingAttempt = findStudentAttempt(context.database, testId, user.id);
   if (existingAttempt) {
-    assertAttemptInProgress(context, existingAttempt);
+    assertCanAnswer(context, existingAttempt);
   }
   const attempt = existingAttempt ?? createAttempt(context, test, user.id);
   return { ...serializeAttempt(context, user, attempt), isResumed: existingAttempt !== undefined };
@@ -86,20 +92,33 @@ export function getAttempt(context, user, attemptId) {
 /** Returns the attempt's highest revision, which is above `input.revision` when a later choice is already stored. */
 export function saveAnswers(context, user, attemptId, input) {
   const attempt = getOwnAttempt(context, user, attemptId);
-  assertAttemptInProgress(context, attempt);
+  assertCanAnswer(context, attempt);
   storeAnswers(context, attempt, input);
   return { revision: findHighestRevision(context.database, attemptId) };
 }
 
 /**
  * Stores `input`'s answers and submits in one transaction, so a submission cannot overtake its own answers.
- * Answers without a revision replace the saved ones. After the deadline or a submission, `input` is ignored.
+ * Answers without a revision replace the saved ones.
+ * After the deadline, a submission or the student's removal from the batch, `input` is ignored.
  */
 export function submitAttempt(context, user, attemptId, input = {}) {
   const attempt = getOwnAttempt(context, user, attemptId);
-  if (isAttemptInProgress(context, attempt)) {
+  if (isAttemptInProgress(context, attempt) && findStudentBatchId(context.database, attempt.testId, user.id)) {
     const revision = input.revision ?? findHighestRevision(context.database, attemptId) + 1;
     storeAnswers(context, attempt, { ...input, revision });
   }
   return serializeAttempt(context, user, finalizeAttempt(context, attempt));
+}
+
+export function commitStart(context, user, testId) {
+  return context.database.runInGroupCommit(() => startAttempt(context, user, testId));
+}
+
+export function commitAnswers(context, user, attemptId, input) {
+  return context.database.runInGroupCommit(() => saveAnswers(context, user, attemptId, input));
+}
+
+export function commitSubmission(context, user, attemptId, input) {
+  return context.database.runInGroupCommit(() => submitAttempt(context, user, attemptId, input));
 }

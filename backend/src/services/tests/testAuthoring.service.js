@@ -1,74 +1,73 @@
 // Writes tests. Times in an input are epoch milliseconds; marks are decimal numbers, as in the API.
+// The caller first awaits storeQuestionFormulas for the input's questions.
 
 import { randomUUID } from "node:crypto";
-import { toHundredths } from "@frontbench/shared/scoring.js";
+import { fromHundredths, toHundredths } from "@frontbench/shared/scoring.js";
 import { getLockedTestFields } from "@frontbench/shared/tests.js";
 import { toTimestamp } from "@frontbench/shared/time.js";
+import { selectBatchTeacherIds } from "../../db/queries/access.queries.js";
+import { selectQuestions } from "../../db/queries/tests/questions.queries.js";
 import {
   deleteTestRow,
   hasTestAttempts,
   insertTest,
   markTestPublished,
-  replaceQuestions,
-  selectDefaultMarks,
-  selectQuestionImageBatchIds,
-  selectQuestions,
-  updateDefaultMarks,
   updateTestSettings,
 } from "../../db/queries/tests/tests.queries.js";
 import { ApiError, createFieldError } from "../../errors.js";
-import { assertCanManageBatch, canManageBatch } from "../access.service.js";
 import { recalculateDeadlines } from "../attempts/attemptDeadlines.service.js";
-import { notifyBatches } from "../notifications.service.js";
-import { getManagedTest } from "./testAccess.service.js";
+import { publishBatchChange, publishChange } from "../changes.service.js";
+import { assertExpectedVersion, listChangedFields, recordEdit } from "../edits.service.js";
+import { deleteEntityNotifications, notifyBatches } from "../notifications.service.js";
+import { resolveSubjectName } from "../school/subjects.service.js";
+import { buildQuestionRows, replaceQuestions } from "./questions.service.js";
+import { assertCanEditTest, canReadAnswerKey, getEditableTest, getManagedTest } from "./testAccess.service.js";
+import { assertCanAssignTest } from "./testBatches.service.js";
 import { getTest } from "./tests.service.js";
-import { resolveFileUrl } from "../uploads.service.js";
 
-function buildQuestionRows(context, user, questions) {
-  const isEditableFile = (fileName) =>
-    selectQuestionImageBatchIds(context.database, fileName).some((batchId) => canManageBatch(context, user, batchId));
-  return questions.map((question, questionIndex) => ({
-    id: randomUUID(),
-    text: question.text,
-    imageFileName: resolveFileUrl(context, user, question.imageUrl, {
-      fieldName: `questions.${questionIndex}.imageUrl`,
-      kinds: ["image"],
-      isEditableFile,
-    }),
-    options: question.options,
-    correct: question.correct.toSorted((left, right) => left - right),
-    isMultiSelect: question.isMultiSelect ?? question.correct.length > 1,
-    marksHundredths: toHundredths(question.marks),
-    negativeHundredths: toHundredths(question.negative),
-    subject: question.subject ?? null,
-    topic: question.topic ?? null,
-    explanation: question.explanation ?? null,
-  }));
+/** Returns the row of a test under the field names of a request. */
+function toTestSettings(test) {
+  return {
+    ...test,
+    additionalBatchIds: test.batchIds.slice(1),
+    defaultMarks: fromHundredths(test.defaultMarksHundredths),
+    defaultNegative: fromHundredths(test.defaultNegativeHundredths),
+  };
 }
 
-function insertDraft({ database, clock }, settings, questionRows) {
-  const draft = { ...settings, id: randomUUID(), createdAt: clock.getTime() };
-  insertTest(database, draft);
-  replaceQuestions(database, draft.id, questionRows);
+/** The inverse of toTestSettings. It orders `batchIds` as findTest does. */
+function toTestRow({ additionalBatchIds = [], isShuffled = false, defaultMarks = 1, defaultNegative = 0, ...fields }) {
+  return {
+    ...fields,
+    isShuffled,
+    batchIds: [...new Set([fields.batchId, ...additionalBatchIds.toSorted()])],
+    defaultMarksHundredths: toHundredths(defaultMarks),
+    defaultNegativeHundredths: toHundredths(defaultNegative),
+  };
+}
+
+/** Only teachers can have a draft on screen. */
+function publishTestChange(context, { published, batchIds }) {
+  if (published) {
+    publishBatchChange(context, batchIds, ["tests", "results"]);
+  } else {
+    const teacherIds = batchIds.flatMap((batchId) => selectBatchTeacherIds(context.database, batchId));
+    publishChange(context, teacherIds, ["tests"]);
+  }
+}
+
+function insertDraft(context, test, questionRows) {
+  const subject = resolveSubjectName(context, test.batchId, test.subject);
+  const draft = { ...test, subject, id: randomUUID(), published: false, createdAt: context.clock.getTime() };
+  insertTest(context.database, draft);
+  replaceQuestions(context, draft, questionRows);
+  publishTestChange(context, draft);
   return draft;
 }
 
-function storeDefaultMarks({ database }, testId, { defaultMarks, defaultNegative }) {
-  const convertMarks = (marks) => (marks === undefined ? null : toHundredths(marks));
-  updateDefaultMarks(database, testId, {
-    marksHundredths: convertMarks(defaultMarks),
-    negativeHundredths: convertMarks(defaultNegative),
-  });
-}
-
-function notifyTestBatch(context, test, type) {
+function notifyTestBatches(context, test, type, batchIds = test.batchIds) {
   const parameters = { title: test.title, opensAt: toTimestamp(test.opensAt) };
-  notifyBatches(context, [test.batchId], { type, entityId: test.id, parameters });
-}
-
-function publishDraft(context, draft) {
-  markTestPublished(context.database, draft.id);
-  notifyTestBatch(context, draft, "test_published");
+  notifyBatches(context, batchIds, { type, entityId: test.id, parameters });
 }
 
 function assertClosesAfterOpening({ opensAt, closesAt }) {
@@ -91,28 +90,28 @@ function assertHasQuestions(questionCount, status) {
   }
 }
 
-function getLockCodesByField({ database, clock }, test) {
-  return getLockedTestFields({ ...test, hasAttempts: hasTestAttempts(database, test.id) }, clock.getTime());
-}
-
-function assertNoLockedFieldChanges(context, test, changes) {
-  for (const [field, code] of Object.entries(getLockCodesByField(context, test))) {
-    if (changes[field] !== undefined && changes[field] !== test[field]) {
+function assertFieldsUnlocked({ database, clock }, test, fieldNames) {
+  const hasAttempts = hasTestAttempts(database, test.id);
+  for (const [field, code] of Object.entries(getLockedTestFields({ ...test, hasAttempts }, clock.getTime()))) {
+    if (fieldNames.includes(field)) {
       throw createFieldError(field, `cannot change in this state of the test (${code})`, { status: 409, code });
     }
   }
 }
 
+function publishDraft(context, draft) {
+  assertClosesInFuture(context, draft);
+  markTestPublished(context.database, draft.id);
+  notifyTestBatches(context, draft, "test_published");
+  publishTestChange(context, draft);
+}
+
 export function createTest(context, user, { published, questions, ...settings }) {
-  assertCanManageBatch(context, user, settings.batchId);
-  assertClosesAfterOpening(settings);
+  const test = toTestRow({ defaultMarks: questions[0]?.marks, defaultNegative: questions[0]?.negative, ...settings });
+  assertCanAssignTest(context, user, { subjects: [test.subject], batchIds: test.batchIds });
+  assertClosesAfterOpening(test);
   return context.database.runInTransaction(() => {
-    const draft = insertDraft(context, settings, buildQuestionRows(context, user, questions));
-    storeDefaultMarks(context, draft.id, {
-      defaultMarks: questions[0]?.marks,
-      defaultNegative: questions[0]?.negative,
-      ...settings,
-    });
+    const draft = insertDraft(context, test, buildQuestionRows(context, user, questions));
     if (published) {
       assertHasQuestions(questions.length, 400);
       publishDraft(context, draft);
@@ -121,63 +120,91 @@ export function createTest(context, user, { published, questions, ...settings })
   });
 }
 
-/** A field that `changes` omits keeps its value. `changes.questions` replaces all questions, under new ids. */
-export function updateTest(context, user, testId, changes) {
-  const test = getManagedTest(context, user, testId);
-  const { questions, ...settings } = changes;
-  const updatedTest = { ...test, ...settings };
-  assertNoLockedFieldChanges(context, test, changes);
-  assertCanManageBatch(context, user, updatedTest.batchId);
-  assertClosesAfterOpening(updatedTest);
-  if (test.published && updatedTest.closesAt !== test.closesAt) {
-    assertClosesInFuture(context, updatedTest);
+/** Moves the deadlines of a published test, and tells the families what changed for them. */
+function announceUpdate(context, previousTest, test) {
+  const addedBatchIds = test.batchIds.filter((batchId) => !previousTest.batchIds.includes(batchId));
+  notifyTestBatches(context, test, "test_published", addedBatchIds);
+  if (test.opensAt !== previousTest.opensAt || test.closesAt !== previousTest.closesAt) {
+    recalculateDeadlines(context, test.id);
+    const keptBatchIds = test.batchIds.filter((batchId) => !addedBatchIds.includes(batchId));
+    notifyTestBatches(context, test, "test_moved", keptBatchIds);
+  }
+}
+
+/** A field that `changes` omits keeps its value. `questions` replaces all questions. */
+export function updateTest(context, user, testId, { expectedVersion, questions, ...changes }) {
+  const { database } = context;
+  const previousTest = getEditableTest(context, user, testId);
+  assertExpectedVersion(context, previousTest, expectedVersion);
+  const test = toTestRow({ ...toTestSettings(previousTest), ...changes });
+  const fieldNames = listChangedFields(toTestSettings(previousTest), {
+    ...changes,
+    additionalBatchIds: test.batchIds.slice(1),
+    questions,
+  });
+  assertFieldsUnlocked(context, previousTest, fieldNames);
+  assertCanAssignTest(context, user, {
+    subjects: fieldNames.includes("subject") ? [test.subject] : [test.subject, ...test.subjects],
+    batchIds: test.batchIds,
+    assignedBatchIds: previousTest.batchIds,
+  });
+  assertClosesAfterOpening(test);
+  if (test.published && fieldNames.includes("closesAt")) {
+    assertClosesInFuture(context, test);
   }
   if (test.published && questions) {
     assertHasQuestions(questions.length, 400);
   }
-  context.database.runInTransaction(() => {
-    updateTestSettings(context.database, updatedTest);
-    storeDefaultMarks(context, testId, settings);
+  database.runInTransaction(() => {
+    updateTestSettings(database, { ...test, subject: resolveSubjectName(context, test.batchId, test.subject) });
     if (questions) {
-      replaceQuestions(context.database, testId, buildQuestionRows(context, user, questions));
+      replaceQuestions(context, test, buildQuestionRows(context, user, questions));
+      // A teacher who shares a mixed test must keep a question of their own subject in it.
+      assertCanEditTest(context, user, test);
     }
-    if (test.published && (updatedTest.opensAt !== test.opensAt || updatedTest.closesAt !== test.closesAt)) {
-      recalculateDeadlines(context, testId);
-      notifyTestBatch(context, updatedTest, "test_moved");
+    if (test.published) {
+      announceUpdate(context, previousTest, test);
     }
+    recordEdit(context, user, { tableName: "tests", entityId: testId, fieldNames });
+    publishTestChange(context, { ...test, batchIds: [...previousTest.batchIds, ...test.batchIds] });
   });
   return getTest(context, user, testId);
 }
 
 /** A repeat returns the test unchanged and notifies nobody. */
 export function publishTest(context, user, testId) {
-  const test = getManagedTest(context, user, testId);
+  const test = getEditableTest(context, user, testId);
   if (!test.published) {
     assertHasQuestions(test.questionCount, 409);
-    assertClosesInFuture(context, test);
     context.database.runInTransaction(() => publishDraft(context, test));
   }
   return getTest(context, user, testId);
 }
 
-/** The copy is a draft with the source's current answer key. A regrade's award of full marks is not copied. */
+/** The copy is a draft for one batch, with the current answer key. A regrade's award of full marks is not copied. */
 export function copyTest(context, user, testId, { batchId }) {
   const { database } = context;
   const sourceTest = getManagedTest(context, user, testId);
-  assertCanManageBatch(context, user, batchId);
-  const questionRows = selectQuestions(database, testId).map((question) => ({ ...question, id: randomUUID() }));
+  if (!canReadAnswerKey(context, user, sourceTest)) {
+    throw new ApiError(403, "FORBIDDEN", `user cannot read the answer key of test ${testId} before its closesAt`);
+  }
+  assertCanAssignTest(context, user, { subjects: [sourceTest.subject, ...sourceTest.subjects], batchIds: [batchId] });
   return database.runInTransaction(() => {
-    const draft = insertDraft(context, { ...sourceTest, batchId }, questionRows);
-    updateDefaultMarks(database, draft.id, selectDefaultMarks(database, testId));
-    return getTest(context, user, draft.id);
+    const copy = { ...sourceTest, batchId, batchIds: [batchId] };
+    return getTest(context, user, insertDraft(context, copy, selectQuestions(database, testId)).id);
   });
 }
 
-/** A test can be deleted for as long as its questions can change. */
+/** A test can be deleted, also after it has closed, for as long as nobody has started it. */
 export function deleteTest(context, user, testId) {
-  const lockCode = getLockCodesByField(context, getManagedTest(context, user, testId)).questions;
-  if (lockCode) {
-    throw new ApiError(409, lockCode, `a test that is closed or has attempts cannot be deleted (${lockCode})`);
+  const { database } = context;
+  const test = getEditableTest(context, user, testId);
+  if (hasTestAttempts(database, testId)) {
+    throw new ApiError(409, "TEST_HAS_ATTEMPTS", `test ${testId} has attempts and cannot be deleted`);
   }
-  deleteTestRow(context.database, testId);
+  database.runInTransaction(() => {
+    deleteTestRow(database, testId);
+    deleteEntityNotifications(context, testId);
+    publishTestChange(context, test);
+  });
 }

@@ -1,37 +1,44 @@
-const MONITORED_STUDENTS = `
-  SELECT users.id, users.name, attempts.id AS attemptId, attempts.deadline_at AS deadlineAt,
-    attempts.submitted_at AS submittedAt, attempts.is_auto_submitted AS isAutoSubmitted,
-    CASE
-      WHEN attempts.id IS NULL THEN 'not_started'
-      WHEN attempts.submitted_at IS NULL THEN 'writing'
-      ELSE 'submitted'
-    END AS state
-  FROM batch_students
-  JOIN users ON users.id = batch_students.student_id AND users.deactivated_at IS NULL
-  LEFT JOIN attempts ON attempts.test_id = :testId AND attempts.student_id = users.id
-  WHERE batch_students.batch_id = :batchId`;
+// A `filter` is {batchIds, currentTime}.
 
-export function countStudentsByState(database, { testId, batchId }) {
+import { buildOverlapCondition } from "../enrolments.queries.js";
+
+// Those who started, and those who have not and are enrolled now or, for a closed test, were when it closed.
+const PARTICIPANTS = `
+  SELECT student_id, batch_id, id AS attempt_id, iif(submitted_at IS NULL, 'writing', 'submitted') AS state
+  FROM attempts WHERE test_id = :testId AND batch_id IN (SELECT value FROM json_each(:batchIds))
+  UNION ALL
+  SELECT student_id, min(batch_id), NULL, 'not_started' FROM enrolments
+  WHERE batch_id IN (SELECT value FROM json_each(:batchIds)) AND ${buildOverlapCondition(":rosterTime")}
+    AND NOT EXISTS (SELECT 1 FROM attempts WHERE test_id = :testId AND student_id = enrolments.student_id)
+  GROUP BY student_id`;
+
+function buildParameters(test, { batchIds, currentTime }) {
+  return { testId: test.id, batchIds: JSON.stringify(batchIds), rosterTime: Math.min(currentTime, test.closesAt - 1) };
+}
+
+export function countStudentsByState(database, test, filter) {
   return database.getRow(
     `SELECT count(*) FILTER (WHERE state = 'not_started') AS notStartedCount,
        count(*) FILTER (WHERE state = 'writing') AS writingCount,
        count(*) FILTER (WHERE state = 'submitted') AS submittedCount
-     FROM (${MONITORED_STUDENTS})`,
-    { testId, batchId },
+     FROM (${PARTICIPANTS})`,
+    buildParameters(test, filter),
   );
 }
 
-export function selectMonitorPage(database, { testId, batchId, state = null, cursor, limit }) {
+export function selectMonitorPage(database, test, filter, { state = null, cursor, limit }) {
   return database.getRows(
-    `SELECT page.*,
+    `SELECT page.*, attempts.deadline_at AS deadlineAt,
+       attempts.submitted_at AS submittedAt, attempts.is_auto_submitted AS isAutoSubmitted,
        (SELECT count(*) FROM answers WHERE attempt_id = page.attemptId AND selected <> '[]') AS answeredCount,
        (SELECT extra_time_min FROM extra_time_grants WHERE test_id = :testId AND student_id = page.id) AS extraTimeMin
      FROM (
-       SELECT * FROM (${MONITORED_STUDENTS})
-       WHERE (:state IS NULL OR state = :state) ${cursor ? "AND (name, id) > (:sortValue, :id)" : ""}
-       ORDER BY name, id LIMIT :limit + 1
-     ) AS page
+       SELECT users.id, users.name, batch_id AS batchId, attempt_id AS attemptId, state
+       FROM (${PARTICIPANTS}) JOIN users ON users.id = student_id
+       WHERE (:state IS NULL OR state = :state) ${cursor ? "AND (users.name, users.id) > (:sortValue, :id)" : ""}
+       ORDER BY users.name, users.id LIMIT :limit + 1
+     ) AS page LEFT JOIN attempts ON attempts.id = page.attemptId
      ORDER BY page.name, page.id`,
-    { testId, batchId, state, limit, ...cursor },
+    { ...buildParameters(test, filter), state, limit, ...cursor },
   );
 }

@@ -1,12 +1,13 @@
 const SELECT_ATTEMPTS = `
   SELECT id, test_id AS testId, student_id AS studentId, started_at AS startedAt, deadline_at AS deadlineAt,
-    submitted_at AS submittedAt, is_auto_submitted AS isAutoSubmitted, score_hundredths AS scoreHundredths
+    submitted_at AS submittedAt, is_auto_submitted AS isAutoSubmitted, score_hundredths AS scoreHundredths,
+    batch_id AS batchId, paused_ms AS pausedMs
   FROM attempts`;
 
 export function insertAttempt(database, attempt) {
   database.runStatement(
-    `INSERT INTO attempts (id, test_id, student_id, started_at, deadline_at)
-     VALUES (:id, :testId, :studentId, :startedAt, :deadlineAt)`,
+    `INSERT INTO attempts (id, test_id, student_id, batch_id, started_at, deadline_at)
+     VALUES (:id, :testId, :studentId, :batchId, :startedAt, :deadlineAt)`,
     attempt,
   );
 }
@@ -42,13 +43,17 @@ export function markAttemptSubmitted(database, { attemptId, submittedAt, isAutoS
   );
 }
 
+export function updateScore(database, attemptId, scoreHundredths) {
+  database.runStatement("UPDATE attempts SET score_hundredths = ? WHERE id = ?", scoreHundredths, attemptId);
+}
+
 /** Also clears a submission, so that the attempt is in progress until `deadlineAt`. */
-export function openAttemptUntil(database, attemptId, deadlineAt) {
+export function openAttemptUntil(database, { attemptId, deadlineAt, pausedMs }) {
   database.runStatement(
-    `UPDATE attempts SET deadline_at = ?, submitted_at = NULL, is_auto_submitted = 0, score_hundredths = NULL
-     WHERE id = ?`,
-    deadlineAt,
-    attemptId,
+    `UPDATE attempts SET deadline_at = :deadlineAt, paused_ms = :pausedMs, submitted_at = NULL, is_auto_submitted = 0,
+       score_hundredths = NULL
+     WHERE id = :attemptId`,
+    { attemptId, deadlineAt, pausedMs },
   );
 }
 

@@ -1,0 +1,50 @@
+// Spoken text for a MathML tree. Symbols stay as Unicode, which a screen reader names in its own language.
+
+const WORDS_BY_EXPONENT = new Map([
+  ["2", "squared"],
+  ["3", "cubed"],
+  ["∘", "degrees"],
+  ["′", "prime"],
+]);
+
+// mhchem draws its arrows with private-use characters.
+const WORDS_BY_ARROW = new Map([
+  ["\uE429", "gives"],
+  ["\uE428", "is formed from"],
+  ["\uE42A", "is in resonance with"],
+  ["\uE408", "is in equilibrium with"],
+]);
+
+function describeExponent(exponent) {
+  const isCharge = /[+−]$/.test(exponent);
+  return WORDS_BY_EXPONENT.get(exponent) ?? (isCharge ? exponent : `to the power ${exponent},`);
+}
+
+const describeLimits = ([base, lowerLimit, upperLimit]) => `${base} from ${lowerLimit} to ${upperLimit},`;
+
+const DESCRIBERS_BY_KIND = {
+  mfrac: ([numerator, denominator]) =>
+    `${numerator}${denominator}`.includes(" ")
+      ? `fraction ${numerator}, over ${denominator}, end fraction`
+      : `${numerator} over ${denominator}`,
+  msqrt: ([radicand]) => `square root of ${radicand},`,
+  mroot: ([radicand, degree]) => `root ${degree} of ${radicand},`,
+  msup: ([base, exponent]) => `${base} ${describeExponent(exponent)}`,
+  msubsup: ([base, subscript, exponent]) =>
+    /[∫∮∑∏]/.test(base)
+      ? describeLimits([base, subscript, exponent])
+      : `${base} ${subscript} ${describeExponent(exponent)}`,
+  munderover: describeLimits,
+  mtr: (cells) => `row ${cells.join(", ")};`,
+  mphantom: () => "",
+};
+
+export function buildFormulaLabel(node) {
+  if (node.isToken) {
+    return WORDS_BY_ARROW.get(node.getText()) ?? node.getText();
+  }
+  const childLabels = node.childNodes.filter(Boolean).map(buildFormulaLabel);
+  const label = DESCRIBERS_BY_KIND[node.kind]?.(childLabels) ?? childLabels.join(" ");
+  // U+2061 to U+2064 are invisible operators.
+  return label.replace(/[\s\u2061-\u2064]+/g, " ").trim();
+}
