@@ -82,7 +82,11 @@ test("questions are stored in the order of the update", async (testContext) => {
 test("an update keeps the fields that it omits", async (testContext) => {
   const { teacher, schoolTest, testPath } = await startSchoolWithTest(testContext);
 
-  assert.deepEqual((await teacher.api.put(testPath, { title: "Friction" })).body, { ...schoolTest, title: "Friction" });
+  assert.deepEqual((await teacher.api.put(testPath, { title: "Friction" })).body, {
+    ...schoolTest,
+    title: "Friction",
+    version: 2,
+  });
 });
 
 test("a draft without questions keeps its default marks", async (testContext) => {

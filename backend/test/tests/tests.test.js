@@ -80,8 +80,8 @@ test("the marking scheme groups questions that are marked alike", async (testCon
   const questions = [buildQuestion(), buildQuestion({ marks: 2, negative: 0, correct: [0, 1] }), buildQuestion()];
 
   assert.deepEqual((await createOpenTest(school, { questions })).markingScheme, [
-    { marks: 4, negative: 1, isMultiSelect: false, questionCount: 2 },
-    { marks: 2, negative: 0, isMultiSelect: true, questionCount: 1 },
+    { marks: 4, negative: 1, kind: "choice", isMultiSelect: false, questionCount: 2 },
+    { marks: 2, negative: 0, kind: "choice", isMultiSelect: true, questionCount: 1 },
   ]);
 });
 
