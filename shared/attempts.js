@@ -6,6 +6,7 @@ export const MAX_EXTRA_TIME_GRANT_MIN = 180;
 
 /** How long after its deadline an attempt can report late answers. */
 export const LATE_ANSWER_WINDOW_MS = DAY_MS;
+export const MAX_DECISION_REPORT_COUNT = 100;
 
 export const ATTEMPT_STATES = ["not_started", "writing", "submitted"];
 

@@ -1,17 +1,25 @@
 // Saves are idempotent and commutative, because the highest revision of each question wins. So nothing is queued:
 // each request carries everything unsaved, and a request that hangs near the deadline delays no later one.
 
+import { DAY_MS } from "@frontbench/shared/time.js";
+import { onlineManager } from "@tanstack/react-query";
 import { createAttemptStorage } from "../services/attempts/attemptStorage.js";
 import {
   acknowledgeSave,
   buildSave,
   getHighestRevision,
+  hasUnreportedAnswers,
   hasUnsavedChanges,
   isAttemptInProgress,
   recordSelection,
   updateAnswers,
 } from "../services/attempts/localAttempt.js";
-import { createAttemptStore, selectQuestionsMissingImage } from "./attempts.store.js";
+import { refreshResources } from "../services/cacheUpdates.js";
+import { isTransientError } from "../services/RequestError.js";
+import { createAttemptStore, selectMissingImages } from "./attempts.store.js";
+
+// How long after closesAt the student is still told about answers that did not count.
+const RETENTION_MS = 30 * DAY_MS;
 
 /** What a student does in an attempt, and the requests that keep the attempt store and the server in agreement. */
 export function createAttemptActions(account) {
@@ -29,12 +37,12 @@ export function createAttemptActions(account) {
       return;
     }
     downloadingAttemptIds.add(attemptId);
-    for (const question of selectQuestionsMissingImage(store.getState(), attemptId)) {
+    for (const image of selectMissingImages(store.getState(), attemptId)) {
       // A failed image stays missing, so the next synchronization requests it again.
-      const [download] = await Promise.allSettled([attemptStorage.downloadImage(attemptId, question)]);
+      const [download] = await Promise.allSettled([attemptStorage.downloadImage(image)]);
       if (download.status === "fulfilled") {
         updateAttempt(attemptId, (attempt) => ({
-          storedImageQuestionIds: [...attempt.storedImageQuestionIds, question.id],
+          imageFileNamesByKey: { ...attempt.imageFileNamesByKey, [image.key]: download.value },
         }));
       }
     }
@@ -45,8 +53,8 @@ export function createAttemptActions(account) {
     const wasSubmitted = getAttempt(serverAttempt.id)?.isSubmitted;
     applyServerAttempt(serverAttempt);
     if (getAttempt(serverAttempt.id).isSubmitted !== wasSubmitted) {
-      queryClient.invalidateQueries();
-      // A new attempt has images to download, and a reopened one has its late answers to send.
+      refreshResources(queryClient, ["tests", "results"]);
+      // A new attempt has images to download, and a submitted or reopened one may have late answers to send.
       synchronizeAttempt(serverAttempt.id);
     }
     return serverAttempt.id;
@@ -73,18 +81,57 @@ export function createAttemptActions(account) {
     }
   }
 
+  async function reportLateAnswers(attempt) {
+    try {
+      const lateAnswers = await httpClient.post(`/attempts/${attempt.id}/late-answers`, buildSave(attempt));
+      updateAttempt(attempt.id, () => ({ lateAnswers, errorCode: null }));
+    } catch (error) {
+      if (isTransientError(error)) {
+        throw error;
+      }
+      // The attempt shows whether an earlier report arrived, or extra time has reopened it.
+      await fetchAttempt(attempt.id);
+      updateAttempt(attempt.id, (latestAttempt) => ({
+        isReportRefused: latestAttempt.isSubmitted && !latestAttempt.lateAnswers,
+      }));
+    }
+  }
+
+  /** Until a submission leaves the phone the student can withdraw it, so an offline phone first tries a read. */
+  async function sendSubmission({ id, isSubmitSent }) {
+    if (!isSubmitSent && !onlineManager.isOnline()) {
+      await fetchAttempt(id);
+    }
+    if (getAttempt(id).isSubmitRequested) {
+      updateAttempt(id, () => ({ isSubmitSent: true }));
+      await waitForWrites();
+      handleServerAttempt(await httpClient.post(`/attempts/${id}/submit`, buildSave(getAttempt(id))));
+    }
+  }
+
+  /** Call it only just after a response, which has corrected the clock: the phone's own date must delete no answers. */
+  function deleteExpiredAttempts() {
+    Object.values(store.getState().attemptsById)
+      .filter((attempt) => attempt.isSubmitted && serverClock.getTime() > attempt.closesAt + RETENTION_MS)
+      .forEach(removeAttempt);
+  }
+
   function shouldFetchAttempt(attempt) {
     const currentTime = serverClock.getTime();
     if (attempt.isSubmitted) {
-      // Extra time can reopen an automatic submission until closesAt.
-      return attempt.isStale && attempt.isAutoSubmitted && currentTime < attempt.closesAt;
+      const canBeReopened = attempt.isAutoSubmitted && currentTime < attempt.closesAt;
+      return attempt.isStale && (canBeReopened || attempt.lateAnswers?.state === "pending");
     }
     return attempt.isStale || !isAttemptInProgress(attempt, currentTime);
   }
 
   async function sendRequests(attempt) {
     if (attempt.isSubmitRequested) {
-      handleServerAttempt(await httpClient.post(`/attempts/${attempt.id}/submit`, buildSave(attempt)));
+      await sendSubmission(attempt);
+      return;
+    }
+    if (hasUnreportedAnswers(attempt)) {
+      await reportLateAnswers(attempt);
       return;
     }
     // Sent even when the phone's countdown has ended: only the server decides what is late.
@@ -120,6 +167,11 @@ export function createAttemptActions(account) {
     return Promise.all(getAttemptIds().map(synchronizeAttempt));
   }
 
+  function refreshAttempt(attemptId) {
+    updateAttempt(attemptId, () => ({ isStale: true }));
+    return synchronizeAttempt(attemptId);
+  }
+
   function updateAnswer(attemptId, questionId, getChanges) {
     updateAttempt(attemptId, (attempt) => updateAnswers(attempt, [questionId], getChanges));
   }
@@ -129,17 +181,22 @@ export function createAttemptActions(account) {
     synchronizeAttempts,
 
     /** Also reads the server's state, after a period in which a change may have been missed. */
-    refreshAttempts() {
-      getAttemptIds().forEach((attemptId) => updateAttempt(attemptId, () => ({ isStale: true })));
-      return synchronizeAttempts();
+    refreshAttempts: () => Promise.all(getAttemptIds().map(refreshAttempt)),
+
+    refreshPendingReports() {
+      getAttemptIds()
+        .filter((attemptId) => getAttempt(attemptId).lateAnswers?.state === "pending")
+        .forEach(refreshAttempt);
     },
 
     /** Starts or resumes the student's attempt, and resolves with its id. */
     async startAttempt(testId) {
-      return handleServerAttempt(await httpClient.post(`/tests/${testId}/attempts`));
+      const serverAttempt = await httpClient.post(`/tests/${testId}/attempts`);
+      deleteExpiredAttempts();
+      return handleServerAttempt(serverAttempt);
     },
 
-    async selectOptions(attemptId, questionId, selection) {
+    async selectAnswer(attemptId, questionId, selection) {
       const currentTime = serverClock.getTime();
       if (isAttemptInProgress(getAttempt(attemptId), currentTime)) {
         updateAttempt(attemptId, (attempt) => recordSelection(attempt, questionId, selection, currentTime));
@@ -153,6 +210,7 @@ export function createAttemptActions(account) {
 
     addTimeSpent(attemptId, questionId, durationMs) {
       updateAnswer(attemptId, questionId, (answer) => ({ timeSpentMs: answer.timeSpentMs + durationMs }));
+      serverClock.storeCheckpoint();
     },
 
     showQuestion: (attemptId, questionIndex) => updateAttempt(attemptId, () => ({ questionIndex })),
@@ -163,6 +221,7 @@ export function createAttemptActions(account) {
       return synchronizeAttempt(attemptId);
     },
 
-    cancelSubmission: (attemptId) => updateAttempt(attemptId, () => ({ isSubmitRequested: false })),
+    cancelSubmission: (attemptId) =>
+      updateAttempt(attemptId, ({ isSubmitSent }) => ({ isSubmitRequested: isSubmitSent })),
   };
 }

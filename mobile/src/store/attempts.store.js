@@ -1,21 +1,13 @@
-import { DAY_MS } from "@frontbench/shared/time.js";
 import { createStore } from "zustand";
-import { createAttemptStorage } from "../services/attempts/attemptStorage.js";
+import { createAttemptStorage, listQuestionImages } from "../services/attempts/attemptStorage.js";
 import { mergeServerAttempt } from "../services/attempts/localAttempt.js";
-
-// How long after closesAt the student is still told about late answers.
-const RETENTION_MS = 30 * DAY_MS;
-
-function isObsolete(attempt, currentTime) {
-  return (attempt.isSubmitted && attempt.lateAnswerCount === 0) || currentTime > attempt.closesAt + RETENTION_MS;
-}
 
 function omitKey(object, key) {
   const { [key]: omittedValue, ...remainingEntries } = object;
   return remainingEntries;
 }
 
-/** The account's attempts (see localAttempt.js) and their questions. Every change is written to the phone's storage. */
+/** The account's attempts (see localAttempt.js) and their papers. Every change is written to the phone's storage. */
 export function createAttemptStore(account) {
   const attemptStorage = account.getInstance(createAttemptStorage);
   let lastWrite = Promise.resolve();
@@ -38,42 +30,46 @@ export function createAttemptStore(account) {
       setAttempts({ ...get().attemptsById, [attempt.id]: attempt });
     }
 
-    function storeQuestions(attemptId, questions) {
-      set({ questionsByAttemptId: { ...get().questionsByAttemptId, [attemptId]: questions } });
-      attemptStorage.writeQuestions(attemptId, questions).catch(console.warn);
+    function storePaper(attemptId, paper) {
+      set({ papersByAttemptId: { ...get().papersByAttemptId, [attemptId]: paper } });
+      attemptStorage.writePaper(attemptId, paper).then(
+        () => set({ isPaperUnstored: false }),
+        () => set({ isPaperUnstored: true }),
+      );
     }
 
-    function deleteQuestions(attempt) {
-      set({ questionsByAttemptId: omitKey(get().questionsByAttemptId, attempt.id) });
-      attemptStorage.deleteQuestions(attempt).catch(console.warn);
+    function deletePaper(attempt) {
+      set({ papersByAttemptId: omitKey(get().papersByAttemptId, attempt.id) });
+      attemptStorage.deletePaper(attempt).catch(console.warn);
     }
 
     async function readStoredState() {
       const attemptsById = {};
-      const questionsByAttemptId = {};
+      const papersByAttemptId = {};
       for (const attempt of Object.values(await attemptStorage.readAttempts())) {
-        if (isObsolete(attempt, account.serverClock.getTime())) {
-          deleteQuestions(attempt);
+        if (attempt.isSubmitted && attempt.lateAnswerCount === 0) {
+          deletePaper(attempt);
         } else {
           attemptsById[attempt.id] = attempt;
-          // Unreadable questions are fetched again, and must not cost the answers.
-          questionsByAttemptId[attempt.id] = await attemptStorage.readQuestions(attempt.id).catch(console.warn);
+          // An unreadable paper is fetched again, and must not cost the answers.
+          papersByAttemptId[attempt.id] = await attemptStorage.readPaper(attempt.id).catch(console.warn);
         }
       }
       const interruptedAttempt = Object.values(attemptsById).findLast((attempt) => !attempt.isSubmitted);
-      return { attemptsById, questionsByAttemptId, interruptedAttemptId: interruptedAttempt?.id ?? null };
+      return { attemptsById, papersByAttemptId, interruptedAttemptId: interruptedAttempt?.id ?? null };
     }
 
     return {
       isOpen: false,
       attemptsById: {},
-      questionsByAttemptId: {},
+      papersByAttemptId: {},
       /** The attempt that was unfinished when the app last ended. */
       interruptedAttemptId: null,
       hasStorageFailed: false,
+      isPaperUnstored: false,
 
       async openStore() {
-        const storedState = await readStoredState().catch(console.warn);
+        const storedState = await readStoredState().catch(() => ({ hasStorageFailed: true }));
         set({ ...storedState, isOpen: true });
       },
 
@@ -92,7 +88,7 @@ export function createAttemptStore(account) {
 
       removeAttempt(attempt) {
         setAttempts(omitKey(get().attemptsById, attempt.id));
-        deleteQuestions(attempt);
+        deletePaper(attempt);
       },
 
       applyServerAttempt(serverAttempt) {
@@ -103,13 +99,13 @@ export function createAttemptStore(account) {
         }
         const attempt = mergeServerAttempt(previousAttempt, serverAttempt);
         if (attempt.isSubmitted) {
-          setAttempt({ ...attempt, storedImageQuestionIds: [] });
+          setAttempt({ ...attempt, imageFileNamesByKey: {} });
           // The phone may be shared with a classmate who has not taken the test.
-          deleteQuestions(attempt);
+          deletePaper(attempt);
           return;
         }
-        if (!get().questionsByAttemptId[attempt.id]) {
-          storeQuestions(attempt.id, serverAttempt.questions);
+        if (!get().papersByAttemptId[attempt.id]) {
+          storePaper(attempt.id, { questions: serverAttempt.questions, formulas: serverAttempt.formulas });
         }
         setAttempt(attempt);
       },
@@ -117,9 +113,8 @@ export function createAttemptStore(account) {
   });
 }
 
-/** Selects the questions whose image is not on the phone yet. */
-export function selectQuestionsMissingImage({ attemptsById, questionsByAttemptId }, attemptId) {
-  return (questionsByAttemptId[attemptId] ?? []).filter(
-    (question) => question.imageUrl && !attemptsById[attemptId]?.storedImageQuestionIds.includes(question.id),
-  );
+/** Selects the {key, url} of each picture that is not on the phone yet. */
+export function selectMissingImages({ attemptsById, papersByAttemptId }, attemptId) {
+  const images = papersByAttemptId[attemptId]?.questions.flatMap(listQuestionImages) ?? [];
+  return images.filter((image) => !attemptsById[attemptId]?.imageFileNamesByKey[image.key]);
 }

@@ -31,7 +31,7 @@ async function launchClient({ server, student, attempt }, device = createFakeDev
     getAttempt,
     getSelections: () => attempt.questions.map((question) => getAnswer(getAttempt(), question.id).selection),
     selectOptions: (questionIndex, selection) =>
-      actions.selectOptions(attempt.id, attempt.questions[questionIndex].id, selection),
+      actions.selectAnswer(attempt.id, attempt.questions[questionIndex].id, selection),
     requestSubmission: () => actions.requestSubmission(attempt.id),
     restartClient() {
       store.getState().closeStore();

@@ -236,7 +236,7 @@ describe("at the end of the attempt", () => {
   test("the student is told how many answers missed the deadline", async () => {
     await launchAttemptWithLateAnswers();
 
-    expect(screen.getByText(/^2 answers did not reach the school in time/)).toBeOnTheScreen();
+    expect(await screen.findByText(/^2 answers reached the school after the time was up/)).toBeOnTheScreen();
   });
 
   test("extra time reopens the attempt and sends the late answers", async () => {

@@ -1,4 +1,4 @@
-import { ATTEMPT_STATES, MAX_EXTRA_TIME_GRANT_MIN } from "@frontbench/shared/attempts.js";
+import { ATTEMPT_STATES, MAX_DECISION_REPORT_COUNT, MAX_EXTRA_TIME_GRANT_MIN } from "@frontbench/shared/attempts.js";
 import { LIMITS } from "@frontbench/shared/limits.js";
 import { z } from "zod";
 import { requireRole } from "../../middleware/authentication.js";
@@ -29,7 +29,7 @@ const extraTimeSchema = z.object({
   movesClose: z.boolean().optional(),
 });
 const decisionSchema = z.object({
-  attemptIds: z.array(idSchema).min(1).max(LIMITS.maxPageSize),
+  attemptIds: z.array(idSchema).min(1).max(MAX_DECISION_REPORT_COUNT),
   state: z.enum(["accepted", "declined"]),
 });
 

@@ -1,72 +1,27 @@
-import { useState } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
-import { useAccountInstance } from "../../hooks/useAccount.js";
+import { useRef, useState } from "react";
+import { View } from "react-native";
 import { useAttemptActions, useLocalAttempt } from "../../hooks/attempts/useAttempts.js";
 import { useKeepAwake } from "../../hooks/useKeepAwake.js";
 import { useLeaveConfirmation } from "../../hooks/forms/useLeaveConfirmation.js";
 import { useQuestionTimer } from "../../hooks/attempts/useQuestionTimer.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
-import { createAttemptStorage } from "../../services/attempts/attemptStorage.js";
-import { getAnswer } from "../../services/attempts/localAttempt.js";
 import { layout } from "../../theme/index.js";
 import { Button, IconButton, Screen } from "../base/index.js";
 import { AttemptWarnings } from "./AttemptWarnings.js";
 import { Countdown } from "./Countdown.js";
+import { QuestionPage } from "./QuestionPage.js";
 import { QuestionPaletteSheet } from "./QuestionPaletteSheet.js";
-import { QuestionView } from "./QuestionView.js";
 import { SaveStatusBar } from "./SaveStatusBar.js";
+import { SectionTabs } from "./SectionTabs.js";
 import { SubmissionSheet } from "./SubmissionSheet.js";
 
-function QuestionPage({ attemptId, question, questionIndex, questionCount }) {
-  const { t } = useTranslation();
-  const { selectOptions, toggleReviewMark } = useAttemptActions();
-  const selection = useLocalAttempt(attemptId, (attempt) => getAnswer(attempt, question.id).selection);
-  const isMarked = useLocalAttempt(attemptId, (attempt) => getAnswer(attempt, question.id).isMarkedForReview);
-  const changeSelection = (nextSelection) => selectOptions(attemptId, question.id, nextSelection);
-
-  return (
-    <ScrollView contentContainerStyle={layout.content} persistentScrollbar>
-      <QuestionView
-        question={question}
-        questionIndex={questionIndex}
-        questionCount={questionCount}
-        selection={selection}
-        onChange={changeSelection}
-      />
-      <View style={styles.questionActions}>
-        <Button
-          label={t(isMarked ? "attempt.marked" : "attempt.markForReview")}
-          icon={isMarked ? "flag" : "flag-outline"}
-          variant={isMarked ? "tinted" : "text"}
-          tone="tests"
-          isCompact
-          onPress={() => toggleReviewMark(attemptId, question.id)}
-        />
-        <Button
-          label={t("attempt.clearResponse")}
-          variant="text"
-          tone="neutral"
-          isCompact
-          disabled={selection.length === 0}
-          onPress={() => changeSelection([])}
-        />
-      </View>
-    </ScrollView>
-  );
-}
-
-/** Returns `question` with the phone's copy of its image, once there is one. */
-function useStoredImage(attemptId, question) {
-  const { getImageUri } = useAccountInstance(createAttemptStorage);
-  const isStored = useLocalAttempt(attemptId, (attempt) => attempt.storedImageQuestionIds.includes(question.id));
-  return isStored ? { ...question, imageUrl: getImageUri(attemptId, question.id) } : question;
-}
-
-export function AttemptInProgress({ attempt, questions }) {
+export function AttemptInProgress({ attempt, paper }) {
   const { t } = useTranslation();
   const { showQuestion } = useAttemptActions();
   const questionIndex = useLocalAttempt(attempt.id, (localAttempt) => localAttempt.questionIndex);
-  const question = useStoredImage(attempt.id, questions[questionIndex]);
+  const { questions } = paper;
+  const question = questions[questionIndex];
+  const lastIndexesBySectionRef = useRef(new Map());
   const [openSheetName, setOpenSheetName] = useState(null);
   const closeSheet = () => setOpenSheetName(null);
   const openSubmissionSheet = () => setOpenSheetName("submission");
@@ -81,8 +36,17 @@ export function AttemptInProgress({ attempt, questions }) {
   });
 
   function openQuestion(nextQuestionIndex) {
+    lastIndexesBySectionRef.current.set(question.section, questionIndex);
     showQuestion(attempt.id, nextQuestionIndex);
     closeSheet();
+  }
+
+  /** Returns to the question at which the student left the section. */
+  function openSection(section) {
+    if (section !== question.section) {
+      const firstIndex = questions.findIndex((candidate) => candidate.section === section);
+      openQuestion(lastIndexesBySectionRef.current.get(section) ?? firstIndex);
+    }
   }
 
   const footer = (
@@ -117,13 +81,13 @@ export function AttemptInProgress({ attempt, questions }) {
       <SaveStatusBar attemptId={attempt.id}>
         <Button label={t("attempt.finish")} variant="text" isCompact onPress={openSubmissionSheet} />
       </SaveStatusBar>
-      <QuestionPage
-        key={question.id}
+      <SectionTabs
         attemptId={attempt.id}
-        question={question}
-        questionIndex={questionIndex}
-        questionCount={questions.length}
+        questions={questions}
+        selectedSection={question.section}
+        onSelect={openSection}
       />
+      <QuestionPage key={question.id} attemptId={attempt.id} paper={paper} questionIndex={questionIndex} />
       <AttemptWarnings attemptId={attempt.id} />
       {openSheetName === "palette" && (
         <QuestionPaletteSheet
@@ -139,7 +103,3 @@ export function AttemptInProgress({ attempt, questions }) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  questionActions: { ...layout.wrappingRow, justifyContent: "space-between" },
-});

@@ -1,5 +1,6 @@
 // The attempt screen once no more answers can be chosen.
 
+import { LATE_ANSWER_WINDOW_MS } from "@frontbench/shared/attempts.js";
 import { Redirect, router } from "expo-router";
 import { useEffect } from "react";
 import { ActivityIndicator } from "react-native";
@@ -18,6 +19,7 @@ export function PendingSubmissionNotice({ attempt }) {
   const { cancelSubmission } = useAttemptActions();
   const { unsavedCount } = useLocalAttempt(attempt.id, countAnswers);
   const hasFailed = useLocalAttempt(attempt.id, ({ errorCode }) => errorCode !== null);
+  const isSubmitSent = useLocalAttempt(attempt.id, (localAttempt) => localAttempt.isSubmitSent);
 
   // The retry timer stops when the phone sleeps.
   useKeepAwake();
@@ -28,7 +30,8 @@ export function PendingSubmissionNotice({ attempt }) {
       headerRight={<Countdown deadlineAt={attempt.deadlineAt} />}
       hasOfflineBanner={false}
       footer={
-        hasFailed && (
+        hasFailed &&
+        !isSubmitSent && (
           <Button
             label={t("attempt.cancelSubmission")}
             variant="outlined"
@@ -42,13 +45,16 @@ export function PendingSubmissionNotice({ attempt }) {
           <EmptyState
             icon="cloud-offline-outline"
             tone="warning"
-            title={t("attempt.pendingTitle")}
-            message={t("attempt.pendingMessage")}
+            title={t(isSubmitSent ? "attempt.unconfirmedTitle" : "attempt.pendingTitle")}
+            message={t(isSubmitSent ? "attempt.unconfirmedMessage" : "attempt.pendingMessage")}
           />
           {unsavedCount > 0 ? (
             <Banner
               tone="warning"
-              text={t("attempt.connectBefore", { count: unsavedCount, time: formatTime(attempt.deadlineAt) })}
+              text={t(isSubmitSent ? "attempt.confirmBefore" : "attempt.connectBefore", {
+                count: unsavedCount,
+                time: formatTime(attempt.deadlineAt),
+              })}
             />
           ) : (
             <Banner tone="success" text={t("attempt.saveStatus.saved")} />
@@ -66,7 +72,7 @@ export function PendingSubmissionNotice({ attempt }) {
 
 /** The countdown has ended and the server has not confirmed the automatic submission. */
 export function DeadlinePassedNotice({ attempt }) {
-  const { t } = useTranslation();
+  const { t, formatDateTime } = useTranslation();
   const { synchronizeAttempts } = useAttemptActions();
   const { unsavedCount } = useLocalAttempt(attempt.id, countAnswers);
 
@@ -84,7 +90,13 @@ export function DeadlinePassedNotice({ attempt }) {
           message={t("attempt.scoreWhenOnline")}
         />
         {unsavedCount > 0 ? (
-          <Banner tone="warning" text={t("attempt.unconfirmedAnswers", { count: unsavedCount })} />
+          <Banner
+            tone="warning"
+            text={t("attempt.unconfirmedAnswers", {
+              count: unsavedCount,
+              time: formatDateTime(attempt.deadlineAt + LATE_ANSWER_WINDOW_MS),
+            })}
+          />
         ) : (
           <Banner tone="success" text={t("attempt.saveStatus.saved")} />
         )}

@@ -1,24 +1,16 @@
-import { useQuery } from "@tanstack/react-query";
 import { Redirect, useLocalSearchParams } from "expo-router";
 import { useUser } from "../../hooks/useAccount.js";
-import { useAttemptActions, useAttemptStore, useLocalAttempt } from "../../hooks/attempts/useAttempts.js";
+import { useAttemptDownload } from "../../hooks/attempts/attempts.api.js";
+import { useAttemptStore, useLocalAttempt } from "../../hooks/attempts/useAttempts.js";
 import { useHasDeadlinePassed } from "../../hooks/attempts/useHasDeadlinePassed.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { QueryBoundary, Screen, Skeleton } from "../base/index.js";
 import { AttemptInProgress } from "./AttemptInProgress.js";
 import { DeadlinePassedNotice, PendingSubmissionNotice, SubmittedAttempt } from "./AttemptNotices.js";
 
-/** Fetches an attempt that the phone does not hold, such as one started on another phone. */
 function AttemptLoader({ attemptId }) {
   const { t } = useTranslation();
-  const { fetchAttempt } = useAttemptActions();
-  const query = useQuery({
-    queryKey: [`/attempts/${attemptId}`, "load"],
-    queryFn: () => fetchAttempt(attemptId),
-    enabled: useAttemptStore((state) => state.isOpen),
-    gcTime: 0,
-    meta: { isPersisted: false },
-  });
+  const query = useAttemptDownload(attemptId);
   return (
     <Screen title={t("tests.title")}>
       <QueryBoundary query={query}>{() => <Skeleton />}</QueryBoundary>
@@ -26,7 +18,7 @@ function AttemptLoader({ attemptId }) {
   );
 }
 
-function UnsubmittedAttempt({ attempt, questions }) {
+function UnsubmittedAttempt({ attempt, paper }) {
   const hasDeadlinePassed = useHasDeadlinePassed(attempt.deadlineAt);
   if (hasDeadlinePassed) {
     return <DeadlinePassedNotice attempt={attempt} />;
@@ -34,7 +26,7 @@ function UnsubmittedAttempt({ attempt, questions }) {
   if (attempt.isSubmitRequested) {
     return <PendingSubmissionNotice attempt={attempt} />;
   }
-  return <AttemptInProgress attempt={attempt} questions={questions} />;
+  return <AttemptInProgress attempt={attempt} paper={paper} />;
 }
 
 /** Omits the answers, so that a choice does not re-render the whole screen. */
@@ -54,7 +46,7 @@ export function AttemptScreen() {
   const { attemptId } = useLocalSearchParams();
   const user = useUser();
   const attempt = useLocalAttempt(attemptId, selectAttemptSummary);
-  const questions = useAttemptStore((state) => state.questionsByAttemptId[attemptId]);
+  const paper = useAttemptStore((state) => state.papersByAttemptId[attemptId]);
 
   if (user.role !== "student") {
     return <Redirect href={`/attempts/${attemptId}/result`} />;
@@ -62,8 +54,8 @@ export function AttemptScreen() {
   if (attempt?.isSubmitted) {
     return <SubmittedAttempt attempt={attempt} />;
   }
-  if (!attempt || !questions) {
+  if (!attempt || !paper) {
     return <AttemptLoader attemptId={attemptId} />;
   }
-  return <UnsubmittedAttempt attempt={attempt} questions={questions} />;
+  return <UnsubmittedAttempt attempt={attempt} paper={paper} />;
 }

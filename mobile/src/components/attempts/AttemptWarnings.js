@@ -2,7 +2,7 @@ import { StyleSheet } from "react-native";
 import { useAttemptStore, useLocalAttempt } from "../../hooks/attempts/useAttempts.js";
 import { useErrorText } from "../../hooks/useErrorText.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
-import { selectQuestionsMissingImage } from "../../store/attempts.store.js";
+import { selectMissingImages } from "../../store/attempts.store.js";
 import { spacing } from "../../theme/index.js";
 import { Banner } from "../base/index.js";
 
@@ -14,8 +14,8 @@ export function AttemptWarnings({ attemptId }) {
   const { t } = useTranslation();
   const getErrorText = useErrorText();
   const errorCode = useLocalAttempt(attemptId, (attempt) => attempt.errorCode);
-  const hasStorageFailed = useAttemptStore((state) => state.hasStorageFailed);
-  const missingImageCount = useAttemptStore((state) => selectQuestionsMissingImage(state, attemptId).length);
+  const hasStorageFailed = useAttemptStore((state) => state.hasStorageFailed || state.isPaperUnstored);
+  const missingImageCount = useAttemptStore((state) => selectMissingImages(state, attemptId).length);
   return (
     <>
       {errorCode !== null && !CONNECTIVITY_ERROR_CODES.includes(errorCode) && (

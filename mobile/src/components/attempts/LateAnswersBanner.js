@@ -1,21 +1,37 @@
 import { useLocalAttempt } from "../../hooks/attempts/useAttempts.js";
-import { useHasDeadlinePassed } from "../../hooks/attempts/useHasDeadlinePassed.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
+import { hasUnreportedAnswers } from "../../services/attempts/localAttempt.js";
 import { Banner } from "../base/index.js";
 
-function LateAnswerCountBanner({ lateAnswerCount, isAutoSubmitted, closesAt }) {
-  const { t } = useTranslation();
-  const canReopen = !useHasDeadlinePassed(closesAt) && isAutoSubmitted;
-  const text = t("attempt.lateAnswers", { count: lateAnswerCount });
-  return <Banner tone="warning" text={canReopen ? `${text} ${t("attempt.askForExtraTime")}` : text} />;
+const TONES_BY_STATE = {
+  sending: "warning",
+  pending: "primary",
+  accepted: "success",
+  declined: "warning",
+  refused: "warning",
+};
+
+/** Returns {state, answerCount}, or null when the phone has no late answers. */
+function summarizeLateAnswers(attempt) {
+  if (attempt.lateAnswers || attempt.lateAnswerCount === 0) {
+    return attempt.lateAnswers;
+  }
+  return { state: hasUnreportedAnswers(attempt) ? "sending" : "refused", answerCount: attempt.lateAnswerCount };
 }
 
-/** Says how many of this phone's answers did not reach the server before submission. Renders nothing for none. */
-export function LateAnswersBanner({ attemptId }) {
-  const attempt = useLocalAttempt(attemptId, ({ lateAnswerCount, isAutoSubmitted, closesAt }) => ({
-    lateAnswerCount,
-    isAutoSubmitted,
-    closesAt,
-  }));
-  return attempt?.lateAnswerCount > 0 ? <LateAnswerCountBanner {...attempt} /> : null;
+/** Says what became of the answers that missed the deadline. `lateAnswers` is a response's field of that name. */
+export function LateAnswersBanner({ attemptId, lateAnswers }) {
+  const { t } = useTranslation();
+  const localSummary = useLocalAttempt(attemptId, summarizeLateAnswers);
+  const summary = lateAnswers ?? localSummary;
+  if (!summary) {
+    return null;
+  }
+  const { state, answerCount, deciderName } = summary;
+  return (
+    <Banner
+      tone={TONES_BY_STATE[state]}
+      text={t(`lateAnswers.summary.${state}`, { count: answerCount, deciderName })}
+    />
+  );
 }

@@ -1,9 +1,11 @@
+import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useLocalAttempt } from "../../hooks/attempts/useAttempts.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { countAnswers, getAnswer } from "../../services/attempts/localAttempt.js";
 import { colors, layout, radii, spacing, tones, TOUCH_TARGET_SIZE } from "../../theme/index.js";
 import { AppText, Icon, Sheet, Touchable } from "../base/index.js";
+import { SectionTabs } from "./SectionTabs.js";
 
 function ReviewFlag({ style }) {
   return (
@@ -51,14 +53,18 @@ function PaletteCell({ questionIndex, answer, isCurrent, onPress }) {
 export function QuestionPaletteSheet({ attemptId, questions, onSelect, onClose }) {
   const { t } = useTranslation();
   const attempt = useLocalAttempt(attemptId, (localAttempt) => localAttempt);
-  const { answeredCount, markedCount } = countAnswers(attempt);
+  const [section, setSection] = useState(questions[attempt.questionIndex].section);
+  const questionIndexes = [...questions.keys()].filter((index) => questions[index].section === section);
+  const answers = questionIndexes.map((index) => getAnswer(attempt, questions[index].id));
+  const { answeredCount, markedCount } = countAnswers({ answers });
   return (
     <Sheet isOpen title={t("attempt.paletteTitle")} onClose={onClose}>
+      <SectionTabs attemptId={attemptId} questions={questions} selectedSection={section} onSelect={setSection} />
       <View style={styles.legend}>
         <LegendItem label={t("attempt.answered")} count={answeredCount}>
           <View style={[styles.cell, styles.answeredCell, styles.swatch]} />
         </LegendItem>
-        <LegendItem label={t("attempt.unanswered")} count={questions.length - answeredCount}>
+        <LegendItem label={t("attempt.unanswered")} count={answers.length - answeredCount}>
           <View style={[styles.cell, styles.swatch]} />
         </LegendItem>
         <LegendItem label={t("attempt.marked")} count={markedCount}>
@@ -66,11 +72,11 @@ export function QuestionPaletteSheet({ attemptId, questions, onSelect, onClose }
         </LegendItem>
       </View>
       <View style={styles.grid}>
-        {questions.map((question, questionIndex) => (
+        {questionIndexes.map((questionIndex, position) => (
           <PaletteCell
-            key={question.id}
+            key={questionIndex}
             questionIndex={questionIndex}
-            answer={getAnswer(attempt, question.id)}
+            answer={answers[position]}
             isCurrent={questionIndex === attempt.questionIndex}
             onPress={() => onSelect(questionIndex)}
           />

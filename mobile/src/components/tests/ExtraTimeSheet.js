@@ -1,7 +1,11 @@
-import { findExtraTimeErrorCode } from "@frontbench/shared/attempts.js";
+import { planExtraTime } from "@frontbench/shared/attempts.js";
+import { MINUTE_MS, SECOND_MS } from "@frontbench/shared/time.js";
 import { router } from "expo-router";
 import { useState } from "react";
-import { useApiMutation } from "../../hooks/useApiMutation.js";
+import { GRANT_EXTRA_TIME } from "../../hooks/attempts/attempts.api.js";
+import { parseTestWindow } from "../../hooks/attempts/useStudentTest.js";
+import { useServerMutation } from "../../hooks/useServerMutation.js";
+import { useServerTime } from "../../hooks/useServerTime.js";
 import { useToast } from "../../hooks/useToast.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { AppText, Banner, Button, ChipGroup, Sheet } from "../base/index.js";
@@ -10,22 +14,26 @@ const DURATION_CHOICES_MIN = [2, 5, 10, 15, 30, 60];
 const DEFAULT_DURATION_MIN = 10;
 
 function ExtraTimeForm({ test, student, onGranted }) {
-  const { t, formatDateTime, formatTime } = useTranslation();
+  const { t, formatTime } = useTranslation();
   const showToast = useToast();
+  const currentTime = useServerTime(5 * SECOND_MS);
   const [durationMin, setDurationMin] = useState(DEFAULT_DURATION_MIN);
-  const grant = useApiMutation(
-    (httpClient) => httpClient.post(`/tests/${test.id}/extra-time`, { studentId: student.id, durationMin }),
-    {
-      onSuccess({ deadlineAt, extraTimeMin }) {
-        showToast(
-          deadlineAt
-            ? t("monitor.grantedUntil", { name: student.name, time: formatTime(deadlineAt) })
-            : t("monitor.grantedInAdvance", { name: student.name, minutes: extraTimeMin }),
-        );
-        onGranted();
-      },
+  const granting = useServerMutation(GRANT_EXTRA_TIME, {
+    rendersUnconfirmed: true,
+    onSuccess({ deadlineAt, extraTimeMin }) {
+      showToast(
+        deadlineAt
+          ? t("monitor.grantedUntil", { name: student.name, time: formatTime(deadlineAt) })
+          : t("monitor.grantedInAdvance", { name: student.name, minutes: extraTimeMin }),
+      );
+      onGranted();
     },
-  );
+  });
+  const timing = { ...student, deadlineAt: student.deadlineAt && Date.parse(student.deadlineAt) };
+  const { endsAt, usableMs } = planExtraTime(parseTestWindow(test), timing, durationMin, currentTime);
+  const usableMin = Math.floor(usableMs / MINUTE_MS);
+  const movesClose = usableMin < durationMin;
+  const grantTime = (fields) => granting.mutate({ testId: test.id, studentId: student.id, ...fields });
 
   return (
     <>
@@ -35,8 +43,26 @@ function ExtraTimeForm({ test, student, onGranted }) {
         value={durationMin}
         onChange={setDurationMin}
       />
-      <AppText variant="caption">{t("monitor.closingLimit", { time: formatDateTime(test.closesAt) })}</AppText>
-      <Button label={t("monitor.grant", { minutes: durationMin })} isLoading={grant.isPending} onPress={grant.mutate} />
+      {movesClose && (
+        <Banner
+          tone="warning"
+          text={t("monitor.closesTooEarly", { closesAt: formatTime(test.closesAt), endsAt: formatTime(endsAt) })}
+        />
+      )}
+      {granting.isUnconfirmed && <Banner tone="warning" text={t("save.unconfirmed")} />}
+      <Button
+        label={t(movesClose ? "monitor.grantAndMoveClose" : "monitor.grant", { minutes: durationMin })}
+        isLoading={granting.isPending}
+        onPress={() => grantTime({ durationMin, movesClose })}
+      />
+      {movesClose && usableMin > 0 && (
+        <Button
+          label={t("monitor.grantUntilClose", { minutes: usableMin })}
+          variant="outlined"
+          disabled={granting.isPending}
+          onPress={() => grantTime({ durationMin: usableMin })}
+        />
+      )}
     </>
   );
 }
@@ -44,9 +70,6 @@ function ExtraTimeForm({ test, student, onGranted }) {
 /** `student` is an item of the test's monitor. */
 export function ExtraTimeSheet({ test, student, onClose }) {
   const { t } = useTranslation();
-  const errorCode =
-    student.attemptId &&
-    findExtraTimeErrorCode({ ...student, deadlineAt: Date.parse(student.deadlineAt) }, Date.parse(test.closesAt));
 
   function openResult() {
     onClose();
@@ -55,12 +78,8 @@ export function ExtraTimeSheet({ test, student, onClose }) {
 
   return (
     <Sheet isOpen title={student.name} onClose={onClose}>
-      {errorCode ? (
-        <Banner tone="warning" text={t(`errors.${errorCode}`)} />
-      ) : (
-        <ExtraTimeForm test={test} student={student} onGranted={onClose} />
-      )}
-      {student.state === "submitted" && <Button label={t("tests.seeResult")} variant="outlined" onPress={openResult} />}
+      <ExtraTimeForm test={test} student={student} onGranted={onClose} />
+      {student.state === "submitted" && <Button label={t("tests.seeResult")} variant="text" onPress={openResult} />}
     </Sheet>
   );
 }

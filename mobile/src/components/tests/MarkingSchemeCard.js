@@ -2,6 +2,13 @@ import { Fragment } from "react";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { AppText, Card, StatisticRow } from "../base/index.js";
 
+function getGroupTextKey({ kind, isMultiSelect }) {
+  if (kind === "numeric") {
+    return "tests.numericGroup";
+  }
+  return isMultiSelect ? "tests.multipleChoiceGroup" : "tests.singleChoiceGroup";
+}
+
 export function MarkingSchemeCard({ markingScheme }) {
   const { t, formatNumber } = useTranslation();
 
@@ -19,11 +26,7 @@ export function MarkingSchemeCard({ markingScheme }) {
     <Card title={t("tests.markingScheme")} icon="ribbon-outline" tone="tests">
       {markingScheme.map((group, groupIndex) => (
         <Fragment key={groupIndex}>
-          <AppText variant="secondary">
-            {t(group.isMultiSelect ? "tests.multipleChoiceGroup" : "tests.singleChoiceGroup", {
-              count: group.questionCount,
-            })}
-          </AppText>
+          <AppText variant="secondary">{t(getGroupTextKey(group), { count: group.questionCount })}</AppText>
           <StatisticRow statistics={getStatistics(group)} />
         </Fragment>
       ))}

@@ -2,8 +2,7 @@ import { calculateAvailableTime } from "@frontbench/shared/attempts.js";
 import { MINUTE_MS, SECOND_MS } from "@frontbench/shared/time.js";
 import { router } from "expo-router";
 import { useUser } from "../../hooks/useAccount.js";
-import { useApiMutation } from "../../hooks/useApiMutation.js";
-import { useAttemptActions } from "../../hooks/attempts/useAttempts.js";
+import { useAttemptStart } from "../../hooks/attempts/attempts.api.js";
 import { useServerTime } from "../../hooks/useServerTime.js";
 import { parseTestWindow, useStudentTest } from "../../hooks/attempts/useStudentTest.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
@@ -62,8 +61,7 @@ function StateCard({ test, state, attempt, currentTime }) {
 
 function StartButton({ test, state, attempt }) {
   const { t, formatDateTime } = useTranslation();
-  const { startAttempt } = useAttemptActions();
-  const start = useApiMutation(() => startAttempt(test.id));
+  const start = useAttemptStart(test.id);
   const openAttempt = (attemptId) => router.replace(`/attempts/${attemptId}`);
 
   if (state === "upcoming") {

@@ -1,6 +1,6 @@
 import { router, useLocalSearchParams } from "expo-router";
 import { useUser } from "../../hooks/useAccount.js";
-import { useApiQuery } from "../../hooks/useApiQuery.js";
+import { useTest } from "../../hooks/tests/tests.api.js";
 import { useSelectedStudent } from "../../hooks/useSelectedStudent.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { IconButton, QueryBoundary, Screen } from "../base/index.js";
@@ -12,7 +12,7 @@ export function TestOverviewScreen() {
   const { t } = useTranslation();
   const { role } = useUser();
   const { student, studentId } = useSelectedStudent();
-  const query = useApiQuery(`/tests/${testId}`, { studentId });
+  const query = useTest(testId, { studentId });
   const isStaff = role === "teacher" || role === "admin";
 
   return (
@@ -20,10 +20,10 @@ export function TestOverviewScreen() {
       title={t("tests.title")}
       subtitle={role === "parent" ? student?.name : undefined}
       headerRight={
-        isStaff && (
+        query.data?.questions && (
           <IconButton
-            icon="create-outline"
-            label={t("common.edit")}
+            icon={query.data.canEdit ? "create-outline" : "eye-outline"}
+            label={t(query.data.canEdit ? "common.edit" : "testEditor.viewQuestions")}
             onPress={() => router.push(`/tests/${testId}/edit`)}
           />
         )

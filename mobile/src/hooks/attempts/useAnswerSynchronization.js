@@ -2,6 +2,7 @@ import { SECOND_MS } from "@frontbench/shared/time.js";
 import { router, usePathname } from "expo-router";
 import { useEffect, useRef } from "react";
 import { countAnswers } from "../../services/attempts/localAttempt.js";
+import { refreshResources } from "../../services/cacheUpdates.js";
 import { createAttemptStore } from "../../store/attempts.store.js";
 import { useAccount, useAccountInstance } from "../useAccount.js";
 import { useAppStateChange } from "../useAppStateChange.js";
@@ -39,7 +40,7 @@ function useAttemptResumption() {
 export function useAnswerSynchronization() {
   const { unsentWorkCounters, queryClient } = useAccount();
   const store = useAccountInstance(createAttemptStore);
-  const { synchronizeAttempts, refreshAttempts } = useAttemptActions();
+  const { synchronizeAttempts, refreshAttempts, refreshPendingReports } = useAttemptActions();
   const isOnline = useIsOnline();
 
   useEffect(() => {
@@ -65,8 +66,9 @@ export function useAnswerSynchronization() {
   useSocketEvent("connection:open", refreshAttempts);
   useSocketEvent("attempt:deadline", () => {
     refreshAttempts();
-    queryClient.invalidateQueries();
+    refreshResources(queryClient, ["tests", "results"]);
   });
+  useSocketEvent("data:changed", ({ resources }) => resources.includes("results") && refreshPendingReports());
   // Timers stop in the background, so leaving the foreground is the last chance to send.
   useAppStateChange((isForeground) => (isForeground ? refreshAttempts() : synchronizeAttempts()));
   useAttemptResumption();

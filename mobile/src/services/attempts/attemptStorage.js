@@ -1,27 +1,71 @@
 const ATTEMPTS_KEY = "attempts";
 
-// Questions have their own key, so that a choice does not write them again.
-const getQuestionsKey = (attemptId) => `attemptQuestions:${attemptId}`;
-const getImageFileName = (attemptId, questionId) => `question-${attemptId}-${questionId}`;
+// A paper, {questions, formulas}, has its own key, so that a choice does not write it again.
+const getPaperKey = (attemptId) => `attemptQuestions:${attemptId}`;
 
-/** One account's attempts, questions and question images on the phone. */
-export function createAttemptStorage({ storage, httpClient, adapters: { files } }) {
+function addImageNamesAndReportState({ storedImageQuestionIds, ...attempt }) {
+  const imageEntries = storedImageQuestionIds.map((questionId) => [questionId, `question-${attempt.id}-${questionId}`]);
   return {
-    readAttempts: async () => (await storage.openRecord(ATTEMPTS_KEY).readValue()) ?? {},
-    writeAttempts: (attemptsById) => storage.openRecord(ATTEMPTS_KEY).writeValue(attemptsById),
-    readQuestions: (attemptId) => storage.openRecord(getQuestionsKey(attemptId)).readValue(),
-    writeQuestions: (attemptId, questions) => storage.openRecord(getQuestionsKey(attemptId)).writeValue(questions),
-    getImageUri: (attemptId, questionId) => files.getStoredFileUri(getImageFileName(attemptId, questionId)),
+    ...attempt,
+    imageFileNamesByKey: Object.fromEntries(imageEntries),
+    isSubmitSent: attempt.isSubmitRequested,
+    lateAnswers: null,
+    isReportRefused: false,
+  };
+}
 
-    async downloadImage(attemptId, question) {
-      const fileName = getImageFileName(attemptId, question.id);
-      await files.storeFile(await httpClient.downloadFile(question.imageUrl, fileName), fileName);
+const ATTEMPTS_MIGRATIONS = [
+  (attemptsById) =>
+    Object.fromEntries(
+      Object.values(attemptsById).map((attempt) => [attempt.id, addImageNamesAndReportState(attempt)]),
+    ),
+];
+
+const PAPER_MIGRATIONS = [
+  (questions) => ({
+    questions: questions.map((question) => ({ ...question, kind: "choice", optionImageUrls: [], section: null })),
+    formulas: null,
+  }),
+];
+
+/** Returns `question` with `getUrl({key, url})` in place of each picture's URL. */
+export function mapQuestionImages(question, getUrl) {
+  return {
+    ...question,
+    imageUrl: question.imageUrl && getUrl({ key: question.id, url: question.imageUrl }),
+    optionImageUrls: question.optionImageUrls.map(
+      (url, index) => url && getUrl({ key: `${question.id}-${index}`, url }),
+    ),
+  };
+}
+
+/** Returns the {key, url} of each of the question's pictures. */
+export function listQuestionImages(question) {
+  const { imageUrl: image, optionImageUrls: optionImages } = mapQuestionImages(question, (keyAndUrl) => keyAndUrl);
+  return [image, ...optionImages].filter(Boolean);
+}
+
+/** One account's attempts, papers and pictures on the phone. */
+export function createAttemptStorage({ userId, storage, httpClient, adapters: { files } }) {
+  const attemptsRecord = storage.openRecord(ATTEMPTS_KEY, ATTEMPTS_MIGRATIONS);
+  const openPaperRecord = (attemptId) => storage.openRecord(getPaperKey(attemptId), PAPER_MIGRATIONS);
+  return {
+    readAttempts: async () => (await attemptsRecord.readValue()) ?? {},
+    writeAttempts: attemptsRecord.writeValue,
+    readPaper: (attemptId) => openPaperRecord(attemptId).readValue(),
+    writePaper: (attemptId, paper) => openPaperRecord(attemptId).writeValue(paper),
+
+    /** Resolves with the stored file's name. */
+    async downloadImage({ key, url }) {
+      const fileName = `${userId}-question-${key}`;
+      await files.storeFile(await httpClient.downloadFile(url, fileName), fileName);
+      return fileName;
     },
 
-    async deleteQuestions({ id, storedImageQuestionIds }) {
-      await storage.openRecord(getQuestionsKey(id)).deleteValue();
-      for (const questionId of storedImageQuestionIds) {
-        await files.deleteStoredFile(getImageFileName(id, questionId));
+    async deletePaper({ id, imageFileNamesByKey }) {
+      await openPaperRecord(id).deleteValue();
+      for (const fileName of Object.values(imageFileNamesByKey)) {
+        await files.deleteStoredFile(fileName);
       }
     },
   };

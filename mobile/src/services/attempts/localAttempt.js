@@ -15,8 +15,11 @@ const BLANK_ANSWER = Object.freeze({
 const INITIAL_STATE = Object.freeze({
   answers: {},
   questionIndex: 0,
-  storedImageQuestionIds: [],
+  imageFileNamesByKey: {},
   isSubmitRequested: false,
+  // A submission has left the phone, so the server may have applied it.
+  isSubmitSent: false,
+  isReportRefused: false,
 });
 
 const hasUnsavedSelection = (answer) => answer.revision > answer.savedRevision;
@@ -61,6 +64,19 @@ export function countAnswers(attempt) {
 
 export function hasUnsavedChanges(attempt) {
   return Object.values(attempt.answers).some((answer) => hasUnsavedSelection(answer) || hasUnsavedTime(answer));
+}
+
+/** The server has submitted the attempt without some of this phone's answers, and has no report of them yet. */
+export function hasUnreportedAnswers(attempt) {
+  return attempt.isAutoSubmitted && attempt.lateAnswerCount > 0 && !attempt.lateAnswers && !attempt.isReportRefused;
+}
+
+/** Like hasUnreportedAnswers, but also true while only the phone knows that the deadline has passed. */
+export function holdsLateAnswers(attempt, currentTime) {
+  if (attempt.isSubmitted) {
+    return hasUnreportedAnswers(attempt);
+  }
+  return hasDeadlinePassed(attempt.deadlineAt, currentTime) && countAnswers(attempt).unsavedCount > 0;
 }
 
 function mapAnswerField(attempt, isIncluded, field) {
@@ -117,7 +133,10 @@ export function mergeServerAttempt(attempt, serverAttempt) {
     isSubmitted,
     isAutoSubmitted: serverAttempt.isAutoSubmitted,
     isSubmitRequested: mergedAttempt.isSubmitRequested && !isSubmitted,
+    isSubmitSent: mergedAttempt.isSubmitSent && !isSubmitted,
     lateAnswerCount: isSubmitted ? countDifferingSelections(mergedAttempt, serverAttempt) : 0,
+    lateAnswers: serverAttempt.lateAnswers,
+    isReportRefused: mergedAttempt.isReportRefused && isSubmitted,
     isStale: false,
     errorCode: null,
   };

@@ -1,0 +1,1 @@
+export { LateAnswersScreen as default } from "../../../../src/components/tests/LateAnswersScreen.js";

@@ -1,0 +1,1 @@
+export { TestsScreen as default } from "../../../src/components/tests/TestsScreen.js";
