@@ -12,6 +12,7 @@ import common from "./locales/common.json";
 import doubts from "./locales/coursework/doubts.json";
 import fees from "./locales/fees/fees.json";
 import home from "./locales/home.json";
+import lateAnswers from "./locales/attempts/lateAnswers.json";
 import liveClass from "./locales/hands/liveClass.json";
 import materials from "./locales/coursework/materials.json";
 import notifications from "./locales/messaging/notifications.json";
@@ -19,6 +20,7 @@ import outbox from "./locales/outbox.json";
 import performance from "./locales/results/performance.json";
 import profile from "./locales/accounts/profile.json";
 import questionImport from "./locales/tests/questionImport.json";
+import questions from "./locales/tests/questions.json";
 import results from "./locales/results/results.json";
 import roster from "./locales/school/roster.json";
 import schedule from "./locales/sessions/schedule.json";
@@ -38,6 +40,7 @@ const AREA_TRANSLATIONS = [
   doubts,
   fees,
   home,
+  lateAnswers,
   liveClass,
   materials,
   notifications,
@@ -45,6 +48,7 @@ const AREA_TRANSLATIONS = [
   performance,
   profile,
   questionImport,
+  questions,
   results,
   roster,
   schedule,

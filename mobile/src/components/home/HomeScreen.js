@@ -4,6 +4,7 @@ import { useUser } from "../../hooks/useAccount.js";
 import { useHome } from "../../hooks/home.api.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { TOUCH_TARGET_SIZE } from "../../theme/index.js";
+import { RunningAttemptBanner } from "../attempts/RunningAttemptBanner.js";
 import { Avatar, IconButton, QueryContent, Screen, StudentScope, Touchable } from "../base/index.js";
 import { NotificationPermissionBanner } from "../notifications/NotificationPermissionBanner.js";
 import { AdminHome } from "./AdminHome.js";
@@ -37,6 +38,7 @@ export function HomeScreen() {
       subtitle={user.schoolName}
       headerRight={headerButtons}
     >
+      <RunningAttemptBanner />
       <StudentScope>
         <QueryContent query={query}>
           {(home) => (

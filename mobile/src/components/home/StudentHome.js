@@ -1,30 +1,12 @@
 import { router } from "expo-router";
 import { useUser } from "../../hooks/useAccount.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
-import { FigureCard, ListRow, Pill, SectionTitle } from "../base/index.js";
+import { FigureCard, Pill, SectionTitle } from "../base/index.js";
 import { formatPercent } from "../results/resultText.js";
 import { SessionCard } from "../schedule/SessionCard.js";
+import { PendingTests } from "../tests/PendingTests.js";
 import { NoSessionsRow } from "./NoSessionsRow.js";
 import { Tile, TileGrid } from "./Tiles.js";
-
-const MAX_TEST_COUNT = 3;
-
-function PendingTestRow({ test }) {
-  const { t, formatDateTime } = useTranslation();
-  const subtitle =
-    test.status === "open"
-      ? t("tests.closesAt", { time: formatDateTime(test.closesAt) })
-      : t("tests.opensAt", { time: formatDateTime(test.opensAt) });
-  return (
-    <ListRow
-      icon="document-text-outline"
-      tone={test.status === "open" ? "tests" : "neutral"}
-      title={test.title}
-      subtitle={subtitle}
-      onPress={() => router.push(`/tests/${test.id}`)}
-    />
-  );
-}
 
 function LatestResultCard({ result }) {
   const { t } = useTranslation();
@@ -50,10 +32,7 @@ export function StudentHome({ home }) {
     <>
       <SectionTitle>{t("home.nextClass")}</SectionTitle>
       {nextSession ? <SessionCard session={nextSession} showsDay /> : <NoSessionsRow />}
-      {pendingTests.length > 0 && <SectionTitle>{t("home.pendingTests")}</SectionTitle>}
-      {pendingTests.slice(0, MAX_TEST_COUNT).map((test) => (
-        <PendingTestRow key={test.id} test={test} />
-      ))}
+      <PendingTests tests={pendingTests} />
       {latestResult && <LatestResultCard result={latestResult} />}
       <TileGrid>
         <Tile area="assignments" caption={t("home.pendingAssignments", { count: home.pendingAssignmentCount })} />
