@@ -1,7 +1,7 @@
 // A view inside a Text cannot make its line taller on Android, so text with formulae is a wrapping row of words.
 
 import { splitFormulas } from "@frontbench/shared/formulas.js";
-import { useState } from "react";
+import { memo, useState } from "react";
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { layout, spacing, typography } from "../../theme/index.js";
@@ -88,7 +88,7 @@ function Word({ parts, glyphs, fontSize, lineWidth, textProps }) {
 }
 
 /** AppText for a `text` that may hold formulae. `formulas` is the field of that name in the text's response. */
-export function FormulaText({ text, formulas, variant = "body", style }) {
+export const FormulaText = memo(function FormulaText({ text, formulas, variant = "body", style }) {
   const { fontScale } = useWindowDimensions();
   const [lineWidth, setLineWidth] = useState(Infinity);
   const textProps = { variant, style, maxFontSizeMultiplier: MAX_FONT_SCALE };
@@ -113,7 +113,7 @@ export function FormulaText({ text, formulas, variant = "body", style }) {
       ))}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   line: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", rowGap: 2, minHeight: spacing.md },

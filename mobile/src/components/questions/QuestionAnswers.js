@@ -1,5 +1,6 @@
 import { classifyAnswer } from "@frontbench/shared/scoring.js";
 import { StyleSheet, View } from "react-native";
+import { useStableCallback } from "../../hooks/useStableCallback.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { spacing } from "../../theme/index.js";
 import { AppText } from "../base/index.js";
@@ -10,13 +11,13 @@ export function SelectableOptions({ question, formulas, answer, onChange }) {
   const { t } = useTranslation();
   const { options, isMultiSelect } = question;
 
-  function selectOption(optionIndex) {
+  const selectOption = useStableCallback((optionIndex) => {
     if (!answer.includes(optionIndex)) {
       onChange(isMultiSelect ? [...answer, optionIndex].sort((left, right) => left - right) : [optionIndex]);
     } else if (isMultiSelect) {
       onChange(answer.filter((selectedIndex) => selectedIndex !== optionIndex));
     }
-  }
+  });
 
   return (
     <View role={isMultiSelect ? "group" : "radiogroup"} style={styles.rows}>
@@ -30,7 +31,7 @@ export function SelectableOptions({ question, formulas, answer, onChange }) {
           formulas={formulas}
           optionIndex={optionIndex}
           tone={answer.includes(optionIndex) ? "primary" : undefined}
-          onPress={onChange && (() => selectOption(optionIndex))}
+          onPress={onChange && selectOption}
         />
       ))}
     </View>

@@ -1,4 +1,5 @@
 import { getOptionLetter } from "@frontbench/shared/tests.js";
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { colors, layout, radii, spacing, tones } from "../../theme/index.js";
@@ -31,7 +32,15 @@ export function NumericValueRow({ text, note, tone }) {
 }
 
 /** `tone` is "primary" for a selected option, "success" for a correct one and "error" for a wrong choice. */
-export function QuestionOption({ question, formulas, optionIndex, tone, note, trailing, onPress }) {
+export const QuestionOption = memo(function QuestionOption({
+  question,
+  formulas,
+  optionIndex,
+  tone,
+  note,
+  trailing,
+  onPress,
+}) {
   const { t } = useTranslation();
   const letter = getOptionLetter(optionIndex);
   const imageUrl = question.optionImageUrls?.[optionIndex];
@@ -75,13 +84,13 @@ export function QuestionOption({ question, formulas, optionIndex, tone, note, tr
       role={question.isMultiSelect ? "checkbox" : "radio"}
       aria-label={`${letter}. ${describeFormulaText(text, formulas) || t("question.picture")}`}
       aria-checked={tone === "primary"}
-      onPress={onPress}
+      onPress={() => onPress(optionIndex)}
       style={[styles.option, getToneStyle(tone)]}
     >
       {content}
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   option: {

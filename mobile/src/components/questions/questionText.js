@@ -20,3 +20,15 @@ export function formatAnswerKey(t, { correct, correctRange }) {
 export function formatTestSubjects({ subjects }) {
   return subjects.join(", ");
 }
+
+export function formatTestBatches({ batches }) {
+  return batches
+    .map((batch) => batch.name)
+    .sort()
+    .join(", ");
+}
+
+/** Returns the name of one of the test's batches, or null when the test has only that one. */
+export function getSharedBatchName({ batches }, batchId) {
+  return batches.length > 1 ? batches.find((batch) => batch.id === batchId)?.name : null;
+}
