@@ -1,7 +1,7 @@
 # MediaMTX for Frontbench: WHIP, WHEP and RTMP in, RTSP out to FFmpeg. The backend creates the paths.
 #
 # Start it with two environment variables:
-#   MTX_WEBRTCADDITIONALHOSTS  the server's public address
+#   MTX_WEBRTCADDITIONALHOSTS  the server's public IP address; its own host name may resolve to 127.0.1.1
 #   MTX_MOQ=no                 closes the MoQ listeners of newer versions; 1.17 would reject the key in this file
 
 logLevel: warn

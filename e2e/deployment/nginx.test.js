@@ -1,61 +1,86 @@
 // Runs deploy/nginx.conf in nginx on loopback, with a self-signed certificate, in front of the real backend.
 
 import assert from "node:assert/strict";
-import { execFileSync } from "node:child_process";
 import { once } from "node:events";
-import fs from "node:fs";
 import https from "node:https";
-import path from "node:path";
 import { test } from "node:test";
+import { setTimeout as sleep } from "node:timers/promises";
+import tls from "node:tls";
 import { LIMITS } from "@frontbench/shared/limits.js";
 import supertest from "supertest";
+import { startStreamingClass } from "../../backend/test/support/media.js";
 import { startSchool } from "../../backend/test/support/school.js";
-import { createTemporaryDirectory } from "../../backend/test/support/temporaryDirectory.js";
 import { connectTestSocket } from "../../backend/test/support/testSocket.js";
-import { startLoopbackServer } from "../../dev/loopbackServer.js";
-
-const SITE_TEXT = fs.readFileSync(path.join(import.meta.dirname, "../../deploy/nginx.conf"), "utf8");
-const OPENSSL_ARGUMENTS =
-  "req -x509 -newkey rsa:2048 -nodes -subj /CN=test -addext subjectAltName=IP:127.0.0.1 -keyout privkey.pem -out fullchain.pem";
-
-/** Changes only the site's addresses and file paths. */
-function createConfiguration({ directory, proxyHost, backendHost }) {
-  const site = SITE_TEXT.replace("listen 443", `listen ${proxyHost}`)
-    .replace("127.0.0.1:4000", backendHost)
-    .replaceAll(/\/etc\/letsencrypt\/live\/school.example|\/var\/log\/nginx/g, directory);
-  const temporaryPaths = ["client_body", "proxy", "fastcgi", "uwsgi", "scgi"].map(
-    (name) => `${name}_temp_path ${name};`,
-  );
-  return `pid nginx.pid; error_log error.log; events {} http { access_log off; ${temporaryPaths.join(" ")} ${site} }`;
-}
-
-async function findFreeHost() {
-  const { httpServer, url } = await startLoopbackServer();
-  await once(httpServer.close(), "close");
-  return new URL(url).host;
-}
+import { startNginx } from "../support/nginx.js";
 
 async function startProxiedSchool(testContext) {
   const school = await startSchool(testContext);
-  const runProgram = (program, programArguments) =>
-    execFileSync(program, programArguments, { cwd: directory, stdio: "pipe" });
-  const runNginx = (...flags) =>
-    runProgram("nginx", ["-p", directory, "-c", "nginx.conf", "-e", "error.log", ...flags]);
-  // Registered first, because stopping needs the PID file in the directory.
-  testContext.after(() => runNginx("-s", "stop"));
-  const directory = createTemporaryDirectory(testContext);
-  const proxyHost = await findFreeHost();
-  const backendHost = new URL(school.server.url).host;
-  fs.writeFileSync(path.join(directory, "nginx.conf"), createConfiguration({ directory, proxyHost, backendHost }));
-  runProgram("openssl", OPENSSL_ARGUMENTS.split(" "));
-  runNginx();
-
-  const readFile = (fileName) => fs.readFileSync(path.join(directory, fileName), "utf8");
-  const url = `https://${proxyHost}`;
-  const ca = readFile("fullchain.pem");
-  const adminClient = supertest.agent(url).ca(ca).auth(school.admin.token, { type: "bearer" });
-  return { ...school, url, ca, adminClient, readFile };
+  const proxy = await startNginx(testContext, school.server.url);
+  const adminClient = supertest.agent(proxy.url).ca(proxy.ca).auth(school.admin.token, { type: "bearer" });
+  return { ...school, ...proxy, adminClient };
 }
+
+/** Resolves with a class whose first student has fetched segment 2 through nginx. */
+async function startProxiedClass(testContext) {
+  const videoClass = await startStreamingClass(testContext);
+  const { url, ca } = await startNginx(testContext, videoClass.server.url);
+  const player = supertest.agent(url).ca(ca).buffer();
+  const { hlsUrl } = await videoClass.getMedia();
+  const segmentUrl = hlsUrl.replace("index.m3u8", "2.ts");
+  await player.get(segmentUrl).expect(200);
+  return { ...videoClass, player, hlsUrl, segmentUrl };
+}
+
+test("a client that offers HTTP/2 gets HTTP/1.1", async (testContext) => {
+  const { url, ca } = await startProxiedSchool(testContext);
+  const { hostname: host, port } = new URL(url);
+  const socket = tls.connect({ host, port, ca, ALPNProtocols: ["h2", "http/1.1"] });
+
+  await once(socket, "secureConnect");
+
+  assert.equal(socket.end().alpnProtocol, "http/1.1");
+});
+
+test("a second viewer gets a segment from the cache", async (testContext) => {
+  const { server, session, students, player, getMedia } = await startProxiedClass(testContext);
+  const { playlists } = server.context.streams.streamsBySessionId.get(session.id);
+  const { mock: segmentReads } = testContext.mock.method(playlists.standard, "findSegmentBytes");
+
+  await player.get((await getMedia(students[1])).hlsUrl.replace("index.m3u8", "2.ts")).expect(200);
+
+  assert.equal(segmentReads.callCount(), 0);
+});
+
+test("a cached segment needs a valid token", async (testContext) => {
+  const { session, player } = await startProxiedClass(testContext);
+
+  await player.get(`/live/${session.id}/viewer.invalid.token/2.ts`).expect(403);
+});
+
+test("a cached segment is not served as the other rendition's", async (testContext) => {
+  const { player, segmentUrl } = await startProxiedClass(testContext);
+
+  await player.get(segmentUrl.replace("/2.ts", "/data-saver/2.ts")).expect(404);
+});
+
+test("a cached segment is refused 4 s after its viewer signs out", async (testContext) => {
+  const { student, player, segmentUrl } = await startProxiedClass(testContext);
+
+  await student.api.post("/auth/logout").expect(204);
+  await sleep(4000);
+
+  await player.get(segmentUrl).expect(403);
+});
+
+test("a cached playlist lists a new segment after 100 ms", async (testContext) => {
+  const { player, hlsUrl, encodeSegments } = await startProxiedClass(testContext);
+  await player.get(hlsUrl).expect(200);
+
+  await encodeSegments(1);
+  await sleep(110);
+
+  assert.match((await player.get(hlsUrl).expect(200)).text, /3\.ts\n$/);
+});
 
 test("a WebSocket frame is answered through TLS", async (testContext) => {
   const { url, ca, student } = await startProxiedSchool(testContext);

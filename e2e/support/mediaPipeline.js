@@ -18,10 +18,13 @@ export function listProcesses() {
     .map(([id, parentId, , command]) => ({ id: Number(id), parentId: Number(parentId), name: path.basename(command) }));
 }
 
-/** Kills the FFmpeg child of a backend that has one class and no speaker. */
+/** Returns the id of the FFmpeg child of a backend that has one class and no speaker. */
+export function findEncoderId(backendProcessId) {
+  return listProcesses().find(({ parentId, name }) => parentId === backendProcessId && name === "ffmpeg").id;
+}
+
 export function killEncoderOf(backendProcessId) {
-  const encoder = listProcesses().find(({ parentId, name }) => parentId === backendProcessId && name === "ffmpeg");
-  process.kill(encoder.id, "SIGKILL");
+  process.kill(findEncoderId(backendProcessId), "SIGKILL");
 }
 
 /** Publishes over RTMP, as OBS does, which replaces any earlier publisher. */
@@ -62,11 +65,15 @@ export async function startMediaPipeline(testContext, school, { nodeFlags } = {}
   }
 
   await startMediaMtx();
-  const { hlsUrl, rtmpUrl } = await requestAsTeacher("get", "/media");
+  const { hlsUrl, dataSaverHlsUrl, rtmpUrl } = await requestAsTeacher("get", "/media");
 
   return {
     session,
+    rtmpUrl,
     hlsUrl: url + hlsUrl,
+    dataSaverHlsUrl: url + dataSaverHlsUrl,
+    getMedia: () => requestAsTeacher("get", "/media"),
+    getRecording: () => requestAsTeacher("get", "/recording"),
     getBackend: () => backend,
     listBackendChildren,
     startMediaMtx,

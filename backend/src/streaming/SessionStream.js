@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { SECOND_MS } from "@frontbench/shared/time.js";
-import { startEncoderRun } from "./encoderRun.js";
+import { hasFreeSpace } from "../storage/diskSpace.js";
+import { EncoderRun } from "./EncoderRun.js";
 import {
   buildDecoderArguments,
   buildFrameProbeArguments,
@@ -11,6 +12,7 @@ import { JitterBuffer } from "./JitterBuffer.js";
 import { LivePlaylist } from "./LivePlaylist.js";
 import { buildMediaPath, CHANNELS } from "./mediaPaths.js";
 import { createMediaToken } from "./mediaTokens.js";
+import { OverloadDetector } from "./OverloadDetector.js";
 import { getSegmentDirectory } from "./segmentIndex.js";
 import { SupervisedProcess } from "./SupervisedProcess.js";
 
@@ -23,18 +25,22 @@ const ENCODER_HANG_TIMEOUT_MS = 20 * SECOND_MS;
 // A shorter remainder at the end of a run can lack one of its tracks.
 const MIN_SEGMENT_DURATION_MS = 250;
 
-/** The FFmpeg processes and the playlist of one live session. */
+/** The FFmpeg processes and the playlists of one live session. */
 export class SessionStream {
   id = randomUUID();
   /** The publisher of the teacher channel, as mediaServer.listPaths gives it. */
   publisher = null;
+  /** The users who publish on the teacher channel and on the student audio channel, each null for nobody. */
+  publisherUserIds = { teacher: null, student: null };
   #context;
   #logger;
   #onFirstSegment;
   #processes;
-  #encoderRun = null;
+  // The newest is last. The others are draining.
+  #encoderRuns = [];
+  #overload;
   #studentAudio = new JitterBuffer();
-  #segmentsStored = Promise.resolve();
+  #isDiskFull = false;
   #orientation = "landscape";
   #lastFrameAt = 0;
   #lastSegmentAt = null;
@@ -42,10 +48,12 @@ export class SessionStream {
 
   constructor(context, sessionId, { onFirstSegment }) {
     this.sessionId = sessionId;
-    this.playlist = new LivePlaylist(getSegmentDirectory(context.config, sessionId));
+    const createPlaylist = (name) => new LivePlaylist(getSegmentDirectory(context.config, sessionId, name), name);
+    this.playlists = { standard: createPlaylist("standard"), dataSaver: createPlaylist("dataSaver") };
     this.#context = context;
     this.#logger = context.logger.child({ sessionId });
     this.#onFirstSegment = onFirstSegment;
+    this.#overload = new OverloadDetector(context.clock, this.#logger);
     this.#processes = {
       encoder: new SupervisedProcess((settings) => this.#startEncoder(settings), this.#logger),
       frameProbe: new SupervisedProcess(() => this.#startFrameProbe(), this.#logger),
@@ -54,41 +62,64 @@ export class SessionStream {
     };
   }
 
+  loadPlaylists() {
+    return Promise.all(Object.values(this.playlists).map((playlist) => playlist.loadSegments()));
+  }
+
   /** Returns the state that clients show. */
   getState() {
     return {
       streamStatus: this.#getStatus(),
       orientation: this.#orientation,
-      isCameraOn: this.#isReceivingVideo(),
+      isCameraOn: this.#isEncodingVideo(),
+      isOverloaded: this.#isVideoSuspended(),
+      isDiskFull: this.#isDiskFull,
       publisherId: this.publisher?.id ?? null,
+      publisherUserId: this.publisherUserIds.teacher,
     };
   }
 
   /** Starts, restarts and stops processes. `speakerHandId` is the hand that is invited or speaking, or null. */
-  async updateProcesses({ publisher, speakerHandId }) {
+  async updateProcesses({ publisher, publisherUserIds, speakerHandId }) {
     const { encoder, frameProbe, decoder, relay } = this.#processes;
-    if (publisher?.id !== this.publisher?.id) {
+    // Nothing reads frames while video is suspended, so their timeout starts when it resumes.
+    if (publisher?.id !== this.publisher?.id || this.#isVideoSuspended()) {
       this.#lastFrameAt = this.#context.clock.getTime();
     }
     this.publisher = publisher;
+    this.publisherUserIds = publisherUserIds;
     if (this.#getElapsedMs(this.#encoderProgressAt) > ENCODER_HANG_TIMEOUT_MS) {
       await encoder.applySettings(null);
     }
-    const hasVideo = this.#isReceivingVideo();
+    const hasVideo = this.#isEncodingVideo();
     await encoder.applySettings(publisher && { ...publisher, hasVideo, orientation: this.#orientation });
-    await frameProbe.applySettings(publisher?.hasVideo && !hasVideo ? publisher : null);
+    await this.#killDrainedEncoders();
+    await frameProbe.applySettings(this.#isCameraInterrupted() ? publisher : null);
     await decoder.applySettings(speakerHandId && { speakerHandId });
     await relay.applySettings(speakerHandId && publisher && !publisher.isWebRtc ? publisher : null);
   }
 
   handleEncoderConnected() {
-    this.#encoderRun.startTimeline();
+    this.#encoderRuns.at(-1)?.startTimeline();
   }
 
-  /** Resolves once every process has exited and every finished segment is in the index. */
-  async stopProcesses() {
+  /**
+   * Resolves with true once every process has exited and every finished segment is in the index. While an encoder
+   * is still draining, which needs `allowsDrain`, it resolves with false and has to be called again.
+   */
+  async stopProcesses({ allowsDrain }) {
     await Promise.all(Object.values(this.#processes).map((supervised) => supervised.applySettings(null)));
-    await this.#segmentsStored;
+    await this.#killDrainedEncoders();
+    const runs = this.#encoderRuns;
+    if (allowsDrain && runs.some((run) => !run.hasExited)) {
+      return false;
+    }
+    await Promise.all(runs.map((run) => run.killProcess().then(() => run.finished)));
+    return true;
+  }
+
+  #killDrainedEncoders() {
+    return Promise.all(this.#encoderRuns.map((run) => run.killIfDrained()));
   }
 
   #getElapsedMs(time) {
@@ -96,20 +127,29 @@ export class SessionStream {
   }
 
   #getStatus() {
-    if (this.playlist.text && this.#getElapsedMs(this.#lastSegmentAt ?? 0) <= SEGMENT_TIMEOUT_MS) {
+    const hasPlaylist = this.playlists.standard.text !== null;
+    if (hasPlaylist && this.#getElapsedMs(this.#lastSegmentAt ?? 0) <= SEGMENT_TIMEOUT_MS) {
       return "live";
     }
     if (this.#processes.encoder.lastError?.code === "ENOENT") {
       return "unavailable";
     }
-    return this.playlist.text ? "reconnecting" : "waiting";
+    return hasPlaylist ? "reconnecting" : "waiting";
   }
 
   /** A phone can lose its camera and keep its microphone. An encoder that waited for frames would stop the audio too. */
-  #isReceivingVideo() {
-    const { hasVideo = false, hasAudio, isWebRtc } = this.publisher ?? {};
-    const isCameraInterrupted = isWebRtc && hasAudio && this.#getElapsedMs(this.#lastFrameAt) > FRAME_TIMEOUT_MS;
-    return hasVideo && !isCameraInterrupted;
+  #isCameraInterrupted() {
+    const { hasVideo, hasAudio, isWebRtc } = this.publisher ?? {};
+    return isWebRtc && hasVideo && hasAudio && this.#getElapsedMs(this.#lastFrameAt) > FRAME_TIMEOUT_MS;
+  }
+
+  /** A server that lacks CPU gives up the picture to keep the voice on time. */
+  #isVideoSuspended() {
+    return Boolean(this.publisher?.hasVideo && this.publisher.hasAudio) && this.#overload.isOverloaded();
+  }
+
+  #isEncodingVideo() {
+    return Boolean(this.publisher?.hasVideo) && !this.#isCameraInterrupted() && !this.#isVideoSuspended();
   }
 
   #buildUrl(channel, scope = "ffmpeg") {
@@ -120,14 +160,19 @@ export class SessionStream {
 
   #startEncoder(settings) {
     this.#encoderProgressAt = this.#context.clock.getTime();
-    this.#encoderRun = startEncoderRun(this.#context, {
+    this.#overload.startRun();
+    const run = new EncoderRun(this.#context, {
       settings: { ...settings, sourceUrl: this.#buildUrl(CHANNELS.teacher, "encoder") },
-      directory: this.playlist.directory,
+      previousRun: this.#encoderRuns.at(-1),
+      getDirectory: (renditionName) => this.playlists[renditionName].directory,
       readStudentAudio: (durationMs) => this.#studentAudio.readAudio(durationMs),
-      onSegment: (segment) => this.#queueSegment(segment),
+      onSegment: (renditionName, segment) => this.#handleSegment(renditionName, segment),
+      onDelay: (delayMs) => this.#overload.recordDelay(delayMs),
       onLogLine: (line) => this.#recordFrame(line),
     });
-    return this.#encoderRun;
+    this.#encoderRuns = [...this.#encoderRuns, run];
+    run.finished.then(() => (this.#encoderRuns = this.#encoderRuns.filter((otherRun) => otherRun !== run)));
+    return run;
   }
 
   /** Notices the camera's return while the encoder reads only audio. */
@@ -159,19 +204,32 @@ export class SessionStream {
   }
 
   /** A run in the wrong orientation is about to be replaced, and its small picture is not shown. */
-  #queueSegment(segment) {
-    if (segment.durationMs >= MIN_SEGMENT_DURATION_MS && segment.orientation === this.#orientation) {
-      this.#segmentsStored = this.#segmentsStored
-        .then(() => this.#storeSegment(segment))
-        .catch((error) => this.#logger.error({ err: error }, "segment was not stored"));
+  async #handleSegment(renditionName, segment) {
+    if (segment.durationMs < MIN_SEGMENT_DURATION_MS || segment.orientation !== this.#orientation) {
+      return;
+    }
+    try {
+      if (renditionName === "standard") {
+        await this.#recordSegment(segment);
+      } else {
+        await this.playlists[renditionName].addSegment(segment, { isRecorded: false });
+      }
+    } catch (error) {
+      this.#logger.error({ err: error }, "segment was not stored");
     }
   }
 
-  async #storeSegment(segment) {
+  /** On a disk that is down to its reserve, the class goes on from memory and the recording omits that part. */
+  async #recordSegment(segment) {
     if (this.#lastSegmentAt === null) {
       this.#onFirstSegment();
     }
-    await this.playlist.addSegment(segment);
+    const isDiskFull = !hasFreeSpace(this.#context.config);
+    if (isDiskFull && !this.#isDiskFull) {
+      this.#logger.warn("free space is down to DISK_RESERVE_MB; the class is not being recorded");
+    }
+    this.#isDiskFull = isDiskFull;
+    await this.playlists.standard.addSegment(segment, { isRecorded: !isDiskFull });
     this.#lastSegmentAt = this.#context.clock.getTime();
     this.#encoderProgressAt = this.#lastSegmentAt;
   }

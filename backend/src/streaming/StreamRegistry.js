@@ -1,4 +1,12 @@
-const WAITING_STATE = { streamStatus: "waiting", orientation: "landscape", isCameraOn: false, publisherId: null };
+const WAITING_STATE = {
+  streamStatus: "waiting",
+  orientation: "landscape",
+  isCameraOn: false,
+  isOverloaded: false,
+  isDiskFull: false,
+  publisherId: null,
+  publisherUserId: null,
+};
 
 /** The SessionStream of each live session. Services reach it as `context.streams`. */
 export class StreamRegistry {
@@ -6,6 +14,8 @@ export class StreamRegistry {
   broadcastStatesBySessionId = new Map();
   isMediaServerReachable = true;
   isStopped = false;
+  /** The AbortController of the latest compaction, which a class that starts has to stop. */
+  compaction = null;
   #lastRun = Promise.resolve();
   #isRunQueued = false;
 

@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from "node:util";
 
-/** Keeps at most one FFmpeg process running. `startProcess(settings)` returns the result of startFfmpegProcess. */
+/** Keeps one FFmpeg process running with the current settings. `startProcess(settings)` returns {exited, stopProcess}. */
 export class SupervisedProcess {
   #startProcess;
   #logger;
@@ -17,20 +17,24 @@ export class SupervisedProcess {
   async applySettings(settings) {
     if (this.#process && !isDeepStrictEqual(settings, this.#settings)) {
       await this.#process.stopProcess();
+      this.#process = null;
     }
     if (!this.#process && settings) {
+      const startedProcess = this.#startProcess(settings);
+      startedProcess.exited.then((error) => this.#handleExit(startedProcess, error));
+      this.#process = startedProcess;
       this.#settings = settings;
-      this.#process = this.#startProcess(settings);
-      this.#process.exited.then((error) => this.#handleExit(error));
     }
   }
 
-  #handleExit(error) {
+  #handleExit(exitedProcess, error) {
     // A fault that repeats on every restart is logged once.
     if (error && error.message !== this.lastError?.message) {
       this.#logger.warn(error.message);
     }
     this.lastError = error;
-    this.#process = null;
+    if (this.#process === exitedProcess) {
+      this.#process = null;
+    }
   }
 }

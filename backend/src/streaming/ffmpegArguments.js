@@ -1,7 +1,11 @@
 // Every FFmpeg command line. Constant options are written as one string each, as on a command line.
 
+import { RENDITIONS } from "@frontbench/shared/video.js";
+
 const SAMPLE_RATE = 48_000;
+const DATA_SAVER_SAMPLE_RATE = 16_000;
 const FRAME_RATE = 15;
+const DATA_SAVER_FRAME_RATE = 2;
 const FRAME_SIZES = { landscape: { width: 854, height: 480 }, portrait: { width: 480, height: 854 } };
 const BACKGROUND_COLOR = "0x0F172A";
 
@@ -16,10 +20,27 @@ const SKIP_INPUT_ANALYSIS = splitOptions("-probesize 32 -analyzeduration 0");
 const LOG_FRAMES_FILTER = "showinfo=checksum=0";
 
 // The colour options keep the H.264 headers equal across runs, which concatenation without re-encoding needs.
-const VIDEO_ENCODING = splitOptions(`
-  -r ${FRAME_RATE} -fps_mode cfr -c:v libx264 -preset veryfast -tune zerolatency -threads 1
-  -g ${FRAME_RATE} -sc_threshold 0 -b:v 530k -maxrate 560k -bufsize 900k
-  -colorspace bt709 -color_primaries bt709 -color_trc bt709 -color_range tv -chroma_sample_location left`);
+function buildH264Options(frameRate, keyframeSeconds) {
+  return splitOptions(`
+    -r ${frameRate} -fps_mode cfr -c:v libx264 -preset veryfast -g ${frameRate * keyframeSeconds} -sc_threshold 0
+    -colorspace bt709 -color_primaries bt709 -color_trc bt709 -color_range tv -chroma_sample_location left`);
+}
+
+const STANDARD_VIDEO = [
+  ...buildH264Options(FRAME_RATE, RENDITIONS.standard.segmentSeconds),
+  ...splitOptions("-tune zerolatency -threads 1 -crf 28 -maxrate 560k -bufsize 900k"),
+];
+
+// The data saver keeps the pixels and drops frames, so writing stays legible. Its buffer holds one sharp keyframe.
+const DATA_SAVER_VIDEO = [
+  ...buildH264Options(DATA_SAVER_FRAME_RATE, RENDITIONS.dataSaver.segmentSeconds),
+  ...splitOptions("-tune zerolatency -threads 1 -crf 30 -maxrate 36k -bufsize 160k"),
+];
+
+const ENCODINGS_BY_RENDITION = {
+  standard: [...STANDARD_VIDEO, ...splitOptions("-c:a aac -b:a 40k")],
+  dataSaver: [...DATA_SAVER_VIDEO, ...splitOptions("-c:a aac -b:a 20k")],
+};
 
 /** `mediaTypes` is "video", "audio" or "video+audio". */
 function buildRtspInput(url, mediaTypes) {
@@ -48,30 +69,48 @@ export function parseFrameOrientation(logLine) {
 }
 
 /**
- * Mixes the teacher with the PCM on standard input, and writes one-second segments. It prints "name,start,end" for
- * each finished segment, and logs each source frame. Without `hasVideo`, the picture is a plain colour.
+ * Without `flush_packets`, FFmpeg lists a segment before its last bytes are written. The periods limit the MPEG-TS
+ * tables to the start of each segment.
  */
-export function buildEncoderArguments({ sourceUrl, hasVideo, hasAudio, orientation, segmentPathPattern }) {
-  const mixFilter =
-    `[0:a]aresample=${SAMPLE_RATE}:async=1:first_pts=0,aformat=channel_layouts=mono[teacher];` +
-    "[teacher][1:a]amix=inputs=2:duration=first:normalize=0[mixed]";
-  const cameraPicture = ["-map", "0:v", "-vf", `${LOG_FRAMES_FILTER},${buildFitFilter(orientation)}`];
-  const plainPicture = [
-    ...splitOptions(`-f lavfi -i color=${BACKGROUND_COLOR}:size=16x16:rate=${FRAME_RATE}`),
-    ...["-map", "2:v", "-vf", buildFitFilter(orientation)],
+function buildSegmentOutput(renditionName, pathPattern) {
+  const { segmentSeconds } = RENDITIONS[renditionName];
+  return [
+    ...splitOptions(`-map [${renditionName}Video] -map [${renditionName}Audio]`),
+    ...ENCODINGS_BY_RENDITION[renditionName],
+    ...splitOptions(`
+      -f segment -segment_format mpegts -individual_header_trailer 0
+      -segment_format_options flush_packets=1:pat_period=60:sdt_period=60
+      -segment_time ${segmentSeconds} -segment_time_delta 0.05 -segment_list pipe:1 -segment_list_type csv`),
+    pathPattern,
   ];
+}
+
+/**
+ * Mixes the teacher with the PCM on standard input, and writes each rendition's segments to
+ * `getPathPattern(renditionName)`. It prints "name,start,end" for each finished segment, and logs each source frame.
+ * Without `hasVideo`, the picture is a plain colour.
+ */
+export function buildEncoderArguments({ sourceUrl, hasVideo, hasAudio, orientation, getPathPattern }) {
+  const { width, height } = FRAME_SIZES[orientation];
+  const cameraPicture = `[0:v]${LOG_FRAMES_FILTER}`;
+  const plainPicture = `color=${BACKGROUND_COLOR}:size=${width}x${height}:rate=${FRAME_RATE}`;
+  const videoGraph =
+    `${hasVideo ? cameraPicture : plainPicture},${buildFitFilter(orientation)},split[standardVideo][copy];` +
+    `[copy]fps=${DATA_SAVER_FRAME_RATE}[dataSaverVideo]`;
+  const bothVoices =
+    `[0:a]aresample=${SAMPLE_RATE}:async=1:first_pts=0,aformat=channel_layouts=mono[teacher];` +
+    "[teacher][1:a]amix=inputs=2:duration=first:normalize=0";
+  const audioGraph =
+    `${hasAudio ? bothVoices : "[1:a]anull"},asplit[standardAudio][copy];` +
+    `[copy]aresample=${DATA_SAVER_SAMPLE_RATE}[dataSaverAudio]`;
+  // The colour and the PCM are endless, so the teacher's only track has to end the output.
+  const endOptions = hasVideo && hasAudio ? [] : ["-shortest"];
   return [
     ...buildRtspInput(sourceUrl, hasVideo ? "video+audio" : "audio"),
     ...[...PCM_FORMAT, ...SKIP_INPUT_ANALYSIS, ...splitOptions("-thread_queue_size 1024 -i pipe:0")],
-    ...(hasVideo ? cameraPicture : plainPicture),
-    ...(hasAudio ? ["-filter_complex", mixFilter, "-map", "[mixed]"] : ["-map", "1:a"]),
-    // The colour and the PCM are endless, so the teacher's only track has to end the output.
-    ...(hasVideo && hasAudio ? [] : ["-shortest"]),
-    ...VIDEO_ENCODING,
-    ...splitOptions(`
-      -c:a aac -b:a 48k -f segment -segment_format mpegts -individual_header_trailer 0
-      -segment_time 1 -segment_time_delta 0.05 -segment_list pipe:1 -segment_list_type csv`),
-    segmentPathPattern,
+    // Two graphs, because a change of the source's frame size resets the graph that holds the picture.
+    ...["-filter_complex_threads", "1", "-filter_complex", videoGraph, "-filter_complex", audioGraph],
+    ...Object.keys(RENDITIONS).flatMap((name) => [...endOptions, ...buildSegmentOutput(name, getPathPattern(name))]),
   ];
 }
 
@@ -92,7 +131,7 @@ export function buildFrameProbeArguments(sourceUrl) {
 export function buildRelayArguments({ sourceUrl, targetUrl, orientation }) {
   return [
     ...buildRtspInput(sourceUrl, "video+audio"),
-    ...["-vf", buildFitFilter(orientation), ...VIDEO_ENCODING],
+    ...["-vf", buildFitFilter(orientation), ...STANDARD_VIDEO],
     ...splitOptions(`-profile:v baseline -c:a libopus -ar ${SAMPLE_RATE} -ac 2 -b:a 48k -f rtsp -rtsp_transport tcp`),
     targetUrl,
   ];
@@ -105,7 +144,7 @@ export function buildReframeArguments({ inputFileName, orientation, outputFileNa
     inputFileName,
     "-vf",
     buildFitFilter(orientation),
-    ...VIDEO_ENCODING,
+    ...STANDARD_VIDEO,
     ...splitOptions("-c:a copy -f mpegts"),
     outputFileName,
   ];
@@ -113,4 +152,13 @@ export function buildReframeArguments({ inputFileName, orientation, outputFileNa
 
 export function buildConcatenationArguments({ listFileName, outputFileName }) {
   return splitOptions(`-f concat -i ${listFileName} -c copy -movflags +faststart ${outputFileName}`);
+}
+
+/** Re-encodes a recording with B-frames and few keyframes. Every moment keeps its position. */
+export function buildCompactionArguments({ inputPath, outputFileName }) {
+  return [
+    ...["-i", inputPath, ...buildH264Options(FRAME_RATE, 10)],
+    ...splitOptions("-crf 28 -af aresample=32000:async=1:first_pts=0 -c:a aac -b:a 32k -movflags +faststart"),
+    outputFileName,
+  ];
 }

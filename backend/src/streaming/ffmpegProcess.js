@@ -1,4 +1,5 @@
 import { spawn } from "node:child_process";
+import os from "node:os";
 import { createInterface } from "node:readline";
 
 const GLOBAL_ARGUMENTS = ["-hide_banner", "-nostdin", "-nostats", "-y", "-loglevel", "level+info"];
@@ -13,11 +14,15 @@ function startWatchdog(child) {
 /**
  * Starts FFmpeg from PATH. `exited` never rejects: it resolves with null after success or `stopProcess`, and with
  * an Error otherwise. That error's `code` is "ENOENT" when FFmpeg is not installed.
+ * With `isLowPriority`, it gets only the CPU time that nothing else needs.
  */
-export function startFfmpegProcess(ffmpegArguments, { workingDirectory, onLogLine } = {}) {
+export function startFfmpegProcess(ffmpegArguments, { workingDirectory, onLogLine, isLowPriority = false } = {}) {
   const child = spawn("ffmpeg", [...GLOBAL_ARGUMENTS, ...ffmpegArguments], { cwd: workingDirectory });
   if (child.pid) {
     startWatchdog(child);
+  }
+  if (child.pid && isLowPriority) {
+    os.setPriority(child.pid, os.constants.priority.PRIORITY_LOW);
   }
 
   let lastErrorLine = "";
@@ -50,4 +55,23 @@ export function startFfmpegProcess(ffmpegArguments, { workingDirectory, onLogLin
       return exited;
     },
   };
+}
+
+/** Runs a file conversion, and rejects unless its output is complete. An abort of `signal` stops it. */
+export async function runFfmpeg({ startFfmpeg }, ffmpegArguments, { signal, ...options }) {
+  signal?.throwIfAborted();
+  let writeError = null;
+  // FFmpeg 5 exits with code 0 when the disk fills while it writes the end of a file.
+  function detectWriteError(line) {
+    if (/Error (writing trailer|closing file)/.test(line)) {
+      writeError = new Error(`ffmpeg did not finish its output: ${line}`);
+    }
+  }
+  const conversion = startFfmpeg(ffmpegArguments, { ...options, onLogLine: detectWriteError });
+  signal?.addEventListener("abort", conversion.stopProcess);
+  const error = (await conversion.exited) ?? writeError;
+  signal?.throwIfAborted();
+  if (error) {
+    throw error;
+  }
 }

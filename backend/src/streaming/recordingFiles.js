@@ -1,7 +1,9 @@
 import fs from "node:fs/promises";
 import path from "node:path";
-import { syncToDisk } from "../storage/uploadedFiles.js";
-import { buildConcatenationArguments, buildReframeArguments } from "./ffmpegArguments.js";
+import { assertFreeSpace } from "../storage/diskSpace.js";
+import { getTemporaryDirectory, syncToDisk } from "../storage/uploadedFiles.js";
+import { buildCompactionArguments, buildConcatenationArguments, buildReframeArguments } from "./ffmpegArguments.js";
+import { runFfmpeg } from "./ffmpegProcess.js";
 import { sumDurations } from "./recordingTimeline.js";
 import { getSegmentDirectory, openSegmentIndex } from "./segmentIndex.js";
 
@@ -9,17 +11,43 @@ export function getRecordingDirectory(config) {
   return path.join(config.dataDirectory, "recordings");
 }
 
-export function getRecordingFileName(sessionId) {
-  return `${sessionId}.mp4`;
+/** The compacted file has a name of its own, because a player reads the original by byte ranges. */
+export function getRecordingFileName(sessionId, { isCompacted }) {
+  return isCompacted ? `${sessionId}-compact.mp4` : `${sessionId}.mp4`;
 }
 
-function groupIntoRuns(segments) {
-  const runIds = new Set(segments.map((segment) => segment.runId));
-  return [...runIds].map((runId) => {
-    const runSegments = segments.filter((segment) => segment.runId === runId);
-    const [{ startedAt, orientation }] = runSegments;
-    const fileNames = runSegments.map((segment) => segment.fileName);
-    return { runId, startedAt, orientation, fileNames, durationMs: sumDurations(runSegments) };
+function getRecordingPath(config, sessionId, version) {
+  return path.join(getRecordingDirectory(config), getRecordingFileName(sessionId, version));
+}
+
+/** Calls `writeFile(workingDirectory, fileName)` and moves that file to `filePath`. A failure leaves no file behind. */
+async function createRecordingFile(config, filePath, writeFile) {
+  const fileName = path.basename(filePath);
+  const workingDirectory = await fs.mkdtemp(path.join(getTemporaryDirectory(config), "recording-"));
+  try {
+    await writeFile(workingDirectory, fileName);
+    await syncToDisk(path.join(workingDirectory, fileName));
+    await fs.mkdir(getRecordingDirectory(config), { recursive: true });
+    await fs.rename(path.join(workingDirectory, fileName), filePath);
+  } finally {
+    await fs.rm(workingDirectory, { recursive: true, force: true });
+  }
+}
+
+/** Splits `segments` into runs. Segments that were not recorded also end one. */
+function groupIntoRuns(directory, segments) {
+  const groups = [];
+  for (const [index, segment] of segments.entries()) {
+    const previous = segments[index - 1];
+    if (segment.runId !== previous?.runId || segment.sequenceNumber !== previous.sequenceNumber + 1) {
+      groups.push([]);
+    }
+    groups.at(-1).push(segment);
+  }
+  return groups.map((runSegments) => {
+    const [{ sequenceNumber, startedAt, orientation }] = runSegments;
+    const filePaths = runSegments.map((segment) => path.join(directory, segment.fileName));
+    return { sequenceNumber, startedAt, orientation, filePaths, durationMs: sumDurations(runSegments) };
   });
 }
 
@@ -28,57 +56,79 @@ function getMajorityOrientation(runs) {
   return portraitMs > sumDurations(runs) / 2 ? "portrait" : "landscape";
 }
 
-async function runFfmpeg({ startFfmpeg }, ffmpegArguments, workingDirectory) {
-  const error = await startFfmpeg(ffmpegArguments, { workingDirectory }).exited;
-  if (error) {
-    throw error;
+async function sumFileSizes(filePaths) {
+  let byteCount = 0;
+  for (const filePath of filePaths) {
+    byteCount += (await fs.stat(filePath)).size;
   }
+  return byteCount;
 }
 
-async function* readFiles(directory, fileNames) {
-  for (const fileName of fileNames) {
-    yield await fs.readFile(path.join(directory, fileName));
+async function* readFiles(filePaths) {
+  for (const filePath of filePaths) {
+    yield await fs.readFile(filePath);
   }
 }
 
 /** Writes `run` as one file and resolves with its name. An MP4 track has one frame size, hence `orientation`. */
-async function joinRun(context, directory, run, orientation) {
-  const joinedFileName = `${run.runId}.mpegts`;
-  await fs.writeFile(path.join(directory, joinedFileName), readFiles(directory, run.fileNames));
+async function joinRun(context, workingDirectory, run, orientation) {
+  const joinedFileName = `${run.sequenceNumber}.mpegts`;
+  await fs.writeFile(path.join(workingDirectory, joinedFileName), readFiles(run.filePaths));
   if (run.orientation === orientation) {
     return joinedFileName;
   }
-  const outputFileName = `${run.runId}-${orientation}.mpegts`;
-  await runFfmpeg(
-    context,
-    buildReframeArguments({ inputFileName: joinedFileName, orientation, outputFileName }),
-    directory,
-  );
+  const outputFileName = `${run.sequenceNumber}-${orientation}.mpegts`;
+  const ffmpegArguments = buildReframeArguments({ inputFileName: joinedFileName, orientation, outputFileName });
+  await runFfmpeg(context, ffmpegArguments, { workingDirectory });
+  await fs.rm(path.join(workingDirectory, joinedFileName));
   return outputFileName;
+}
+
+async function joinRuns(context, runs, { workingDirectory, outputFileName }) {
+  const orientation = getMajorityOrientation(runs);
+  const listLines = [];
+  for (const run of runs) {
+    const fileName = await joinRun(context, workingDirectory, run, orientation);
+    listLines.push(`file ${fileName}`, `duration ${run.durationMs}ms`);
+  }
+  const listFileName = "runs.txt";
+  await fs.writeFile(path.join(workingDirectory, listFileName), listLines.join("\n"));
+  await runFfmpeg(context, buildConcatenationArguments({ listFileName, outputFileName }), { workingDirectory });
 }
 
 /** Joins a session's segments into one MP4 and resolves with its timeline, or with null when there are none. */
 export async function assembleRecording(context, sessionId) {
-  const directory = getSegmentDirectory(context.config, sessionId);
-  const runs = groupIntoRuns(await openSegmentIndex(directory));
+  const { config } = context;
+  const directory = getSegmentDirectory(config, sessionId);
+  const recordedSegments = (await openSegmentIndex(directory)).filter((segment) => segment.hasFile);
+  const runs = groupIntoRuns(directory, recordedSegments);
   if (runs.length === 0) {
     return null;
   }
-  const orientation = getMajorityOrientation(runs);
-  const listLines = [];
-  for (const run of runs) {
-    listLines.push(`file ${await joinRun(context, directory, run, orientation)}`, `duration ${run.durationMs}ms`);
-  }
-  const listFileName = "runs.txt";
-  const outputFileName = getRecordingFileName(sessionId);
-  await fs.writeFile(path.join(directory, listFileName), listLines.join("\n"));
-  await runFfmpeg(context, buildConcatenationArguments({ listFileName, outputFileName }), directory);
-
-  const recordingDirectory = getRecordingDirectory(context.config);
-  await syncToDisk(path.join(directory, outputFileName));
-  await fs.mkdir(recordingDirectory, { recursive: true });
-  await fs.rename(path.join(directory, outputFileName), path.join(recordingDirectory, outputFileName));
+  // The joined runs and the MP4 are each as large as the segments.
+  assertFreeSpace(config, 2 * (await sumFileSizes(runs.flatMap((run) => run.filePaths))));
+  const outputPath = getRecordingPath(config, sessionId, { isCompacted: false });
+  await createRecordingFile(config, outputPath, (workingDirectory, outputFileName) =>
+    joinRuns(context, runs, { workingDirectory, outputFileName }),
+  );
   return runs.map(({ startedAt, durationMs }) => ({ startedAt, durationMs }));
+}
+
+/** Writes the compacted file beside the original. Rejects when `signal` aborts. */
+export async function compactRecording(context, sessionId, signal) {
+  const { config } = context;
+  const inputPath = path.resolve(getRecordingPath(config, sessionId, { isCompacted: false }));
+  const outputPath = getRecordingPath(config, sessionId, { isCompacted: true });
+  assertFreeSpace(config, await sumFileSizes([inputPath]));
+  await createRecordingFile(config, outputPath, (workingDirectory, outputFileName) => {
+    const ffmpegArguments = buildCompactionArguments({ inputPath, outputFileName });
+    return runFfmpeg(context, ffmpegArguments, { workingDirectory, signal, isLowPriority: true });
+  });
+}
+
+/** `version` is {isCompacted}. */
+export function deleteRecordingFile(config, sessionId, version) {
+  return fs.rm(getRecordingPath(config, sessionId, version), { force: true });
 }
 
 export function deleteSegments(config, sessionId) {

@@ -1,13 +1,14 @@
-// A session's segments are listed in an append-only file beside them, which survives a restart without a database
+// A rendition's segments are listed in an append-only file beside them, which survives a restart without a database
 // commit every second. An entry is {sequenceNumber, runIndex, runId, fileName, startedAt, durationMs, orientation}.
 
 import fs from "node:fs/promises";
 import path from "node:path";
 
 const INDEX_FILE_NAME = "index.jsonl";
+const SUBDIRECTORIES_BY_RENDITION = { standard: "", dataSaver: "data-saver" };
 
-export function getSegmentDirectory(config, sessionId) {
-  return path.join(config.dataDirectory, "segments", sessionId);
+export function getSegmentDirectory(config, sessionId, renditionName = "standard") {
+  return path.join(config.dataDirectory, "segments", sessionId, SUBDIRECTORIES_BY_RENDITION[renditionName]);
 }
 
 /** The leading newline ends a partial entry that a crash or a full disk left. */
@@ -15,7 +16,7 @@ export function appendToSegmentIndex(directory, segment) {
   return fs.appendFile(path.join(directory, INDEX_FILE_NAME), `\n${JSON.stringify(segment)}`);
 }
 
-/** Creates `directory` if it is missing, and resolves with the complete entries whose files exist. */
+/** Creates `directory` if it is missing, and resolves with the complete entries, each with `hasFile`. */
 export async function openSegmentIndex(directory) {
   await fs.mkdir(directory, { recursive: true });
   const fileNames = new Set(await fs.readdir(directory));
@@ -24,5 +25,5 @@ export async function openSegmentIndex(directory) {
     .split("\n")
     .filter((line) => line.endsWith("}"))
     .map((line) => JSON.parse(line))
-    .filter((segment) => fileNames.has(segment.fileName));
+    .map((segment) => ({ ...segment, hasFile: fileNames.has(segment.fileName) }));
 }

@@ -5,11 +5,12 @@ import { PassThrough } from "node:stream";
 /** Stands in for startFfmpegProcess. A live process runs until it is stopped; a file conversion ends at once. */
 export function createFakeFfmpeg() {
   const runningProcesses = new Set();
-  const conversionErrors = [];
+  const conversionBehaviors = [];
 
   function startFfmpeg(ffmpegArguments, { workingDirectory, onLogLine } = {}) {
     let resolveExit;
     const fakeProcess = {
+      ffmpegArguments,
       commandLine: ffmpegArguments.join(" "),
       outputPath: ffmpegArguments.at(-1),
       stdin: new PassThrough().resume(),
@@ -21,12 +22,15 @@ export function createFakeFfmpeg() {
         return fakeProcess.exited;
       },
       stopProcess: () => fakeProcess.exitProcess(null),
+      logLine: onLogLine,
       logFrame: (frameSize) => onLogLine(`[Parsed_showinfo_0 @ 0x1] [info] n: 0 sar:1/1 s:${frameSize} i:P iskey:1`),
     };
     runningProcesses.add(fakeProcess);
     if (workingDirectory) {
-      fs.writeFileSync(path.join(workingDirectory, fakeProcess.outputPath), "converted video");
-      fakeProcess.exitProcess(conversionErrors.shift() ?? null);
+      const content = fakeProcess.outputPath.includes("compact") ? "compact" : "converted video";
+      fs.writeFileSync(path.join(workingDirectory, fakeProcess.outputPath), content);
+      const runConversion = conversionBehaviors.shift() ?? ((conversion) => conversion.exitProcess(null));
+      runConversion(fakeProcess);
     }
     return fakeProcess;
   }
@@ -34,7 +38,13 @@ export function createFakeFfmpeg() {
   return {
     startFfmpeg,
     runningProcesses,
-    findProcess: (argumentText) => [...runningProcesses].find(({ commandLine }) => commandLine.includes(argumentText)),
-    failNextConversion: () => conversionErrors.push(new Error("ffmpeg exited with code 1")),
+    /** Returns the newest match. */
+    findProcess: (argumentText) =>
+      [...runningProcesses].findLast(({ commandLine }) => commandLine.includes(argumentText)),
+    failNextConversion() {
+      conversionBehaviors.push((conversion) => conversion.exitProcess(new Error("ffmpeg exited with code 1")));
+    },
+    /** Resolves with the next conversion once it has started. It runs until the test ends it. */
+    holdNextConversion: () => new Promise((resolve) => conversionBehaviors.push(resolve)),
   };
 }

@@ -1,5 +1,5 @@
 import { synchronizeSessionMedia } from "../../src/services/video/media.service.js";
-import { assemblePendingRecordings } from "../../src/services/video/recordings.service.js";
+import { assemblePendingRecordings } from "../../src/services/video/recordingProcessing.service.js";
 import { uploadFile } from "../support/files.js";
 import { buildSdpOffer, createMediaOverrides, createStreamControls, MP4_HEADER_BYTES } from "../support/media.js";
 import { startLiveSession } from "../support/school.js";
@@ -22,7 +22,8 @@ async function recordSession(school) {
 }
 
 async function buildHlsRequest(school) {
-  const { getMedia, parameters } = await startStream(school);
+  const { getMedia, encodeSegments, parameters } = await startStream(school);
+  await encodeSegments(3, { renditionName: "dataSaver" });
   return { parameters: { ...parameters, token: (await getMedia()).hlsUrl.split("/").at(-2), sequenceNumber: "0" } };
 }
 
@@ -32,6 +33,9 @@ async function buildOfferRequest(school) {
 }
 
 export const OPERATIONS = [
+  { name: "GET /live/:sessionId/:token/access", isPublic: true, buildRequest: buildHlsRequest },
+  { name: "GET /live/:sessionId/:token/data-saver/index.m3u8", isPublic: true, buildRequest: buildHlsRequest },
+  { name: "GET /live/:sessionId/:token/data-saver/:sequenceNumber.ts", isPublic: true, buildRequest: buildHlsRequest },
   { name: "GET /live/:sessionId/:token/index.m3u8", isPublic: true, buildRequest: buildHlsRequest },
   { name: "GET /live/:sessionId/:token/:sequenceNumber.ts", isPublic: true, buildRequest: buildHlsRequest },
   {
@@ -76,6 +80,7 @@ export const OPERATIONS = [
       return { ...(await recordSession(school)), body: { fileUrl: upload.url } };
     },
   },
+  { name: "DELETE /sessions/:sessionId/recording", allowedUsers: ["teacher", "admin"], buildRequest: recordSession },
   {
     name: "GET /recordings/:fileName",
     isPublic: true,

@@ -17,9 +17,9 @@ async function startClassWithSpeaker(testContext) {
 }
 
 for (const [role, expectedNames] of [
-  ["student", ["hlsUrl"]],
-  ["parent", ["hlsUrl"]],
-  ["teacher", ["hlsUrl", "whipUrl", "whepUrl", "rtmpUrl"]],
+  ["student", ["hlsUrl", "dataSaverHlsUrl"]],
+  ["parent", ["hlsUrl", "dataSaverHlsUrl"]],
+  ["teacher", ["hlsUrl", "dataSaverHlsUrl", "whipUrl", "whepUrl", "rtmpUrl"]],
 ]) {
   test(`a ${role} of the batch gets ${expectedNames.join(", ")}`, async (testContext) => {
     const videoClass = await startVideoClass(testContext);
@@ -70,6 +70,15 @@ test("signing out revokes the HLS address", async (testContext) => {
 
   await server.api.get(hlsUrl).expect(403);
   await server.api.get(hlsUrl.replace("index.m3u8", "0.ts")).expect(403);
+});
+
+test("signing out revokes the data saver's address", async (testContext) => {
+  const { server, student, getMedia } = await startVideoClass(testContext);
+  const { dataSaverHlsUrl } = await getMedia();
+
+  await student.api.post("/auth/logout").expect(204);
+
+  await server.api.get(dataSaverHlsUrl).expect(403);
 });
 
 test("an HLS token does not open another session", async (testContext) => {

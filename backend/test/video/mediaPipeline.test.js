@@ -1,22 +1,15 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { startVideoClass } from "../support/media.js";
+import { findSpeakerHand } from "../../src/db/queries/hands/hands.queries.js";
+import { startStreamingClass, startVideoClass } from "../support/media.js";
 
-async function getPlaylistLines({ server, getMedia }) {
-  const response = await fetch(server.url + (await getMedia()).hlsUrl);
+async function getPlaylistLines({ server, getMedia }, urlField = "hlsUrl") {
+  const response = await fetch(server.url + (await getMedia())[urlField]);
   return (await response.text()).split("\n");
 }
 
 async function getPlaylistEntries(videoClass) {
   return (await getPlaylistLines(videoClass)).filter((line) => line.endsWith(".ts") || line === "#EXT-X-DISCONTINUITY");
-}
-
-/** Resolves with a class whose teacher has published three segments over RTMP. */
-async function startStreamingClass(testContext) {
-  const videoClass = await startVideoClass(testContext);
-  await videoClass.publishFromLaptop();
-  await videoClass.encodeSegments(3);
-  return videoClass;
 }
 
 test("the stream is waiting until it has three segments", async (testContext) => {
@@ -45,13 +38,46 @@ test("a segment is served relative to the playlist", async (testContext) => {
   assert.equal(await response.text(), "segment 2");
 });
 
-test("the playlist slides over the latest 10 segments", async (testContext) => {
+test("the playlist slides over the latest 24 segments", async (testContext) => {
   const videoClass = await startStreamingClass(testContext);
 
-  await videoClass.encodeSegments(9);
+  await videoClass.encodeSegments(23);
 
   assert.ok((await getPlaylistLines(videoClass)).includes("#EXT-X-MEDIA-SEQUENCE:2"));
-  assert.equal((await getPlaylistEntries(videoClass)).length, 10);
+  assert.equal((await getPlaylistEntries(videoClass)).length, 24);
+});
+
+test("the playlist leaves the start position to the player", async (testContext) => {
+  const lines = await getPlaylistLines(await startStreamingClass(testContext));
+
+  assert.doesNotMatch(lines.join(), /EXT-X-START/);
+});
+
+test("the data saver is a media playlist of 4-second segments", async (testContext) => {
+  const videoClass = await startStreamingClass(testContext);
+
+  await videoClass.encodeSegments(3, { renditionName: "dataSaver" });
+
+  const lines = await getPlaylistLines(videoClass, "dataSaverHlsUrl");
+  assert.ok(lines.includes("#EXT-X-TARGETDURATION:4"));
+  assert.deepEqual(lines.slice(-3), ["#EXTINF:4.000,", "2.ts", ""]);
+});
+
+test("the data saver's numbering continues after the backend restarts", async (testContext) => {
+  const videoClass = await startStreamingClass(testContext);
+  await videoClass.encodeSegments(3, { renditionName: "dataSaver" });
+  await videoClass.server.restartServer();
+  await videoClass.server.runJobs();
+
+  await videoClass.encodeSegments(3, { renditionName: "dataSaver" });
+
+  assert.ok((await getPlaylistLines(videoClass, "dataSaverHlsUrl")).includes("#EXT-X-MEDIA-SEQUENCE:3"));
+});
+
+test("the state names the teacher who publishes", async (testContext) => {
+  const { teacher, getMedia } = await startStreamingClass(testContext);
+
+  assert.equal((await getMedia()).publisherUserId, teacher.id);
 });
 
 for (const [description, interruptStream] of [
@@ -157,7 +183,7 @@ test("a speaker receives an RTMP teacher through the relay", async (testContext)
 
   await sendOffer(student, "whep").expect(201);
 
-  const [connection] = mediaServer.connectionsById.values();
+  const connection = [...mediaServer.connectionsById.values()].find(({ action }) => action === "read");
   assert.equal(connection.path, `${session.id}/teacher-relay`);
 });
 
@@ -172,4 +198,25 @@ test("a mute stops the student's audio from reaching the class even while MediaM
   await server.runJobs();
 
   assert.equal(ffmpeg.findProcess("student-audio"), undefined);
+});
+
+test("a speaker whose connection has sent no packet has no audio", async (testContext) => {
+  const { server, session, student, mediaServer, unmuteStudent, sendOffer } = await startStreamingClass(testContext);
+  await unmuteStudent();
+  await sendOffer(student, "whip").expect(201);
+  mediaServer.publishersByPath.set(`${session.id}/student-audio`, null);
+
+  await server.runJobs();
+
+  assert.equal(findSpeakerHand(server.database, session.id).isAudioConnected, false);
+});
+
+test("a speaker has audio once MediaMTX lists that student as the publisher", async (testContext) => {
+  const { server, session, student, unmuteStudent, sendOffer } = await startStreamingClass(testContext);
+  await unmuteStudent();
+  await sendOffer(student, "whip").expect(201);
+
+  await server.runJobs();
+
+  assert.equal(findSpeakerHand(server.database, session.id).isAudioConnected, true);
 });

@@ -2,6 +2,7 @@ import express from "express";
 import { z } from "zod";
 import { requireRole } from "../../middleware/authentication.js";
 import {
+  assertViewerAuthorized,
   authorizeMediaConnection,
   closeMediaConnection,
   getPlaylistText,
@@ -13,22 +14,32 @@ import {
 const hookSchema = z.object({ action: z.enum(["publish", "read"]), path: z.string(), query: z.string().default("") });
 const readSdpBody = express.text({ type: "application/sdp", limit: "64kb" });
 
-export function registerHlsRoutes(router, context) {
-  router.get("/live/:sessionId/:token/index.m3u8", (request, response) => {
-    const text = getPlaylistText(context, request.params);
+function registerRenditionRoutes(router, context, renditionName, basePath) {
+  router.get(`${basePath}/index.m3u8`, (request, response) => {
+    const text = getPlaylistText(context, renditionName, request.params);
     response
       .setHeader("Cache-Control", "no-store")
       .setHeader("Content-Type", "application/vnd.apple.mpegurl")
       .end(text);
   });
 
-  router.get("/live/:sessionId/:token/:sequenceNumber.ts", (request, response) => {
-    const bytes = getSegmentBytes(context, request.params);
+  router.get(`${basePath}/:sequenceNumber.ts`, (request, response) => {
+    const bytes = getSegmentBytes(context, renditionName, request.params);
     response
       .setHeader("Cache-Control", "private, max-age=30, immutable")
       .setHeader("Content-Type", "video/mp2t")
       .end(bytes);
   });
+}
+
+export function registerHlsRoutes(router, context) {
+  // nginx asks this before it serves a viewer from its cache.
+  router.get("/live/:sessionId/:token/access", (request, response) => {
+    assertViewerAuthorized(context, request.params);
+    response.status(204).end();
+  });
+  registerRenditionRoutes(router, context, "standard", "/live/:sessionId/:token");
+  registerRenditionRoutes(router, context, "dataSaver", "/live/:sessionId/:token/data-saver");
 }
 
 export function registerPublicMediaRoutes(router, context) {

@@ -2,7 +2,12 @@ import { z } from "zod";
 import { requireRole } from "../../middleware/authentication.js";
 import { runRequestOnce } from "../../middleware/idempotency.js";
 import { fileUrlSchema } from "../../schemas.js";
-import { attachRecording, authorizeRecordingDownload, getRecording } from "../../services/video/recordings.service.js";
+import {
+  attachRecording,
+  authorizeRecordingDownload,
+  deleteRecording,
+  getRecording,
+} from "../../services/video/recordings.service.js";
 
 const attachmentSchema = z.object({ fileUrl: fileUrlSchema.nullable() });
 
@@ -22,6 +27,12 @@ export function registerRecordingRoutes(router, context) {
     const { fileUrl } = attachmentSchema.parse(request.body);
     response.json(
       runRequestOnce(context, request, () => attachRecording(context, request.user, request.params.sessionId, fileUrl)),
+    );
+  });
+
+  router.delete("/sessions/:sessionId/recording", requireRole("teacher", "admin"), (request, response) => {
+    response.json(
+      runRequestOnce(context, request, () => deleteRecording(context, request.user, request.params.sessionId)),
     );
   });
 }

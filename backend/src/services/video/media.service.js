@@ -8,15 +8,23 @@ import { selectLiveSessions } from "../../db/queries/video/media.queries.js";
 import { scheduleAssembly } from "../../db/queries/video/recordings.queries.js";
 import { buildMediaPath, CHANNELS, parseMediaPath } from "../../streaming/mediaPaths.js";
 import { SessionStream } from "../../streaming/SessionStream.js";
-import { isConnectionAuthorized } from "./mediaAccess.service.js";
+import { findConnectionUser } from "./mediaAccess.service.js";
 
-/** MediaMTX authorizes a connection only when it opens, so a muted student has to be disconnected. */
-async function closeUnauthorizedConnections(context) {
+/**
+ * MediaMTX authorizes a connection only when it opens, so a muted student has to be disconnected.
+ * Resolves with a Map from the id of each remaining connection to its user's id.
+ */
+async function reconcileConnections(context) {
+  const userIdsByConnectionId = new Map();
   for (const connection of await context.mediaServer.listConnections()) {
-    if (parseMediaPath(connection.path) && !isConnectionAuthorized(context, connection)) {
+    const user = findConnectionUser(context, connection);
+    if (user) {
+      userIdsByConnectionId.set(connection.id, user.id);
+    } else if (parseMediaPath(connection.path)) {
       await context.mediaServer.closeConnection(connection);
     }
   }
+  return userIdsByConnectionId;
 }
 
 async function reconcilePaths({ mediaServer }, sessionIds, existingPaths) {
@@ -36,15 +44,15 @@ async function reconcilePaths({ mediaServer }, sessionIds, existingPaths) {
   }
 }
 
-/** Resolves with the publishers by path, or with null when MediaMTX does not answer. */
+/** Resolves with {publishersByPath, userIdsByConnectionId}, or with null when MediaMTX does not answer. */
 async function reconcileMediaServer(context, sessionIds) {
   const { mediaServer, streams, logger } = context;
   try {
-    await closeUnauthorizedConnections(context);
     const publishersByPath = await mediaServer.listPaths();
+    const userIdsByConnectionId = await reconcileConnections(context);
     await reconcilePaths(context, sessionIds, [...publishersByPath.keys()]);
     streams.isMediaServerReachable = true;
-    return publishersByPath;
+    return { publishersByPath, userIdsByConnectionId };
   } catch (error) {
     if (streams.isMediaServerReachable) {
       logger.warn(`MediaMTX is unavailable: ${error.cause?.code ?? error.message}`);
@@ -58,15 +66,16 @@ async function openStream(context, sessionId) {
   const { database, clock, streams } = context;
   const onFirstSegment = () => scheduleAssembly(database, sessionId, clock.getTime());
   const stream = new SessionStream(context, sessionId, { onFirstSegment });
-  await stream.playlist.loadSegments();
+  streams.compaction?.abort();
+  await stream.loadPlaylists();
   streams.streamsBySessionId.set(sessionId, stream);
   return stream;
 }
 
+/** A stream whose encoder is still draining stays until a later pass. A shutdown does not wait for that. */
 async function closeEndedStreams({ streams }, liveSessionIds) {
   for (const [sessionId, stream] of streams.streamsBySessionId) {
-    if (!liveSessionIds.includes(sessionId)) {
-      await stream.stopProcesses();
+    if (!liveSessionIds.includes(sessionId) && (await stream.stopProcesses({ allowsDrain: !streams.isStopped }))) {
       streams.streamsBySessionId.delete(sessionId);
       streams.broadcastStatesBySessionId.delete(sessionId);
     }
@@ -84,14 +93,22 @@ function broadcastChangedState({ database, connections, streams }, session) {
   }
 }
 
-async function reconcileStream(context, session, publishersByPath) {
+/** MediaMTX names a path's publisher only after its first packets have arrived. */
+function findPublishers(sessionId, { publishersByPath, userIdsByConnectionId }) {
+  const findPublisher = (channel) => publishersByPath.get(buildMediaPath(sessionId, channel)) ?? null;
+  const findUserId = (channel) => userIdsByConnectionId.get(findPublisher(channel)?.id) ?? null;
+  return {
+    publisher: findPublisher(CHANNELS.teacher),
+    publisherUserIds: { teacher: findUserId(CHANNELS.teacher), student: findUserId(CHANNELS.studentAudio) },
+  };
+}
+
+async function reconcileStream(context, session, mediaServerState) {
   const stream = context.streams.streamsBySessionId.get(session.id) ?? (await openStream(context, session.id));
-  // One slow answer from MediaMTX must not stop a working encoder, so the last known publisher stands.
-  const publisher = publishersByPath
-    ? publishersByPath.get(buildMediaPath(session.id, CHANNELS.teacher))
-    : stream.publisher;
+  // One slow answer from MediaMTX must not stop a working encoder, so the last known publishers stand.
+  const { publisher, publisherUserIds } = mediaServerState ? findPublishers(session.id, mediaServerState) : stream;
   const speakerHand = findSpeakerHand(context.database, session.id);
-  await stream.updateProcesses({ publisher: publisher ?? null, speakerHandId: speakerHand?.id ?? null });
+  await stream.updateProcesses({ publisher, publisherUserIds, speakerHandId: speakerHand?.id ?? null });
   broadcastChangedState(context, session);
 }
 
@@ -108,9 +125,9 @@ async function reconcileMedia(context) {
   }
   const sessionIds = sessions.map((session) => session.id);
   await closeEndedStreams(context, sessionIds);
-  const publishersByPath = await reconcileMediaServer(context, sessionIds);
+  const mediaServerState = await reconcileMediaServer(context, sessionIds);
   for (const session of sessions) {
-    await reconcileStream(context, session, publishersByPath);
+    await reconcileStream(context, session, mediaServerState);
   }
 }
 
@@ -124,5 +141,6 @@ export async function synchronizeSessionMedia(context, changedSessionId) {
 
 export function stopSessionMedia(context) {
   context.streams.isStopped = true;
+  context.streams.compaction?.abort();
   return synchronizeSessionMedia(context);
 }

@@ -41,16 +41,21 @@ export function identifyConnection({ config }, { path, query }) {
   return claims && { ...mediaPath, ...claims };
 }
 
-/** `connection` is {action, path, query}; `action` is "publish" or "read". */
-export function isConnectionAuthorized(context, connection) {
+/** Returns the user who may hold `connection`, or null. It is {action, path, query}; `action` is "publish" or "read". */
+export function findConnectionUser(context, connection) {
   const { sessionId, channel, scope, subject } = identifyConnection(context, connection) ?? {};
+  const user = scope === "participant" ? findLiveSessionUser(context, sessionId, subject) : null;
+  const isPermitted =
+    user !== null &&
+    canParticipate(context, user, sessionId) &&
+    PERMITTED_CHANNELS[user.role][connection.action].includes(channel);
+  return isPermitted ? user : null;
+}
+
+export function isConnectionAuthorized(context, connection) {
+  const { sessionId, scope, subject } = identifyConnection(context, connection) ?? {};
   if (scope === "encoder" || scope === "ffmpeg") {
     return context.streams.streamsBySessionId.get(sessionId)?.id === subject;
   }
-  const user = scope === "participant" ? findLiveSessionUser(context, sessionId, subject) : null;
-  return (
-    user !== null &&
-    canParticipate(context, user, sessionId) &&
-    PERMITTED_CHANNELS[user.role][connection.action].includes(channel)
-  );
+  return findConnectionUser(context, connection) !== null;
 }

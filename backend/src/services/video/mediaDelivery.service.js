@@ -39,9 +39,11 @@ async function prepareLiveSession(context, user, sessionId) {
 
 export async function getSessionMedia(context, user, sessionId) {
   await prepareLiveSession(context, user, sessionId);
+  const viewerPath = `/live/${sessionId}/${createUserToken(context, user, sessionId, "viewer")}`;
   const media = {
     ...context.streams.getStreamState(sessionId),
-    hlsUrl: `/live/${sessionId}/${createUserToken(context, user, sessionId, "viewer")}/index.m3u8`,
+    hlsUrl: `${viewerPath}/index.m3u8`,
+    dataSaverHlsUrl: `${viewerPath}/data-saver/index.m3u8`,
   };
   if (canParticipate(context, user, sessionId)) {
     media.whipUrl = `/sessions/${sessionId}/media/whip`;
@@ -54,23 +56,29 @@ export async function getSessionMedia(context, user, sessionId) {
   return media;
 }
 
-function findAuthorizedPlaylist(context, { sessionId, token }) {
+export function assertViewerAuthorized(context, { sessionId, token }) {
   if (!isViewerAuthorized(context, sessionId, token)) {
     throw createAccessError("token must belong to a signed-in member of a live session's batch");
   }
-  return context.streams.streamsBySessionId.get(sessionId)?.playlist;
 }
 
-export function getPlaylistText(context, { sessionId, token }) {
-  const text = findAuthorizedPlaylist(context, { sessionId, token })?.text;
+function findAuthorizedPlaylist(context, renditionName, { sessionId, token }) {
+  assertViewerAuthorized(context, { sessionId, token });
+  return context.streams.streamsBySessionId.get(sessionId)?.playlists[renditionName];
+}
+
+export function getPlaylistText(context, renditionName, { sessionId, token }) {
+  const text = findAuthorizedPlaylist(context, renditionName, { sessionId, token })?.text;
   if (!text) {
     throw createNotFoundError("playlist", sessionId);
   }
   return text;
 }
 
-export function getSegmentBytes(context, { sessionId, token, sequenceNumber }) {
-  const bytes = findAuthorizedPlaylist(context, { sessionId, token })?.findSegmentBytes(Number(sequenceNumber));
+export function getSegmentBytes(context, renditionName, { sessionId, token, sequenceNumber }) {
+  const bytes = findAuthorizedPlaylist(context, renditionName, { sessionId, token })?.findSegmentBytes(
+    Number(sequenceNumber),
+  );
   if (!bytes) {
     throw createNotFoundError("segment", sequenceNumber);
   }

@@ -1,24 +1,21 @@
-import { MINUTE_MS, SECOND_MS } from "@frontbench/shared/time.js";
+import { SECOND_MS } from "@frontbench/shared/time.js";
 import { selectStudentHands } from "../../db/queries/hands/hands.queries.js";
 import {
   findRecording,
-  markRecordingAssembled,
-  scheduleAssembly,
-  selectSessionIdsToAssemble,
+  markRecordingDeleted,
   updateRecordingUpload,
 } from "../../db/queries/video/recordings.queries.js";
+import { ApiError } from "../../errors.js";
+import { getFileSize } from "../../storage/fileSizes.js";
 import { assertSignedUrl, createFileUrl, signUrlPath } from "../../storage/signedUrls.js";
-import {
-  assembleRecording,
-  deleteSegments,
-  getRecordingDirectory,
-  getRecordingFileName,
-} from "../../streaming/recordingFiles.js";
+import { getUploadDirectory } from "../../storage/uploadedFiles.js";
+import { getRecordingDirectory, getRecordingFileName } from "../../streaming/recordingFiles.js";
 import { getRecordingPosition } from "../../streaming/recordingTimeline.js";
-import { getSessionWithStatus, getVisibleSession } from "../sessions/sessionAccess.service.js";
+import { canManageSubject } from "../access.service.js";
+import { publishBatchChange } from "../changes.service.js";
+import { getEditableSession, getSessionWithStatus, getVisibleSession } from "../sessions/sessionAccess.service.js";
 import { resolveFileUrl } from "../uploads.service.js";
 
-const ASSEMBLY_RETRY_DELAY_MS = 5 * MINUTE_MS;
 const SPOKEN_QUESTION_LEAD_MS = 3 * SECOND_MS;
 // A teacher marks a typed question as answered after answering it.
 const TYPED_QUESTION_LEAD_MS = 30 * SECOND_MS;
@@ -32,14 +29,26 @@ export function describeRecording(context, session) {
   if (recording?.timelineJson) {
     return {
       recordingStatus: "ready",
-      recordingUrl: signUrlPath(context, `/recordings/${getRecordingFileName(session.id)}`),
+      recordingUrl: signUrlPath(context, `/recordings/${getRecordingFileName(session.id, recording)}`),
     };
   }
   return { recordingStatus: recording?.assembleAt ? "preparing" : "none", recordingUrl: null };
 }
 
-function estimateQuestionTime({ raisedAt, spokeAt, closedAt }) {
-  return spokeAt ? spokeAt - SPOKEN_QUESTION_LEAD_MS : Math.max(raisedAt, closedAt - TYPED_QUESTION_LEAD_MS);
+function getRecordingSize({ config }, sessionId, recording) {
+  if (recording.uploadFileName) {
+    return getFileSize(getUploadDirectory(config), recording.uploadFileName);
+  }
+  const fileName = recording.timelineJson ? getRecordingFileName(sessionId, recording) : null;
+  return getFileSize(getRecordingDirectory(config), fileName);
+}
+
+/** A written reply is not in the recording, so its hand leads to what prompted the question. */
+function estimateQuestionTime({ raisedAt, spokeAt, closedAt, replyId }) {
+  if (spokeAt) {
+    return spokeAt - SPOKEN_QUESTION_LEAD_MS;
+  }
+  return replyId ? raisedAt : Math.max(raisedAt, closedAt - TYPED_QUESTION_LEAD_MS);
 }
 
 function listOwnQuestions({ database }, user, sessionId, timeline) {
@@ -50,13 +59,20 @@ function listOwnQuestions({ database }, user, sessionId, timeline) {
   }));
 }
 
+function canDeleteRecording(context, user, session) {
+  return canManageSubject(context, user, session.batchId, session.subject);
+}
+
 export function getRecording(context, user, sessionId) {
   const session = getVisibleSession(context, user, sessionId);
-  const { timelineJson, uploadFileName } = findRecording(context.database, sessionId) ?? {};
+  const recording = findRecording(context.database, sessionId) ?? {};
+  const { timelineJson, uploadFileName } = recording;
   const isUploaded = Boolean(uploadFileName);
   return {
     ...describeRecording(context, session),
     isUploaded,
+    canDelete: canDeleteRecording(context, user, session),
+    fileSizeBytes: getRecordingSize(context, sessionId, recording),
     // An uploaded video has no known relation to the class's clock.
     questions: timelineJson && !isUploaded ? listOwnQuestions(context, user, sessionId, JSON.parse(timelineJson)) : [],
   };
@@ -64,10 +80,22 @@ export function getRecording(context, user, sessionId) {
 
 /** A null `fileUrl` removes the uploaded video, which restores the assembled recording if there is one. */
 export function attachRecording(context, user, sessionId, fileUrl) {
-  getSessionWithStatus(context, user, sessionId, "ended");
+  const session = getEditableSession(context, user, sessionId, "ended");
   const isEditableFile = (fileName) => fileName === findRecording(context.database, sessionId)?.uploadFileName;
   const fileName = resolveFileUrl(context, user, fileUrl, { fieldName: "fileUrl", kinds: ["video"], isEditableFile });
   updateRecordingUpload(context.database, sessionId, fileName);
+  publishBatchChange(context, [session.batchId], ["sessions"]);
+  return getRecording(context, user, sessionId);
+}
+
+/** Deletes the assembled recording and the uploaded video. An archived batch allows it, so old years can free space. */
+export function deleteRecording(context, user, sessionId) {
+  const session = getSessionWithStatus(context, user, sessionId, "ended");
+  if (!canDeleteRecording(context, user, session)) {
+    throw new ApiError(403, "FORBIDDEN", `user does not teach session.subject ${JSON.stringify(session.subject)}`);
+  }
+  markRecordingDeleted(context.database, sessionId, context.clock.getTime());
+  publishBatchChange(context, [session.batchId], ["sessions"]);
   return getRecording(context, user, sessionId);
 }
 
@@ -75,25 +103,4 @@ export function attachRecording(context, user, sessionId, fileUrl) {
 export function authorizeRecordingDownload(context, fileName, signatureQuery) {
   assertSignedUrl(context, `/recordings/${fileName}`, signatureQuery);
   return getRecordingDirectory(context.config);
-}
-
-async function finishRecording(context, sessionId) {
-  const { config, database, clock, logger } = context;
-  try {
-    markRecordingAssembled(database, sessionId, await assembleRecording(context, sessionId));
-  } catch (error) {
-    logger.error({ sessionId, err: error }, "recording was not assembled; its segments are kept for a retry");
-    scheduleAssembly(database, sessionId, clock.getTime() + ASSEMBLY_RETRY_DELAY_MS);
-    return;
-  }
-  await deleteSegments(config, sessionId);
-}
-
-export async function assemblePendingRecordings(context) {
-  const { database, clock, streams } = context;
-  for (const sessionId of selectSessionIdsToAssemble(database, clock.getTime())) {
-    if (!streams.isStopped && !streams.streamsBySessionId.has(sessionId)) {
-      await finishRecording(context, sessionId);
-    }
-  }
 }
