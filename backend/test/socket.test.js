@@ -63,3 +63,22 @@ test("a socket that leaves a ping unanswered for 15 seconds is terminated", asyn
 
   assert.equal(await client.waitForClose(), 1006);
 });
+
+test("a user's sixth socket closes the oldest with code 4409", async (testContext) => {
+  const { server, student, client } = await connectStudent(testContext);
+
+  await Promise.all(Array.from({ length: 5 }, () => server.connectSocket(student)));
+
+  assert.equal(server.context.connections.getUserConnections(student.id).filter(({ isOpen }) => isOpen).length, 5);
+  assert.equal(await client.waitForClose(), 4409);
+});
+
+test("a new socket does not reset the user's frame limit", async (testContext) => {
+  const { server, student, client } = await connectStudent(testContext);
+  await Promise.all(Array.from({ length: 20 }, () => client.sendRequest("connection:ping")));
+  await client.closeSocket();
+
+  const reply = await (await server.connectSocket(student)).sendRequest("connection:ping");
+
+  assert.equal(reply.payload.code, "RATE_LIMITED");
+});

@@ -11,8 +11,6 @@ export class Connection {
   #socket;
   #clock;
   #pingSentAt = null;
-  #windowStartTime = 0;
-  #windowFrameCount = 0;
 
   constructor(socket, user, clock) {
     this.#socket = socket;
@@ -42,17 +40,6 @@ export class Connection {
 
   get isOpen() {
     return this.#socket.readyState === this.#socket.OPEN;
-  }
-
-  /** Counts a received frame and returns the count for the current one-second window. */
-  countFrame() {
-    const currentTime = this.#clock.getTime();
-    if (Math.abs(currentTime - this.#windowStartTime) >= SECOND_MS) {
-      this.#windowStartTime = currentTime;
-      this.#windowFrameCount = 0;
-    }
-    this.#windowFrameCount += 1;
-    return this.#windowFrameCount;
   }
 
   sendFrame(type, payload, requestId) {

@@ -1,12 +1,34 @@
+import { LIMITS } from "@frontbench/shared/limits.js";
+import { SECOND_MS } from "@frontbench/shared/time.js";
+
 const TOKEN_REVOKED_CLOSE_CODE = 4401;
+const TOO_MANY_SOCKETS_CLOSE_CODE = 4409;
 
 /** The open connections by user. Services reach it as `context.connections`. */
 export class ConnectionRegistry {
   #connectionsByUserId = new Map();
+  // An entry outlives the user's connections, so that a reconnect does not reset the count.
+  #frameWindowsByUserId = new Map();
 
+  /** Closes the user's oldest connection when there are too many. */
   addConnection(connection) {
     const userConnections = this.#connectionsByUserId.get(connection.user.id) ?? new Set();
     this.#connectionsByUserId.set(connection.user.id, userConnections.add(connection));
+    const openConnections = [...userConnections].filter(({ isOpen }) => isOpen);
+    if (openConnections.length > LIMITS.socketsPerUser) {
+      openConnections[0].close(TOO_MANY_SOCKETS_CLOSE_CODE, `the limit is ${LIMITS.socketsPerUser} sockets for a user`);
+    }
+  }
+
+  /** Counts a received frame, and returns the user's count for the current one-second window. */
+  countFrame(userId, currentTime) {
+    let frameWindow = this.#frameWindowsByUserId.get(userId);
+    if (!frameWindow || Math.abs(currentTime - frameWindow.startTime) >= SECOND_MS) {
+      frameWindow = { startTime: currentTime, frameCount: 0 };
+      this.#frameWindowsByUserId.set(userId, frameWindow);
+    }
+    frameWindow.frameCount += 1;
+    return frameWindow.frameCount;
   }
 
   removeConnection(connection) {

@@ -20,8 +20,8 @@ function parseJson(text) {
   }
 }
 
-function assertFrameRate(connection) {
-  const frameCount = connection.countFrame();
+function assertFrameRate({ connections, clock }, connection) {
+  const frameCount = connections.countFrame(connection.user.id, clock.getTime());
   if (frameCount > connection.maxFramesPerSecond * DISCONNECT_RATE_MULTIPLE) {
     connection.close(POLICY_VIOLATION_CLOSE_CODE, "frame rate limit exceeded");
   }
@@ -53,7 +53,7 @@ export async function handleFrame(context, connection, frameText) {
   const frame = parseJson(frameText);
   const requestId = requestIdSchema.safeParse(frame?.requestId).data;
   try {
-    assertFrameRate(connection);
+    assertFrameRate(context, connection);
     connection.sendFrame("ack", (await dispatchFrame(context, connection, frame)) ?? {}, requestId);
   } catch (error) {
     const apiError = toApiError(error);
