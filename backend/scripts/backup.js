@@ -11,8 +11,7 @@ try {
   if (!/^[1-9]\d*$/.test(keep)) {
     throw new Error(`--keep must be a positive integer, got ${JSON.stringify(keep)}`);
   }
-  const backupDirectory = createBackup({
-    dataDirectory: readStorageConfig().dataDirectory,
+  const backupDirectory = await createBackup(readStorageConfig(), {
     outputDirectory,
     keepCount: Number(keep),
     currentTime: systemClock.getTime(),

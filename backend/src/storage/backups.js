@@ -4,6 +4,9 @@ import fs from "node:fs";
 import path from "node:path";
 import { getDatabasePath } from "../db/openDatabase.js";
 import { assertDatabaseIntegrity, writeDatabaseSnapshot } from "../db/snapshots.js";
+import { recordBackupOutcome } from "./backupStatus.js";
+import { assertFreeSpace } from "./diskSpace.js";
+import { syncToDisk } from "./uploadedFiles.js";
 
 const FILE_DIRECTORY_NAMES = ["uploads", "recordings"];
 const BACKUP_NAME_PATTERN = /^frontbench-\d{4}-\d\d-\d\dT[\d-]{12}Z$/;
@@ -18,6 +21,12 @@ function listBackupDirectories(outputDirectory) {
   return names.map((name) => path.join(outputDirectory, name));
 }
 
+function deleteDirectory(directory) {
+  if (fs.existsSync(directory)) {
+    fs.rmSync(directory, { recursive: true });
+  }
+}
+
 function assertHasDatabase(directory) {
   if (!fs.existsSync(getDatabasePath(directory))) {
     throw new Error(`database ${getDatabasePath(directory)} does not exist`);
@@ -25,28 +34,32 @@ function assertHasDatabase(directory) {
 }
 
 /** An unchanged file becomes a hard link to its copy at `previousPath`, so that it takes no more space. */
-function copyOrLinkFile(sourcePath, targetPath, previousPath) {
+async function copyOrLinkFile(config, { sourcePath, targetPath, previousPath }) {
   const source = fs.statSync(sourcePath);
   const previous = previousPath && fs.statSync(previousPath, { throwIfNoEntry: false });
   if (previous?.size === source.size && previous.mtime.getTime() === source.mtime.getTime()) {
     fs.linkSync(previousPath, targetPath);
   } else {
+    assertFreeSpace(config, source.size, path.dirname(targetPath));
     fs.copyFileSync(sourcePath, targetPath);
     fs.utimesSync(targetPath, source.atime, source.mtime);
+    await syncToDisk(targetPath);
   }
 }
 
-function copyMissingFiles(dataDirectory, backupDirectory, previousDirectory) {
+async function copyMissingFiles(config, backupDirectory, previousDirectory) {
   const relativePaths = FILE_DIRECTORY_NAMES.flatMap((directoryName) =>
-    listEntryNames(path.join(dataDirectory, directoryName)).map((fileName) => path.join(directoryName, fileName)),
+    listEntryNames(path.join(config.dataDirectory, directoryName)).map((fileName) =>
+      path.join(directoryName, fileName),
+    ),
   );
-  for (const relativePath of relativePaths.filter(
-    (candidate) => !fs.existsSync(path.join(backupDirectory, candidate)),
-  )) {
-    const sourcePath = path.join(dataDirectory, relativePath);
+  const missingPaths = relativePaths.filter((relativePath) => !fs.existsSync(path.join(backupDirectory, relativePath)));
+  for (const relativePath of missingPaths) {
+    const sourcePath = path.join(config.dataDirectory, relativePath);
+    const targetPath = path.join(backupDirectory, relativePath);
     const previousPath = previousDirectory && path.join(previousDirectory, relativePath);
     try {
-      copyOrLinkFile(sourcePath, path.join(backupDirectory, relativePath), previousPath);
+      await copyOrLinkFile(config, { sourcePath, targetPath, previousPath });
     } catch (error) {
       // The running server may delete a file after it was listed.
       if (error.code !== "ENOENT" || fs.existsSync(sourcePath)) {
@@ -56,27 +69,41 @@ function copyMissingFiles(dataDirectory, backupDirectory, previousDirectory) {
   }
 }
 
-/** Writes a backup under `outputDirectory`, deletes all but the newest `keepCount`, and returns the backup's path. */
-export function createBackup({ dataDirectory, outputDirectory, keepCount, currentTime }) {
-  assertHasDatabase(dataDirectory);
-  const earlierDirectories = listBackupDirectories(outputDirectory);
-  const partialDirectory = path.join(outputDirectory, "frontbench-partial");
-  fs.rmSync(partialDirectory, { recursive: true, force: true });
+async function copyDataDirectory(config, backupDirectory, previousDirectory) {
+  const snapshotPath = getDatabasePath(backupDirectory);
   FILE_DIRECTORY_NAMES.forEach((name) =>
-    fs.mkdirSync(path.join(partialDirectory, name), { recursive: true, mode: 0o700 }),
+    fs.mkdirSync(path.join(backupDirectory, name), { recursive: true, mode: 0o700 }),
   );
 
   // The first pass has the files that are deleted after the snapshot, and the second those added just before it.
-  copyMissingFiles(dataDirectory, partialDirectory, earlierDirectories.at(-1));
-  writeDatabaseSnapshot(getDatabasePath(dataDirectory), getDatabasePath(partialDirectory));
-  copyMissingFiles(dataDirectory, partialDirectory, earlierDirectories.at(-1));
-  assertDatabaseIntegrity(getDatabasePath(partialDirectory));
+  await copyMissingFiles(config, backupDirectory, previousDirectory);
+  await writeDatabaseSnapshot(getDatabasePath(config.dataDirectory), snapshotPath, (remainingBytes) =>
+    assertFreeSpace(config, remainingBytes, backupDirectory),
+  );
+  await copyMissingFiles(config, backupDirectory, previousDirectory);
+  assertDatabaseIntegrity(snapshotPath);
+}
 
+/** Writes a backup under `outputDirectory`, deletes all but the newest `keepCount`, and resolves with the backup's path. */
+export async function createBackup(config, { outputDirectory, keepCount, currentTime }) {
+  assertHasDatabase(config.dataDirectory);
   const timestamp = new Date(currentTime).toISOString().replaceAll(/[:.]/g, "-");
   const backupDirectory = path.join(outputDirectory, `frontbench-${timestamp}`);
-  fs.renameSync(partialDirectory, backupDirectory);
-  const expiredDirectories = [...earlierDirectories, backupDirectory].slice(0, -keepCount);
-  expiredDirectories.forEach((directory) => fs.rmSync(directory, { recursive: true }));
+  const partialDirectory = path.join(outputDirectory, "frontbench-partial");
+  try {
+    deleteDirectory(partialDirectory);
+    await copyDataDirectory(config, partialDirectory, listBackupDirectories(outputDirectory).at(-1));
+    fs.renameSync(partialDirectory, backupDirectory);
+  } catch (error) {
+    deleteDirectory(partialDirectory);
+    recordBackupOutcome(config, { isSuccess: false, time: currentTime });
+    throw error;
+  }
+  recordBackupOutcome(config, { isSuccess: true, time: currentTime });
+  const earlierDirectories = listBackupDirectories(outputDirectory).filter(
+    (directory) => directory !== backupDirectory,
+  );
+  [...earlierDirectories, backupDirectory].slice(0, -keepCount).forEach(deleteDirectory);
   return backupDirectory;
 }
 
