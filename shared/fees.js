@@ -16,3 +16,7 @@ export function parseRupees(text) {
 
 /** The checkout page redirects here when it is finished; the app intercepts the redirect. */
 export const PAYMENT_RETURN_URL = "frontbench://payment-return";
+/** A provider that needs an HTTPS address returns to this path of the server, which passes on to the app. */
+export const CHECKOUT_RETURN_PATH = "/checkout/return";
+
+export const REVERSAL_REASON_LENGTH = 200;

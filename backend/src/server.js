@@ -1,11 +1,8 @@
 // The production entry point: real adapters, no seed data.
 
 import pino from "pino";
+import { createGateways } from "./adapters/createGateways.js";
 import { createMediaServer } from "./adapters/mediaServer.js";
-import { createPaymentGateway } from "./adapters/paymentGateway.js";
-import { createPushSender } from "./adapters/pushSender.js";
-import { createSmsGateway } from "./adapters/smsGateway.js";
-import { createSmtpMailer } from "./adapters/smtpMailer.js";
 import { systemClock } from "./adapters/systemClock.js";
 import { readConfig } from "./config/readConfig.js";
 import { getDatabasePath, openDatabase } from "./db/openDatabase.js";
@@ -26,10 +23,7 @@ try {
     database,
     logger,
     clock: systemClock,
-    smsGateway: config.sms && createSmsGateway(config.sms),
-    mailer: config.mail && createSmtpMailer(config.mail),
-    pushSender: config.push && createPushSender(config.push, database),
-    paymentGateway: config.payments && createPaymentGateway(config.payments, database),
+    ...createGateways({ config, database, clock: systemClock }),
     mediaServer: config.mediaServer && createMediaServer(config.mediaServer),
   });
 } catch (error) {

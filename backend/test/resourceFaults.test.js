@@ -75,3 +75,12 @@ test("a socket that stops reading is dropped before 32 MB has been sent to it", 
 
   assert.equal(connection.isOpen, false);
 });
+
+test("GET /me works when a full disk refuses the token's renewal", async (testContext) => {
+  const { server, student } = await startSilentSchool(testContext);
+  testContext.mock.method(server.database, "runStatement", () => {
+    throw Object.assign(new Error("database or disk is full"), { code: "SQLITE_FULL" });
+  });
+
+  assert.equal((await student.api.get("/me")).status, 200);
+});

@@ -13,6 +13,7 @@ export function createFakePushSender({ printLine = () => {} } = {}) {
       if (tokensByUserId.has(userId)) {
         printLine(`Push to user ${userId}: ${title}: ${body}`);
       }
+      return true;
     },
   };
 }

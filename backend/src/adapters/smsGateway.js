@@ -1,10 +1,25 @@
-import { sendGatewayRequest } from "./gatewayRequests.js";
+// A provider-neutral SMS gateway. docs/gateways.md describes `provider`.
 
-export function createSmsGateway({ url, token, timeoutMs }) {
-  const headers = token ? { Authorization: `Bearer ${token}` } : {};
+import { parsePhoneNumberFromString } from "libphonenumber-js";
+import { GatewayError, sendGatewayRequest } from "./gatewayRequests.js";
+import { fillRequest, fillText } from "./templates.js";
+
+export function createSmsGateway({ provider, settings, timeoutMs }) {
   return {
-    async sendSms({ to, text }) {
-      await sendGatewayRequest("SMS gateway", url, { headers, body: { to, text }, timeoutMs });
+    /** `text` is the default wording for `code`. A provider's own text, which DLT has registered, replaces it. */
+    async sendSms({ to, text, code }) {
+      const values = {
+        ...settings,
+        code,
+        phone: to,
+        phoneWithoutPlus: to.slice(1),
+        nationalPhone: parsePhoneNumberFromString(to).nationalNumber,
+      };
+      values.text = provider.text ? fillText(provider.text, values) : text;
+      const responseText = await sendGatewayRequest("SMS gateway", fillRequest(provider.request, values), timeoutMs);
+      if (provider.successPattern && !new RegExp(provider.successPattern).test(responseText)) {
+        throw new GatewayError("SMS gateway response does not match successPattern", responseText);
+      }
     },
   };
 }

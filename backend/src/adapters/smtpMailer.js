@@ -1,4 +1,5 @@
 import nodemailer from "nodemailer";
+import { GatewayError } from "./gatewayRequests.js";
 
 export function createSmtpMailer({ url, from, timeoutMs = 10_000 }) {
   const transport = nodemailer.createTransport({
@@ -12,8 +13,7 @@ export function createSmtpMailer({ url, from, timeoutMs = 10_000 }) {
       try {
         await transport.sendMail({ from, to, subject, text });
       } catch (error) {
-        // An SMTP reply can quote the recipient's address, which must not reach the log.
-        throw new Error(`SMTP delivery failed: ${error.code} ${error.responseCode ?? ""}`.trim());
+        throw new GatewayError(`SMTP delivery failed: ${error.code} ${error.responseCode ?? ""}`.trim(), error.message);
       }
     },
   };

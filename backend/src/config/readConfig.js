@@ -1,8 +1,11 @@
 // The only reader of process.env.
 
 import path from "node:path";
+import { CHECKOUT_RETURN_PATH } from "@frontbench/shared/fees.js";
 import { IANAZone } from "luxon";
 import { z } from "zod";
+import { buildPaymentProvider, buildSmsProvider } from "./builtInProviders.js";
+import { readPaymentProvider, readSmsProvider } from "./providerFiles.js";
 
 const optionalUrlSchema = z.url().optional();
 const optionalTextSchema = z.string().optional();
@@ -26,12 +29,16 @@ const environmentSchema = z.object({
     .regex(/^\d+\.\d+\.\d+$/, "must be a version such as 0.2.0")
     .optional(),
   APP_UPDATE_URL: optionalUrlSchema,
+  PRIVACY_POLICY_URL: z.url({ protocol: /^https?$/ }).optional(),
+  SMS_DAILY_LIMIT: z.coerce.number().int().min(1).default(5000),
+  SMS_PROVIDER_FILE: optionalTextSchema,
   SMS_GATEWAY_URL: optionalUrlSchema,
   SMS_GATEWAY_TOKEN: optionalTextSchema,
   SMTP_URL: optionalUrlSchema,
   MAIL_FROM: optionalTextSchema,
   PUSH_RELAY_URL: optionalUrlSchema,
   PUSH_IOS_TOPIC: z.string().default("app.frontbench"),
+  PAYMENT_PROVIDER_FILE: optionalTextSchema,
   PAYMENT_ORDERS_URL: optionalUrlSchema,
   PAYMENT_CHECKOUT_URL: optionalUrlSchema,
   PAYMENT_KEY_ID: optionalTextSchema,
@@ -55,6 +62,34 @@ function readIntegration(variables, variableNames) {
     );
   }
   return Object.fromEntries(Object.entries(variableNames).map(([setting, name]) => [setting, variables[name]]));
+}
+
+function readSmsConfig({ SMS_PROVIDER_FILE: filePath, SMS_GATEWAY_URL: url, SMS_GATEWAY_TOKEN: token, SCHOOL_NAME }) {
+  if (!filePath && !url) {
+    return null;
+  }
+  const provider = filePath ? readSmsProvider(filePath) : buildSmsProvider({ url, token });
+  return { provider, settings: { token, schoolName: SCHOOL_NAME } };
+}
+
+function readPaymentConfig(variables) {
+  const formatVariableNames = variables.PAYMENT_PROVIDER_FILE
+    ? { filePath: "PAYMENT_PROVIDER_FILE", publicUrl: "PUBLIC_URL" }
+    : { ordersUrl: "PAYMENT_ORDERS_URL", checkoutUrl: "PAYMENT_CHECKOUT_URL" };
+  const values = readIntegration(variables, {
+    ...formatVariableNames,
+    keyId: "PAYMENT_KEY_ID",
+    keySecret: "PAYMENT_KEY_SECRET",
+  });
+  if (!values) {
+    return null;
+  }
+  const { filePath, publicUrl, keyId, keySecret } = values;
+  const returnUrl = publicUrl && new URL(CHECKOUT_RETURN_PATH, publicUrl).href;
+  return {
+    provider: filePath ? readPaymentProvider(filePath) : buildPaymentProvider(values),
+    settings: { keyId, keySecret, returnUrl, schoolName: variables.SCHOOL_NAME },
+  };
 }
 
 function parseEnvironment(schema, environment) {
@@ -90,15 +125,12 @@ export function readConfig(environment = process.env) {
     schoolTimeZone: variables.SCHOOL_TIME_ZONE,
     minAppVersion: variables.MIN_APP_VERSION ?? null,
     appUpdateUrl: variables.APP_UPDATE_URL ?? null,
-    sms: variables.SMS_GATEWAY_URL ? { url: variables.SMS_GATEWAY_URL, token: variables.SMS_GATEWAY_TOKEN } : null,
+    privacyPolicyUrl: variables.PRIVACY_POLICY_URL ?? null,
+    smsDailyLimit: variables.SMS_DAILY_LIMIT,
+    sms: readSmsConfig(variables),
     mail: readIntegration(variables, { url: "SMTP_URL", from: "MAIL_FROM" }),
     push: variables.PUSH_RELAY_URL ? { url: variables.PUSH_RELAY_URL, iosTopic: variables.PUSH_IOS_TOPIC } : null,
-    payments: readIntegration(variables, {
-      ordersUrl: "PAYMENT_ORDERS_URL",
-      checkoutUrl: "PAYMENT_CHECKOUT_URL",
-      keyId: "PAYMENT_KEY_ID",
-      keySecret: "PAYMENT_KEY_SECRET",
-    }),
+    payments: readPaymentConfig(variables),
     mediaServer: readIntegration(variables, {
       apiUrl: "MEDIAMTX_API_URL",
       webrtcUrl: "MEDIAMTX_WEBRTC_URL",

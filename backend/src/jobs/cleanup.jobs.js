@@ -1,7 +1,7 @@
-import { DAY_MS, HOUR_MS, SECOND_MS } from "@frontbench/shared/time.js";
+import { HOUR_MS, SECOND_MS } from "@frontbench/shared/time.js";
 import { deleteExpiredIdempotencyRecords } from "../services/idempotency.service.js";
 import { deleteExpiredCredentials } from "../services/accounts/tokens.service.js";
-import { deleteExpiredUploads } from "../services/uploads.service.js";
+import { deleteDiscardedFiles, discardExpiredUploads } from "../services/uploads.service.js";
 
 function checkHeartbeats({ connections }) {
   connections.checkHeartbeats();
@@ -11,5 +11,6 @@ export const CLEANUP_JOBS = [
   { intervalMs: SECOND_MS, runJob: checkHeartbeats },
   { intervalMs: HOUR_MS, runJob: deleteExpiredCredentials },
   { intervalMs: HOUR_MS, runJob: deleteExpiredIdempotencyRecords },
-  { intervalMs: DAY_MS, runJob: deleteExpiredUploads },
+  { intervalMs: 5 * SECOND_MS, runJob: discardExpiredUploads },
+  { intervalMs: 5 * SECOND_MS, runJob: deleteDiscardedFiles },
 ];

@@ -1,3 +1,4 @@
+import { promisify } from "node:util";
 import { LIMITS } from "@frontbench/shared/limits.js";
 import multer from "multer";
 import { ApiError, createFieldError } from "../errors.js";
@@ -27,9 +28,9 @@ function receiveFile(storage, maxBytes) {
   };
 }
 
-/** Streams the `file` part to `request.file.path`. */
-export function receiveUpload(config) {
-  return receiveFile(multer.diskStorage({ destination: getTemporaryDirectory(config) }), LIMITS.uploadBytes);
+/** Returns an async function of (request, response) that streams the `file` part to `request.file.path`. */
+export function createUploadReceiver(config) {
+  return promisify(receiveFile(multer.diskStorage({ destination: getTemporaryDirectory(config) }), LIMITS.uploadBytes));
 }
 
 /** Reads the `file` part into `request.file.buffer`, so that an import file never reaches the disk. */

@@ -1,5 +1,6 @@
-import { receiveUpload } from "../middleware/multipart.js";
-import { authorizeDownload, createUpload } from "../services/uploads.service.js";
+import { finished } from "node:stream/promises";
+import { createUploadReceiver } from "../middleware/multipart.js";
+import { admitUpload, authorizeDownload, createUpload } from "../services/uploads.service.js";
 
 export function registerPublicUploadRoutes(router, context) {
   router.get("/files/:fileName", (request, response) => {
@@ -11,8 +12,26 @@ export function registerPublicUploadRoutes(router, context) {
   });
 }
 
+/** A client that is still sending would get a connection reset in place of a refusal, so the body is discarded first. */
+async function admitUploadRequest(context, request) {
+  try {
+    return admitUpload(context, request.user, Number(request.headers["content-length"] ?? Infinity));
+  } catch (error) {
+    await Promise.allSettled([finished(request.resume())]);
+    throw error;
+  }
+}
+
 export function registerUploadRoutes(router, context) {
-  router.post("/uploads", receiveUpload(context.config), async (request, response) => {
-    response.status(201).json(await createUpload(context, request.user, request.file.path));
+  const receiveUpload = createUploadReceiver(context.config);
+
+  router.post("/uploads", async (request, response) => {
+    const releaseUpload = await admitUploadRequest(context, request);
+    try {
+      await receiveUpload(request, response);
+      response.status(201).json(await createUpload(context, request.user, request.file.path));
+    } finally {
+      releaseUpload();
+    }
   });
 }

@@ -1,23 +1,59 @@
+import { LIMITS } from "@frontbench/shared/limits.js";
 import { DAY_MS } from "@frontbench/shared/time.js";
 import {
   deleteDiscardedFileNames,
-  selectDiscardedFileNames,
-  deleteUploads,
+  discardUnreferencedUploads,
   findUpload,
   insertUpload,
-  selectUnreferencedFileNames,
+  selectDiscardedFileNames,
+  selectUploadsAfter,
+  sumQuotaBytes,
 } from "../db/queries/uploads.queries.js";
-import { createFieldError } from "../errors.js";
+import { ApiError, createFieldError } from "../errors.js";
+import { assertFreeSpace } from "../storage/diskSpace.js";
 import { assertSignedUrl, createFileUrl, parseFileUrl } from "../storage/signedUrls.js";
 import { deleteUploadedFiles, getUploadDirectory, storeUploadedFile } from "../storage/uploadedFiles.js";
+import { isStaff } from "./access.service.js";
 
 const UNREFERENCED_UPLOAD_LIFETIME_MS = 30 * DAY_MS;
 const FILES_PER_STEP = 200;
+// The smallest file still takes a disk block, an inode and index entries.
+const MIN_QUOTA_BYTES = 16 * 1024;
+
+function assertWithinQuota({ database, clock }, user, byteCount) {
+  const maxBytes = isStaff(user) ? LIMITS.staffUploadBytesPerDay : LIMITS.familyUploadBytesPerDay;
+  if (sumQuotaBytes(database, user.id, clock.getTime() - DAY_MS) + byteCount > maxBytes) {
+    throw new ApiError(429, "UPLOAD_QUOTA_EXCEEDED", `the limit is ${maxBytes / 2 ** 20} MB of uploads a day`, {
+      maxBytes,
+    });
+  }
+}
+
+/**
+ * Admits an upload before its bytes reach the disk, and returns the function to call when its request has ended.
+ * Uploads in progress count, so that parallel requests cannot pass the quota or use the reserve of free space.
+ */
+export function admitUpload(context, user, declaredBytes) {
+  const { config, uploads } = context;
+  const byteCount = Math.min(declaredBytes, LIMITS.uploadBytes);
+  assertWithinQuota(context, user, uploads.getUserPendingBytes(user.id) + MIN_QUOTA_BYTES);
+  assertFreeSpace(config, uploads.pendingBytes + byteCount);
+  uploads.addPendingBytes(user.id, byteCount);
+  return () => uploads.addPendingBytes(user.id, -byteCount);
+}
 
 export async function createUpload(context, user, temporaryPath) {
-  const { fileName, kind } = await storeUploadedFile(context.config, temporaryPath);
+  const { fileName, kind, byteCount } = await storeUploadedFile(context.config, temporaryPath, user.id);
+  const quotaBytes = Math.max(byteCount, MIN_QUOTA_BYTES);
   try {
-    insertUpload(context.database, { fileName, kind, ownerId: user.id, createdAt: context.clock.getTime() });
+    assertWithinQuota(context, user, quotaBytes);
+    insertUpload(context.database, {
+      fileName,
+      kind,
+      quotaBytes,
+      ownerId: user.id,
+      createdAt: context.clock.getTime(),
+    });
   } catch (error) {
     await deleteUploadedFiles(context.config, [fileName]);
     throw error;
@@ -52,11 +88,17 @@ export function resolveFileUrl(context, user, fileUrl, { fieldName, kinds, isEdi
   return upload.fileName;
 }
 
-export async function deleteExpiredUploads({ database, clock, config }) {
+/** Examines the next few uploads, and starts again from the oldest when it reaches those that have not expired. */
+export function discardExpiredUploads({ database, clock, uploads }) {
   const createdUntil = clock.getTime() - UNREFERENCED_UPLOAD_LIFETIME_MS;
-  const fileNames = selectUnreferencedFileNames(database, { createdUntil, ownerId: null });
-  deleteUploads(database, fileNames);
-  await deleteUploadedFiles(config, fileNames);
+  const expiredUploads = selectUploadsAfter(database, uploads.lastExaminedRowId, FILES_PER_STEP).filter(
+    ({ createdAt }) => createdAt <= createdUntil,
+  );
+  uploads.lastExaminedRowId = expiredUploads.length === FILES_PER_STEP ? expiredUploads.at(-1).rowId : 0;
+  const fileNames = expiredUploads.map(({ fileName }) => fileName);
+  if (fileNames.length > 0) {
+    database.runInTransaction(() => discardUnreferencedUploads(database, fileNames));
+  }
 }
 
 /** Deletes a file before its name, so that the next run finishes what a crash interrupted. */

@@ -3,6 +3,7 @@ import fs from "node:fs/promises";
 import path from "node:path";
 import { LIMITS } from "@frontbench/shared/limits.js";
 import { fileTypeFromFile } from "file-type";
+import pLimit from "p-limit";
 import sharp from "sharp";
 import { ApiError } from "../errors.js";
 
@@ -56,13 +57,15 @@ async function reencodeImage(filePath) {
   await fs.writeFile(filePath, imageBytes);
 }
 
-let lastReencoding = Promise.resolve();
+// Two images at a time bound the memory, and leave half of the thread pool free for file reads.
+const limitAllReencodings = pLimit(2);
+const reencodingLimitsByOwnerId = new Map();
 
-/** Images are re-encoded one at a time, which bounds memory and leaves the thread pool free for file reads. */
-function enqueueReencoding(filePath) {
-  const reencoding = lastReencoding.then(() => reencodeImage(filePath));
-  lastReencoding = Promise.allSettled([reencoding]);
-  return reencoding;
+/** An owner has one image in the shared queue at a time, so a user with large photos delays nobody else. */
+function enqueueReencoding(filePath, ownerId) {
+  const limitOwnReencodings = reencodingLimitsByOwnerId.get(ownerId) ?? pLimit(1);
+  reencodingLimitsByOwnerId.set(ownerId, limitOwnReencodings);
+  return limitOwnReencodings(() => limitAllReencodings(() => reencodeImage(filePath)));
 }
 
 export async function syncToDisk(filePath) {
@@ -74,8 +77,11 @@ export async function syncToDisk(filePath) {
   }
 }
 
-/** Moves the file at `temporaryPath` into storage and returns {fileName, kind}. Its bytes decide its type. */
-export async function storeUploadedFile(config, temporaryPath) {
+/**
+ * Moves the file at `temporaryPath` into storage. Its bytes decide its type.
+ * Returns {fileName, kind, byteCount}, where `byteCount` is the larger of the received and the stored size.
+ */
+export async function storeUploadedFile(config, temporaryPath, ownerId) {
   try {
     const fileType = await fileTypeFromFile(temporaryPath);
     const kind = KINDS_BY_MIME_TYPE[fileType?.mime];
@@ -83,13 +89,15 @@ export async function storeUploadedFile(config, temporaryPath) {
       const message = `file must be JPEG, PNG, WebP, PDF or MP4, got ${fileType?.mime ?? "an unknown type"}`;
       throw new ApiError(415, "UNSUPPORTED_FILE_TYPE", message);
     }
+    const { size: receivedBytes } = await fs.stat(temporaryPath);
     if (kind === "image") {
-      await enqueueReencoding(temporaryPath);
+      await enqueueReencoding(temporaryPath, ownerId);
     }
+    const { size: storedBytes } = await fs.stat(temporaryPath);
     const fileName = `${randomUUID()}.${fileType.ext}`;
     await syncToDisk(temporaryPath);
     await fs.rename(temporaryPath, path.join(getUploadDirectory(config), fileName));
-    return { fileName, kind };
+    return { fileName, kind, byteCount: Math.max(receivedBytes, storedBytes) };
   } finally {
     await fs.rm(temporaryPath, { force: true });
   }

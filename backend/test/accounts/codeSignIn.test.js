@@ -98,6 +98,7 @@ test("a shared number lists its accounts", async (testContext) => {
       { id: student.id, name: "Aarav Sharma", role: "student" },
       { id: parent.id, name: "Sunita Sharma", role: "parent" },
     ],
+    hasStaffAccount: false,
   });
 });
 
@@ -133,4 +134,61 @@ test("a failed delivery leaves the previous code valid", async (testContext) => 
   await server.api.post("/auth/otp/request", { phone }).expect(502);
 
   assert.equal((await verifyCode(server, code)).status, 200);
+});
+
+test("the first of two codes is valid", async (testContext) => {
+  const { server } = await startWithStudent(testContext);
+  const firstCode = await requestCode(server);
+  await requestCode(server);
+
+  assert.equal((await verifyCode(server, firstCode)).status, 200);
+});
+
+test("the first of three codes is not valid", async (testContext) => {
+  const { server } = await startWithStudent(testContext);
+  const firstCode = await requestCode(server);
+  await requestCode(server);
+  await requestCode(server);
+
+  assert.equal((await verifyCode(server, firstCode)).status, 401);
+});
+
+test("a verification that is repeated under its Idempotency-Key signs in again", async (testContext) => {
+  const { server } = await startWithStudent(testContext);
+  const code = await requestCode(server);
+  await verifyCode(server, code).set("Idempotency-Key", "key-1").expect(200);
+
+  assert.equal((await verifyCode(server, code).set("Idempotency-Key", "key-1")).status, 200);
+});
+
+test("a used code does not open another account under the same Idempotency-Key", async (testContext) => {
+  const { server, student } = await startWithStudent(testContext);
+  const parent = await enrolUser(server, { role: "parent", phone });
+  const code = await requestCode(server);
+  await verifyCode(server, code, student.id).set("Idempotency-Key", "key-1").expect(200);
+
+  assert.equal((await verifyCode(server, code, parent.id).set("Idempotency-Key", "key-1")).status, 401);
+});
+
+test("a number that a teacher shares with one student lists the student and does not sign in", async (testContext) => {
+  const { server, student } = await startWithStudent(testContext);
+  await enrolUser(server, { role: "teacher", phone, email: "meera@example.com" });
+
+  const { body } = await verifyCode(server, await requestCode(server));
+
+  assert.deepEqual(body, {
+    accounts: [{ id: student.id, name: "Aarav Sharma", role: "student" }],
+    hasStaffAccount: true,
+  });
+});
+
+test("a number that a teacher shares with a deactivated student gets no code", async (testContext) => {
+  const { server, student } = await startWithStudent(testContext);
+  await enrolUser(server, { role: "teacher", phone, email: "meera@example.com" });
+  const admin = await enrolUser(server, { role: "admin" });
+  await admin.api.patch(`/users/${student.id}`, { isActive: false }).expect(200);
+
+  const response = await server.api.post("/auth/otp/request", { phone });
+
+  assert.deepEqual([response.status, response.body.code], [403, "STAFF_PASSWORD_REQUIRED"]);
 });

@@ -71,7 +71,9 @@ export function createFakePaymentGateway() {
       orders.set(orderId, { status: "created" });
       return { orderId };
     },
-    getCheckoutUrl: (orderId) => `${checkoutOrigin}/${orderId}`,
+    getCheckoutUrl: ({ orderId }) => `${checkoutOrigin}/${orderId}`,
+    renderCheckoutPage: () => null,
+    readSignedReturn: () => null,
     verify: async (orderId, paymentId, signature) => isValidSignature(KEY_SECRET, `${orderId}|${paymentId}`, signature),
     getOrderStatus: async (orderId) => orders.get(orderId),
     payOrder,

@@ -43,7 +43,18 @@ test("a verified payment marks the due paid with a receipt", async (testContext)
 
   const { status, receipt } = await fetchFeeDue(school, feeDue);
   assert.equal(status, "paid");
-  assert.deepEqual(receipt, { number: 1, paidAt: "2027-01-11T04:30:00.000Z", method: "online", gatewayPaymentId });
+  assert.deepEqual(receipt, {
+    number: 1,
+    paidAt: "2027-01-11T04:30:00.000Z",
+    method: "online",
+    gatewayPaymentId,
+    schoolName: "Frontbench",
+    studentName: "Aarav Sharma",
+    admissionNumber: null,
+    batchName: "Class 10 A",
+    cancelledAt: null,
+    cancellationReason: null,
+  });
 });
 
 test("an amount sent by the client is ignored", async (testContext) => {

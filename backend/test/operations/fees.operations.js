@@ -1,4 +1,11 @@
-import { createStudentFee, createSurplusPayment, startFeePayment, TERM_FEE } from "../support/fees.js";
+import { createFakePaymentGateway } from "../fakes/fakePaymentGateway.js";
+import {
+  createOfficeReceipt,
+  createStudentFee,
+  createSurplusPayment,
+  startFeePayment,
+  TERM_FEE,
+} from "../support/fees.js";
 
 const PAYERS = ["student", "parent"];
 
@@ -58,6 +65,43 @@ export const OPERATIONS = [
         parameters: { paymentId: payment.id },
         body: school.server.paymentGateway.payOrder(payment.gatewayOrderId),
       };
+    },
+  },
+  {
+    name: "POST /payments/:paymentId/settle",
+    allowedUsers: PAYERS,
+    ignoresIdempotencyKey: true,
+    buildRequest: buildPaymentRequest,
+  },
+  {
+    name: "GET /checkout/:paymentId",
+    isPublic: true,
+    createOverrides: () => ({
+      environment: { PUBLIC_URL: "https://school.example" },
+      paymentGateway: { ...createFakePaymentGateway(), getCheckoutUrl: () => null, renderCheckoutPage: () => "<p>Pay" },
+    }),
+    async buildRequest(school) {
+      const { id, checkoutUrl } = await createOpenPayment(school);
+      return { parameters: { paymentId: id }, query: Object.fromEntries(new URL(checkoutUrl).searchParams) };
+    },
+  },
+  { name: "GET /checkout/return", isPublic: true },
+  { name: "POST /checkout/return", isPublic: true, buildRequest: () => ({ body: { signature: "0" } }) },
+  { name: "GET /retained-fee-dues", allowedUsers: ["parent", "otherParent"] },
+  {
+    name: "POST /fee-dues/:feeDueId/office-payment/reverse",
+    allowedUsers: ["admin"],
+    buildRequest: async (school) => ({
+      parameters: { feeDueId: (await createOfficeReceipt(school)).id },
+      body: { reason: "Wrong student" },
+    }),
+  },
+  {
+    name: "POST /batch-fees/:batchFeeId/void",
+    allowedUsers: ["admin"],
+    async buildRequest({ admin, batch }) {
+      const { batchFeeId } = (await admin.api.post(`/batches/${batch.id}/fee-dues`, TERM_FEE).expect(201)).body;
+      return { parameters: { batchFeeId } };
     },
   },
   { name: "GET /surplus-payments", allowedUsers: ["admin"] },

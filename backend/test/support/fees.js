@@ -27,3 +27,14 @@ export async function createSurplusPayment(school) {
 export async function fetchFeeDue({ admin }, feeDue) {
   return (await admin.api.get(`/fee-dues/${feeDue.id}`).expect(200)).body;
 }
+
+/** Creates a due for `school.student`, records its payment at the office, and returns the paid due. */
+export async function createOfficeReceipt(school, fields) {
+  const feeDue = await createStudentFee(school, fields);
+  return (await school.admin.api.post(`/fee-dues/${feeDue.id}/office-payment`).expect(200)).body;
+}
+
+export async function deleteStudent({ admin, student }) {
+  await admin.api.patch(`/users/${student.id}`, { isActive: false }).expect(200);
+  await admin.api.delete(`/users/${student.id}`).expect(204);
+}

@@ -38,15 +38,6 @@ function buildUnreferencedCondition(database) {
     .join(" AND ");
 }
 
-/** With `ownerId` null, covers every owner. */
-export function selectUnreferencedFileNames(database, { createdUntil, ownerId }) {
-  return database.getValues(
-    `SELECT file_name FROM uploads WHERE created_at <= :createdUntil AND (:ownerId IS NULL OR owner_id = :ownerId)
-     AND ${buildUnreferencedCondition(database)}`,
-    { createdUntil, ownerId },
-  );
-}
-
 export function selectUploadsAfter(database, rowId, limit) {
   return database.getRows(
     "SELECT rowid AS rowId, file_name AS fileName, created_at AS createdAt FROM uploads WHERE rowid > ? ORDER BY rowid LIMIT ?",
@@ -75,13 +66,6 @@ export function selectDiscardedFileNames(database, limit) {
 export function deleteDiscardedFileNames(database, fileNames) {
   database.runStatement(
     "DELETE FROM discarded_files WHERE file_name IN (SELECT value FROM json_each(?))",
-    JSON.stringify(fileNames),
-  );
-}
-
-export function deleteUploads(database, fileNames) {
-  database.runStatement(
-    "DELETE FROM uploads WHERE file_name IN (SELECT value FROM json_each(?))",
     JSON.stringify(fileNames),
   );
 }

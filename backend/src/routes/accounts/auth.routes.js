@@ -1,6 +1,7 @@
 import { LIMITS } from "@frontbench/shared/limits.js";
+import ipaddr from "ipaddr.js";
 import { z } from "zod";
-import { emailSchema, idSchema, passwordSchema, phoneSchema } from "../../schemas.js";
+import { emailSchema, idempotencyKeySchema, idSchema, passwordSchema, phoneSchema } from "../../schemas.js";
 import {
   requestPasswordReset,
   requestSignInCode,
@@ -8,7 +9,6 @@ import {
   signInWithCode,
   signInWithPassword,
 } from "../../services/accounts/auth.service.js";
-import { limitFailuresByAddress } from "../../services/accounts/signInLimits.service.js";
 import { revokeToken } from "../../services/accounts/tokens.service.js";
 
 const codeSchema = z
@@ -24,32 +24,46 @@ const passwordSignInSchema = z.object({
 const resetRequestSchema = z.object({ email: emailSchema });
 const resetSchema = z.object({ email: emailSchema, code: codeSchema, password: passwordSchema });
 
-export function registerPublicAuthRoutes(router, context) {
-  function callWithFailureLimit(request, schema, serviceFunction) {
-    const input = schema.parse(request.body);
-    return limitFailuresByAddress(context, request.ip, () => serviceFunction(context, input));
+/** An IPv6 subscriber has a whole /64 network, so that counts as one address. */
+function getClientAddress({ ip = "" }) {
+  if (!ipaddr.isValid(ip)) {
+    return ip;
   }
+  const address = ipaddr.process(ip);
+  return address.kind() === "ipv4"
+    ? address.toString()
+    : `${new ipaddr.IPv6([...address.parts.slice(0, 4), 0, 0, 0, 0])}/64`;
+}
 
+function readInput(request, schema) {
+  return {
+    ...schema.parse(request.body),
+    clientAddress: getClientAddress(request),
+    idempotencyKey: idempotencyKeySchema.optional().parse(request.headers["idempotency-key"]),
+  };
+}
+
+export function registerPublicAuthRoutes(router, context) {
   router.post("/auth/otp/request", async (request, response) => {
-    await callWithFailureLimit(request, codeRequestSchema, requestSignInCode);
+    await requestSignInCode(context, readInput(request, codeRequestSchema));
     response.status(204).end();
   });
 
-  router.post("/auth/otp/verify", async (request, response) => {
-    response.json(await callWithFailureLimit(request, codeSignInSchema, signInWithCode));
+  router.post("/auth/otp/verify", (request, response) => {
+    response.json(signInWithCode(context, readInput(request, codeSignInSchema)));
   });
 
   router.post("/auth/login", async (request, response) => {
-    response.json(await callWithFailureLimit(request, passwordSignInSchema, signInWithPassword));
+    response.json(await signInWithPassword(context, readInput(request, passwordSignInSchema)));
   });
 
   router.post("/auth/password-reset/request", async (request, response) => {
-    await callWithFailureLimit(request, resetRequestSchema, requestPasswordReset);
+    await requestPasswordReset(context, readInput(request, resetRequestSchema));
     response.status(204).end();
   });
 
   router.post("/auth/password-reset/confirm", async (request, response) => {
-    response.json(await callWithFailureLimit(request, resetSchema, resetPassword));
+    response.json(await resetPassword(context, readInput(request, resetSchema)));
   });
 }
 

@@ -10,7 +10,7 @@ import {
   findUserByTokenHash,
   insertAuthToken,
 } from "../../db/queries/accounts/auth.queries.js";
-import { ApiError } from "../../errors.js";
+import { ApiError, toApiError } from "../../errors.js";
 
 const TOKEN_LIFETIME_MS = 180 * DAY_MS;
 
@@ -37,7 +37,14 @@ export function authenticateBearer({ database, clock }, authorizationHeader = ""
 /** Restarts the token's lifetime, at most once a day, so that a token in regular use never expires during a test. */
 export function renewToken({ database, clock }, user) {
   const expiresAt = clock.getTime() + TOKEN_LIFETIME_MS;
-  extendAuthToken(database, { tokenHash: user.tokenHash, expiresAt, renewBefore: expiresAt - DAY_MS });
+  try {
+    extendAuthToken(database, { tokenHash: user.tokenHash, expiresAt, renewBefore: expiresAt - DAY_MS });
+  } catch (error) {
+    // The caller is a read, which must work on a full disk. The next call renews the token.
+    if (toApiError(error).code !== "STORAGE_FULL") {
+      throw error;
+    }
+  }
 }
 
 /** Revokes the caller's token and closes the sockets opened with it. */

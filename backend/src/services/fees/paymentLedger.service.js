@@ -1,7 +1,7 @@
 // The state changes of a payment and its due. Each runs in one transaction and can be repeated safely.
 
 import { randomUUID } from "node:crypto";
-import { markFeeDuePaid, updateFeeDueStatus } from "../../db/queries/fees/fees.queries.js";
+import { selectFeeReaderIds, updateFeeDueStatus } from "../../db/queries/fees/fees.queries.js";
 import {
   findOpenPayment,
   findPayment,
@@ -10,16 +10,26 @@ import {
   markPaymentCaptured,
   markPaymentFailed,
 } from "../../db/queries/fees/payments.queries.js";
-import { notifyStudents } from "../notifications.service.js";
+import { cancelReceipt } from "../../db/queries/fees/receipts.queries.js";
+import { publishChange } from "../changes.service.js";
+import { notifyFamilies } from "./fees.service.js";
+import { issueReceipt } from "./receipts.service.js";
+
+function publishFeeChange(context, { studentId }) {
+  publishChange(context, selectFeeReaderIds(context.database, studentId), ["fees"]);
+}
 
 /** Returns the new payment's row. Its amount is copied from the due. */
-export function addPayment({ database, clock }, { feeDueId, gatewayOrderId = null, nextCheckAt = null }) {
+export function addPayment(context, { feeDueId, gatewayOrderId = null, checkoutToken = null, nextCheckAt = null }) {
+  const { database, clock } = context;
   const id = randomUUID();
-  database.runInTransaction(() => {
-    insertPayment(database, { id, feeDueId, gatewayOrderId, nextCheckAt, createdAt: clock.getTime() });
+  return database.runInTransaction(() => {
+    insertPayment(database, { id, feeDueId, gatewayOrderId, checkoutToken, nextCheckAt, createdAt: clock.getTime() });
     updateFeeDueStatus(database, feeDueId, { fromStatus: "due", toStatus: "pending" });
+    const payment = findPayment(database, id);
+    publishFeeChange(context, payment);
+    return payment;
   });
-  return findPayment(database, id);
 }
 
 /** Records that money arrived. The first capture pays the due; any later one is a surplus for the admin to refund. */
@@ -30,29 +40,38 @@ export function capturePayment(context, payment, gatewayPaymentId) {
     if (isCaptureRecorded(database, gatewayOrderId, gatewayPaymentId)) {
       return;
     }
-    const isSurplus = !markFeeDuePaid(database, feeDueId);
     // One order that is paid twice needs a second row.
     const paymentId =
       findPayment(database, payment.id).status === "captured"
         ? addPayment(context, { feeDueId, gatewayOrderId }).id
         : payment.id;
+    const isSurplus = !issueReceipt(context, { feeDueId, studentId, paymentId });
     markPaymentCaptured(database, { paymentId, gatewayPaymentId, isSurplus, paidAt: clock.getTime() });
     if (!isSurplus) {
       failOpenPayment(context, feeDueId);
-      notifyStudents(context, [studentId], {
-        type: "fee_paid",
-        entityId: feeDueId,
-        parameters: { label, amountPaise },
-      });
+      notifyFamilies(context, [{ id: feeDueId, studentId, label, amountPaise }], "fee_paid");
     }
+    publishFeeChange(context, payment);
+  });
+}
+
+/** Returns the paid `feeDue` to `due`. Its receipt stays, marked cancelled. */
+export function reversePayment(context, feeDue, { cancelledBy, reason }) {
+  const { database, clock } = context;
+  database.runInTransaction(() => {
+    cancelReceipt(database, { number: feeDue.receipt.number, cancelledBy, reason, cancelledAt: clock.getTime() });
+    notifyFamilies(context, [feeDue], "fee_payment_reversed");
+    publishFeeChange(context, feeDue);
   });
 }
 
 /** Returns the due to `due`. Reconciliation continues, because the money can still arrive. */
-export function failPayment({ database }, payment) {
+export function failPayment(context, payment) {
+  const { database } = context;
   database.runInTransaction(() => {
     if (markPaymentFailed(database, payment.id)) {
       updateFeeDueStatus(database, payment.feeDueId, { fromStatus: "pending", toStatus: "due" });
+      publishFeeChange(context, payment);
     }
   });
 }

@@ -9,25 +9,27 @@ const PENDING_TIMEOUT_MS = 30 * MINUTE_MS;
 const RECONCILIATION_PERIOD_MS = 7 * DAY_MS;
 const CONCURRENT_CHECK_COUNT = 20;
 
-/** Applies the gateway's view of the payment's order. Resolves with false when the gateway gave no usable answer. */
+/** Applies the gateway's view of the payment's order. Resolves with its status, or null without a usable answer. */
 export async function applyOrderStatus(context, payment) {
   let order;
   try {
-    order = await context.paymentGateway.getOrderStatus(payment.gatewayOrderId);
+    order = await context.gatewayHealth.trackCall("payments", () =>
+      context.paymentGateway.getOrderStatus(payment.gatewayOrderId),
+    );
   } catch (error) {
     context.logger.warn({ paymentId: payment.id, reason: error.message }, "order status request failed");
-    return false;
+    return null;
   }
   if (order.status === "paid") {
     capturePayment(context, payment, order.paymentId);
   } else if (order.status === "failed") {
     failPayment(context, payment);
   }
-  return true;
+  return order.status;
 }
 
 async function checkPayment(context, payment) {
-  const isAnswered = await applyOrderStatus(context, payment);
+  const isAnswered = (await applyOrderStatus(context, payment)) !== null;
   const currentTime = context.clock.getTime();
   const ageMs = currentTime - payment.createdAt;
   const intervalMs = Math.min(DAY_MS, Math.max(MIN_CHECK_INTERVAL_MS, Math.round(ageMs / 4)));

@@ -7,9 +7,9 @@ import {
 } from "../../db/queries/fees/payments.queries.js";
 import { ApiError, createNotFoundError } from "../../errors.js";
 import { buildPage } from "../../pagination.js";
-import { canViewStudent } from "../access.service.js";
-import { assertFeeDueStatus, getFeeDue } from "./fees.service.js";
-import { addPayment, capturePayment, failPayment } from "./paymentLedger.service.js";
+import { getCheckoutUrl } from "./checkout.service.js";
+import { assertFeeDueStatus, canViewStudentFees, getFeeDue } from "./fees.service.js";
+import { addPayment, capturePayment, failPayment, reversePayment } from "./paymentLedger.service.js";
 import { applyOrderStatus, MIN_CHECK_INTERVAL_MS } from "./paymentReconciliation.service.js";
 
 function serializePayment(payment) {
@@ -30,7 +30,7 @@ function serializePayment(payment) {
 
 function getVisiblePayment(context, user, paymentId) {
   const payment = findPayment(context.database, paymentId);
-  if (!payment || !canViewStudent(context, user, payment.studentId)) {
+  if (!payment || !canViewStudentFees(context, user, payment.studentId)) {
     throw createNotFoundError("payment", paymentId);
   }
   return payment;
@@ -38,13 +38,13 @@ function getVisiblePayment(context, user, paymentId) {
 
 function assertGatewayConfigured({ paymentGateway }) {
   if (!paymentGateway) {
-    throw new ApiError(503, "PAYMENTS_NOT_CONFIGURED", "PAYMENT_ORDERS_URL is not set");
+    throw new ApiError(503, "PAYMENTS_NOT_CONFIGURED", "neither PAYMENT_PROVIDER_FILE nor PAYMENT_ORDERS_URL is set");
   }
 }
 
-async function createGatewayOrder({ paymentGateway, logger }, feeDueId) {
+async function createGatewayOrder({ paymentGateway, gatewayHealth, logger }, feeDueId) {
   try {
-    return await paymentGateway.createOrder(feeDueId);
+    return await gatewayHealth.trackCall("payments", () => paymentGateway.createOrder(feeDueId));
   } catch (error) {
     logger.warn({ feeDueId, reason: error.message }, "order creation failed");
     throw new ApiError(502, "PAYMENT_GATEWAY_FAILED", "the payment gateway did not create an order");
@@ -61,13 +61,14 @@ export async function startPayment(context, user, feeDueId) {
   let payment = findReusablePayment();
   assertGatewayConfigured(context);
   if (!payment) {
-    const { orderId } = await createGatewayOrder(context, feeDueId);
+    const { orderId, checkoutToken } = await createGatewayOrder(context, feeDueId);
     // The due can change while the gateway answers. An order that is dropped here reaches no user, so it is never paid.
     payment =
       findReusablePayment() ??
       addPayment(context, {
         feeDueId,
         gatewayOrderId: orderId,
+        checkoutToken,
         nextCheckAt: context.clock.getTime() + MIN_CHECK_INTERVAL_MS,
       });
   }
@@ -79,7 +80,7 @@ export function getPayment(context, user, paymentId) {
   const canCheckOut = payment.status === "created" && context.paymentGateway;
   return {
     ...serializePayment(payment),
-    checkoutUrl: canCheckOut ? context.paymentGateway.getCheckoutUrl(payment.gatewayOrderId) : null,
+    checkoutUrl: canCheckOut ? getCheckoutUrl(context, payment) : null,
   };
 }
 
@@ -109,9 +110,28 @@ export async function cancelPayment(context, user, paymentId) {
   return getPayment(context, user, paymentId);
 }
 
+/** For a checkout page that returned without a signed outcome. A payment that a bank may still confirm stays open. */
+export async function settlePayment(context, user, paymentId) {
+  const payment = getVisiblePayment(context, user, paymentId);
+  assertGatewayConfigured(context);
+  if (payment.status === "created" && (await applyOrderStatus(context, payment)) === "created") {
+    failPayment(context, payment);
+  }
+  return getPayment(context, user, paymentId);
+}
+
 export function recordOfficePayment(context, admin, feeDueId) {
   assertFeeDueStatus(getFeeDue(context, admin, feeDueId), ["due"]);
   context.database.runInTransaction(() => capturePayment(context, addPayment(context, { feeDueId }), null));
+  return getFeeDue(context, admin, feeDueId);
+}
+
+export function reverseOfficePayment(context, admin, feeDueId, { reason }) {
+  const feeDue = getFeeDue(context, admin, feeDueId);
+  if (feeDue.receipt?.method !== "office") {
+    throw new ApiError(409, "FEE_NOT_PAID_AT_OFFICE", 'feeDue.receipt.method must be "office"');
+  }
+  reversePayment(context, feeDue, { cancelledBy: admin.id, reason });
   return getFeeDue(context, admin, feeDueId);
 }
 

@@ -1,5 +1,5 @@
 import { NOTIFICATION_GROUPS_BY_ROLE } from "@frontbench/shared/notifications.js";
-import { HOUR_MS, MINUTE_MS, SECOND_MS } from "@frontbench/shared/time.js";
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from "@frontbench/shared/time.js";
 import { selectNotificationsDueForPush, updatePushState } from "../../db/queries/notifications.queries.js";
 import { deleteMutedGroup, insertMutedGroup, selectMutedGroups } from "../../db/queries/messaging/push.queries.js";
 import { ApiError } from "../../errors.js";
@@ -10,6 +10,11 @@ const MAX_PUSHES_PER_RUN = 40;
 const RETRY_DELAYS_MS = [10 * SECOND_MS, MINUTE_MS, 5 * MINUTE_MS];
 // After an outage, "Class has started" for a class that is over would mislead.
 const MAX_PUSH_AGE_MS = HOUR_MS;
+
+/** The time until which FCM and APNs keep the push for a phone that is offline. */
+function getPushExpiry({ type, createdAt }) {
+  return createdAt + (NOTIFICATION_TYPES[type].group === "classes" ? MAX_PUSH_AGE_MS : DAY_MS);
+}
 
 export async function registerPushToken({ pushSender }, user, { platform, deviceToken }) {
   if (!pushSender) {
@@ -46,22 +51,25 @@ function shouldSendPush({ database, clock }, { userId, type, createdAt, readAt }
   return readAt === null && !isExpired && !isMuted;
 }
 
+/** Resolves with whether a device of the user accepted it. */
 function sendPush(context, notification) {
-  const { id, userId, type, entityId, studentId, studentName } = notification;
+  const { id, userId, type, entityId, studentId, studentName, examMode } = notification;
   const { title, body } = renderNotification(context, notification);
-  const data = { notificationId: id, userId, type, entityId, studentId };
-  return context.pushSender.send(userId, studentName ? `${title} · ${studentName}` : title, body, data);
+  const data = { notificationId: id, userId, type, entityId, studentId, ...(examMode && { examMode }) };
+  const options = { expiresAt: getPushExpiry(notification) };
+  return context.pushSender.send(userId, studentName ? `${title} · ${studentName}` : title, body, data, options);
 }
 
 /** Resolves with the notification's next push state. */
 async function attemptPush(context, notification) {
   const { id, pushFailureCount } = notification;
   try {
-    if (shouldSendPush(context, notification)) {
-      await sendPush(context, notification);
+    if (shouldSendPush(context, notification) && (await sendPush(context, notification))) {
+      context.gatewayHealth.recordSuccess("push");
     }
     return { id, pushFailureCount, pushDueAt: null };
   } catch (error) {
+    context.gatewayHealth.recordFailure("push");
     const willRetry = pushFailureCount < RETRY_DELAYS_MS.length;
     context.logger.warn({ notificationId: id, reason: error.message, willRetry }, "push failed");
     const pushDueAt = willRetry ? context.clock.getTime() + RETRY_DELAYS_MS[pushFailureCount] : null;

@@ -30,56 +30,37 @@ export function deleteUserAuthTokens(database, userId, exceptTokenHash) {
   database.runStatement("DELETE FROM auth_tokens WHERE user_id = ? AND token_hash IS NOT ?", userId, exceptTokenHash);
 }
 
-export function insertOneTimeCode(database, code) {
-  return database.getValue(
-    `INSERT INTO one_time_codes (recipient_hash, code_hash, created_at, expires_at)
-     VALUES (:recipientHash, :codeHash, :createdAt, :expiresAt) RETURNING id`,
-    code,
+export function insertSignInFailure(database, failure) {
+  database.runStatement(
+    "INSERT INTO sign_in_failures (limit_key, client_address, failed_at) VALUES (:limitKey, :clientAddress, :failedAt)",
+    failure,
   );
 }
 
-export function countOneTimeCodes(database, recipientHash, sinceTime) {
+/** Without `clientAddress`, counts the failures from every address. */
+export function countSignInFailures(database, { limitKey, clientAddress = null, sinceTime }) {
   return database.getValue(
-    "SELECT count(*) FROM one_time_codes WHERE recipient_hash = ? AND created_at > ?",
-    recipientHash,
+    `SELECT count(*) FROM sign_in_failures
+     WHERE limit_key = :limitKey AND failed_at > :sinceTime AND (:clientAddress IS NULL OR client_address = :clientAddress)`,
+    { limitKey, clientAddress, sinceTime },
+  );
+}
+
+export function countFailedAccounts(database, { clientAddress, sinceTime }) {
+  return database.getValue(
+    `SELECT count(*) FROM sign_in_failures
+     WHERE client_address = ? AND failed_at > ? AND limit_key GLOB 'account|*'`,
+    clientAddress,
     sinceTime,
   );
 }
 
-export function findLatestOneTimeCode(database, recipientHash) {
-  return database.getRow(
-    `SELECT id, code_hash AS codeHash, failure_count AS failureCount, expires_at AS expiresAt, used_at AS usedAt
-     FROM one_time_codes WHERE recipient_hash = ? ORDER BY id DESC LIMIT 1`,
-    recipientHash,
+/** Without `clientAddress`, deletes the failures from every address. */
+export function deleteSignInFailures(database, { limitKey, clientAddress = null }) {
+  database.runStatement(
+    "DELETE FROM sign_in_failures WHERE limit_key = :limitKey AND (:clientAddress IS NULL OR client_address = :clientAddress)",
+    { limitKey, clientAddress },
   );
-}
-
-export function incrementCodeFailureCount(database, codeId) {
-  database.runStatement("UPDATE one_time_codes SET failure_count = failure_count + 1 WHERE id = ?", codeId);
-}
-
-export function markCodeUsed(database, codeId, usedAt) {
-  database.runStatement("UPDATE one_time_codes SET used_at = ? WHERE id = ?", usedAt, codeId);
-}
-
-export function deleteOneTimeCode(database, codeId) {
-  database.runStatement("DELETE FROM one_time_codes WHERE id = ?", codeId);
-}
-
-export function insertSignInFailure(database, limitKey, failedAt) {
-  database.runStatement("INSERT INTO sign_in_failures (limit_key, failed_at) VALUES (?, ?)", limitKey, failedAt);
-}
-
-export function countSignInFailures(database, limitKey, sinceTime) {
-  return database.getValue(
-    "SELECT count(*) FROM sign_in_failures WHERE limit_key = ? AND failed_at > ?",
-    limitKey,
-    sinceTime,
-  );
-}
-
-export function deleteSignInFailures(database, limitKey) {
-  database.runStatement("DELETE FROM sign_in_failures WHERE limit_key = ?", limitKey);
 }
 
 export function deleteAuthRowsBefore(database, cutoffTime) {

@@ -2,7 +2,8 @@ const SELECT_PAYMENTS = `
   SELECT payments.id, payments.fee_due_id AS feeDueId, payments.gateway_order_id AS gatewayOrderId,
     payments.gateway_payment_id AS gatewayPaymentId, payments.amount_paise AS amountPaise, payments.status,
     payments.is_surplus AS isSurplus, payments.created_at AS createdAt, payments.paid_at AS paidAt,
-    payments.refunded_at AS refundedAt, fee_dues.label, fee_dues.student_id AS studentId, users.name AS studentName
+    payments.refunded_at AS refundedAt, payments.checkout_token AS checkoutToken,
+    fee_dues.label, fee_dues.student_id AS studentId, users.name AS studentName
   FROM payments
   JOIN fee_dues ON fee_dues.id = payments.fee_due_id
   JOIN users ON users.id = fee_dues.student_id`;
@@ -11,8 +12,9 @@ const NEEDS_REFUND = "payments.is_surplus = 1 AND payments.refunded_at IS NULL";
 
 export function insertPayment(database, payment) {
   database.runStatement(
-    `INSERT INTO payments (id, fee_due_id, gateway_order_id, amount_paise, created_at, next_check_at)
-     SELECT :id, id, :gatewayOrderId, amount_paise, :createdAt, :nextCheckAt FROM fee_dues WHERE id = :feeDueId`,
+    `INSERT INTO payments (id, fee_due_id, gateway_order_id, checkout_token, amount_paise, created_at, next_check_at)
+     SELECT :id, id, :gatewayOrderId, :checkoutToken, amount_paise, :createdAt, :nextCheckAt
+     FROM fee_dues WHERE id = :feeDueId`,
     payment,
   );
 }

@@ -3,10 +3,10 @@ import fs from "node:fs/promises";
 import { test } from "node:test";
 import { DAY_MS } from "@frontbench/shared/time.js";
 import sharp from "sharp";
-import { parseFileUrl } from "../src/storage/signedUrls.js";
-import { getTemporaryDirectory, getUploadDirectory } from "../src/storage/uploadedFiles.js";
-import { createImage, uploadFile, uploadImage } from "./support/files.js";
-import { startSchool } from "./support/school.js";
+import { parseFileUrl } from "../../src/storage/signedUrls.js";
+import { getTemporaryDirectory, getUploadDirectory } from "../../src/storage/uploadedFiles.js";
+import { createImage, uploadFile, uploadImage } from "../support/files.js";
+import { startSchool } from "../support/school.js";
 
 function createPdfBytes(byteCount) {
   return Buffer.concat([Buffer.from("%PDF-1.4\n")], byteCount);

@@ -1,23 +1,22 @@
 import assert from "node:assert/strict";
 import { createHmac } from "node:crypto";
 import { test } from "node:test";
-import { createPaymentGateway } from "../../src/adapters/paymentGateway.js";
+import { MINUTE_MS } from "@frontbench/shared/time.js";
 import { createStudentFee, fetchFeeDue, startFeePayment } from "../support/fees.js";
 import { startMockHttpServer } from "../support/mockHttpServer.js";
-import { startSchool } from "../support/school.js";
+import { startSchoolWithPaymentAdapter } from "../support/paymentAdapter.js";
 
-const SETTINGS = { checkoutUrl: "https://pay.example/checkout", keyId: "key", keySecret: "secret" };
-
-/** Starts a school whose production adapter talks to a mock provider. */
-async function startSchoolWithProvider(testContext, handleRequest, settings) {
+async function startSchoolWithProvider(testContext, handleRequest, timeoutMs) {
   const provider = await startMockHttpServer(testContext, handleRequest);
-  const school = await startSchool(testContext);
-  const gateway = createPaymentGateway(
-    { ...SETTINGS, ordersUrl: `${provider.url}/orders`, ...settings },
-    school.server.database,
-  );
-  school.server.context.paymentGateway = gateway;
-  return { school, provider, gateway, feeDue: await createStudentFee(school, { amountPaise: 500_000 }) };
+  const environment = {
+    PAYMENT_ORDERS_URL: `${provider.url}/orders`,
+    PAYMENT_CHECKOUT_URL: "https://pay.example/checkout",
+    PAYMENT_KEY_ID: "key",
+    PAYMENT_KEY_SECRET: "secret",
+  };
+  const school = await startSchoolWithPaymentAdapter(testContext, environment, timeoutMs);
+  const feeDue = await createStudentFee(school, { amountPaise: 500_000 });
+  return { school, provider, feeDue, gateway: school.server.context.paymentGateway };
 }
 
 const answerWith = (text) => (response) => response.end(text);
@@ -45,19 +44,33 @@ test("getOrderStatus reads the order's status and payment id", async (testContex
   assert.equal(provider.requests[0].url, "/orders/order_1");
 });
 
-test("getCheckoutUrl names the order, the key and the return address", () => {
+test("getCheckoutUrl names the order, the key and the return address", async (testContext) => {
+  const { gateway } = await startSchoolWithProvider(testContext);
+
   assert.equal(
-    createPaymentGateway(SETTINGS).getCheckoutUrl("order_1"),
+    gateway.getCheckoutUrl({ orderId: "order_1" }),
     "https://pay.example/checkout?orderId=order_1&keyId=key&returnUrl=frontbench%3A%2F%2Fpayment-return",
   );
 });
 
-test("verify accepts only the HMAC-SHA256 of orderId|paymentId", async () => {
-  const gateway = createPaymentGateway(SETTINGS);
+test("verify accepts only the HMAC-SHA256 of orderId|paymentId", async (testContext) => {
+  const { gateway } = await startSchoolWithProvider(testContext);
   const signature = createHmac("sha256", "secret").update("order_1|pay_1").digest("hex");
 
   assert.equal(await gateway.verify("order_1", "pay_1", signature), true);
   assert.equal(await gateway.verify("order_2", "pay_1", signature), false);
+});
+
+test("an attempted order stays pending and is no gateway failure", async (testContext) => {
+  const response = answerWith('{"id":"order_1","amount":500000,"status":"attempted"}');
+  const { school, feeDue } = await startSchoolWithProvider(testContext, response);
+  await startFeePayment(school.student, feeDue);
+
+  school.server.clock.advanceTime(MINUTE_MS);
+  await school.server.runJobs();
+
+  assert.equal((await fetchFeeDue(school, feeDue)).status, "pending");
+  assert.equal(school.server.context.gatewayHealth.isFailing("payments"), false);
 });
 
 const FAULTY_PROVIDERS = {
@@ -69,7 +82,7 @@ const FAULTY_PROVIDERS = {
 
 for (const [fault, handleRequest] of Object.entries(FAULTY_PROVIDERS)) {
   test(`a gateway that ${fault} gives 502 and leaves the due payable`, async (testContext) => {
-    const { school, feeDue } = await startSchoolWithProvider(testContext, handleRequest, { timeoutMs: 200 });
+    const { school, feeDue } = await startSchoolWithProvider(testContext, handleRequest, 200);
 
     const response = await school.student.api.post(`/fee-dues/${feeDue.id}/payments`);
 

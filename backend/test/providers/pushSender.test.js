@@ -18,13 +18,15 @@ const FAILED_RESPONSE = JSON.stringify({
 async function startWithRelay(testContext, handleRequest = (response) => response.end(DELIVERED_RESPONSE)) {
   const { url, requests } = await startMockHttpServer(testContext, handleRequest);
   const database = openDatabase(":memory:", console);
-  const pushSender = createPushSender({ url, iosTopic: "app.frontbench" }, database);
+  const clock = { getTime: () => 1_800_000_000_000 };
+  const pushSender = createPushSender({ url, iosTopic: "app.frontbench" }, { database, clock });
   const server = await startTestServer(testContext, { database, pushSender });
   const student = await enrolUser(server, { role: "student" });
   return {
     server,
     student,
-    sendToStudent: () => pushSender.send(student.id, "New test", "Optics", { type: "test_published" }),
+    sendToStudent: () =>
+      pushSender.send(student.id, "New test", "Optics", { type: "test_published" }, { expiresAt: 1_800_003_600_000 }),
     getRelayNotifications: () => requests.flatMap((request) => JSON.parse(request.body).notifications),
   };
 }
@@ -34,8 +36,8 @@ function registerToken({ api }, platform, deviceToken) {
 }
 
 for (const [platform, expectedPlatformFields] of [
-  ["android", { platform: 2 }],
-  ["ios", { platform: 1, topic: "app.frontbench" }],
+  ["android", { platform: 2, android: { priority: "high", ttl: "3600s" } }],
+  ["ios", { platform: 1, topic: "app.frontbench", expiration: 1_800_003_600 }],
 ]) {
   test(`a push to ${platform} has gorush's request format`, async (testContext) => {
     const { student, sendToStudent, getRelayNotifications } = await startWithRelay(testContext);
@@ -81,6 +83,15 @@ test("send resolves when one of two devices receives the push", async (testConte
   await sendToStudent();
 
   assert.equal(getRelayNotifications().length, 2);
+});
+
+test("a phone without the app is no failure of the relay", async (testContext) => {
+  const { student, sendToStudent } = await startWithRelay(testContext, (response) =>
+    response.end(FAILED_RESPONSE.replace("InvalidRegistration", "Unregistered")),
+  );
+  await registerToken(student, "ios", "device-1");
+
+  assert.equal(await sendToStudent(), false);
 });
 
 test("a new device token replaces the sign-in's earlier one", async (testContext) => {
