@@ -1,4 +1,5 @@
-import { screen } from "@testing-library/react-native";
+import { MINUTE_MS } from "@frontbench/shared/time.js";
+import { screen, waitFor } from "@testing-library/react-native";
 import {
   backend,
   launchApp,
@@ -117,4 +118,56 @@ test("a revoked token returns the app to sign-in", async () => {
   await school.student.api.post("/auth/logout").expect(204);
 
   expect(await screen.findByText("You were signed out. Please sign in again.")).toBeOnTheScreen();
+});
+
+test("a correct code whose response is lost works on Retry", async () => {
+  const school = await startSchool();
+  const device = await launchApp(school);
+  device.dropNextResponse(/otp\/verify/);
+
+  await requestCode(school.student.phone);
+  await submitLatestCode(school);
+  await pressButton("Retry");
+
+  expect(await screen.findByText("Hello, Aarav")).toBeOnTheScreen();
+});
+
+/** Enters the code for a number that Aarav Sharma shares with a teacher. */
+async function openAccountChoice() {
+  const school = await startSchool();
+  await backend.enrolUser(school.server, { ...TEACHER, password: undefined, phone: school.student.phone });
+  const device = await launchApp(school);
+  await requestCode(school.student.phone);
+  await submitLatestCode(school);
+  await screen.findByText("Who is signing in?");
+  return { school, device };
+}
+
+test("an account choice whose response is lost works on a second tap", async () => {
+  const { device } = await openAccountChoice();
+  device.dropNextResponse(/otp\/verify/);
+
+  await pressButton("Aarav Sharma");
+  await waitFor(() => expect(screen.getByRole("button", { name: /Aarav Sharma/ })).toBeEnabled());
+  await pressButton("Aarav Sharma");
+
+  expect(await screen.findByText("Hello, Aarav")).toBeOnTheScreen();
+});
+
+test("a code that expires during the account choice leads back to asking for a new one", async () => {
+  const { school } = await openAccountChoice();
+  school.server.clock.advanceTime(5 * MINUTE_MS);
+
+  await pressButton("Aarav Sharma");
+
+  expect(await screen.findByText("This code no longer works. Ask for a new one.")).toBeOnTheScreen();
+  expect(await screen.findByRole("button", { name: "Send a new code" })).toBeEnabled();
+});
+
+test("a teacher on a child's number is led to the email form", async () => {
+  await openAccountChoice();
+
+  await pressButton("Use email and password");
+
+  expect(await screen.findByLabelText("Email")).toBeOnTheScreen();
 });

@@ -1,5 +1,6 @@
 import { MINUTE_MS } from "@frontbench/shared/time.js";
 import { screen } from "@testing-library/react-native";
+import { parseAppLink } from "../../src/services/fees/checkoutLinks.js";
 import {
   backend,
   launchApp,
@@ -87,4 +88,41 @@ test("an admin records an office payment and gets a receipt", async () => {
   await pressAlertButton(device, "Record");
 
   expect(await screen.findByText("Receipt no. 1")).toBeOnTheScreen();
+});
+
+test("an intent link on the checkout page opens the payment app", async () => {
+  const { device } = await openFees();
+  await openCheckout();
+
+  await navigateCheckout("intent://pay?pa=school@bank#Intent;scheme=upi;package=example.pay;end");
+
+  expect(device.adapters.openUrl).toHaveBeenCalledWith("upi://pay?pa=school@bank");
+});
+
+test("an intent link gives its fallback page", () => {
+  const url = "intent://pay#Intent;scheme=upi;S.browser_fallback_url=https%3A%2F%2Fpay.example%2F;end";
+
+  expect(parseAppLink(url)).toEqual({ appUrl: "upi://pay", fallbackUrl: "https://pay.example/" });
+});
+
+test("an intent link to a file is ignored", () => {
+  expect(parseAppLink("intent:///notes.pdf#Intent;scheme=file;end")).toBeNull();
+});
+
+test("a checkout page that returns with no outcome shows the receipt when the gateway has the money", async () => {
+  const { school } = await openFees();
+  school.server.paymentGateway.payOrder(await openCheckout());
+
+  await navigateCheckout("frontbench://payment-return?status=unknown");
+
+  expect(await screen.findByText("Receipt no. 1")).toBeOnTheScreen();
+});
+
+test("the admin's Home reports a failing payment gateway", async () => {
+  const school = await startSchool();
+  school.server.context.gatewayHealth.recordFailure("payments");
+
+  await launchApp(school, { user: school.admin });
+
+  expect(await screen.findByText(/The online payment service is not answering/)).toBeOnTheScreen();
 });

@@ -3,26 +3,27 @@ import { LIMITS } from "@frontbench/shared/limits.js";
 import { SECOND_MS } from "@frontbench/shared/time.js";
 import { useLocalSearchParams } from "expo-router";
 import { useState } from "react";
+import { useAuthRequests } from "../../hooks/accounts/auth.api.js";
 import { useApp, useAuthStore } from "../../hooks/useApp.js";
 import { useRequestForm } from "../../hooks/forms/useRequestForm.js";
 import { useServerTime } from "../../hooks/useServerTime.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
-import { AppText, Avatar, Banner, Button, Card, ListRow, Screen, ScrollContent } from "../base/index.js";
+import { AppText, Banner, Button, Card, Screen, ScrollContent } from "../base/index.js";
 import { TextField } from "../forms/index.js";
+import { AccountChoice } from "./AccountChoice.js";
 import { SignInButton } from "./SignInButton.js";
 
-// An SMS can take this long, and each new code replaces the one before it.
+// An SMS can take this long.
 const RESEND_DELAY_MS = 30 * SECOND_MS;
 
-function ResendButton({ phone }) {
+function ResendButton({ phone, sentTime, onSent }) {
   const { t } = useTranslation();
-  const { publicHttpClient } = useApp();
+  const requests = useAuthRequests();
   const currentTime = useServerTime(SECOND_MS);
-  const [sentTime, setSentTime] = useState(currentTime);
   const request = useRequestForm({
     defaultValues: {},
-    sendRequest: () => publicHttpClient.post("/auth/otp/request", { phone }),
-    onSuccess: () => setSentTime(currentTime),
+    sendRequest: () => requests.requestCode({ phone }),
+    onSuccess: () => onSent(currentTime),
   });
   const remainingSeconds = Math.ceil((sentTime + RESEND_DELAY_MS - currentTime) / SECOND_MS);
   const label = remainingSeconds > 0 ? t("auth.resendIn", { seconds: remainingSeconds }) : t("auth.resend");
@@ -40,48 +41,28 @@ function ResendButton({ phone }) {
   );
 }
 
-function AccountChoice({ form, accounts }) {
-  const { t } = useTranslation();
-
-  function selectAccount(account) {
-    form.setValue("userId", account.id);
-    form.submit();
-  }
-
-  return (
-    <Screen title={t("auth.chooseAccount")} hasOfflineBanner={false}>
-      <ScrollContent>
-        <AppText variant="secondary">{t("auth.sharedNumber")}</AppText>
-        {form.errorText && <Banner tone="error" text={form.errorText} />}
-        {accounts.map((account) => (
-          <ListRow
-            key={account.id}
-            title={account.name}
-            subtitle={t(`roles.${account.role}`)}
-            leading={<Avatar name={account.name} />}
-            disabled={form.isSubmitting}
-            onPress={() => selectAccount(account)}
-          />
-        ))}
-      </ScrollContent>
-    </Screen>
-  );
-}
-
 export function CodeScreen() {
   const { t } = useTranslation();
   const { phone = "" } = useLocalSearchParams();
-  const { publicHttpClient } = useApp();
+  const requests = useAuthRequests();
   const signIn = useAuthStore((state) => state.signIn);
-  const [accounts, setAccounts] = useState(null);
+  const { serverClock } = useApp();
+  const [sentTime, setSentTime] = useState(() => serverClock.getTime());
+  const [choice, setChoice] = useState(null);
   const form = useRequestForm({
     defaultValues: { code: "" },
-    sendRequest: (values) => publicHttpClient.post("/auth/otp/verify", { phone, ...values }),
-    onSuccess: (result) => (result.accounts ? setAccounts(result.accounts) : signIn(result)),
+    sendRequest: (values) => requests.verifyCode({ phone, ...values }),
+    onSuccess: (result, { code }) => (result.accounts ? setChoice({ ...result, code }) : signIn(result)),
   });
 
-  if (accounts) {
-    return <AccountChoice form={form} accounts={accounts} />;
+  function returnToCodeEntry(error) {
+    setChoice(null);
+    form.reset({ code: "" });
+    form.showError(error);
+  }
+
+  if (choice) {
+    return <AccountChoice phone={phone} {...choice} onCodeRefused={returnToCodeEntry} />;
   }
   return (
     <Screen title={t("auth.enterCode")} hasOfflineBanner={false}>
@@ -101,7 +82,7 @@ export function CodeScreen() {
           />
           <SignInButton form={form} label={t("auth.signIn")} />
         </Card>
-        <ResendButton phone={phone} />
+        <ResendButton phone={phone} sentTime={sentTime} onSent={setSentTime} />
       </ScrollContent>
     </Screen>
   );

@@ -1,7 +1,8 @@
 import { LIMITS } from "@frontbench/shared/limits.js";
 import { useLocalSearchParams } from "expo-router";
 import { useState } from "react";
-import { useApp, useAuthStore } from "../../hooks/useApp.js";
+import { useAuthRequests } from "../../hooks/accounts/auth.api.js";
+import { useAuthStore } from "../../hooks/useApp.js";
 import { useRequestForm } from "../../hooks/forms/useRequestForm.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { AppText, Button } from "../base/index.js";
@@ -11,10 +12,10 @@ import { NewPasswordField } from "./NewPasswordField.js";
 
 function ResetRequestForm({ email, onCodeSent }) {
   const { t } = useTranslation();
-  const { publicHttpClient } = useApp();
+  const requests = useAuthRequests();
   const form = useRequestForm({
     defaultValues: { email },
-    sendRequest: (values) => publicHttpClient.post("/auth/password-reset/request", values),
+    sendRequest: requests.requestPasswordReset,
     onSuccess: (_result, values) => onCodeSent(values.email),
   });
   return (
@@ -33,11 +34,11 @@ function ResetRequestForm({ email, onCodeSent }) {
 
 function NewPasswordForm({ email, onRequestNewCode }) {
   const { t } = useTranslation();
-  const { publicHttpClient } = useApp();
+  const requests = useAuthRequests();
   const signIn = useAuthStore((state) => state.signIn);
   const form = useRequestForm({
     defaultValues: { code: "", password: "" },
-    sendRequest: (values) => publicHttpClient.post("/auth/password-reset/confirm", { email, ...values }),
+    sendRequest: (values) => requests.resetPassword({ email, ...values }),
     onSuccess: signIn,
   });
   return (

@@ -1,6 +1,6 @@
-import { router } from "expo-router";
-import { useState } from "react";
-import { useApp, useAuthStore } from "../../hooks/useApp.js";
+import { router, useLocalSearchParams } from "expo-router";
+import { useAuthRequests } from "../../hooks/accounts/auth.api.js";
+import { useAuthStore } from "../../hooks/useApp.js";
 import { useRequestForm } from "../../hooks/forms/useRequestForm.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { AppText, Banner, Button, Card } from "../base/index.js";
@@ -11,10 +11,10 @@ import { SignInButton } from "./SignInButton.js";
 
 function PhoneForm() {
   const { t } = useTranslation();
-  const { publicHttpClient } = useApp();
+  const requests = useAuthRequests();
   const form = useRequestForm({
     defaultValues: { phone: "" },
-    sendRequest: (values) => publicHttpClient.post("/auth/otp/request", values),
+    sendRequest: requests.requestCode,
     onSuccess: (_result, { phone }) => router.push({ pathname: "/auth/code", params: { phone } }),
   });
   return (
@@ -37,11 +37,11 @@ function PhoneForm() {
 
 function PasswordForm() {
   const { t } = useTranslation();
-  const { publicHttpClient } = useApp();
+  const requests = useAuthRequests();
   const signIn = useAuthStore((state) => state.signIn);
   const form = useRequestForm({
     defaultValues: { email: "", password: "" },
-    sendRequest: (values) => publicHttpClient.post("/auth/login", values),
+    sendRequest: requests.verifyPassword,
     onSuccess: signIn,
   });
   const openPasswordReset = () =>
@@ -71,7 +71,7 @@ function PasswordForm() {
 export function SignInScreen() {
   const { t } = useTranslation();
   const wasTokenRevoked = useAuthStore((state) => state.wasTokenRevoked);
-  const [usesPassword, setUsesPassword] = useState(false);
+  const usesPassword = useLocalSearchParams().method === "password";
   return (
     <AuthLayout>
       {wasTokenRevoked && <Banner tone="warning" text={t("errors.UNAUTHENTICATED")} />}
@@ -80,7 +80,7 @@ export function SignInScreen() {
         label={t(usesPassword ? "auth.usePhone" : "auth.useEmail")}
         icon={usesPassword ? "call-outline" : "mail-outline"}
         variant="text"
-        onPress={() => setUsesPassword(!usesPassword)}
+        onPress={() => router.setParams({ method: usesPassword ? "code" : "password" })}
       />
       <AppText variant="caption" align="center">
         {t("auth.help")}

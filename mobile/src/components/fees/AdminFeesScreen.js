@@ -1,7 +1,7 @@
 import { router, useLocalSearchParams } from "expo-router";
 import { useState } from "react";
-import { useApiQuery, usePagedQuery } from "../../hooks/useApiQuery.js";
-import { useBatches } from "../../hooks/school/useBatches.js";
+import { useFeeDues, useFeeStudent } from "../../hooks/fees/fees.api.js";
+import { useBatches } from "../../hooks/school/batches.api.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { BatchFilterButton, Button, ChipBar, EmptyState, IconButton, PagedList, Screen } from "../base/index.js";
 import { FeeDueRow } from "./FeeDueRow.js";
@@ -9,10 +9,11 @@ import { FeeDueRow } from "./FeeDueRow.js";
 function FeeDueList({ studentId, batchId }) {
   const { t } = useTranslation();
   const [filter, setFilter] = useState("unpaid");
-  const query = usePagedQuery("/fee-dues", { filter, studentId, batchId });
+  const query = useFeeDues({ filter, studentId, batchId });
   const filterOptions = [
     { value: "unpaid", label: t("fees.unpaid") },
     { value: "paid", label: t("fees.receipts") },
+    { value: "reversed", label: t("fees.reversed") },
   ];
   return (
     <>
@@ -40,7 +41,7 @@ function AddFeeButton({ params }) {
 
 function StudentAccountScreen({ studentId }) {
   const { t } = useTranslation();
-  const { data: student } = useApiQuery(`/users/${studentId}`);
+  const { data: student } = useFeeStudent(studentId);
   return (
     <Screen title={t("tabs.fees")} subtitle={student?.name} footer={<AddFeeButton params={{ studentId }} />}>
       <FeeDueList studentId={studentId} />

@@ -1,58 +1,34 @@
 import { useLocalSearchParams } from "expo-router";
+import { useFeeDue } from "../../hooks/fees/fees.api.js";
 import { useUser } from "../../hooks/useAccount.js";
-import { useApiQuery } from "../../hooks/useApiQuery.js";
-import { useConfirmedMutation } from "../../hooks/useConfirmedMutation.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
-import { Banner, Button, Card, DetailRow, FigureCard, QueryContent, Screen } from "../base/index.js";
+import { AppText, Card, DetailRow, FigureCard, Pill, QueryContent, Screen } from "../base/index.js";
 import { FeeStatusPill } from "./FeeStatusPill.js";
+import { OfficeCorrections, OfficePaymentButton } from "./OfficeActions.js";
 import { PayButton } from "./PayButton.js";
+import { describeCancellation, describePayment, listReceiptDetails } from "./receiptText.js";
+import { ShareReceiptButton } from "./ShareReceiptButton.js";
 
-function OfficeActions({ feeDue }) {
-  const { t, formatMoney } = useTranslation();
-  const details = { name: feeDue.studentName, amount: formatMoney(feeDue.amountPaise) };
-  const officePayment = useConfirmedMutation(
-    {
-      title: t("fees.recordPayment"),
-      message: t("fees.recordMessage", details),
-      confirmLabel: t("fees.record"),
-      isDestructive: false,
-    },
-    (httpClient) => httpClient.post(`/fee-dues/${feeDue.id}/office-payment`),
-  );
-  const voiding = useConfirmedMutation(
-    { title: t("fees.voidTitle"), message: t("fees.voidMessage", details), confirmLabel: t("fees.void") },
-    (httpClient) => httpClient.post(`/fee-dues/${feeDue.id}/void`),
-  );
-
-  if (feeDue.status === "pending") {
-    return <Banner text={t("errors.FEE_PAYMENT_PENDING")} />;
-  }
+function CancelledReceiptCard({ feeDue, receipt }) {
+  const translator = useTranslation();
+  const { t } = translator;
   return (
-    <>
-      <Button
-        label={t("fees.recordPayment")}
-        isLoading={officePayment.isPending}
-        onPress={officePayment.confirmAndMutate}
-      />
-      <Button
-        label={t("fees.void")}
-        variant="text"
-        tone="error"
-        isCompact
-        isLoading={voiding.isPending}
-        onPress={voiding.confirmAndMutate}
-      />
-    </>
+    <Card
+      title={t("fees.receiptNumber", { number: receipt.number })}
+      trailing={<Pill label={t("fees.cancelled")} tone="error" />}
+    >
+      <AppText variant="secondary">{describePayment(translator, receipt)}</AppText>
+      <AppText>{describeCancellation(translator, receipt)}</AppText>
+      <ShareReceiptButton feeDue={feeDue} receipt={receipt} variant="text" isCompact />
+    </Card>
   );
 }
 
 function FeeDueDetails({ feeDue }) {
-  const { t, formatMoney, formatDate, formatTime } = useTranslation();
-  const { schoolName } = useUser();
+  const translator = useTranslation();
+  const { t, formatMoney, formatDate } = translator;
+  const { schoolName, role } = useUser();
   const { receipt } = feeDue;
-  const sentence = receipt
-    ? t(`fees.paidBy.${receipt.method}`, { date: `${formatDate(receipt.paidAt)}, ${formatTime(receipt.paidAt)}` })
-    : t("fees.payBy", { date: formatDate(feeDue.dueAt) });
   return (
     <>
       <FigureCard
@@ -61,32 +37,46 @@ function FeeDueDetails({ feeDue }) {
         tone="fees"
         trailing={<FeeStatusPill status={feeDue.status} dueAt={feeDue.dueAt} />}
         figure={formatMoney(feeDue.amountPaise)}
-        sentence={sentence}
+        sentence={
+          receipt
+            ? describePayment(translator, receipt)
+            : t(feeDue.status === "void" ? "errors.FEE_VOID" : "fees.payBy", { date: formatDate(feeDue.dueAt) })
+        }
       />
       <Card>
-        <DetailRow label={t("fees.school")} value={schoolName} />
-        <DetailRow label={t("roles.student")} value={feeDue.studentName} />
-        {feeDue.admissionNumber && <DetailRow label={t("fees.admissionNumber")} value={feeDue.admissionNumber} />}
-        {receipt?.gatewayPaymentId && <DetailRow label={t("fees.reference")} value={receipt.gatewayPaymentId} />}
+        <DetailRow label={t("fees.school")} value={receipt?.schoolName ?? schoolName} />
+        {listReceiptDetails(translator, receipt ?? feeDue).map((detail) => (
+          <DetailRow key={detail.label} {...detail} />
+        ))}
       </Card>
+      {feeDue.cancelledReceipts.map((cancelledReceipt) => (
+        <CancelledReceiptCard key={cancelledReceipt.number} feeDue={feeDue} receipt={cancelledReceipt} />
+      ))}
+      {role === "admin" && <OfficeCorrections feeDue={feeDue} />}
     </>
+  );
+}
+
+function MainAction({ feeDue }) {
+  const PaymentButton = useUser().role === "admin" ? OfficePaymentButton : PayButton;
+  return feeDue.receipt ? (
+    <ShareReceiptButton feeDue={feeDue} receipt={feeDue.receipt} />
+  ) : (
+    <PaymentButton feeDue={feeDue} />
   );
 }
 
 /** One due, which is its receipt once it is paid. */
 export function FeeDueScreen() {
   const { t } = useTranslation();
-  const { feeDueId } = useLocalSearchParams();
-  const Actions = useUser().role === "admin" ? OfficeActions : PayButton;
-  const query = useApiQuery(`/fee-dues/${feeDueId}`);
-  const receipt = query.data?.receipt;
-  const isUnpaid = ["due", "pending"].includes(query.data?.status);
+  const query = useFeeDue(useLocalSearchParams().feeDueId);
+  const feeDue = query.data;
   return (
     <Screen
-      title={receipt ? t("fees.receiptNumber", { number: receipt.number }) : t("fees.fee")}
-      footer={isUnpaid && <Actions feeDue={query.data} />}
+      title={feeDue?.receipt ? t("fees.receiptNumber", { number: feeDue.receipt.number }) : t("fees.fee")}
+      footer={feeDue && feeDue.status !== "void" && <MainAction feeDue={feeDue} />}
     >
-      <QueryContent query={query}>{(feeDue) => <FeeDueDetails feeDue={feeDue} />}</QueryContent>
+      <QueryContent query={query}>{() => <FeeDueDetails feeDue={feeDue} />}</QueryContent>
     </Screen>
   );
 }

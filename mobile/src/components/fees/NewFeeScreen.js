@@ -2,11 +2,12 @@ import { parseRupees } from "@frontbench/shared/fees.js";
 import { LIMITS } from "@frontbench/shared/limits.js";
 import { DAY_MS } from "@frontbench/shared/time.js";
 import { router, useLocalSearchParams } from "expo-router";
-import { useApiQuery } from "../../hooks/useApiQuery.js";
+import { useRef } from "react";
+import { CREATE_FEE, useFeeStudent } from "../../hooks/fees/fees.api.js";
+import { useServerForm } from "../../hooks/forms/useServerForm.js";
+import { useBatches } from "../../hooks/school/batches.api.js";
 import { useApp } from "../../hooks/useApp.js";
-import { useBatches } from "../../hooks/school/useBatches.js";
 import { useConfirmation } from "../../hooks/useConfirmation.js";
-import { useApiForm } from "../../hooks/forms/useRequestForm.js";
 import { useToast } from "../../hooks/useToast.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { toIsoDate } from "../../i18n/dates.js";
@@ -23,30 +24,37 @@ export function NewFeeScreen() {
   const showToast = useToast();
   const requestConfirmation = useConfirmation();
   const batches = useBatches();
-  const { data: student } = useApiQuery(`/users/${studentId}`, {}, { enabled: Boolean(studentId) });
+  const { data: student } = useFeeStudent(studentId);
+  const submittedValuesRef = useRef(null);
 
-  // A batch's dues can only be voided one at a time, so the amount is read back first.
-  function confirmBatchFee({ batchId, rupees }) {
+  /** Whether the form is showing the duplicate warning for exactly these values. */
+  function isKnownDuplicate(values) {
+    return form.error?.code === "FEE_DUPLICATE" && JSON.stringify(values) === submittedValuesRef.current;
+  }
+
+  // Every family is notified at once, so the amount is read back first.
+  function confirmBatchFee(values) {
     const details = {
-      amount: formatMoney(parseRupees(rupees)),
-      batchName: batches.items.find((batch) => batch.id === batchId).name,
+      amount: formatMoney(parseRupees(values.rupees)),
+      batchName: batches.items.find((batch) => batch.id === values.batchId).name,
     };
+    const isDuplicate = isKnownDuplicate(values);
     return requestConfirmation({
       title: t("fees.add"),
-      message: t("fees.batchConfirmation", details),
-      confirmLabel: t("fees.add"),
-      isDestructive: false,
+      message: t(isDuplicate ? "fees.duplicateConfirmation" : "fees.batchConfirmation", details),
+      confirmLabel: t(isDuplicate ? "fees.addAgain" : "fees.add"),
+      isDestructive: isDuplicate,
     });
   }
 
-  const form = useApiForm({
+  const form = useServerForm(CREATE_FEE, {
     defaultValues: { batchId: null, label: "", rupees: "", dueAt: serverClock.getTime() + DEFAULT_PAYMENT_PERIOD_MS },
     confirmValues: studentId ? undefined : confirmBatchFee,
-    sendRequest(httpClient, { batchId, label, rupees, dueAt }) {
-      const fee = { label, amountPaise: parseRupees(rupees), dueAt: toIsoDate(dueAt) };
-      return studentId
-        ? httpClient.post("/fee-dues", { ...fee, studentId })
-        : httpClient.post(`/batches/${batchId}/fee-dues`, fee);
+    buildVariables(values) {
+      const { batchId, label, rupees, dueAt } = values;
+      const rejectsDuplicate = !isKnownDuplicate(values);
+      submittedValuesRef.current = JSON.stringify(values);
+      return { studentId, batchId, label, amountPaise: parseRupees(rupees), dueAt: toIsoDate(dueAt), rejectsDuplicate };
     },
     onSuccess({ createdCount = 1 }) {
       showToast(t("fees.added", { count: createdCount }));

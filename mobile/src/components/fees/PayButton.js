@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 import { useState } from "react";
-import { useApiMutation } from "../../hooks/useApiMutation.js";
+import { usePaymentStart } from "../../hooks/fees/payments.api.js";
 import { useErrorText } from "../../hooks/useErrorText.js";
 import { useIsOnline } from "../../hooks/useIsOnline.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
@@ -10,11 +10,7 @@ function PaymentSummary({ feeDue, onStarted }) {
   const { t, formatMoney } = useTranslation();
   const getErrorText = useErrorText();
   const isOnline = useIsOnline();
-  const [error, setError] = useState(null);
-  const start = useApiMutation((httpClient) => httpClient.post(`/fee-dues/${feeDue.id}/payments`), {
-    onSuccess: onStarted,
-    onError: setError,
-  });
+  const start = usePaymentStart(feeDue.id, onStarted);
   return (
     <>
       <AppText variant="figure">{formatMoney(feeDue.amountPaise)}</AppText>
@@ -22,7 +18,7 @@ function PaymentSummary({ feeDue, onStarted }) {
       <DetailRow label={t("roles.student")} value={feeDue.studentName} />
       <Banner tone="fees" icon="lock-closed-outline" text={t("fees.secureNote")} />
       {!isOnline && <Banner tone="warning" icon="cloud-offline-outline" text={t("common.offline")} />}
-      {isOnline && error && <Banner tone="error" text={getErrorText(error)} />}
+      {isOnline && start.isError && <Banner tone="error" text={getErrorText(start.error)} />}
       <Button
         label={t("fees.continueToPayment")}
         disabled={!isOnline}

@@ -1,5 +1,5 @@
-import { usePagedQuery } from "../../hooks/useApiQuery.js";
-import { useConfirmedMutation } from "../../hooks/useConfirmedMutation.js";
+import { RECORD_REFUND, useSurplusPayments } from "../../hooks/fees/payments.api.js";
+import { useServerMutation } from "../../hooks/useServerMutation.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { Banner, Button, DetailRow, EmptyState, FigureCard, PagedList, Screen } from "../base/index.js";
 
@@ -11,9 +11,7 @@ function SurplusPaymentCard({ payment }) {
     confirmLabel: t("fees.markRefunded"),
     isDestructive: false,
   };
-  const refund = useConfirmedMutation(confirmation, (httpClient) =>
-    httpClient.post(`/surplus-payments/${payment.id}/refund`),
-  );
+  const refund = useServerMutation(RECORD_REFUND, { confirmation });
   return (
     <FigureCard
       title={payment.studentName}
@@ -25,7 +23,7 @@ function SurplusPaymentCard({ payment }) {
         label={t("fees.markRefunded")}
         variant="tinted"
         isLoading={refund.isPending}
-        onPress={refund.confirmAndMutate}
+        onPress={() => refund.mutate(payment.id)}
       />
     </FigureCard>
   );
@@ -33,7 +31,7 @@ function SurplusPaymentCard({ payment }) {
 
 export function RefundsScreen() {
   const { t } = useTranslation();
-  const query = usePagedQuery("/surplus-payments");
+  const query = useSurplusPayments();
   return (
     <Screen title={t("fees.refunds")}>
       <PagedList

@@ -1,13 +1,12 @@
-import { LIMITS } from "@frontbench/shared/limits.js";
-import { usePagedQuery } from "../../hooks/useApiQuery.js";
+import { router } from "expo-router";
+import { useFamilyFeeDues, useRetainedFeeDues } from "../../hooks/fees/fees.api.js";
+import { useUser } from "../../hooks/useAccount.js";
 import { useSelectedStudent } from "../../hooks/useSelectedStudent.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
-import { Banner, EmptyState, FigureCard, PagedList, Screen, StudentScope } from "../base/index.js";
+import { Banner, Button, EmptyState, FigureCard, PagedList, Screen, StudentScope } from "../base/index.js";
 import { FeeDueRow } from "./FeeDueRow.js";
 import { FeeStatusPill } from "./FeeStatusPill.js";
 import { PayButton } from "./PayButton.js";
-
-const PENDING_REFRESH_INTERVAL_MS = 10_000;
 
 function UnpaidFeeCard({ feeDue }) {
   const { t, formatMoney, formatDate } = useTranslation();
@@ -20,23 +19,24 @@ function UnpaidFeeCard({ feeDue }) {
       figure={formatMoney(feeDue.amountPaise)}
       sentence={t("fees.payBy", { date: formatDate(feeDue.dueAt) })}
     >
+      {feeDue.cancelledReceipts.map(({ number }) => (
+        <Banner
+          key={number}
+          tone="warning"
+          text={t("fees.receiptCancelled", { number })}
+          actionLabel={t("fees.view")}
+          onAction={() => router.push(`/fee-dues/${feeDue.id}`)}
+        />
+      ))}
       <PayButton feeDue={feeDue} />
     </FigureCard>
   );
 }
 
-function getRefreshInterval({ state }) {
-  return state.data?.pages[0].items.some((feeDue) => feeDue.status === "pending") ? PENDING_REFRESH_INTERVAL_MS : false;
-}
-
 function FeeList() {
   const { t } = useTranslation();
   const { studentId } = useSelectedStudent();
-  const query = usePagedQuery(
-    "/fee-dues",
-    { studentId, limit: LIMITS.maxPageSize },
-    { refetchInterval: getRefreshInterval },
-  );
+  const query = useFamilyFeeDues(studentId);
   const unpaidDues = query.items.filter((feeDue) => !feeDue.receipt).reverse();
   const paidDues = query.items.filter((feeDue) => feeDue.receipt);
   return (
@@ -53,10 +53,25 @@ function FeeList() {
   );
 }
 
+function RetainedReceiptsButton() {
+  const { t } = useTranslation();
+  const hasReceipts = useRetainedFeeDues().items.length > 0;
+  return (
+    hasReceipts && (
+      <Button
+        label={t("fees.earlierReceipts")}
+        variant="text"
+        isCompact
+        onPress={() => router.push("/fee-dues/retained")}
+      />
+    )
+  );
+}
+
 export function StudentFeesScreen() {
   const { t } = useTranslation();
   return (
-    <Screen title={t("tabs.fees")}>
+    <Screen title={t("tabs.fees")} headerRight={useUser().role === "parent" && <RetainedReceiptsButton />}>
       <StudentScope>
         <FeeList />
       </StudentScope>

@@ -1,0 +1,1 @@
+export { RetainedReceiptsScreen as default } from "../../../src/components/fees/RetainedReceiptsScreen.js";

@@ -1,0 +1,1 @@
+export { ReversePaymentScreen as default } from "../../../src/components/fees/ReversePaymentScreen.js";
