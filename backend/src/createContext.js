@@ -1,6 +1,8 @@
+import { GatewayHealth } from "./adapters/GatewayHealth.js";
 import { BroadcastThrottle } from "./realtime/BroadcastThrottle.js";
 import { ConnectionRegistry } from "./realtime/ConnectionRegistry.js";
 import { LiveClassRegistry } from "./realtime/LiveClassRegistry.js";
+import { UploadRegistry } from "./storage/UploadRegistry.js";
 import { startFfmpegProcess } from "./streaming/ffmpegProcess.js";
 import { StreamRegistry } from "./streaming/StreamRegistry.js";
 
@@ -31,6 +33,8 @@ export function createContext({
     paymentGateway,
     mediaServer,
     startFfmpeg,
+    gatewayHealth: new GatewayHealth(clock),
+    uploads: new UploadRegistry(),
     connections: new ConnectionRegistry(),
     broadcasts: new BroadcastThrottle(logger),
     liveClasses: new LiveClassRegistry(clock),

@@ -5,6 +5,7 @@ import { registerAttendanceRoutes } from "./sessions/attendance.routes.js";
 import { registerAuthRoutes, registerPublicAuthRoutes } from "./accounts/auth.routes.js";
 import { registerBatchRoutes } from "./school/batches.routes.js";
 import { registerChatRoutes } from "./messaging/chat.routes.js";
+import { registerPublicCheckoutRoutes } from "./fees/checkout.routes.js";
 import { registerCourseRoutes } from "./school/courses.routes.js";
 import { registerPromotionRoutes } from "./school/promotions.routes.js";
 import { registerDeletionRoutes, registerPublicDeletionRoutes } from "./accounts/deletions.routes.js";
@@ -39,6 +40,7 @@ export const PUBLIC_ROUTE_GROUPS = [
   registerPublicHealthRoutes,
   registerPublicAuthRoutes,
   registerPublicDeletionRoutes,
+  registerPublicCheckoutRoutes,
   registerPublicUploadRoutes,
   registerPublicRecordingRoutes,
   registerPublicPdfViewerRoutes,

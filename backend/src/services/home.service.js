@@ -2,6 +2,7 @@ import { selectUnpaidFeeSummary } from "../db/queries/fees/fees.queries.js";
 import { countSurplusPayments } from "../db/queries/fees/payments.queries.js";
 import { selectSchoolCounts } from "../db/queries/accounts/users.queries.js";
 import { resolveStudentId } from "./access.service.js";
+import { listServerWarnings } from "./health.service.js";
 import { countUnreadAnnouncements } from "./messaging/announcements.service.js";
 import { countPendingAssignments } from "./coursework/assignments.service.js";
 import { countUnreadChats } from "./messaging/chatThreads.service.js";
@@ -47,8 +48,12 @@ function getTeacherHome(context, teacher) {
   };
 }
 
-function getAdminHome({ database }) {
-  return { ...selectSchoolCounts(database), surplusPaymentCount: countSurplusPayments(database) };
+function getAdminHome(context) {
+  return {
+    ...selectSchoolCounts(context.database),
+    surplusPaymentCount: countSurplusPayments(context.database),
+    serverWarnings: listServerWarnings(context),
+  };
 }
 
 const HOME_GETTERS_BY_ROLE = {

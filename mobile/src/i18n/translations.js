@@ -24,6 +24,7 @@ import questions from "./locales/tests/questions.json";
 import results from "./locales/results/results.json";
 import roster from "./locales/school/roster.json";
 import schedule from "./locales/sessions/schedule.json";
+import server from "./locales/server.json";
 import testEditor from "./locales/tests/testEditor.json";
 import video from "./locales/video/video.json";
 
@@ -52,6 +53,7 @@ const AREA_TRANSLATIONS = [
   results,
   roster,
   schedule,
+  server,
   testEditor,
   video,
 ];

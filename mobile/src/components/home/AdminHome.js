@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { Banner, ListRow, Pill, SectionTitle } from "../base/index.js";
+import { ServerWarnings } from "./ServerWarnings.js";
 import { CountTile, Tile, TileGrid } from "./Tiles.js";
 
 // A step is done when its field of GET /home is above 0. The roster comes first because it creates the courses.
@@ -33,6 +34,7 @@ export function AdminHome({ home }) {
   const { t } = useTranslation();
   return (
     <>
+      <ServerWarnings warnings={home.serverWarnings} />
       {SET_UP_STEPS.some((step) => home[step.countName] === 0) && <SetUpChecklist home={home} />}
       {home.surplusPaymentCount > 0 && (
         <Banner
