@@ -3,6 +3,7 @@ import fs from "node:fs";
 import path from "node:path";
 import { test } from "node:test";
 import { DAY_MS } from "@frontbench/shared/time.js";
+import SqliteConnection from "better-sqlite3";
 import { getDatabasePath } from "../../src/db/openDatabase.js";
 import { completeAttempt } from "../support/attempts.js";
 import { addAssignment, addMaterial, postDoubt, submitPhoto, uploadPdf } from "../support/coursework.js";
@@ -157,4 +158,56 @@ test("deleting the top student does not change another student's rank", async (t
 
   const { rank, attemptCount } = (await students[1].api.get(`/attempts/${attempt.id}/result`).expect(200)).body;
   assert.deepEqual({ rank, attemptCount }, { rank: 2, attemptCount: 2 });
+});
+
+test("deletion removes a teacher's photo from the answer to the student's doubt", async (testContext) => {
+  const school = await startSchool(testContext);
+  const { server, student, teacher } = school;
+  const answer = { text: "See the photo.", imageUrl: await uploadImage(teacher) };
+  await teacher.api.post(`/doubts/${(await postDoubt(student)).id}/answer`, answer).expect(200);
+
+  await deleteOnRequest(school, student);
+
+  assert.deepEqual(fs.readdirSync(path.join(server.config.dataDirectory, "uploads")), []);
+});
+
+test("a job completes an erasure that failed halfway", async (testContext) => {
+  const school = await startSchoolOnDisk(testContext);
+  const { server, student, findStoredTexts } = school;
+  await postDoubt(student, { text: "Aarav's doubt" });
+  server.logger.level = "silent";
+  server.database.connection.exec(
+    "CREATE TRIGGER fail_delete BEFORE DELETE ON doubts BEGIN SELECT raise(ABORT, 'injected failure'); END",
+  );
+  await deleteOnRequest(school, student);
+  assert.deepEqual(findStoredTexts(["Aarav"]), ["Aarav"]);
+  server.database.connection.exec("DROP TRIGGER fail_delete");
+
+  await server.restartServer();
+  await server.runJobs();
+
+  assert.deepEqual(findStoredTexts(["Aarav"]), []);
+});
+
+test("after a deletion during a backup, a job removes the old rows from the log", async (testContext) => {
+  const school = await startSchoolOnDisk(testContext);
+  const { server, student, findStoredTexts } = school;
+  const reader = new SqliteConnection(getDatabasePath(server.config.dataDirectory), { readonly: true });
+  reader.exec("BEGIN; SELECT count(*) FROM users");
+  await deleteOnRequest(school, student);
+  reader.close();
+
+  await server.runJobs();
+
+  assert.deepEqual(findStoredTexts(["Aarav"]), []);
+});
+
+test("a phone learns which of its accounts are deleted, and nothing about the others", async (testContext) => {
+  const school = await startSchool(testContext);
+  const { server, student, parent } = school;
+  await deleteOnRequest(school, student);
+
+  const { body } = await server.api.get(`/deleted-users?userIds=${parent.id},${student.id},unknown`).expect(200);
+
+  assert.deepEqual(body, { userIds: [student.id] });
 });

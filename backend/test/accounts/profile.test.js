@@ -79,3 +79,31 @@ test("a first password needs no current password", async (testContext) => {
 
   await server.api.post("/auth/login", { email, password: "new-password" }).expect(200);
 });
+
+test("a user's own name is shown to the admin beside the enrolled one", async (testContext) => {
+  const { admin, student } = await startSchool(testContext);
+
+  await student.api.patch("/me", { name: "Rocky" }).expect(200);
+
+  const { name, preferredName } = (await admin.api.get(`/users/${student.id}`)).body;
+  assert.deepEqual([name, preferredName], ["Aarav Sharma", "Rocky"]);
+});
+
+for (const search of ["aarav", "rocky"]) {
+  test(`a search for "${search}" finds Aarav after he names himself Rocky`, async (testContext) => {
+    const { admin, student } = await startSchool(testContext);
+
+    await student.api.patch("/me", { name: "Rocky" }).expect(200);
+
+    assert.equal((await admin.api.get("/users").query({ search })).body.items[0].id, student.id);
+  });
+}
+
+test("typing the enrolled name again removes the user's own", async (testContext) => {
+  const { student } = await startSchool(testContext);
+  await student.api.patch("/me", { name: "Rocky" }).expect(200);
+
+  const { body } = await student.api.patch("/me", { name: "Aarav Sharma" }).expect(200);
+
+  assert.equal(body.preferredName, null);
+});

@@ -87,3 +87,37 @@ test("a batch with only members can be deleted", async (testContext) => {
 
   assert.deepEqual((await student.api.get("/batches")).body.items, []);
 });
+
+test("a second batch of a course cannot take a name in another letter case", async (testContext) => {
+  const { admin, course } = await startSchool(testContext);
+
+  const response = await admin.api.post("/batches", { name: "class 10 a", courseId: course.id }).expect(409);
+
+  assert.equal(response.body.code, "BATCH_NAME_IN_USE");
+});
+
+test("a batch cannot move to a course that has a batch of its name", async (testContext) => {
+  const { admin, batch, otherCourse } = await startSchool(testContext);
+  await admin.api.post("/batches", { name: batch.name, courseId: otherCourse.id }).expect(201);
+
+  const response = await admin.api.patch(`/batches/${batch.id}`, { courseId: otherCourse.id }).expect(409);
+
+  assert.equal(response.body.code, "BATCH_NAME_IN_USE");
+});
+
+for (const [entityKey, collection, field] of [
+  ["batch", "batches", "name"],
+  ["course", "courses", "title"],
+  ["student", "users", "name"],
+]) {
+  test(`an edit of an outdated ${entityKey} is refused, and names the first editor`, async (testContext) => {
+    const school = await startSchool(testContext);
+    const path = `/${collection}/${school[entityKey].id}`;
+    await school.admin.api.patch(path, { [field]: "First", expectedVersion: 1 }).expect(200);
+
+    const { body } = await school.admin.api.patch(path, { [field]: "Second", expectedVersion: 1 }).expect(409);
+
+    assert.deepEqual([body.details[0].path, body.details[0].editorName], [field, "Lata Menon"]);
+    assert.equal((await school.admin.api.get(path)).body[field], "First");
+  });
+}

@@ -1,5 +1,5 @@
-import { isSameSubject, listDistinctSubjects } from "@frontbench/shared/school.js";
 import { LIMITS } from "@frontbench/shared/limits.js";
+import { hasRenameChain, listDistinctSubjects } from "@frontbench/shared/subjects.js";
 import { z } from "zod";
 import { requireRole } from "../../middleware/authentication.js";
 import { runRequestOnce } from "../../middleware/idempotency.js";
@@ -12,13 +12,6 @@ import {
   deleteCourse,
 } from "../../services/school/courses.service.js";
 
-/** Renames are applied in turn, so a chain or a swap would merge subjects that were meant to stay apart. */
-function hasNoChain(renames) {
-  return renames.every((rename) =>
-    renames.every((other) => other === rename || !isSameSubject(rename.name, other.previousName)),
-  );
-}
-
 const newCourseSchema = z.object({
   title: titleSchema,
   subjects: z.array(subjectSchema).min(1).max(LIMITS.subjectsPerCourse).transform(listDistinctSubjects),
@@ -27,7 +20,7 @@ const courseChangesSchema = newCourseSchema.partial().extend({
   renamedSubjects: z
     .array(z.object({ previousName: subjectSchema, name: subjectSchema }))
     .max(LIMITS.subjectsPerCourse)
-    .refine(hasNoChain, "a name must not be the previousName of another rename")
+    .refine((renames) => !hasRenameChain(renames), "a name must not be the previousName of another rename")
     .optional(),
   expectedVersion: expectedVersionSchema,
 });

@@ -80,14 +80,18 @@ export function assertAdminRemains({ database }) {
   }
 }
 
-/** Staff cannot sign in by code on a number that a student, active or not, shares, so they need an email address. */
-export function assertStaffCanSignIn({ database }, phone) {
-  const accounts = selectUsersByPhone(database, phone);
-  const hasStudent = accounts.some((account) => account.role === "student");
-  const activeStaff = accounts.filter((account) => isStaff(account) && account.deactivatedAt === null);
-  if (hasStudent && activeStaff.some((account) => account.email === null)) {
+/** `accounts` are those on a number that a student, active or not, shares. Staff cannot sign in by code on it. */
+export function assertStaffHaveEmail(accounts) {
+  if (accounts.some((account) => isStaff(account) && account.deactivatedAt === null && account.email === null)) {
     const message = "a teacher or admin who shares a number with a student must have an email address";
     throw createFieldError("phone", message, { status: 409, code: "STAFF_EMAIL_REQUIRED" });
+  }
+}
+
+export function assertStaffCanSignIn({ database }, phone) {
+  const accounts = selectUsersByPhone(database, phone);
+  if (accounts.some((account) => account.role === "student")) {
+    assertStaffHaveEmail(accounts);
   }
 }
 
