@@ -5,7 +5,7 @@ const CREDENTIALS_KEY = "credentials";
 const PROFILE_KEY = "profile";
 
 /** The signed-in `user` and `token`. The profile is stored too, so that the app opens offline. */
-export function createAuthStore({ adapters: { secureStore, storage }, tokenRevocation }) {
+export function createAuthStore({ adapters: { secureStore, storage }, tokenRevocation, onSignIn }) {
   function storeProfile(user) {
     return createAccountStorage(storage, user.id).openRecord(PROFILE_KEY).writeValue(user);
   }
@@ -36,6 +36,7 @@ export function createAuthStore({ adapters: { secureStore, storage }, tokenRevoc
       async signIn({ token, user }) {
         await storeProfile(user);
         await secureStore.setItemAsync(CREDENTIALS_KEY, JSON.stringify({ token, userId: user.id }));
+        await onSignIn?.(user);
         set({ token, user, wasTokenRevoked: false });
       },
 

@@ -1,7 +1,9 @@
 import { LIMITS } from "@frontbench/shared/limits.js";
 import { router, useLocalSearchParams } from "expo-router";
-import { useApiQuery, useCompleteList } from "../../hooks/useApiQuery.js";
-import { useApiForm } from "../../hooks/forms/useRequestForm.js";
+import { useEditForm } from "../../hooks/forms/useEditForm.js";
+import { useServerForm } from "../../hooks/forms/useServerForm.js";
+import { CREATE_BATCH, DELETE_BATCH, UPDATE_BATCH, useBatch } from "../../hooks/school/batches.api.js";
+import { useCourses } from "../../hooks/school/courses.api.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { Button, navigateBack, QueryBoundary } from "../base/index.js";
 import { ChoiceField, FormScreen, TextField } from "../forms/index.js";
@@ -10,8 +12,7 @@ import { QueryScreen } from "./QueryScreen.js";
 
 function BatchFields({ form }) {
   const { t } = useTranslation();
-  const courseQuery = useCompleteList("/courses", "title");
-  const courseOptions = courseQuery.items.map((course) => ({ value: course.id, label: course.title }));
+  const courseQuery = useCourses();
   return (
     <>
       <TextField
@@ -31,7 +32,7 @@ function BatchFields({ form }) {
             label={t("batches.course")}
             hint={t("batches.courseHint")}
             isRequired
-            options={courseOptions}
+            options={courseQuery.options}
           />
         )}
       </QueryBoundary>
@@ -42,9 +43,8 @@ function BatchFields({ form }) {
 
 export function NewBatchScreen() {
   const { t } = useTranslation();
-  const form = useApiForm({
+  const form = useServerForm(CREATE_BATCH, {
     defaultValues: { name: "", courseId: null },
-    sendRequest: (httpClient, values) => httpClient.post("/batches", values),
     onSuccess: (batch) => router.replace(`/batches/${batch.id}`),
   });
   return (
@@ -56,16 +56,17 @@ export function NewBatchScreen() {
 
 function EditBatchForm({ batch }) {
   const { t } = useTranslation();
-  const path = `/batches/${batch.id}`;
-  const form = useApiForm({
-    defaultValues: { name: batch.name, courseId: batch.courseId },
-    sendRequest: (httpClient, values) => httpClient.patch(path, values),
+  const form = useEditForm(UPDATE_BATCH, {
+    entity: batch,
+    getFormValues: ({ name, courseId }) => ({ name, courseId }),
+    fieldLabels: { name: t("batches.name"), courseId: t("batches.course") },
     onSuccess: navigateBack,
   });
   const deleteButton = (
     <DeleteButton
       name={batch.name}
-      path={path}
+      mutation={DELETE_BATCH}
+      id={batch.id}
       message={t("batches.deleteMessage")}
       onSuccess={() => router.dismissTo("/admin/batches")}
     />
@@ -79,7 +80,7 @@ function EditBatchForm({ batch }) {
 
 export function EditBatchScreen() {
   const { t } = useTranslation();
-  const query = useApiQuery(`/batches/${useLocalSearchParams().batchId}`);
+  const query = useBatch(useLocalSearchParams().batchId);
   return (
     <QueryScreen title={t("batches.editTitle")} query={query}>
       {(batch) => <EditBatchForm batch={batch} />}

@@ -1,31 +1,39 @@
 import { router, useLocalSearchParams } from "expo-router";
-import { useApiQuery, usePagedQuery } from "../../hooks/useApiQuery.js";
+import { useBatchStudents } from "../../hooks/accounts/users.api.js";
+import { useBatch } from "../../hooks/school/batches.api.js";
+import { ADD_MEMBERS } from "../../hooks/school/memberships.api.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { Button, PagedList, QueryBoundary, Screen } from "../base/index.js";
 import { MemberSection } from "./MemberSection.js";
+import { MembershipRow } from "./MembershipRow.js";
+import { QueryScreen } from "./QueryScreen.js";
 import { UserPickerScreen } from "./UserPickerScreen.js";
-import { RemovableRow, UserRow } from "./UserRow.js";
+import { UserRow } from "./UserRow.js";
 
+/** A student's row opens the student's page, and a teacher's row the teacher's subjects. */
 function MemberRow({ batch, user }) {
   const { t } = useTranslation();
+  const isTeacher = user.role === "teacher";
+  const subtitle = isTeacher ? (user.subjects?.join(", ") ?? t("subjects.all")) : user.admissionNumber;
+  if (batch.isArchived) {
+    return <UserRow user={user} subtitle={subtitle} />;
+  }
+  const path = isTeacher ? `/batches/${batch.id}/subjects?teacherId=${user.id}` : `/users/${user.id}`;
   return (
-    <RemovableRow
-      name={user.name}
-      path={`/batches/${batch.id}/members/${user.id}`}
-      message={t("batches.removeMemberMessage", { name: user.name })}
-    >
-      <UserRow user={user} subtitle={user.admissionNumber} />
-    </RemovableRow>
+    <MembershipRow batch={batch} user={user} name={user.name}>
+      <UserRow user={user} subtitle={subtitle} hasChevron={isTeacher} onPress={() => router.push(path)} />
+    </MembershipRow>
   );
 }
 
 function BatchSection({ batch, userRole, memberCount, children }) {
   const { t } = useTranslation();
+  const openPicker = () => router.push(`/batches/${batch.id}/members?role=${userRole}`);
   return (
     <MemberSection
       title={`${t(`people.groups.${userRole}`)} (${memberCount})`}
       addLabel={t(`batches.${userRole}.add`)}
-      onAdd={() => router.push(`/batches/${batch.id}/members?role=${userRole}`)}
+      onAdd={batch.isArchived ? undefined : openPicker}
       memberCount={memberCount}
       emptyText={t(`batches.${userRole}.empty`)}
     >
@@ -37,8 +45,8 @@ function BatchSection({ batch, userRole, memberCount, children }) {
 export function BatchScreen() {
   const { t } = useTranslation();
   const { batchId } = useLocalSearchParams();
-  const batchQuery = useApiQuery(`/batches/${batchId}`);
-  const studentQuery = usePagedQuery("/users", { batchId });
+  const batchQuery = useBatch(batchId);
+  const studentQuery = useBatchStudents(batchId);
 
   function renderMembers(batch) {
     const header = (
@@ -67,7 +75,7 @@ export function BatchScreen() {
     <Screen
       title={batchQuery.data?.name ?? t("tabs.batches")}
       subtitle={batchQuery.data?.courseTitle}
-      headerRight={batchQuery.data && editButton}
+      headerRight={batchQuery.data?.isArchived === false && editButton}
     >
       <QueryBoundary query={batchQuery}>{renderMembers}</QueryBoundary>
     </Screen>
@@ -77,15 +85,19 @@ export function BatchScreen() {
 export function AddBatchMembersScreen() {
   const { t } = useTranslation();
   const { batchId, role = "student" } = useLocalSearchParams();
-  const { data: batch } = useApiQuery(`/batches/${batchId}`);
-  const fieldName = `${role}Ids`;
+  const title = t(`batches.${role}.add`);
   return (
-    <UserPickerScreen
-      title={t(`batches.${role}.add`)}
-      subtitle={batch?.name}
-      userRole={role}
-      memberIds={batch?.[fieldName]}
-      addUsers={(httpClient, userIds) => httpClient.post(`/batches/${batchId}/members`, { [fieldName]: userIds })}
-    />
+    <QueryScreen title={title} query={useBatch(batchId)}>
+      {(batch) => (
+        <UserPickerScreen
+          title={title}
+          subtitle={batch.name}
+          userRole={role}
+          memberIds={batch[`${role}Ids`]}
+          mutation={ADD_MEMBERS}
+          variables={{ batch }}
+        />
+      )}
+    </QueryScreen>
   );
 }

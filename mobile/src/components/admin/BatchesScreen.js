@@ -1,6 +1,8 @@
 import { router } from "expo-router";
-import { useBatches } from "../../hooks/school/useBatches.js";
+import { View } from "react-native";
+import { useBatches } from "../../hooks/school/batches.api.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
+import { layout } from "../../theme/index.js";
 import { Button, EmptyState, ListRow, PagedList, Pill, Screen } from "../base/index.js";
 
 function BatchRow({ batch }) {
@@ -14,6 +16,28 @@ function BatchRow({ batch }) {
     >
       {batch.teacherCount === 0 && <Pill label={t("batches.noTeacher")} tone="warning" />}
     </ListRow>
+  );
+}
+
+function SchoolYearButtons() {
+  const { t } = useTranslation();
+  return (
+    <View style={layout.wrappingRow}>
+      <Button
+        label={t("newYear.title")}
+        icon="arrow-up-outline"
+        variant="tinted"
+        isCompact
+        onPress={() => router.push("/new-year")}
+      />
+      <Button
+        label={t("archive.title")}
+        icon="archive-outline"
+        variant="tinted"
+        isCompact
+        onPress={() => router.push("/batches/archived")}
+      />
+    </View>
   );
 }
 
@@ -36,6 +60,7 @@ export function BatchesScreen() {
     >
       <PagedList
         query={query}
+        header={<SchoolYearButtons />}
         renderItem={(batch) => <BatchRow batch={batch} />}
         empty={
           <EmptyState

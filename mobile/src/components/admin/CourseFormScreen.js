@@ -1,12 +1,16 @@
 import { LIMITS } from "@frontbench/shared/limits.js";
+import { applySubjectEdits, findSubjectMerge, listRenamedSubjects } from "@frontbench/shared/subjects.js";
 import { useLocalSearchParams } from "expo-router";
-import { useApiQuery } from "../../hooks/useApiQuery.js";
-import { useApiForm } from "../../hooks/forms/useRequestForm.js";
+import { useEditForm } from "../../hooks/forms/useEditForm.js";
+import { useServerForm } from "../../hooks/forms/useServerForm.js";
+import { CREATE_COURSE, DELETE_COURSE, UPDATE_COURSE, useCourse } from "../../hooks/school/courses.api.js";
+import { useConfirmation } from "../../hooks/useConfirmation.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { Banner, navigateBack } from "../base/index.js";
 import { FormScreen, TextField } from "../forms/index.js";
 import { DeleteButton } from "./DeleteButton.js";
 import { QueryScreen } from "./QueryScreen.js";
+import { SubjectEditsField } from "./SubjectEditsField.js";
 
 function parseSubjects(text) {
   return text
@@ -15,55 +19,60 @@ function parseSubjects(text) {
     .filter(Boolean);
 }
 
-function createRequestBody({ title, subjects }) {
-  return { title, subjects: parseSubjects(subjects) };
+function TitleField({ form }) {
+  const { t } = useTranslation();
+  return (
+    <TextField
+      form={form}
+      name="title"
+      label={t("courses.name")}
+      hint={t("courses.nameHint")}
+      isRequired
+      autoCapitalize="words"
+      maxLength={LIMITS.titleLength}
+    />
+  );
 }
 
-function CourseFields({ form }) {
+/** `listSubjects(values)` returns all that the course would offer. */
+function NewSubjectsField({ form, label, listSubjects }) {
   const { t } = useTranslation();
 
-  function validateSubjects(text) {
-    const subjects = parseSubjects(text);
+  function validateSubjects(_text, values) {
+    const subjects = listSubjects(values);
+    if (subjects.length === 0) {
+      return t("form.required");
+    }
     const isOverLimit =
       subjects.length > LIMITS.subjectsPerCourse || subjects.some((subject) => subject.length > LIMITS.subjectLength);
     return isOverLimit && t("courses.subjectLimit", { limit: LIMITS.subjectsPerCourse, length: LIMITS.subjectLength });
   }
 
   return (
-    <>
-      <TextField
-        form={form}
-        name="title"
-        label={t("courses.name")}
-        hint={t("courses.nameHint")}
-        isRequired
-        autoCapitalize="words"
-        maxLength={LIMITS.titleLength}
-      />
-      <TextField
-        form={form}
-        name="subjects"
-        label={t("courses.subjects")}
-        hint={t("courses.subjectsHint")}
-        isRequired
-        validate={validateSubjects}
-        multiline
-        autoCapitalize="words"
-      />
-    </>
+    <TextField
+      form={form}
+      name="newSubjects"
+      label={label}
+      hint={t("courses.subjectsHint")}
+      validate={validateSubjects}
+      multiline
+      autoCapitalize="words"
+    />
   );
 }
 
 export function NewCourseScreen() {
   const { t } = useTranslation();
-  const form = useApiForm({
-    defaultValues: { title: "", subjects: "" },
-    sendRequest: (httpClient, values) => httpClient.post("/courses", createRequestBody(values)),
+  const listSubjects = (values) => parseSubjects(values.newSubjects);
+  const form = useServerForm(CREATE_COURSE, {
+    defaultValues: { title: "", newSubjects: "" },
+    buildVariables: (values) => ({ title: values.title, subjects: listSubjects(values) }),
     onSuccess: navigateBack,
   });
   return (
     <FormScreen title={t("courses.new")} form={form} submitLabel={t("courses.create")}>
-      <CourseFields form={form} />
+      <TitleField form={form} />
+      <NewSubjectsField form={form} label={t("courses.subjects")} listSubjects={listSubjects} />
       <Banner text={t("courses.notificationNotice")} />
     </FormScreen>
   );
@@ -71,28 +80,53 @@ export function NewCourseScreen() {
 
 function EditCourseForm({ course }) {
   const { t } = useTranslation();
-  const path = `/courses/${course.id}`;
-  const form = useApiForm({
-    defaultValues: { title: course.title, subjects: course.subjects.join(", ") },
-    sendRequest: (httpClient, values) => httpClient.patch(path, createRequestBody(values)),
+  const requestConfirmation = useConfirmation();
+  const listSubjects = ({ subjectEdits, newSubjects }) => [
+    ...applySubjectEdits(course.subjects, subjectEdits),
+    ...parseSubjects(newSubjects),
+  ];
+
+  function buildChanges({ title, subjectEdits, newSubjects }, values) {
+    const renamedSubjects = listRenamedSubjects(course, values.subjectEdits);
+    return subjectEdits || newSubjects ? { title, renamedSubjects, subjects: listSubjects(values) } : { title };
+  }
+
+  function confirmMerge({ subjectEdits }) {
+    const merge = findSubjectMerge(course, subjectEdits);
+    const confirmation = { message: t("courses.mergeMessage"), confirmLabel: t("courses.merge") };
+    return !merge || requestConfirmation({ ...confirmation, title: t("courses.mergeTitle", merge) });
+  }
+
+  const form = useEditForm(UPDATE_COURSE, {
+    entity: course,
+    getFormValues: ({ title }) => ({ title, subjectEdits: [], newSubjects: "" }),
+    buildChanges,
+    confirmValues: confirmMerge,
+    fieldLabels: { title: t("courses.name"), subjects: t("courses.subjects") },
     onSuccess: navigateBack,
   });
   const deleteButton = (
-    <DeleteButton name={course.title} path={path} message={t("courses.deleteMessage")} onSuccess={navigateBack} />
+    <DeleteButton
+      name={course.title}
+      mutation={DELETE_COURSE}
+      id={course.id}
+      message={t("courses.deleteMessage")}
+      onSuccess={navigateBack}
+    />
   );
   return (
     <FormScreen title={t("courses.editTitle")} headerRight={deleteButton} form={form} submitLabel={t("common.save")}>
-      <CourseFields form={form} />
+      <TitleField form={form} />
+      <SubjectEditsField form={form} course={course} />
+      <NewSubjectsField form={form} label={t("courses.addSubjects")} listSubjects={listSubjects} />
     </FormScreen>
   );
 }
 
 export function EditCourseScreen() {
   const { t } = useTranslation();
-  // The form reads its values once, so it must not start from a cached course.
-  const query = useApiQuery(`/courses/${useLocalSearchParams().courseId}`, {}, { isPersisted: false, gcTime: 0 });
   return (
-    <QueryScreen title={t("courses.editTitle")} query={query}>
+    <QueryScreen title={t("courses.editTitle")} query={useCourse(useLocalSearchParams().courseId)}>
       {(course) => <EditCourseForm course={course} />}
     </QueryScreen>
   );

@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import { useCompleteList } from "../../hooks/useApiQuery.js";
+import { useCourses } from "../../hooks/school/courses.api.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { Button, EmptyState, ListRow, PagedList, Screen } from "../base/index.js";
 
@@ -17,7 +17,7 @@ function CourseRow({ course }) {
 
 export function CoursesScreen() {
   const { t } = useTranslation();
-  const query = useCompleteList("/courses", "title");
+  const query = useCourses();
   return (
     <Screen
       title={t("courses.title")}

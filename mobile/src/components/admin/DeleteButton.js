@@ -1,19 +1,19 @@
-import { useConfirmedMutation } from "../../hooks/useConfirmedMutation.js";
+import { useServerMutation } from "../../hooks/useServerMutation.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { IconButton } from "../base/index.js";
 
-/** A header button that asks first, and then sends DELETE to `path`. */
-export function DeleteButton({ name, path, message, onSuccess }) {
+/** A header button that asks first, and then sends `mutation` with `id`. */
+export function DeleteButton({ name, mutation, id, message, onSuccess }) {
   const { t } = useTranslation();
   const confirmation = { title: t("batches.deleteTitle", { name }), message, confirmLabel: t("common.delete") };
-  const deletion = useConfirmedMutation(confirmation, (httpClient) => httpClient.delete(path), { onSuccess });
+  const deletion = useServerMutation(mutation, { confirmation, onSuccess });
   return (
     <IconButton
       icon="trash-outline"
       tone="error"
       label={t("common.delete")}
       disabled={deletion.isPending}
-      onPress={deletion.confirmAndMutate}
+      onPress={() => deletion.mutate(id)}
     />
   );
 }

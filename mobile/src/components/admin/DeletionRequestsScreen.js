@@ -1,6 +1,6 @@
 import { DELETION_PERIOD_DAYS } from "@frontbench/shared/accounts.js";
 import { router } from "expo-router";
-import { usePagedQuery } from "../../hooks/useApiQuery.js";
+import { useDeletionRequests } from "../../hooks/accounts/users.api.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { AppText, Avatar, EmptyState, ListRow, PagedList, Pill, Screen } from "../base/index.js";
 
@@ -31,7 +31,7 @@ function DeletionRequestRow({ user }) {
 
 export function DeletionRequestsScreen() {
   const { t } = useTranslation();
-  const query = usePagedQuery("/deletion-requests");
+  const query = useDeletionRequests();
   return (
     <Screen title={t("deletions.title")}>
       <PagedList

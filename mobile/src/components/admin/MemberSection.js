@@ -2,7 +2,7 @@ import { View } from "react-native";
 import { layout } from "../../theme/index.js";
 import { AppText, Button, SectionTitle } from "../base/index.js";
 
-/** A heading with an add button. `emptyText` shows under it while `memberCount` is 0. */
+/** A heading. With `onAdd` it has an add button, and `emptyText` under it while `memberCount` is 0. */
 export function MemberSection({ title, addLabel, onAdd, memberCount, emptyText, children }) {
   return (
     <View style={layout.stack}>
@@ -10,9 +10,9 @@ export function MemberSection({ title, addLabel, onAdd, memberCount, emptyText, 
         <View style={layout.fill}>
           <SectionTitle>{title}</SectionTitle>
         </View>
-        <Button label={addLabel} icon="add" variant="tinted" isCompact onPress={onAdd} />
+        {onAdd && <Button label={addLabel} icon="add" variant="tinted" isCompact onPress={onAdd} />}
       </View>
-      {memberCount === 0 && <AppText variant="secondary">{emptyText}</AppText>}
+      {onAdd && memberCount === 0 && <AppText variant="secondary">{emptyText}</AppText>}
       {children}
     </View>
   );

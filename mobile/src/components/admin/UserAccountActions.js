@@ -1,33 +1,33 @@
-import { useApiMutation } from "../../hooks/useApiMutation.js";
-import { useConfirmedMutation } from "../../hooks/useConfirmedMutation.js";
+import { DELETE_USER, UPDATE_USER } from "../../hooks/accounts/users.api.js";
+import { useServerMutation } from "../../hooks/useServerMutation.js";
 import { useToast } from "../../hooks/useToast.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { Button, navigateBack } from "../base/index.js";
 
 export function ActivationButton({ user }) {
   const { t } = useTranslation();
-  const toggleActivation = (httpClient) => httpClient.patch(`/users/${user.id}`, { isActive: !user.isActive });
   const confirmation = {
     title: t("people.deactivateTitle", { name: user.name }),
     message: t("people.deactivateMessage"),
     confirmLabel: t("people.deactivate"),
   };
-  const deactivation = useConfirmedMutation(confirmation, toggleActivation);
-  const reactivation = useApiMutation(toggleActivation);
+  const deactivation = useServerMutation(UPDATE_USER, { confirmation });
+  const reactivation = useServerMutation(UPDATE_USER);
+  const changes = { id: user.id, expectedVersion: user.version, isActive: !user.isActive };
   return user.isActive ? (
     <Button
       label={t("people.deactivate")}
       variant="text"
       tone="error"
       isLoading={deactivation.isPending}
-      onPress={deactivation.confirmAndMutate}
+      onPress={() => deactivation.mutate(changes)}
     />
   ) : (
     <Button
       label={t("people.reactivate")}
       variant="outlined"
       isLoading={reactivation.isPending}
-      onPress={reactivation.mutate}
+      onPress={() => reactivation.mutate(changes)}
     />
   );
 }
@@ -35,12 +35,16 @@ export function ActivationButton({ user }) {
 export function DeleteUserButton({ user }) {
   const { t } = useTranslation();
   const showToast = useToast();
+  const phoneNotices = user.children
+    .filter((child) => child.isPhoneTiedToLink)
+    .map(({ name }) => t("family.phoneNotice", { name }));
   const confirmation = {
     title: t("deletions.confirmTitle", { name: user.name }),
-    message: t("deletions.confirmMessage"),
+    message: [t("deletions.confirmMessage"), ...phoneNotices].join("\n\n"),
     confirmLabel: t("common.delete"),
   };
-  const deletion = useConfirmedMutation(confirmation, (httpClient) => httpClient.delete(`/users/${user.id}`), {
+  const deletion = useServerMutation(DELETE_USER, {
+    confirmation,
     onSuccess() {
       showToast(t("deletions.completed"));
       navigateBack();
@@ -53,7 +57,7 @@ export function DeleteUserButton({ user }) {
       variant="outlined"
       tone="error"
       isLoading={deletion.isPending}
-      onPress={deletion.confirmAndMutate}
+      onPress={() => deletion.mutate(user.id)}
     />
   );
 }

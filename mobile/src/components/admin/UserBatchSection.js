@@ -1,25 +1,42 @@
 import { router } from "expo-router";
 import { useState } from "react";
-import { useApiMutation } from "../../hooks/useApiMutation.js";
-import { useBatches } from "../../hooks/school/useBatches.js";
+import { useBatches } from "../../hooks/school/batches.api.js";
+import { ADD_MEMBERS } from "../../hooks/school/memberships.api.js";
+import { useServerMutation } from "../../hooks/useServerMutation.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { Button, ChipGroup, ListRow, QueryBoundary, Sheet } from "../base/index.js";
 import { MemberSection } from "./MemberSection.js";
-import { RemovableRow } from "./UserRow.js";
+import { MembershipRow } from "./MembershipRow.js";
+
+/** A teacher's row opens the teacher's subjects in the batch, and a student's row the batch. */
+function BatchRow({ batch, user }) {
+  const { t } = useTranslation();
+  const isTeacher = user.role === "teacher";
+  return (
+    <MembershipRow batch={batch} user={user} name={batch.name}>
+      <ListRow
+        icon="school-outline"
+        title={batch.name}
+        subtitle={isTeacher ? (batch.subjects?.join(", ") ?? t("subjects.all")) : batch.courseTitle}
+        onPress={() =>
+          router.push(isTeacher ? `/batches/${batch.id}/subjects?teacherId=${user.id}` : `/batches/${batch.id}`)
+        }
+      />
+    </MembershipRow>
+  );
+}
 
 /** The batches of a student or a teacher. */
 export function UserBatchSection({ user }) {
   const { t } = useTranslation();
   const batchQuery = useBatches();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const addition = useApiMutation((httpClient, batchId) =>
-    httpClient.post(`/batches/${batchId}/members`, { [`${user.role}Ids`]: [user.id] }),
-  );
+  const addition = useServerMutation(ADD_MEMBERS);
   const options = batchQuery.options.filter(({ value }) => !user.batches.some((batch) => batch.id === value));
 
   function addToBatch(batchId) {
     setIsSheetOpen(false);
-    addition.mutate(batchId);
+    addition.mutate({ batch: batchQuery.items.find(({ id }) => id === batchId), users: [user] });
   }
 
   return (
@@ -31,19 +48,7 @@ export function UserBatchSection({ user }) {
       emptyText={t("people.noBatch")}
     >
       {user.batches.map((batch) => (
-        <RemovableRow
-          key={batch.id}
-          name={batch.name}
-          path={`/batches/${batch.id}/members/${user.id}`}
-          message={t("batches.removeMemberMessage", { name: user.name })}
-        >
-          <ListRow
-            icon="school-outline"
-            title={batch.name}
-            subtitle={batch.courseTitle}
-            onPress={() => router.push(`/batches/${batch.id}`)}
-          />
-        </RemovableRow>
+        <BatchRow key={batch.id} batch={batch} user={user} />
       ))}
       <Sheet isOpen={isSheetOpen} title={t("people.addToBatch")} onClose={() => setIsSheetOpen(false)}>
         <QueryBoundary query={batchQuery}>{() => <ChipGroup options={options} onChange={addToBatch} />}</QueryBoundary>

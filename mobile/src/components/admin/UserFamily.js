@@ -1,5 +1,5 @@
 import { router, useLocalSearchParams } from "expo-router";
-import { useApiQuery } from "../../hooks/useApiQuery.js";
+import { LINK_RELATIVES, UNLINK_PARENT, useUserDetails } from "../../hooks/accounts/users.api.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { MemberSection } from "./MemberSection.js";
 import { QueryScreen } from "./QueryScreen.js";
@@ -9,26 +9,24 @@ import { RemovableRow, UserRow } from "./UserRow.js";
 /** A student's relatives are the parents, and a parent's are the children. */
 function describeFamily(user) {
   return user.role === "student"
-    ? { relativeRole: "parent", relatives: user.parents, createLink: (parentId) => ({ parentId, studentId: user.id }) }
-    : {
-        relativeRole: "student",
-        relatives: user.children,
-        createLink: (studentId) => ({ parentId: user.id, studentId }),
-      };
+    ? { relativeRole: "parent", relatives: user.parents }
+    : { relativeRole: "student", relatives: user.children };
 }
 
 export function FamilySection({ user }) {
   const { t } = useTranslation();
-  const { relativeRole, relatives, createLink } = describeFamily(user);
+  const { relativeRole, relatives } = describeFamily(user);
 
   function renderRelative(relative) {
-    const { parentId, studentId } = createLink(relative.id);
+    const link = { [user.role]: user, [relativeRole]: relative, isPhoneTiedToLink: relative.isPhoneTiedToLink };
+    const phoneNotices = link.isPhoneTiedToLink ? [t("family.phoneNotice", { name: link.student.name })] : [];
     return (
       <RemovableRow
         key={relative.id}
         name={relative.name}
-        path={`/parent-links/${parentId}/${studentId}`}
-        message={t("family.unlinkMessage")}
+        mutation={UNLINK_PARENT}
+        variables={link}
+        message={[t("family.unlinkMessage"), ...phoneNotices].join("\n\n")}
       >
         <UserRow user={relative} />
       </RemovableRow>
@@ -50,23 +48,22 @@ export function FamilySection({ user }) {
 
 function RelativePicker({ user }) {
   const { t } = useTranslation();
-  const { relativeRole, relatives, createLink } = describeFamily(user);
+  const { relativeRole, relatives } = describeFamily(user);
   return (
     <UserPickerScreen
       title={t(`family.${relativeRole}.link`)}
       subtitle={user.name}
       userRole={relativeRole}
       memberIds={relatives.map((relative) => relative.id)}
-      addUsers={(httpClient, userIds) =>
-        Promise.all(userIds.map((id) => httpClient.post("/parent-links", createLink(id))))
-      }
+      mutation={LINK_RELATIVES}
+      variables={{ user }}
     />
   );
 }
 
 export function LinkFamilyScreen() {
   const { t } = useTranslation();
-  const query = useApiQuery(`/users/${useLocalSearchParams().userId}`);
+  const query = useUserDetails(useLocalSearchParams().userId);
   return (
     <QueryScreen title={t("tabs.people")} query={query}>
       {(user) => <RelativePicker user={user} />}

@@ -2,8 +2,9 @@ import { ACCOUNT_LIMITS, formatPhoneNumber, ROLES } from "@frontbench/shared/acc
 import { LIMITS } from "@frontbench/shared/limits.js";
 import { router, useLocalSearchParams } from "expo-router";
 import { useFormState, useWatch } from "react-hook-form";
-import { useApiQuery } from "../../hooks/useApiQuery.js";
-import { useApiForm } from "../../hooks/forms/useRequestForm.js";
+import { CREATE_USER, UPDATE_USER, useUserDetails } from "../../hooks/accounts/users.api.js";
+import { useEditForm } from "../../hooks/forms/useEditForm.js";
+import { useServerForm } from "../../hooks/forms/useServerForm.js";
 import { useToast } from "../../hooks/useToast.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { EmailField } from "../auth/EmailField.js";
@@ -12,7 +13,7 @@ import { Banner, navigateBack } from "../base/index.js";
 import { ChoiceField, FormScreen, TextField } from "../forms/index.js";
 import { QueryScreen } from "./QueryScreen.js";
 
-function createRequestBody({ role, name, phone, email, admissionNumber, password }) {
+function buildUserFields({ role, name, phone, email, admissionNumber, password }) {
   return {
     role,
     name,
@@ -74,9 +75,9 @@ export function NewUserScreen() {
   const { t } = useTranslation();
   const showToast = useToast();
   const { role = "student", returnsToPicker } = useLocalSearchParams();
-  const form = useApiForm({
+  const form = useServerForm(CREATE_USER, {
     defaultValues: { role, name: "", phone: "", email: "", admissionNumber: "", password: "" },
-    sendRequest: (httpClient, values) => httpClient.post("/users", createRequestBody(values)),
+    buildVariables: buildUserFields,
     onSuccess(user) {
       showToast(t("people.enrolled", { name: user.name }));
       if (returnsToPicker) {
@@ -111,18 +112,35 @@ function SharedPhoneWarning({ form, user }) {
   );
 }
 
+function getFormValues({ role, name, phone, email, admissionNumber }) {
+  return {
+    role,
+    name,
+    phone: formatPhoneNumber(phone ?? ""),
+    email: email ?? "",
+    admissionNumber: admissionNumber ?? "",
+    password: "",
+  };
+}
+
+function buildChanges(changedValues, values) {
+  const fields = buildUserFields(values);
+  return Object.fromEntries(Object.keys(changedValues).map((name) => [name, fields[name]]));
+}
+
 function EditUserForm({ user }) {
   const { t } = useTranslation();
-  const form = useApiForm({
-    defaultValues: {
-      role: user.role,
-      name: user.name,
-      phone: formatPhoneNumber(user.phone ?? ""),
-      email: user.email ?? "",
-      admissionNumber: user.admissionNumber ?? "",
-      password: "",
+  const form = useEditForm(UPDATE_USER, {
+    entity: user,
+    getFormValues,
+    buildChanges,
+    fieldLabels: {
+      name: t("profile.name"),
+      phone: t("auth.phone"),
+      email: t("auth.email"),
+      admissionNumber: t("profile.admissionNumber"),
+      password: t("auth.password"),
     },
-    sendRequest: (httpClient, values) => httpClient.patch(`/users/${user.id}`, createRequestBody(values)),
     onSuccess: navigateBack,
   });
   return (
@@ -136,7 +154,7 @@ function EditUserForm({ user }) {
 
 export function EditUserScreen() {
   const { t } = useTranslation();
-  const query = useApiQuery(`/users/${useLocalSearchParams().userId}`);
+  const query = useUserDetails(useLocalSearchParams().userId);
   return (
     <QueryScreen title={t("people.editTitle")} query={query}>
       {(user) => <EditUserForm user={user} />}

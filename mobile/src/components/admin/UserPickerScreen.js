@@ -1,39 +1,34 @@
 import { router } from "expo-router";
 import { useState } from "react";
 import { Keyboard } from "react-native";
-import { useApiMutation } from "../../hooks/useApiMutation.js";
+import { useServerMutation } from "../../hooks/useServerMutation.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { useUserSearch } from "../../hooks/accounts/useUserSearch.js";
-import { Button, EmptyState, Icon, navigateBack, PagedList, Screen } from "../base/index.js";
-import { UserRow } from "./UserRow.js";
+import { Button, EmptyState, navigateBack, PagedList, Screen } from "../base/index.js";
+import { CheckableUserRow } from "./UserRow.js";
 import { UserSearchBox } from "./UserSearchBox.js";
 
-/** Selects users with `userRole` that are not among `memberIds`, and calls `addUsers(httpClient, userIds)`. */
-export function UserPickerScreen({ title, subtitle, userRole, memberIds = [], addUsers }) {
+/** Selects users with `userRole` that are not among `memberIds`, and sends `mutation` with {...variables, users}. */
+export function UserPickerScreen({ title, subtitle, userRole, memberIds, mutation, variables }) {
   const { t } = useTranslation();
   const { query, searchText, setSearchText } = useUserSearch(userRole);
-  const [selectedIds, setSelectedIds] = useState([]);
-  const addition = useApiMutation(addUsers, { onSuccess: navigateBack });
+  const [selectedUsers, setSelectedUsers] = useState([]);
+  const addition = useServerMutation(mutation, { onSuccess: navigateBack });
+  const isSelected = (user) => selectedUsers.some(({ id }) => id === user.id);
 
-  function toggleUser(userId) {
+  function toggleUser(user) {
     Keyboard.dismiss();
-    setSelectedIds((ids) => (ids.includes(userId) ? ids.filter((id) => id !== userId) : [...ids, userId]));
+    setSelectedUsers(isSelected(user) ? selectedUsers.filter(({ id }) => id !== user.id) : [...selectedUsers, user]);
   }
 
   function renderUser(user) {
     const isMember = memberIds.includes(user.id);
-    const isChecked = isMember || selectedIds.includes(user.id);
     return (
-      <UserRow
+      <CheckableUserRow
         user={user}
-        role="checkbox"
-        aria-checked={isChecked}
-        disabled={isMember}
-        hasChevron={false}
-        trailing={
-          <Icon name={isChecked ? "checkbox" : "square-outline"} tone={isChecked ? "primary" : "neutral"} size={24} />
-        }
-        onPress={() => toggleUser(user.id)}
+        isChecked={isMember || isSelected(user)}
+        disabled={isMember || addition.isPending}
+        onPress={() => toggleUser(user)}
       />
     );
   }
@@ -46,10 +41,10 @@ export function UserPickerScreen({ title, subtitle, userRole, memberIds = [], ad
       headerRight={<Button label={t("people.enrolNew")} variant="text" isCompact onPress={openEnrolment} />}
       footer={
         <Button
-          label={t("people.addSelected", { count: selectedIds.length })}
-          disabled={selectedIds.length === 0}
+          label={t("people.addSelected", { count: selectedUsers.length })}
+          disabled={selectedUsers.length === 0}
           isLoading={addition.isPending}
-          onPress={() => addition.mutate(selectedIds)}
+          onPress={() => addition.mutate({ ...variables, users: selectedUsers })}
         />
       }
     >

@@ -1,5 +1,5 @@
 import { router, useLocalSearchParams } from "expo-router";
-import { useApiQuery } from "../../hooks/useApiQuery.js";
+import { useUserDetails } from "../../hooks/accounts/users.api.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { Banner, Button, ListRow, QueryContent, Screen } from "../base/index.js";
 import { IdentityCard } from "../profile/IdentityCard.js";
@@ -12,7 +12,10 @@ function UserDetails({ user }) {
   const isDeletionRequested = user.deletionRequestedAt !== null;
   return (
     <>
-      <IdentityCard user={user} />
+      <IdentityCard
+        user={user}
+        caption={user.preferredName && t("people.preferredName", { name: user.preferredName })}
+      />
       {!user.isActive && <Banner tone="warning" text={t("people.deactivatedNotice")} />}
       {!user.phone && !user.email && <Banner tone="warning" text={t("people.noContactNotice")} />}
       {isDeletionRequested && (
@@ -37,7 +40,7 @@ function UserDetails({ user }) {
 export function UserScreen() {
   const { t } = useTranslation();
   const { userId } = useLocalSearchParams();
-  const query = useApiQuery(`/users/${userId}`);
+  const query = useUserDetails(userId);
   const editButton = (
     <Button label={t("common.edit")} variant="text" isCompact onPress={() => router.push(`/users/${userId}/edit`)} />
   );

@@ -1,6 +1,7 @@
 import { LIMITS } from "@frontbench/shared/limits.js";
 import { useUser } from "../../hooks/useAccount.js";
-import { useApiForm } from "../../hooks/forms/useRequestForm.js";
+import { CHANGE_PASSWORD } from "../../hooks/accounts/profile.api.js";
+import { useServerForm } from "../../hooks/forms/useServerForm.js";
 import { useToast } from "../../hooks/useToast.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { NewPasswordField } from "../auth/NewPasswordField.js";
@@ -11,9 +12,8 @@ export function ChangePasswordScreen() {
   const { t } = useTranslation();
   const { hasPassword } = useUser();
   const showToast = useToast();
-  const form = useApiForm({
+  const form = useServerForm(CHANGE_PASSWORD, {
     defaultValues: { currentPassword: "", newPassword: "" },
-    sendRequest: (httpClient, values) => httpClient.put("/me/password", values),
     onSuccess() {
       showToast(t("profile.passwordSaved"));
       navigateBack();

@@ -1,26 +1,20 @@
 import { DELETION_PERIOD_DAYS, getDeletionDeadline } from "@frontbench/shared/accounts.js";
 import { useUser } from "../../hooks/useAccount.js";
-import { useApiMutation } from "../../hooks/useApiMutation.js";
-import { useAuthStore } from "../../hooks/useApp.js";
-import { useConfirmedMutation } from "../../hooks/useConfirmedMutation.js";
+import { REQUEST_DELETION, WITHDRAW_DELETION_REQUEST } from "../../hooks/accounts/profile.api.js";
+import { useServerMutation } from "../../hooks/useServerMutation.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { AppText, Banner, Button, Card } from "../base/index.js";
-
-const REQUEST_PATH = "/me/deletion-request";
 
 export function DeletionRequestCard() {
   const { t, formatDate } = useTranslation();
   const { deletionRequestedAt } = useUser();
-  const updateUser = useAuthStore((state) => state.updateUser);
   const confirmation = {
     title: t("profile.deletionTitle"),
     message: t("profile.deletionMessage", { days: DELETION_PERIOD_DAYS }),
     confirmLabel: t("profile.sendRequest"),
   };
-  const request = useConfirmedMutation(confirmation, (httpClient) => httpClient.put(REQUEST_PATH, {}), {
-    onSuccess: updateUser,
-  });
-  const withdrawal = useApiMutation((httpClient) => httpClient.delete(REQUEST_PATH), { onSuccess: updateUser });
+  const request = useServerMutation(REQUEST_DELETION, { confirmation });
+  const withdrawal = useServerMutation(WITHDRAW_DELETION_REQUEST);
 
   return (
     <Card title={t("profile.yourData")} icon="shield-checkmark-outline">
@@ -31,7 +25,7 @@ export function DeletionRequestCard() {
           variant="text"
           tone="error"
           isLoading={request.isPending}
-          onPress={request.confirmAndMutate}
+          onPress={request.mutate}
         />
       ) : (
         <>

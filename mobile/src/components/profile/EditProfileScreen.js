@@ -1,8 +1,9 @@
 import { LIMITS } from "@frontbench/shared/limits.js";
+import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useUser } from "../../hooks/useAccount.js";
-import { useAuthStore } from "../../hooks/useApp.js";
-import { useApiForm } from "../../hooks/forms/useRequestForm.js";
+import { UPDATE_PROFILE } from "../../hooks/accounts/profile.api.js";
+import { useServerForm } from "../../hooks/forms/useServerForm.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { AppText, Avatar, Button, navigateBack } from "../base/index.js";
 import { FormScreen, PhotoButtons, TextField, useFormField } from "../forms/index.js";
@@ -33,13 +34,13 @@ function PhotoField({ form, userName }) {
 export function EditProfileScreen() {
   const { t } = useTranslation();
   const user = useUser();
-  const updateUser = useAuthStore((state) => state.updateUser);
-  const form = useApiForm({
-    defaultValues: { name: user.name, photo: user.photoUrl && { uri: user.photoUrl, isUploaded: true } },
-    async sendRequest(httpClient, { name, photo }) {
-      const photoUrl = photo && (photo.isUploaded ? photo.uri : (await httpClient.uploadFile(photo)).url);
-      await updateUser(await httpClient.patch("/me", { name, photoUrl }));
-    },
+  const [initialValues] = useState({ name: user.name, photo: user.photoUrl && { uri: user.photoUrl } });
+  const form = useServerForm(UPDATE_PROFILE, {
+    defaultValues: initialValues,
+    buildVariables: ({ name, photo }) => ({
+      ...(name !== initialValues.name && { name }),
+      ...(photo?.uri !== initialValues.photo?.uri && { photo }),
+    }),
     onSuccess: navigateBack,
   });
   return (
@@ -49,6 +50,7 @@ export function EditProfileScreen() {
         form={form}
         name="name"
         label={t("profile.name")}
+        hint={t("profile.nameHint", { name: user.enrolledName ?? user.name })}
         isRequired
         autoCapitalize="words"
         autoComplete="name"

@@ -1,5 +1,6 @@
 import { router } from "expo-router";
 import { useUser } from "../../hooks/useAccount.js";
+import { useAdapters } from "../../hooks/useApp.js";
 import { useSignOut } from "../../hooks/accounts/useSignOut.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { Button, Card, LanguagePicker, ListRow, Screen, ScrollContent } from "../base/index.js";
@@ -10,6 +11,7 @@ import { IdentityCard } from "./IdentityCard.js";
 export function ProfileScreen() {
   const { t } = useTranslation();
   const user = useUser();
+  const { openUrl } = useAdapters();
   const signOut = useSignOut();
   return (
     <Screen
@@ -22,6 +24,9 @@ export function ProfileScreen() {
     >
       <ScrollContent>
         <IdentityCard user={user} caption={`${t(`roles.${user.role}`)} · ${user.schoolName}`} />
+        {user.role === "teacher" && (
+          <ListRow icon="archive-outline" title={t("archive.title")} onPress={() => router.push("/batches/archived")} />
+        )}
         <Card title={t("profile.language")} icon="language-outline">
           <LanguagePicker />
         </Card>
@@ -31,6 +36,13 @@ export function ProfileScreen() {
             icon="key-outline"
             title={t(user.hasPassword ? "profile.changePassword" : "profile.setPassword")}
             onPress={() => router.push("/profile/password")}
+          />
+        )}
+        {user.privacyPolicyUrl && (
+          <ListRow
+            icon="shield-checkmark-outline"
+            title={t("profile.privacyPolicy")}
+            onPress={() => openUrl(user.privacyPolicyUrl)}
           />
         )}
         <DeletionRequestCard />

@@ -1,26 +1,32 @@
 import { useEffect } from "react";
+import { useStore } from "zustand";
+import { sendMutation } from "../../services/mutations.js";
 import { useAccount } from "../useAccount.js";
-import { useApiQuery } from "../useApiQuery.js";
-import { useAuthStore } from "../useApp.js";
-import { useTranslation } from "../useTranslation.js";
+import { useApp, useAuthStore } from "../useApp.js";
+import { useIsOnline } from "../useIsOnline.js";
+import { UPDATE_PROFILE, useProfile } from "./profile.api.js";
 
-/** Keeps the stored profile current, and tells the server which language to write notifications in. */
+/** Keeps the stored profile current, and sends a chosen language, in which the server writes notifications. */
 export function useProfileSynchronization() {
-  const { httpClient, queryClient } = useAccount();
-  const { language } = useTranslation();
+  const account = useAccount();
+  const isOnline = useIsOnline();
+  const { language, isUnsent, markLanguageSent } = useStore(useApp().languageStore);
   const updateUser = useAuthStore((state) => state.updateUser);
-  const { data: profile, dataUpdatedAt } = useApiQuery("/me", {}, { isPersisted: false });
+  const { data: profile } = useProfile();
 
   useEffect(() => {
     if (profile) {
+      // The stored copy only serves the next offline start.
       updateUser(profile).catch(console.warn);
     }
   }, [profile, updateUser]);
 
-  // `dataUpdatedAt` repeats a failed update after the next successful read.
   useEffect(() => {
-    if (profile && profile.language !== language) {
-      httpClient.patch("/me", { language }).then((user) => queryClient.setQueryData(["/me", {}], user), console.warn);
+    if (isUnsent && isOnline) {
+      // After a failure it stays unsent, for the next connection or start.
+      sendMutation(account, UPDATE_PROFILE, { language })
+        .then(() => markLanguageSent(language))
+        .catch(console.warn);
     }
-  }, [httpClient, queryClient, language, profile, dataUpdatedAt]);
+  }, [account, isUnsent, isOnline, language, markLanguageSent]);
 }

@@ -1,13 +1,10 @@
-import { keepPreviousData } from "@tanstack/react-query";
 import { useEffect, useState } from "react";
-import { usePagedQuery } from "../useApiQuery.js";
-import { useIsOnline } from "../useIsOnline.js";
+import { useUsers } from "./users.api.js";
 
 const DEBOUNCE_DELAY_MS = 300;
 
 /** The paged list of users with the optional `role`, narrowed by `searchText`. */
 export function useUserSearch(role) {
-  const isOnline = useIsOnline();
   const [searchText, setSearchText] = useState("");
   const [search, setSearch] = useState("");
 
@@ -16,8 +13,5 @@ export function useUserSearch(role) {
     return () => clearTimeout(timer);
   }, [searchText]);
 
-  // Offline, the previous list would stay on screen as if it were the result.
-  const placeholderData = isOnline ? keepPreviousData : undefined;
-  const query = usePagedQuery("/users", { role, search }, { isPersisted: search === "", placeholderData });
-  return { query, searchText, setSearchText };
+  return { query: useUsers({ role, search }), searchText, setSearchText };
 }

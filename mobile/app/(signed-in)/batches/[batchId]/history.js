@@ -1,0 +1,1 @@
+export { BatchHistoryScreen as default } from "../../../../src/components/school/ArchivedBatchesScreen.js";

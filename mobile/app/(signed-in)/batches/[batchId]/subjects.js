@@ -1,0 +1,1 @@
+export { TeacherSubjectsScreen as default } from "../../../../src/components/admin/TeacherSubjectsScreen.js";

@@ -1,0 +1,1 @@
+export { ArchivedBatchesScreen as default } from "../../../src/components/school/ArchivedBatchesScreen.js";

@@ -1,0 +1,1 @@
+export { NewYearBatchScreen as default } from "../../../src/components/school/NewYearBatchScreen.js";

@@ -1,0 +1,1 @@
+export { NewYearScreen as default } from "../../../src/components/school/NewYearScreen.js";

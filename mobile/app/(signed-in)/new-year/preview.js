@@ -1,0 +1,1 @@
+export { NewYearPreviewScreen as default } from "../../../src/components/school/NewYearPreviewScreen.js";

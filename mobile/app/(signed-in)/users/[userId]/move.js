@@ -1,0 +1,1 @@
+export { MoveStudentScreen as default } from "../../../../src/components/admin/MoveStudentScreen.js";
