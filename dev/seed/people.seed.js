@@ -1,6 +1,7 @@
 import { DAY_MS } from "@frontbench/shared/time.js";
 import { createBatch } from "../../backend/src/services/school/batches.service.js";
 import { createCourse } from "../../backend/src/services/school/courses.service.js";
+import { setTeacherSubjects } from "../../backend/src/services/school/subjects.service.js";
 import { createUser, linkParent } from "../../backend/src/services/accounts/users.service.js";
 import { DEV_PASSWORD, LOGINS } from "../logins.js";
 
@@ -46,6 +47,15 @@ function seedBatch(context, name, { course, teachers, students }) {
   return { id: batch.id, name, course, teachers, students };
 }
 
+/** A batch's `teachers` are its class teachers, who have every subject. These have one each. */
+async function seedSubjectTeachers(context, { users, batches }) {
+  const chemistryTeacher = await createUser(context, { role: "teacher", name: "Farid Ansari", phone: "+919000000009" });
+  for (const { id: batchId } of [batches.class10A, batches.class10B]) {
+    setTeacherSubjects(context, { batchId, teacherId: users.mathsTeacher.id, subjects: ["Mathematics"] });
+    setTeacherSubjects(context, { batchId, teacherId: chemistryTeacher.id, subjects: ["Chemistry"] });
+  }
+}
+
 /** Adds `users`, `courses` and `batches` to `school`. */
 export async function seedPeople(context, school) {
   context.clock.setTime(school.currentTime - 200 * DAY_MS);
@@ -82,4 +92,5 @@ export async function seedPeople(context, school) {
       students: [users.sibling, ...(await enrolStudents(context, 48, 19))],
     }),
   };
+  await seedSubjectTeachers(context, school);
 }

@@ -127,6 +127,15 @@ test("a failure in the last batch leaves every student in place", async (testCon
   assert.deepEqual(await listStudentBatches(school), expectedBatches);
 });
 
+test("an archived batch's scheduled classes are cancelled", async (testContext) => {
+  const school = await startSchool(testContext);
+  const { id } = await scheduleSession(school, { startAt: school.server.clock.getTimestamp(DAY_MS) });
+
+  await startNewYear(school).expect(201);
+
+  assert.equal((await school.teacher.api.get(`/sessions/${id}`)).body.status, "cancelled");
+});
+
 test("the new year is refused during a live class", async (testContext) => {
   const school = await startSchool(testContext);
   await startLiveSession(school);

@@ -78,7 +78,7 @@ test("a rename leaves the previous name in no table", async (testContext) => {
   const school = await startSchool(testContext);
   const subject = "Mathematics";
   await holdTest(school, { subject });
-  await holdTest(school, { questions: [buildQuestion({ subject, topic: "Algebra" }), buildQuestion()] });
+  await holdTest(school, { questions: [buildQuestion({ subject }), buildQuestion()] });
   await scheduleSession(school, { subject });
   await addAssignment(school, { subject });
   await addMaterial(school, { subject });

@@ -129,7 +129,7 @@ describe("drafts of a closed account", () => {
   async function deactivateStudentWithDraft() {
     const school = await startSchool();
     const device = await launchApp(school, { user: school.student, path: "/doubts/new" });
-    await typeText(/Your question/, DRAFT_TEXT);
+    await typeText(/Where are you stuck/, DRAFT_TEXT);
     await waitForCachedText(device, DRAFT_TEXT);
     await backend.setUserActive(school, school.student, false);
     await waitFor(() => expect(device.requests).toContain("GET /deleted-users"));

@@ -176,7 +176,7 @@ describe("Batches", () => {
   test("an admin gives a teacher one subject", async () => {
     const { teacher } = await launchAsAdmin(({ batch }) => `/batches/${batch.id}`);
     await pressButton(/All subjects/);
-    fireEvent(await screen.findByRole("switch", { name: "All subjects" }), "valueChange", false);
+    fireEvent(await screen.findByLabelText("All subjects"), "valueChange", false);
     await pressButton("Physics", { role: "checkbox" });
 
     await pressButton("Save");

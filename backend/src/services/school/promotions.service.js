@@ -14,6 +14,7 @@ import {
 } from "../../db/queries/school/promotions.queries.js";
 import { ApiError } from "../../errors.js";
 import { publishBatchChange } from "../changes.service.js";
+import { closeBatchSessions } from "../sessions/sessionStatus.service.js";
 import { addBatchMembers, getCurrentBatchRow } from "./batches.service.js";
 import { getCourse } from "./courses.service.js";
 import { publishAdminChange } from "./schoolChanges.service.js";
@@ -81,6 +82,7 @@ function buildReport({ database, clock }, { batchIds, groups, destinations }) {
 }
 
 function archiveBatch(context, batchId, archivedAt) {
+  closeBatchSessions(context, batchId);
   endBatchEnrolments(context.database, batchId, archivedAt);
   updateArchiveTime(context.database, batchId, archivedAt);
 }

@@ -5,6 +5,7 @@ import { selectBatchTeacherIds } from "../../db/queries/access.queries.js";
 import { selectActiveUserIds } from "../../db/queries/accounts/users.queries.js";
 import { selectFamilyRecipients } from "../../db/queries/notifications.queries.js";
 import { publishChange } from "../changes.service.js";
+import { evictFormerMembers } from "../hands/presence.service.js";
 
 export function publishAdminChange(context) {
   publishChange(context, selectActiveUserIds(context.database, "admin"), ["batches", "users"]);
@@ -25,6 +26,7 @@ export function publishRosterChange(context, batchIds) {
 
 /** Call it after the users' memberships of `batchIds` have ended. */
 export function completeDeparture(context, userIds, batchIds) {
+  batchIds.forEach((batchId) => evictFormerMembers(context, batchId));
   publishFamilyChange(context, userIds, RESOURCES);
   publishRosterChange(context, batchIds);
 }

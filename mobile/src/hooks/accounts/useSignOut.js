@@ -1,3 +1,4 @@
+import { useAttemptSignOutWarning } from "../attempts/useAttemptWarning.js";
 import { useAccount } from "../useAccount.js";
 import { useAuthStore } from "../useApp.js";
 import { useConfirmation } from "../useConfirmation.js";
@@ -8,11 +9,13 @@ export function useSignOut() {
   const { unsentWorkCounters, cachePersistence } = useAccount();
   const { t } = useTranslation();
   const requestConfirmation = useConfirmation();
+  const getAttemptWarning = useAttemptSignOutWarning();
   const signOut = useAuthStore((state) => state.signOut);
 
   return async () => {
     const count = [...unsentWorkCounters].reduce((total, countUnsentWork) => total + countUnsentWork(), 0);
-    const message = count > 0 ? t("signOut.unsentWork", { count }) : t("signOut.message");
+    const notice = count > 0 ? t("signOut.unsentWork", { count }) : t("signOut.message");
+    const message = [getAttemptWarning(), notice].filter(Boolean).join("\n\n");
     if (await requestConfirmation({ title: t("signOut.title"), message, confirmLabel: t("signOut.action") })) {
       await cachePersistence.deleteCache();
       await signOut();

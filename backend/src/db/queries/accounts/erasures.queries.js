@@ -4,6 +4,7 @@
 const ROWS_PER_STEP = 100;
 const THREAD_IDS_SQL = `
   SELECT id FROM chat_threads WHERE parent_id = :userId OR teacher_id = :userId OR student_id = :userId`;
+const REPLY_IDS_SQL = "SELECT reply_id FROM hand_raises WHERE student_id = :userId";
 
 // No index finds these rows, so each table is read in ranges of `rangeSize` rowids.
 const SCANNED_TABLES = [
@@ -29,7 +30,13 @@ const ERASURE_STATEMENTS = [
   `DELETE FROM submission_files WHERE submission_id IN (SELECT id FROM submissions WHERE student_id = :userId)
    RETURNING file_name`,
   "UPDATE submissions SET comment = NULL WHERE student_id = :userId AND comment IS NOT NULL RETURNING NULL",
-  "UPDATE hand_raises SET question_text = NULL WHERE student_id = :userId AND question_text IS NOT NULL RETURNING NULL",
+  // A reply that other students also got stays theirs.
+  `UPDATE hand_replies SET text = NULL, image_file_name = NULL
+   WHERE id IN (${REPLY_IDS_SQL}) AND coalesce(text, image_file_name) IS NOT NULL
+     AND NOT EXISTS (SELECT 1 FROM hand_raises WHERE reply_id = hand_replies.id AND student_id <> :userId)
+   RETURNING NULL`,
+  `UPDATE hand_raises SET question_text = NULL, image_file_name = NULL
+   WHERE student_id = :userId AND coalesce(question_text, image_file_name) IS NOT NULL RETURNING NULL`,
   "DELETE FROM muted_notification_groups WHERE user_id = :userId RETURNING NULL",
   "DELETE FROM announcement_reads WHERE user_id = :userId RETURNING NULL",
 ];
@@ -67,12 +74,18 @@ function* selectOwnFileNames(database, { userId }) {
  * Starting again from the first step is harmless.
  */
 export function* iterateErasureSteps(database, erasure) {
+  // An UPDATE cannot return the value that it replaces.
+  const replyFileNames = database.getValues(
+    `SELECT image_file_name FROM hand_replies WHERE id IN (${REPLY_IDS_SQL}) AND image_file_name IS NOT NULL`,
+    erasure,
+  );
   for (const table of SCANNED_TABLES) {
     yield* eraseScannedRows(database, table, erasure);
   }
   for (const sql of ERASURE_STATEMENTS) {
     yield* eraseIndexedRows(database, sql, erasure);
   }
+  yield replyFileNames;
   yield* selectOwnFileNames(database, erasure);
   database.runStatement("UPDATE pending_erasures SET name = NULL WHERE user_id = ?", erasure.userId);
 }

@@ -30,7 +30,8 @@ export function countUnfinishedWork(database, batchIds, currentTime) {
   return database.getRow(
     `SELECT
        (SELECT count(*) FROM sessions WHERE status = 'scheduled' AND +${IN_BATCHES}) AS scheduledSessionCount,
-       (SELECT count(*) FROM tests WHERE ${IN_BATCHES} AND closes_at > :currentTime AND published) AS openTestCount,
+       (SELECT count(*) FROM tests
+        WHERE id IN (SELECT test_id FROM test_batches WHERE ${IN_BATCHES}) AND closes_at > :currentTime AND published) AS openTestCount,
        (SELECT count(*) FROM assignments JOIN submissions ON assignment_id = assignments.id
         WHERE ${IN_BATCHES} AND state = 'submitted') AS ungradedSubmissionCount`,
     { batchIds: JSON.stringify(batchIds), currentTime },
