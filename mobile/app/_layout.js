@@ -6,6 +6,7 @@ import { SafeAreaView } from "react-native-safe-area-context";
 import { useStore } from "zustand";
 import { ErrorState } from "../src/components/base/index.js";
 import { UpdateRequiredScreen } from "../src/components/shell/UpdateRequiredScreen.js";
+import { useDeletedAccountErasure } from "../src/hooks/accounts/useDeletedAccountErasure.js";
 import { useApp, useAuthStore } from "../src/hooks/useApp.js";
 import { layout } from "../src/theme/index.js";
 
@@ -21,6 +22,7 @@ export function ErrorBoundary({ error, retry }) {
 export default function RootLayout() {
   const isSignedIn = useAuthStore((state) => state.user !== null);
   const requiredUpdate = useStore(useApp().appUpdateStore, (state) => state.requiredUpdate);
+  useDeletedAccountErasure();
   return (
     <GestureHandlerRootView style={layout.fill}>
       <KeyboardProvider>

@@ -10,8 +10,20 @@ function parseRecord(key, text, migrations) {
   return migrations.slice(formatVersion).reduce((storedValue, migrateValue) => migrateValue(storedValue), value);
 }
 
+const getAccountPrefix = (userId) => `account:${userId}:`;
+
+export async function listStoredAccountIds(storage) {
+  const userIds = (await storage.getAllKeys()).map((key) => /^account:([^:]+):/.exec(key)?.[1]);
+  return [...new Set(userIds.filter(Boolean))];
+}
+
+export async function deleteStoredAccount(storage, userId) {
+  const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(getAccountPrefix(userId)));
+  await Promise.all(keys.map((key) => storage.removeItem(key)));
+}
+
 export function createAccountStorage(storage, userId) {
-  const accountPrefix = `account:${userId}:`;
+  const accountPrefix = getAccountPrefix(userId);
   const queuedWritesByKey = new Map();
   let lastOperation = Promise.resolve();
 

@@ -1,41 +1,16 @@
 import { router } from "expo-router";
 import { useTranslation } from "../../hooks/useTranslation.js";
-import { Banner, ListRow, Pill, SectionTitle } from "../base/index.js";
 import { ServerWarnings } from "./ServerWarnings.js";
+import { SetUpChecklist } from "../admin/SetUpChecklist.js";
+import { Banner } from "../base/index.js";
 import { CountTile, Tile, TileGrid } from "./Tiles.js";
-
-// A step is done when its field of GET /home is above 0. The roster comes first because it creates the courses.
-const SET_UP_STEPS = [
-  { name: "students", countName: "studentCount", icon: "cloud-upload-outline", path: "/roster-import" },
-  { name: "subjects", countName: "configuredCourseCount", icon: "library-outline", path: "/courses" },
-  { name: "teachers", countName: "staffedBatchCount", icon: "person-add-outline", path: "/users/new?role=teacher" },
-];
-
-function SetUpChecklist({ home }) {
-  const { t } = useTranslation();
-  return (
-    <>
-      <SectionTitle>{t("home.setUp.title")}</SectionTitle>
-      {SET_UP_STEPS.map(({ name, countName, icon, path }, index) => (
-        <ListRow
-          key={name}
-          icon={icon}
-          title={`${index + 1}. ${t(`home.setUp.${name}.title`)}`}
-          subtitle={t(`home.setUp.${name}.message`)}
-          trailing={home[countName] > 0 && <Pill label={t("common.done")} tone="success" />}
-          onPress={() => router.push(path)}
-        />
-      ))}
-    </>
-  );
-}
 
 export function AdminHome({ home }) {
   const { t } = useTranslation();
   return (
     <>
       <ServerWarnings warnings={home.serverWarnings} />
-      {SET_UP_STEPS.some((step) => home[step.countName] === 0) && <SetUpChecklist home={home} />}
+      <SetUpChecklist home={home} />
       {home.surplusPaymentCount > 0 && (
         <Banner
           tone="warning"

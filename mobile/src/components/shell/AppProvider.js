@@ -16,6 +16,7 @@ function createAppServices(adapters) {
   const serverClock = createServerClock(adapters);
   const tokenRevocation = createTokenRevocation({ adapters, serverClock });
   const appUpdateStore = createAppUpdateStore();
+  const languageStore = createLanguageStore(adapters);
   const onErrorResponse = appUpdateStore.getState().handleErrorResponse;
   return {
     adapters,
@@ -23,8 +24,8 @@ function createAppServices(adapters) {
     tokenRevocation,
     appUpdateStore,
     publicHttpClient: createHttpClient({ adapters, serverClock, onErrorResponse }),
-    authStore: createAuthStore({ adapters, tokenRevocation }),
-    languageStore: createLanguageStore(adapters),
+    authStore: createAuthStore({ adapters, tokenRevocation, onSignIn: languageStore.getState().adoptAccountLanguage }),
+    languageStore,
   };
 }
 
