@@ -58,7 +58,8 @@ test("a school adopts the app", async (testContext) => {
   await testContext.test("the admin names the subjects of an imported course", async () => {
     await pressButton(adminPage, "Add your subjects");
     await pressButton(adminPage, /Class 1\b/);
-    await typeText(adminPage, "Subjects", "English, Maths");
+    await pressButton(adminPage, "Remove General");
+    await typeText(adminPage, "Add subjects", "English, Maths");
     await pressButton(adminPage, "Save");
 
     await adminPage.getByRole("button", { name: /Class 1\b.*English.*Maths/ }).waitFor();
@@ -77,11 +78,11 @@ test("a school adopts the app", async (testContext) => {
     await adminPage.getByRole("button", { name: "Remove Class 1 A" }).waitFor();
   });
 
-  await testContext.test("the set-up steps leave Home once they are done", async () => {
+  await testContext.test("the set-up steps count the batches that still have no teacher", async () => {
     await pressButton(adminPage, "Back");
     await adminPage.getByRole("button", { name: "Teachers: 1" }).waitFor();
 
-    await adminPage.getByText("Set up your school").waitFor({ state: "detached" });
+    await waitForText(adminPage, "29 batches have no teacher yet.");
   });
 
   await testContext.test("the teacher count on Home opens the list of teachers", async () => {
@@ -129,6 +130,17 @@ test("a school adopts the app", async (testContext) => {
     await pressButton(parentPage, "₹5,000 due");
 
     await waitForText(parentPage, "Term 1 tuition");
+  });
+
+  await testContext.test("five taps move the whole school to the next year", async () => {
+    await pressButton(adminPage, "Batches", { role: "tab" });
+    await pressButton(adminPage, "New year");
+    await pressButton(adminPage, "Preview");
+    await pressButton(adminPage, "Start the new year");
+    await waitForText(adminPage, "The new year has started.");
+
+    await adminPage.getByRole("button", { name: /^Class 2 A.*30 students/ }).waitFor();
+    await adminPage.getByRole("button", { name: /^Class 1 A/ }).waitFor({ state: "detached" });
   });
 
   await testContext.test("no screen threw an uncaught error", () => {

@@ -4,6 +4,7 @@ import { createCourse } from "../../backend/src/services/school/courses.service.
 import { setTeacherSubjects } from "../../backend/src/services/school/subjects.service.js";
 import { createUser, linkParent } from "../../backend/src/services/accounts/users.service.js";
 import { DEV_PASSWORD, LOGINS } from "../logins.js";
+import { seedPreviousYear } from "./previousYear.seed.js";
 
 const GIVEN_NAMES =
   "Kabir Ishita Vihaan Saanvi Arjun Fatima Aditya Meenakshi Harpreet Riya Joseph Kavya Imran Tanvi Siddharth Pooja Venkatanarasimha Zoya Nikhil Ananya Dev Shreya Tenzin".split(
@@ -93,4 +94,5 @@ export async function seedPeople(context, school) {
     }),
   };
   await seedSubjectTeachers(context, school);
+  seedPreviousYear(context, school);
 }

@@ -1,46 +1,25 @@
 import { pressButton } from "../support/preview.js";
 
-const ROSTER = `Adm No,Student name,Class,Section,Father's name,Father's mobile,Mother's name,Caste,Aadhaar
-0501,Venkatanarasimha Krishnamurthy,10,A,Raghavendra Krishnamurthy,9000004001,Padma Krishnamurthy,,
-0502,Sara Thomas,9,A,Biju Thomas,9000004002,,,
-0503,Noah Thomas,9,B,Biju Thomas,9000004002,,,
-0504,Gurleen Kaur,9,A,Manjit Singh,9.00000E+09,,,
-0505,Om Prakash,9,A,Ram Prakash,9999999999,,,
-0506,Ayesha Ali,9,B,Irfan Ali,9999999999,,,
-0507,Kiran Rao,9,B,Suresh Rao,,,,`;
-
-async function chooseRoster({ page, t }, text = ROSTER) {
-  const [fileChooser] = await Promise.all([
-    page.waitForEvent("filechooser"),
-    pressButton(page, t("roster.chooseFile")),
-  ]);
-  await fileChooser.setFiles({ name: "Admissions 2027.csv", mimeType: "text/csv", buffer: Buffer.from(text) });
-  await page.getByText(t("roster.previewTitle")).waitFor();
+/** The sample school's highest class finishes, so one student of it is marked as repeating. */
+async function markRepeatingStudent({ page }) {
+  await pressButton(page, /^Class 10 A/);
+  await pressButton(page, /Aarav Sharma/, { role: "checkbox" });
 }
 
-async function openRosterView(tools, view) {
-  await chooseRoster(tools);
-  await pressButton(tools.page, tools.t(`roster.views.${view}`), { role: "radio" });
-}
-
-const ROSTER_SCREENS = [
-  { name: "roster" },
-  { name: "roster-preview", preparePage: chooseRoster },
-  { name: "roster-errors", preparePage: (tools) => openRosterView(tools, "errors") },
-  { name: "roster-students", preparePage: (tools) => openRosterView(tools, "students") },
+const NEW_YEAR_SCREENS = [
+  { name: "new-year" },
+  { name: "new-year-batch", preparePage: ({ page }) => pressButton(page, /^Class 8 A/) },
+  { name: "new-year-students", preparePage: markRepeatingStudent },
   {
-    name: "roster-batch",
-    preparePage: (tools) => chooseRoster(tools, "Name,Mother,Mobile\nSara Roy,Anna Roy,9000004003"),
-  },
-  {
-    name: "roster-imported",
+    name: "new-year-preview",
     async preparePage({ page, t }) {
-      await chooseRoster({ page, t });
-      await pressButton(page, t("roster.import", { count: 4 }));
-      await page.getByText(t("roster.imported")).waitFor();
+      await markRepeatingStudent({ page });
+      await pressButton(page, t("common.done"));
+      await pressButton(page, t("newYear.preview"));
+      await page.getByText(t("newYear.nextBatches")).waitFor();
     },
   },
-].map((screen) => ({ ...screen, getPath: () => "/roster-import" }));
+].map((screen) => ({ ...screen, getPath: () => "/new-year" }));
 
 const ADMIN_SCREENS = [
   { name: "people", getPath: () => "/admin/people" },
@@ -53,10 +32,21 @@ const ADMIN_SCREENS = [
   },
   { name: "people-edit", getPath: ({ users }) => `/users/${users.teacher.id}/edit` },
   { name: "people-link", getPath: ({ users }) => `/users/${users.parent.id}/family` },
-  ...ROSTER_SCREENS,
+  {
+    name: "people-move",
+    getPath: ({ users, batches }) => `/users/${users.student.id}/move?fromBatchId=${batches.class10A.id}`,
+  },
   { name: "batches", getPath: () => "/admin/batches" },
   { name: "batch", getPath: ({ batches }) => `/batches/${batches.class10A.id}` },
   { name: "batch-edit", getPath: ({ batches }) => `/batches/${batches.class10A.id}/edit` },
+  {
+    name: "batch-teacher-subjects",
+    getPath: ({ users, batches }) => `/batches/${batches.class10A.id}/subjects?teacherId=${users.mathsTeacher.id}`,
+  },
+  { name: "batches-archived", getPath: () => "/batches/archived" },
+  { name: "batch-history", getPath: ({ archivedBatch }) => `/batches/${archivedBatch.id}/history` },
+  ...NEW_YEAR_SCREENS,
+  { name: "course-edit", getPath: ({ courses }) => `/courses/${courses.class10.id}` },
   { name: "courses", getPath: () => "/courses" },
   { name: "course-new", getPath: () => "/courses/new" },
   { name: "deletion-requests", getPath: () => "/deletion-requests" },

@@ -122,6 +122,16 @@ describe("People", () => {
     expect(await screen.findByText("The personal data is deleted.")).toBeOnTheScreen();
   });
 
+  test("unpaid dues are shown before a student is deleted", async () => {
+    const school = await startSchool();
+    await backend.createStudentFee(school);
+    await backend.setUserActive(school, school.student, false);
+
+    await launchApp(school, { user: school.admin, path: `/users/${school.student.id}` });
+
+    expect(await screen.findByText(/₹5,000/)).toBeOnTheScreen();
+  });
+
   test("the last admin is told why they cannot be deactivated", async () => {
     const { device } = await launchAsAdmin(({ admin }) => `/users/${admin.id}`);
 

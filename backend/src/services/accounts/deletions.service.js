@@ -9,6 +9,7 @@ import { selectChildIdsWithOnlyParentPhone, updateUserRow } from "../../db/queri
 import { endMemberships } from "../../db/queries/school/memberships.queries.js";
 import { ApiError } from "../../errors.js";
 import { buildPage } from "../../pagination.js";
+import { anonymizeFeeRecords } from "../fees/receipts.service.js";
 import { runWriteOnce } from "../idempotency.service.js";
 import { completeDeparture, publishAdminChange } from "../school/schoolChanges.service.js";
 import { completePendingErasures } from "./erasures.service.js";
@@ -52,6 +53,7 @@ function closeAccount(context, editor, userId) {
   selectChildIdsWithOnlyParentPhone(database, user).forEach((childId) => removeChildPhone(context, editor, childId));
   completeDeparture(context, [userId], endMemberships(database, { userIds: [userId], leftAt: clock.getTime() }));
   markUserDeleted(database, userId, clock.getTime());
+  anonymizeFeeRecords(context, userId);
   assertAdminRemains(context);
   revokeUserTokens(context, userId);
 }

@@ -2,6 +2,7 @@ import { router, useLocalSearchParams } from "expo-router";
 import { useUserDetails } from "../../hooks/accounts/users.api.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { Banner, Button, ListRow, QueryContent, Screen } from "../base/index.js";
+import { UnpaidFeesNotice } from "../fees/UnpaidFeesNotice.js";
 import { IdentityCard } from "../profile/IdentityCard.js";
 import { ActivationButton, DeleteUserButton } from "./UserAccountActions.js";
 import { UserBatchSection } from "./UserBatchSection.js";
@@ -10,6 +11,7 @@ import { FamilySection } from "./UserFamily.js";
 function UserDetails({ user }) {
   const { t, formatDate } = useTranslation();
   const isDeletionRequested = user.deletionRequestedAt !== null;
+  const isDeletable = isDeletionRequested || !user.isActive;
   return (
     <>
       <IdentityCard
@@ -21,7 +23,8 @@ function UserDetails({ user }) {
       {isDeletionRequested && (
         <Banner tone="warning" text={t("deletions.requestedOn", { date: formatDate(user.deletionRequestedAt) })} />
       )}
-      {(isDeletionRequested || !user.isActive) && <DeleteUserButton user={user} />}
+      {isDeletable && user.role === "student" && <UnpaidFeesNotice studentId={user.id} />}
+      {isDeletable && <DeleteUserButton user={user} />}
       {["student", "parent"].includes(user.role) && <FamilySection user={user} />}
       {["student", "teacher"].includes(user.role) && <UserBatchSection user={user} />}
       {user.role === "student" && (

@@ -11,11 +11,11 @@ const SCANNED_TABLES = [
   {
     // The stored response to another user's request, such as an enrolment or a message, can describe this user.
     tableName: "idempotency_keys",
-    rangeSize: 2000,
+    rangeSize: 1000,
     condition: `user_id = :userId OR instr(result_json, :userId) OR instr(result_json, json_quote(:name))
       OR (instr(result_json, '"threadId"') AND result_json ->> 'threadId' IN (${THREAD_IDS_SQL}))`,
   },
-  { tableName: "notifications", rangeSize: 20_000, condition: "+user_id = :userId OR student_id = :userId" },
+  { tableName: "notifications", rangeSize: 10_000, condition: "+user_id = :userId OR student_id = :userId" },
 ];
 
 // Each is repeated until it matches no row, and returns the name of the file that a row held, or NULL.
