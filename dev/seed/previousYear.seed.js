@@ -50,6 +50,8 @@ export function seedPreviousYear(context, school) {
 
   context.clock.setTime(yearStartTime);
   const nextBatch = { name, courseId: course.id };
-  promoteBatches(context, { batches: [{ batchId: batch.id, nextBatch, repeatingStudentIds: [], leavingStudentIds: [] }] });
+  promoteBatches(context, {
+    batches: [{ batchId: batch.id, nextBatch, repeatingStudentIds: [], leavingStudentIds: [] }],
+  });
   school.archivedBatch = batch;
 }

@@ -67,7 +67,10 @@ const changeArbitrary = fc.record({
   studentIndex: fc.nat(3),
   isReversed: fc.boolean(),
 });
-const roundsArbitrary = fc.array(fc.array(changeArbitrary, { minLength: 4, maxLength: 6 }), { minLength: 2, maxLength: 2 });
+const roundsArbitrary = fc.array(fc.array(changeArbitrary, { minLength: 4, maxLength: 6 }), {
+  minLength: 2,
+  maxLength: 2,
+});
 
 /** A deactivation revokes tokens, so each member gets a new one. */
 async function signInMembers({ server, admin, batch }) {
