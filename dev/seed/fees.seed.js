@@ -18,10 +18,10 @@ function seedBatchFee(context, school, batch, { dueInDays, isPaid, ...fee }) {
   context.clock.setTime(dueTime - 20 * DAY_MS);
   const { batchFeeId } = createBatchFee(context, admin, batch.id, { ...fee, dueAt: toTimestamp(dueTime).slice(0, 10) });
   context.clock.advanceTime(8 * DAY_MS);
-  return selectBatchFeeDues(context.database, batchFeeId).map((feeDue) => {
-    const studentIndex = batch.students.findIndex(({ id }) => id === feeDue.studentId);
-    return isPaid(studentIndex) ? recordOfficePayment(context, admin, feeDue.id) : feeDue;
-  });
+  const feeDues = selectBatchFeeDues(context.database, batchFeeId);
+  return batch.students
+    .flatMap(({ id }) => feeDues.filter(({ studentId }) => studentId === id))
+    .map((feeDue, index) => (isPaid(index) ? recordOfficePayment(context, admin, feeDue.id) : feeDue));
 }
 
 export function seedFees(context, school) {
