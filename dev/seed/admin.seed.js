@@ -1,17 +1,10 @@
 import { DAY_MS, HOUR_MS } from "@frontbench/shared/time.js";
 import { requestDeletion } from "../../backend/src/services/accounts/deletions.service.js";
-import { createUser, updateUser, linkParent } from "../../backend/src/services/accounts/users.service.js";
+import { createUser, linkParent } from "../../backend/src/services/accounts/users.service.js";
 import { moveStudent } from "../../backend/src/services/school/batches.service.js";
 
-const FIRST_ADMISSION_NUMBER = 412;
-
-/** Gives every student an admission number, moves one, and adds a family that has left and asked for deletion. */
+/** Moves a student to another batch, and adds a family that has left and asked for deletion. */
 export async function seedAdministration(context, school) {
-  const students = Object.values(school.batches).flatMap((batch) => batch.students);
-  for (const [index, student] of students.entries()) {
-    await updateUser(context, student.id, { admissionNumber: `0${FIRST_ADMISSION_NUMBER + index}` });
-  }
-
   const { class10A, class10B } = school.batches;
   context.clock.setTime(school.currentTime - 3 * HOUR_MS);
   moveStudent(context, { studentId: class10B.students.at(-1).id, fromBatchId: class10B.id, toBatchId: class10A.id });

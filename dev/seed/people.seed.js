@@ -2,10 +2,11 @@ import { DAY_MS } from "@frontbench/shared/time.js";
 import { createBatch } from "../../backend/src/services/school/batches.service.js";
 import { createCourse } from "../../backend/src/services/school/courses.service.js";
 import { setTeacherSubjects } from "../../backend/src/services/school/subjects.service.js";
-import { createUser, linkParent } from "../../backend/src/services/accounts/users.service.js";
+import { createUser, linkParent, updateUser } from "../../backend/src/services/accounts/users.service.js";
 import { DEV_PASSWORD, LOGINS } from "../logins.js";
 import { seedPreviousYear } from "./previousYear.seed.js";
 
+const FIRST_ADMISSION_NUMBER = 412;
 const GIVEN_NAMES =
   "Kabir Ishita Vihaan Saanvi Arjun Fatima Aditya Meenakshi Harpreet Riya Joseph Kavya Imran Tanvi Siddharth Pooja Venkatanarasimha Zoya Nikhil Ananya Dev Shreya Tenzin".split(
     " ",
@@ -46,6 +47,13 @@ function seedBatch(context, name, { course, teachers, students }) {
     studentIds: getIds(students),
   });
   return { id: batch.id, name, course, teachers, students };
+}
+
+async function seedAdmissionNumbers(context, { batches }) {
+  const students = Object.values(batches).flatMap((batch) => batch.students);
+  for (const [index, student] of students.entries()) {
+    await updateUser(context, student.id, { admissionNumber: `0${FIRST_ADMISSION_NUMBER + index}` });
+  }
 }
 
 /** A batch's `teachers` are its class teachers, who have every subject. These have one each. */
@@ -93,6 +101,7 @@ export async function seedPeople(context, school) {
       students: [users.sibling, ...(await enrolStudents(context, 48, 19))],
     }),
   };
+  await seedAdmissionNumbers(context, school);
   await seedSubjectTeachers(context, school);
   seedPreviousYear(context, school);
 }

@@ -35,8 +35,6 @@ import { getCourse } from "./courses.service.js";
 import { deleteUnlessReferenced } from "./deleteUnlessReferenced.js";
 import { completeDeparture, publishAdminChange, publishRosterChange } from "./schoolChanges.service.js";
 
-export { createCourse, getCourse } from "./courses.service.js";
-
 function serializeBatch(batch) {
   return {
     id: batch.id,

@@ -1,17 +1,18 @@
 import { router } from "expo-router";
 import { REMOVE_MEMBER } from "../../hooks/school/memberships.api.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
-import { IconButton } from "../base/index.js";
+import { Button } from "../base/index.js";
 import { RemovableRow } from "./UserRow.js";
 
 /** Puts a membership's buttons beside `children`, the row of its user or its batch, whose title is `name`. */
 export function MembershipRow({ batch, user, name, children }) {
   const { t } = useTranslation();
   const moveButton = user.role === "student" && (
-    <IconButton
-      icon="swap-horizontal"
-      tone="primary"
-      label={t("move.label", { name: user.name, batchName: batch.name })}
+    <Button
+      label={t("move.action")}
+      variant="text"
+      isCompact
+      aria-label={t("move.label", { name: user.name, batchName: batch.name })}
       onPress={() => router.push(`/users/${user.id}/move?fromBatchId=${batch.id}`)}
     />
   );
