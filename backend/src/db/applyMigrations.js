@@ -14,18 +14,21 @@ export function readMigrations() {
     }));
 }
 
-function applyMigration(connection, { version, sql }) {
-  connection.exec(sql);
+function runMigrations(connection, migrations) {
+  migrations.forEach(({ sql }) => connection.exec(sql));
+  const { version } = migrations.at(-1);
   const violation = connection.prepare("PRAGMA foreign_key_check").get();
   if (violation) {
-    throw new Error(`migration ${version} leaves a row of ${violation.table} without its row in ${violation.parent}`);
+    throw new Error(
+      `schema version ${version} leaves a row of ${violation.table} without its row in ${violation.parent}`,
+    );
   }
   connection.pragma(`user_version = ${version}`);
 }
 
 /**
- * Applies each migration above PRAGMA user_version, one transaction each, and leaves foreign keys on.
- * They are off meanwhile, so that a table can be rebuilt: https://sqlite.org/lang_altertable.html#otheralter
+ * Applies the migrations above PRAGMA user_version in one transaction, so that a failed upgrade changes nothing.
+ * Foreign keys are off meanwhile, so that a table can be rebuilt: https://sqlite.org/lang_altertable.html#otheralter
  */
 export function applyMigrations(connection, migrations = readMigrations()) {
   const storedVersion = connection.pragma("user_version", { simple: true });
@@ -33,10 +36,11 @@ export function applyMigrations(connection, migrations = readMigrations()) {
   if (storedVersion > latestVersion) {
     throw new Error(`database schema version ${storedVersion} is newer than the supported version ${latestVersion}`);
   }
+  const pendingMigrations = migrations.filter(({ version }) => version > storedVersion);
   connection.pragma("foreign_keys = OFF");
   try {
-    for (const migration of migrations.filter(({ version }) => version > storedVersion)) {
-      connection.transaction(applyMigration)(connection, migration);
+    if (pendingMigrations.length > 0) {
+      connection.transaction(runMigrations)(connection, pendingMigrations);
     }
   } finally {
     connection.pragma("foreign_keys = ON");
