@@ -10,7 +10,7 @@ export const SCREENS = [
     name: "choose-teacher",
     login: "parent",
     getPath: () => "/parent/chat",
-    preparePage: ({ page, t }) => pressButton(page, t("chat.messageTeacher")),
+    preparePage: ({ page, t }) => pressButton(page, t("chat.contacts.teacher.action")),
   },
   { name: "thread", login: "parent", getPath: getThreadPath },
   {

@@ -110,7 +110,7 @@ export const OPERATIONS = [
       privateText: (await postAnnouncement(school)).id,
     }),
   },
-  { name: "POST /notifications/read", allowedUsers: USER_KEYS, ignoresIdempotencyKey: true },
+  { name: "POST /notifications/read", allowedUsers: USER_KEYS },
   {
     name: "POST /notifications/:notificationId/read",
     allowedUsers: ["student"],

@@ -9,6 +9,7 @@ import {
   typeText,
   waitForCachedText,
 } from "../support/app.js";
+import { sendChatText } from "../support/coursework.js";
 
 const TWO_PAGES_OF_TEXTS = Array.from({ length: 55 }, (_, index) => `Message ${index + 1}`);
 
@@ -23,11 +24,6 @@ async function launchThread(texts = ["Message 1"]) {
   await screen.findByText(texts.at(-1));
   const getStoredMessages = async () => (await school.teacher.api.get(`${path}/messages`)).body.items;
   return { ...school, path, device, sendAsTeacher, getStoredMessages };
-}
-
-async function sendText(text) {
-  await typeText("Write a message", text);
-  await pressButton("Send");
 }
 
 /** Returns the texts in the list's data, which includes rows that are not rendered yet. */
@@ -46,7 +42,7 @@ test("a message that arrives in an open thread is marked as read", async () => {
 
 test("a sent message changes from Sent to Read when the teacher reads it", async () => {
   const { teacher, path } = await launchThread();
-  await sendText("Thank you");
+  await sendChatText("Thank you");
   await screen.findByText("Sent");
 
   await teacher.api.post(`${path}/read`, { sequenceNumber: 2 }).expect(204);
@@ -57,7 +53,7 @@ test("a sent message changes from Sent to Read when the teacher reads it", async
 test("sending a message empties the composer", async () => {
   await launchThread();
 
-  await sendText("Thank you");
+  await sendChatText("Thank you");
 
   await screen.findByText("Sent");
   expect(screen.getByLabelText("Write a message")).toHaveDisplayValue("");
@@ -77,7 +73,7 @@ test("a photo can be sent with no text", async () => {
 test("a reconnect delivers the queued message and the missed ones, each once", async () => {
   const { device, sendAsTeacher } = await launchThread();
   device.setOnline(false);
-  await sendText("Queued reply");
+  await sendChatText("Queued reply");
   await screen.findByText("Waiting for network");
   sendAsTeacher(["Message 2", "Message 3"]);
 
@@ -151,4 +147,14 @@ test("a parent is led to an unread thread of the other child", async () => {
   await pressButton("Show");
 
   expect(await screen.findByText("Ishita did well")).toBeOnTheScreen();
+});
+
+test("a parent sees each teacher's subjects", async () => {
+  const school = await startSchool();
+  await backend.enrolSubjectTeacher(school, ["Mathematics"], "Vikram Rao");
+  await launchApp(school, { user: school.parent, path: "/parent/chat" });
+
+  await pressButton("Message a teacher");
+
+  expect(await screen.findByRole("button", { name: /Vikram Rao/ })).toHaveTextContent(/Mathematics/);
 });

@@ -1,15 +1,18 @@
 import { InfiniteQueryObserver } from "@tanstack/react-query";
-import { applyNewMessage } from "../../src/services/messaging/messageCache.js";
+import { getQueryKey } from "../../src/services/cacheUpdates.js";
+import { addCachedMessage } from "../../src/services/messaging/messageCache.js";
 import { createQueryClient } from "../../src/services/queryCache.js";
 
-const buildMessage = (sequenceNumber) => ({ threadId: "thread-1", sequenceNumber });
+const QUERY = { resource: "messages", path: "/chat-threads/thread-1/messages" };
+
+const buildMessage = (sequenceNumber) => ({ id: `message-${sequenceNumber}`, sequenceNumber });
 const buildPage = (sequenceNumbers) => ({ items: sequenceNumbers.map(buildMessage), nextCursor: null });
 
 /** Observes a thread whose successive requests resolve with `responses`. */
 function observeThread(responses) {
   const queryClient = createQueryClient();
   const observer = new InfiniteQueryObserver(queryClient, {
-    queryKey: ["/chat-threads/thread-1/messages", {}, "pages"],
+    queryKey: getQueryKey(QUERY),
     queryFn: () => responses.shift(),
     initialPageParam: null,
     getNextPageParam: (page) => page.nextCursor,
@@ -26,7 +29,7 @@ test("the next message in sequence is added with no request", async () => {
   const { queryClient, waitForFirstResponse, getSequenceNumbers } = observeThread([buildPage([1])]);
   await waitForFirstResponse();
 
-  await applyNewMessage(queryClient, buildMessage(2));
+  await addCachedMessage(queryClient, QUERY, buildMessage(2));
 
   expect(getSequenceNumbers()).toEqual([2, 1]);
 });
@@ -38,7 +41,7 @@ test("a message after a gap reloads the thread", async () => {
   ]);
   await waitForFirstResponse();
 
-  await applyNewMessage(queryClient, buildMessage(3));
+  await addCachedMessage(queryClient, QUERY, buildMessage(3));
 
   expect(getSequenceNumbers()).toEqual([3, 2, 1]);
 });
@@ -47,7 +50,7 @@ test("a message during the first request restarts that request", async () => {
   const pendingResponse = new Promise(() => {});
   const { queryClient, getSequenceNumbers } = observeThread([pendingResponse, buildPage([2, 1])]);
 
-  await applyNewMessage(queryClient, buildMessage(2));
+  await addCachedMessage(queryClient, QUERY, buildMessage(2));
 
   expect(getSequenceNumbers()).toEqual([2, 1]);
 });

@@ -78,6 +78,28 @@ describe("inbox", () => {
     expect(await screen.findByRole("radio", { name: "Ishita Bose", checked: true })).toBeOnTheScreen();
   });
 
+  test("opening an item from its list marks its notification as read", async () => {
+    const school = await startSchool();
+    await launchApp(school, { user: school.student, path: "/assignments" });
+    await screen.findByText("No assignments yet");
+    await backend.addAssignment(school);
+
+    await pressButton(/Ray diagrams/);
+
+    const getReadTime = async () => (await backend.getInboxItems(school.student, "assignment_set"))[0].readAt;
+    await waitFor(async () => expect(await getReadTime()).not.toBeNull());
+  });
+
+  test("a parent of two children in a batch has one item for its announcement", async () => {
+    const school = await startSchool();
+    const parent = await backend.enrolParent(school.server, {}, school.students.slice(0, 2));
+    await backend.postAnnouncement(school);
+
+    await launchApp(school, { user: parent, path: "/inbox" });
+
+    expect(await screen.findAllByText("New announcement")).toHaveLength(1);
+  });
+
   test("Mark all read removes every New mark", async () => {
     const school = await startSchool();
     await launchApp(school, { user: school.student, path: "/inbox" });
@@ -108,6 +130,17 @@ describe("push", () => {
     device.tapPush(school.push);
 
     expect(await screen.findByText("Exams begin on 1 March.")).toBeOnTheScreen();
+  });
+
+  test("a tap for a withdrawn announcement says that it is gone, without Retry", async () => {
+    const school = await startSchoolWithPush();
+    await school.teacher.api.delete(`/announcements/${school.announcement.id}`).expect(204);
+    const device = await launchApp(school, { user: school.student });
+
+    device.tapPush(school.push);
+
+    await screen.findByText("This is no longer available.");
+    expect(screen.queryByText("Retry")).not.toBeOnTheScreen();
   });
 
   test("a tap that starts the app opens the item, and Back leads to Home", async () => {

@@ -16,3 +16,8 @@ export async function askDoubt(text) {
   await pressButton("Post doubt");
   await screen.findByRole("button", { name: "Ask a doubt" });
 }
+
+export async function sendChatText(text) {
+  await typeText("Write a message", text);
+  await pressButton("Send");
+}

@@ -31,7 +31,7 @@ export function registerNotificationRoutes(router, context) {
   });
 
   router.post("/notifications/read", (request, response) => {
-    markNotificationsRead(context, request.user);
+    runRequestOnce(context, request, () => markNotificationsRead(context, request.user));
     response.status(204).end();
   });
 

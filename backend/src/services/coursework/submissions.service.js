@@ -41,12 +41,12 @@ function serializeSubmission(context, submission, assignment) {
 }
 
 /** What a submission needs in order to be shown apart from its assignment. */
-function serializeHeading(assignment, studentName) {
+function serializeHeading(user, assignment, studentName) {
   return {
     studentName,
     assignmentTitle: assignment.title,
     maxMarks: fromHundredths(assignment.maxMarksHundredths),
-    canGrade: assignment.canEdit,
+    canGrade: user.role === "teacher" && assignment.canEdit,
   };
 }
 
@@ -64,7 +64,7 @@ export function getStudentSubmission(context, assignment, studentId) {
 export function getSubmission(context, user, submissionId) {
   const { submission, assignment } = getVisibleSubmission(context, user, submissionId);
   const { name } = findUser(context.database, submission.studentId);
-  return { ...serializeSubmission(context, submission, assignment), ...serializeHeading(assignment, name) };
+  return { ...serializeSubmission(context, submission, assignment), ...serializeHeading(user, assignment, name) };
 }
 
 export function listAssignmentRoster(context, user, assignmentId, { state = null, cursor, limit }) {
@@ -75,7 +75,7 @@ export function listAssignmentRoster(context, user, assignmentId, { state = null
     return {
       studentId: id,
       studentName: name,
-      submission: submission && { ...submission, ...serializeHeading(assignment, name) },
+      submission: submission && { ...submission, ...serializeHeading(user, assignment, name) },
     };
   });
 }

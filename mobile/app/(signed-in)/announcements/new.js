@@ -1,1 +1,1 @@
-export { NewAnnouncementScreen as default } from "../../../src/components/announcements/NewAnnouncementScreen.js";
+export { NewAnnouncementScreen as default } from "../../../src/components/announcements/AnnouncementForm.js";

@@ -1,1 +1,1 @@
-export { NewAssignmentScreen as default } from "../../../src/components/assignments/NewAssignmentScreen.js";
+export { NewAssignmentScreen as default } from "../../../src/components/assignments/AssignmentForm.js";

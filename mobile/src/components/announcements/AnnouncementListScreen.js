@@ -1,7 +1,6 @@
 import { router } from "expo-router";
 import { useUser } from "../../hooks/useAccount.js";
-import { usePagedQuery } from "../../hooks/useApiQuery.js";
-import { useSelectedStudent } from "../../hooks/useSelectedStudent.js";
+import { useAnnouncements } from "../../hooks/messaging/announcements.api.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { AppText, Button, EmptyState, ListRow, PagedList, Pill, Screen, StudentScope } from "../base/index.js";
 import { APPEARANCE_BY_KIND } from "./announcementKinds.js";
@@ -23,8 +22,7 @@ function AnnouncementRow({ announcement: { id, kind, title, body, createdAt, isR
 
 function AnnouncementList({ canPost }) {
   const { t } = useTranslation();
-  const { studentId } = useSelectedStudent();
-  const query = usePagedQuery("/announcements", { studentId });
+  const query = useAnnouncements();
   return (
     <PagedList
       query={query}

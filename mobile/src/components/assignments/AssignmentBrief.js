@@ -6,6 +6,7 @@ export function AssignmentBrief({ assignment }) {
   return (
     <Card title={assignment.title} icon="clipboard-outline" tone="coursework">
       <AppText selectable>{assignment.brief}</AppText>
+      {assignment.subject && <DetailRow label={t("subjects.label")} value={assignment.subject} />}
       <DetailRow label={t("assignments.due")} value={formatDateTime(assignment.dueAt)} />
       <DetailRow label={t("assignments.maxMarks")} value={formatNumber(assignment.maxMarks)} />
     </Card>

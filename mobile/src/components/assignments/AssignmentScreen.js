@@ -5,6 +5,6 @@ import { TeacherAssignmentScreen } from "./TeacherAssignmentScreen.js";
 
 export function AssignmentScreen() {
   const { assignmentId } = useLocalSearchParams();
-  const RoleScreen = useUser().role === "teacher" ? TeacherAssignmentScreen : StudentAssignmentScreen;
+  const RoleScreen = ["teacher", "admin"].includes(useUser().role) ? TeacherAssignmentScreen : StudentAssignmentScreen;
   return <RoleScreen assignmentId={assignmentId} />;
 }

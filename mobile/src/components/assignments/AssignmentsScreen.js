@@ -1,24 +1,37 @@
 import { router, useLocalSearchParams } from "expo-router";
 import { useState } from "react";
 import { useUser } from "../../hooks/useAccount.js";
-import { usePagedQuery } from "../../hooks/useApiQuery.js";
-import { useOutboxEntries, useQueuedSubmission } from "../../hooks/useOutbox.js";
-import { useSelectedStudent } from "../../hooks/useSelectedStudent.js";
+import { SUBMIT_ASSIGNMENT, useAssignments } from "../../hooks/coursework/assignments.api.js";
+import { useOutboxEntries, useQueuedSubmission } from "../../hooks/outbox/useOutbox.js";
+import { useBatchFilter } from "../../hooks/school/batches.api.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
-import { Button, Card, ChipBar, EmptyState, ListRow, PagedList, Pill, Screen, StudentScope } from "../base/index.js";
+import {
+  BatchFilterButton,
+  Button,
+  Card,
+  ChipBar,
+  EmptyState,
+  ListRow,
+  PagedList,
+  Pill,
+  Screen,
+  StudentScope,
+  SubjectScopeBar,
+} from "../base/index.js";
 import { OutboxEntryPill, OutboxEntryStatus } from "../outbox/OutboxEntryStatus.js";
+import { ChangeFilesButton } from "./ChangeFilesButton.js";
 import { MissingSubmissionPill, SubmissionPills } from "./SubmissionPills.js";
 
 function StudentStatus({ assignment }) {
-  const { id, submission, maxMarks, dueAt } = assignment;
-  const entry = useQueuedSubmission(id);
+  const { submission, maxMarks } = assignment;
+  const entry = useQueuedSubmission(assignment);
   if (entry) {
     return <OutboxEntryPill entry={entry} />;
   }
   return submission ? (
     <SubmissionPills submission={submission} maxMarks={maxMarks} />
   ) : (
-    <MissingSubmissionPill dueAt={dueAt} />
+    <MissingSubmissionPill assignment={assignment} />
   );
 }
 
@@ -39,36 +52,39 @@ function renderRejectedEntry(entry) {
   return (
     <Card key={entry.id} title={entry.payload.title}>
       <OutboxEntryStatus entry={entry} />
+      <ChangeFilesButton entry={entry} />
     </Card>
   );
 }
 
-function AssignmentList({ isTeacher }) {
+function AssignmentList({ isStaff = false, batchId }) {
   const { t, formatDateTime } = useTranslation();
-  const { studentId } = useSelectedStudent();
-  const filters = ["all", isTeacher ? "ungraded" : "pending"];
+  const filters = ["all", isStaff ? "ungraded" : "pending"];
   const { filter: initialFilter } = useLocalSearchParams();
   const [filter, setFilter] = useState(filters.includes(initialFilter) ? initialFilter : "all");
-  const query = usePagedQuery("/assignments", { studentId, filter });
-  const rejectedEntries = useOutboxEntries("submission").filter((entry) => entry.errorCode !== null);
+  const [subjects, setSubjects] = useState("own");
+  const query = useAssignments({ filter, subjects, batchId });
+  const rejectedEntries = useOutboxEntries(SUBMIT_ASSIGNMENT).filter((entry) => entry.isRejected);
 
   function renderAssignment(assignment) {
     const dueText = t("assignments.dueAt", { time: formatDateTime(assignment.dueAt) });
+    const contextText = [isStaff && assignment.batchName, assignment.subject].filter(Boolean).join(" · ");
     return (
       <ListRow
         icon="clipboard-outline"
         tone="coursework"
         title={assignment.title}
-        subtitle={isTeacher ? `${assignment.batchName}\n${dueText}` : dueText}
+        subtitle={`${contextText}\n${dueText}`.trim()}
         onPress={() => router.push(`/assignments/${assignment.id}`)}
       >
-        {isTeacher ? <BatchStatus assignment={assignment} /> : <StudentStatus assignment={assignment} />}
+        {isStaff ? <BatchStatus assignment={assignment} /> : <StudentStatus assignment={assignment} />}
       </ListRow>
     );
   }
 
   return (
     <>
+      {isStaff && <SubjectScopeBar value={subjects} onChange={setSubjects} />}
       <ChipBar
         options={filters.map((value) => ({ value, label: t(`assignmentFilters.${value}`) }))}
         value={filter}
@@ -83,7 +99,7 @@ function AssignmentList({ isTeacher }) {
             icon="clipboard-outline"
             tone="coursework"
             title={t(`assignmentFilters.${filter}Empty`)}
-            message={t(isTeacher ? "assignments.emptyTeacherMessage" : "assignments.emptyMessage")}
+            message={t(isStaff ? "assignments.emptyTeacherMessage" : "assignments.emptyMessage")}
           />
         }
       />
@@ -91,18 +107,34 @@ function AssignmentList({ isTeacher }) {
   );
 }
 
-export function AssignmentsScreen() {
+function StaffAssignmentsScreen({ isTeacher }) {
   const { t } = useTranslation();
-  const isTeacher = useUser().role === "teacher";
+  const { options, batchId, setBatchId, batch } = useBatchFilter();
+  const canCreate = isTeacher && !batch?.isArchived;
   return (
     <Screen
       title={t("assignments.title")}
+      subtitle={batch?.name}
+      headerRight={<BatchFilterButton options={options} value={batchId} onChange={setBatchId} />}
       footer={
-        isTeacher && <Button label={t("assignments.new")} icon="add" onPress={() => router.push("/assignments/new")} />
+        canCreate && <Button label={t("assignments.new")} icon="add" onPress={() => router.push("/assignments/new")} />
       }
     >
+      <AssignmentList isStaff batchId={batchId} />
+    </Screen>
+  );
+}
+
+export function AssignmentsScreen() {
+  const { t } = useTranslation();
+  const { role } = useUser();
+  if (role === "teacher" || role === "admin") {
+    return <StaffAssignmentsScreen isTeacher={role === "teacher"} />;
+  }
+  return (
+    <Screen title={t("assignments.title")}>
       <StudentScope>
-        <AssignmentList isTeacher={isTeacher} />
+        <AssignmentList />
       </StudentScope>
     </Screen>
   );

@@ -1,29 +1,34 @@
 import { COURSEWORK_LIMITS, isValidGrade } from "@frontbench/shared/coursework.js";
 import { useLocalSearchParams } from "expo-router";
-import { useApiQuery } from "../../hooks/useApiQuery.js";
-import { useApiForm } from "../../hooks/forms/useRequestForm.js";
+import { useEffect } from "react";
+import { GRADE_SUBMISSION, useSubmission } from "../../hooks/coursework/assignments.api.js";
+import { useReviewForm } from "../../hooks/coursework/useReviewForm.js";
+import { useStableCallback } from "../../hooks/useStableCallback.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
-import { Card, navigateBack, QueryBoundary, Screen } from "../base/index.js";
+import { AppText, Card, navigateBack, QueryContent, Screen } from "../base/index.js";
 import { FormScreen, TextField } from "../forms/index.js";
 import { SubmissionFiles } from "./SubmissionFiles.js";
 
-function GradeForm({ submission, refetchSubmission }) {
+const getFormValues = ({ marks, comment }) => ({ marks: String(marks ?? ""), comment: comment ?? "" });
+
+function GradeForm({ submission }) {
   const { t } = useTranslation();
-  const { id, submittedAt, maxMarks } = submission;
-  const form = useApiForm({
-    defaultValues: { marks: String(submission.marks ?? ""), comment: submission.comment ?? "" },
-    async sendRequest(httpClient, { marks, comment }) {
-      try {
-        await httpClient.post(`/submissions/${id}/grade`, { marks: Number(marks), comment, submittedAt });
-      } catch (error) {
-        if (error.code === "SUBMISSION_REPLACED") {
-          await refetchSubmission();
-        }
-        throw error;
-      }
-    },
+  const { maxMarks } = submission;
+  const form = useReviewForm(GRADE_SUBMISSION, {
+    revision: submission.submittedAt,
+    conflictCode: "SUBMISSION_REPLACED",
+    defaultValues: getFormValues(submission),
+    buildVariables: ({ marks, comment }, submittedAt) => ({ submission, marks: Number(marks), comment, submittedAt }),
     onSuccess: navigateBack,
   });
+
+  const adoptStoredGrade = useStableCallback(() => {
+    if (!form.formState.isDirty) {
+      form.reset(getFormValues(submission));
+    }
+  });
+  useEffect(adoptStoredGrade, [adoptStoredGrade, submission.marks, submission.comment]);
+
   const validateMarks = (text) =>
     isValidGrade(Number(text), maxMarks) ? undefined : t("assignments.marksInvalid", { maxMarks });
 
@@ -58,22 +63,22 @@ function GradeForm({ submission, refetchSubmission }) {
 
 export function GradeScreen() {
   const { t } = useTranslation();
-  const { submissionId } = useLocalSearchParams();
-  const query = useApiQuery(`/submissions/${submissionId}`);
+  const { submissionId, assignmentId } = useLocalSearchParams();
+  const query = useSubmission(submissionId, assignmentId);
   const submission = query.data;
-  if (submission) {
-    // The key resets the form when a refresh replaces a cached grade.
-    return (
-      <GradeForm
-        key={`${submission.marks}/${submission.comment}`}
-        submission={submission}
-        refetchSubmission={query.refetch}
-      />
-    );
+  if (submission?.canGrade) {
+    return <GradeForm submission={submission} />;
   }
   return (
-    <Screen title={t("assignments.work")}>
-      <QueryBoundary query={query}>{() => null}</QueryBoundary>
+    <Screen title={submission?.studentName ?? t("assignments.work")} subtitle={submission?.assignmentTitle}>
+      <QueryContent query={query}>
+        {() => (
+          <Card>
+            <SubmissionFiles submission={submission} maxMarks={submission.maxMarks} />
+            {Boolean(submission.comment) && <AppText selectable>{submission.comment}</AppText>}
+          </Card>
+        )}
+      </QueryContent>
     </Screen>
   );
 }

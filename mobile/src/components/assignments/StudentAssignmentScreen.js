@@ -1,8 +1,7 @@
 import { router } from "expo-router";
 import { useUser } from "../../hooks/useAccount.js";
-import { useApiQuery } from "../../hooks/useApiQuery.js";
-import { useAdapters } from "../../hooks/useApp.js";
-import { useQueuedSubmission } from "../../hooks/useOutbox.js";
+import { useAssignment } from "../../hooks/coursework/assignments.api.js";
+import { useEntryFiles, useQueuedSubmission } from "../../hooks/outbox/useOutbox.js";
 import { useSelectedStudent } from "../../hooks/useSelectedStudent.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { hasReadableData } from "../../services/queryCache.js";
@@ -10,6 +9,7 @@ import { AttachmentGrid } from "../attachments/AttachmentGrid.js";
 import { Button, Card, EmptyState, FigureCard, QueryContent, Screen, StudentScope } from "../base/index.js";
 import { OutboxEntryStatus } from "../outbox/OutboxEntryStatus.js";
 import { AssignmentBrief } from "./AssignmentBrief.js";
+import { ChangeFilesButton } from "./ChangeFilesButton.js";
 import { SubmissionFiles } from "./SubmissionFiles.js";
 import { MissingSubmissionPill } from "./SubmissionPills.js";
 
@@ -28,11 +28,12 @@ function GradeCard({ submission, maxMarks }) {
 
 function QueuedSubmissionCard({ entry }) {
   const { t } = useTranslation();
-  const { getStoredFileUri } = useAdapters().files;
+  const files = useEntryFiles(entry);
   return (
     <Card title={t("assignments.unsentWork")}>
       <OutboxEntryStatus entry={entry} />
-      <AttachmentGrid files={entry.files.map(({ fileName, kind }) => ({ uri: getStoredFileUri(fileName), kind }))} />
+      <ChangeFilesButton entry={entry} />
+      <AttachmentGrid files={files} />
     </Card>
   );
 }
@@ -53,18 +54,18 @@ function AssignmentContent({ query, entry }) {
   }
   return (
     <QueryContent query={query}>
-      {({ submission, maxMarks, dueAt }) => (
+      {({ submission, maxMarks }) => (
         <>
           {submission?.state === "graded" && <GradeCard submission={submission} maxMarks={maxMarks} />}
-          <AssignmentBrief assignment={query.data} />
           {entry && <QueuedSubmissionCard entry={entry} />}
+          <AssignmentBrief assignment={query.data} />
           {submission && (
             <Card title={t("assignments.work")}>
               <SubmissionFiles submission={submission} maxMarks={maxMarks} />
             </Card>
           )}
           {!submission && !entry && (
-            <Card title={t("assignments.work")} trailing={<MissingSubmissionPill dueAt={dueAt} />} />
+            <Card title={t("assignments.work")} trailing={<MissingSubmissionPill assignment={query.data} />} />
           )}
         </>
       )}
@@ -76,11 +77,10 @@ function AssignmentContent({ query, entry }) {
 export function StudentAssignmentScreen({ assignmentId }) {
   const { t } = useTranslation();
   const isStudent = useUser().role === "student";
-  const { studentId } = useSelectedStudent();
-  const query = useApiQuery(`/assignments/${assignmentId}`, { studentId });
-  const entry = useQueuedSubmission(assignmentId);
+  const query = useAssignment(assignmentId);
   const assignment = hasReadableData(query) ? query.data : null;
-  const canSubmit = isStudent && assignment && !entry && assignment.submission?.state !== "graded";
+  const entry = useQueuedSubmission(assignment);
+  const canSubmit = isStudent && assignment?.canSubmit && !entry && assignment.submission?.state !== "graded";
 
   const submitButton = canSubmit && (
     <Button

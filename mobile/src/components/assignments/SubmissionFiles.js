@@ -8,13 +8,14 @@ import { SubmissionPills } from "./SubmissionPills.js";
 
 /** A submission's state, time and files. */
 export function SubmissionFiles({ submission, maxMarks }) {
-  const { formatDateTime } = useTranslation();
+  const { t, formatDateTime } = useTranslation();
   return (
     <>
       <View style={layout.wrappingRow}>
         <SubmissionPills submission={submission} maxMarks={maxMarks} />
         <AppText variant="caption">{formatDateTime(submission.submittedAt)}</AppText>
       </View>
+      {submission.fileUrls.length === 0 && <AppText variant="secondary">{t("assignments.filesDeleted")}</AppText>}
       <AttachmentGrid
         files={submission.fileUrls.map((uri, index) => ({ uri, kind: submission.fileKinds[index] }))}
         onOpenPdf={(fileIndex) => router.push(`/submissions/${submission.id}/files/${fileIndex}`)}

@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from "expo-router";
-import { useApiQuery } from "../../hooks/useApiQuery.js";
+import { useSubmission } from "../../hooks/coursework/assignments.api.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { PdfViewer } from "../attachments/PdfViewer.js";
 import { QueryBoundary, Screen } from "../base/index.js";
@@ -7,7 +7,7 @@ import { QueryBoundary, Screen } from "../base/index.js";
 export function SubmissionPdfScreen() {
   const { t } = useTranslation();
   const { submissionId, fileIndex } = useLocalSearchParams();
-  const query = useApiQuery(`/submissions/${submissionId}`);
+  const query = useSubmission(submissionId);
   return (
     <Screen title={query.data?.assignmentTitle ?? t("assignments.work")} subtitle={query.data?.studentName}>
       <QueryBoundary query={query}>{(submission) => <PdfViewer url={submission.fileUrls[fileIndex]} />}</QueryBoundary>

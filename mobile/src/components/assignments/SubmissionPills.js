@@ -24,10 +24,13 @@ export function SubmissionPills({ submission, maxMarks }) {
   );
 }
 
-export function MissingSubmissionPill({ dueAt }) {
+export function MissingSubmissionPill({ assignment: { dueAt, isExpected, canSubmit } }) {
   const { t } = useTranslation();
   const isOverdue = useServerTime(MINUTE_MS) > Date.parse(dueAt);
-  return isOverdue ? (
+  if (!isExpected) {
+    return <Pill label={t("assignments.notExpected")} />;
+  }
+  return isOverdue && canSubmit ? (
     <Pill tone="error" icon="alert-circle-outline" label={t("assignments.overdue")} />
   ) : (
     <Pill label={t("assignments.notSubmitted")} />

@@ -1,26 +1,37 @@
 import { LIMITS } from "@frontbench/shared/limits.js";
 import { MINUTE_MS } from "@frontbench/shared/time.js";
 import { router, useLocalSearchParams } from "expo-router";
-import { useUser } from "../../hooks/useAccount.js";
-import { useApiQuery } from "../../hooks/useApiQuery.js";
+import { SUBMIT_ASSIGNMENT, useAssignment } from "../../hooks/coursework/assignments.api.js";
 import { useDraftForm, useStoredDraft } from "../../hooks/forms/useDraft.js";
 import { useIsOnline } from "../../hooks/useIsOnline.js";
-import { useOutbox } from "../../hooks/useOutbox.js";
+import { useEntryFiles, useOutbox, useOutboxEntries } from "../../hooks/outbox/useOutbox.js";
 import { useServerTime } from "../../hooks/useServerTime.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { AttachmentsField } from "../attachments/AttachmentsField.js";
 import { Banner, QueryBoundary, Screen, Skeleton } from "../base/index.js";
 import { FormScreen } from "../forms/index.js";
 
-function SubmissionForm({ path, assignment, draft }) {
+/** With `entryId`, the form starts from that outbox entry's files, without one that was refused, and replaces it. */
+function SubmissionForm({ path, assignment, draft, entryId }) {
   const { t } = useTranslation();
   const outbox = useOutbox();
   const isOnline = useIsOnline();
   const isOverdue = useServerTime(MINUTE_MS) > Date.parse(assignment.dueAt);
-  const payload = { assignmentId: assignment.id, title: assignment.title };
+  const entry = useOutboxEntries(SUBMIT_ASSIGNMENT).find(({ id }) => id === entryId);
+  const keptFiles = useEntryFiles(entry).filter((_file, index) => !entry.isRejected || index !== entry.failedFileIndex);
+  const isPending = assignment.isExpected && !assignment.submission;
   const form = useDraftForm(path, {
-    defaultValues: { files: [], ...draft },
-    sendRequest: ({ files }) => outbox.enqueueWrite({ type: "submission", payload, files }),
+    defaultValues: { files: keptFiles, ...draft },
+    async sendRequest({ files }) {
+      await outbox.enqueueWrite(
+        SUBMIT_ASSIGNMENT,
+        { assignmentId: assignment.id, title: assignment.title, isPending },
+        files,
+      );
+      if (entry) {
+        await outbox.discardEntry(entry.id);
+      }
+    },
     onSuccess: () => router.dismissTo(`/assignments/${assignment.id}`),
   });
 
@@ -30,7 +41,7 @@ function SubmissionForm({ path, assignment, draft }) {
       title={t("assignments.yourWork")}
       subtitle={assignment.title}
       submitLabel={t("assignments.submit")}
-      confirmsDiscard={false}
+      confirmsDiscard={form.hasStorageFailure}
     >
       {isOverdue && <Banner tone="warning" text={t("assignments.lateWarning")} />}
       {!isOverdue && !isOnline && <Banner text={t("assignments.offlineWarning")} />}
@@ -52,12 +63,12 @@ function SubmissionForm({ path, assignment, draft }) {
 
 export function SubmitAssignmentScreen() {
   const { t } = useTranslation();
-  const { assignmentId } = useLocalSearchParams();
-  const path = `/assignments/${assignmentId}/submit`;
-  const query = useApiQuery(`/assignments/${assignmentId}`, { studentId: useUser().id });
+  const { assignmentId, entryId } = useLocalSearchParams();
+  const path = `/assignments/${assignmentId}/submit${entryId ? `?entryId=${entryId}` : ""}`;
+  const query = useAssignment(assignmentId);
   const { isLoaded, draft } = useStoredDraft(path);
   if (query.data && isLoaded) {
-    return <SubmissionForm path={path} assignment={query.data} draft={draft} />;
+    return <SubmissionForm path={path} assignment={query.data} draft={draft} entryId={entryId} />;
   }
   return (
     <Screen title={t("assignments.yourWork")}>

@@ -1,49 +1,37 @@
 import { router } from "expo-router";
 import { useState } from "react";
-import { useApiMutation } from "../../hooks/useApiMutation.js";
-import { useApiQuery, usePagedQuery } from "../../hooks/useApiQuery.js";
-import { useConfirmation } from "../../hooks/useConfirmation.js";
+import { DELETE_ASSIGNMENT, useAssignment, useAssignmentRoster } from "../../hooks/coursework/assignments.api.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
+import { hasReadableData } from "../../services/queryCache.js";
 import {
   Avatar,
   ChipBar,
   EmptyState,
-  IconButton,
+  ItemActions,
   ListRow,
-  navigateBack,
   PagedList,
   Pill,
   QueryBoundary,
   Screen,
+  ScrollContent,
 } from "../base/index.js";
 import { AssignmentBrief } from "./AssignmentBrief.js";
 import { SubmissionPills } from "./SubmissionPills.js";
 
-function DeleteButton({ assignment }) {
+function AssignmentActions({ assignment: { id, title, ungradedCount, gradedCount } }) {
   const { t } = useTranslation();
-  const requestConfirmation = useConfirmation();
-  const deletion = useApiMutation((httpClient) => httpClient.delete(`/assignments/${assignment.id}`), {
-    onSuccess: navigateBack,
-  });
-
-  async function deleteAssignment() {
-    const confirmation = {
-      title: t("assignments.deleteTitle"),
-      message: t("assignments.deleteMessage", { title: assignment.title }),
-      confirmLabel: t("common.delete"),
-    };
-    if (await requestConfirmation(confirmation)) {
-      deletion.mutate();
-    }
-  }
-
   return (
-    <IconButton
-      icon="trash-outline"
-      tone="error"
-      label={t("common.delete")}
-      disabled={deletion.isPending}
-      onPress={deleteAssignment}
+    <ItemActions
+      id={id}
+      editLabel={t("assignments.edit")}
+      editPath={`/assignments/${id}/edit`}
+      canDelete={ungradedCount + gradedCount === 0}
+      deleteMutation={DELETE_ASSIGNMENT}
+      confirmation={{
+        title: t("assignments.deleteTitle"),
+        message: t("assignments.deleteMessage", { title }),
+        confirmLabel: t("common.delete"),
+      }}
     />
   );
 }
@@ -54,7 +42,9 @@ function RosterRow({ studentName, submission, maxMarks }) {
     <ListRow
       leading={<Avatar name={studentName} tone="coursework" />}
       title={studentName}
-      onPress={submission && (() => router.push(`/submissions/${submission.id}`))}
+      onPress={
+        submission && (() => router.push(`/submissions/${submission.id}?assignmentId=${submission.assignmentId}`))
+      }
     >
       {submission ? (
         <SubmissionPills submission={submission} maxMarks={maxMarks} />
@@ -68,13 +58,21 @@ function RosterRow({ studentName, submission, maxMarks }) {
 function Roster({ assignment, refetchAssignment }) {
   const { t } = useTranslation();
   const [state, setState] = useState(undefined);
-  const query = usePagedQuery(`/assignments/${assignment.id}/roster`, { state });
+  const query = useAssignmentRoster(assignment.id, state);
   const options = [
     { value: undefined, label: t("assignmentFilters.all") },
     { value: "submitted", label: `${t("assignmentFilters.ungraded")} (${assignment.ungradedCount})` },
     { value: "graded", label: `${t("assignments.graded")} (${assignment.gradedCount})` },
     { value: "missing", label: `${t("assignments.notSubmitted")} (${assignment.missingCount})` },
   ];
+  if (state === undefined && !hasReadableData(query)) {
+    return (
+      <ScrollContent>
+        <AssignmentBrief assignment={assignment} />
+        <QueryBoundary query={query}>{() => null}</QueryBoundary>
+      </ScrollContent>
+    );
+  }
   return (
     <>
       <ChipBar options={options} value={state} onChange={setState} />
@@ -98,14 +96,13 @@ function Roster({ assignment, refetchAssignment }) {
 
 export function TeacherAssignmentScreen({ assignmentId }) {
   const { t } = useTranslation();
-  const query = useApiQuery(`/assignments/${assignmentId}`);
-  const assignment = query.data;
-  const canDelete = assignment && assignment.ungradedCount + assignment.gradedCount === 0;
+  const query = useAssignment(assignmentId);
+  const assignment = hasReadableData(query) ? query.data : null;
   return (
     <Screen
       title={assignment?.title ?? t("assignments.assignment")}
       subtitle={assignment?.batchName}
-      headerRight={canDelete && <DeleteButton assignment={assignment} />}
+      headerRight={assignment?.canEdit && <AssignmentActions assignment={assignment} />}
     >
       <QueryBoundary query={query}>
         {() => <Roster assignment={assignment} refetchAssignment={query.refetch} />}

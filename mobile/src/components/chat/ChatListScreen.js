@@ -1,6 +1,6 @@
 import { useUser } from "../../hooks/useAccount.js";
-import { usePagedQuery } from "../../hooks/useApiQuery.js";
-import { useOutboxEntries } from "../../hooks/useOutbox.js";
+import { SEND_MESSAGE, useThreads } from "../../hooks/messaging/chat.api.js";
+import { useOutboxEntries } from "../../hooks/outbox/useOutbox.js";
 import { useSelectedStudent } from "../../hooks/useSelectedStudent.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { AppText, Banner, Card, EmptyState, PagedList, Screen, StudentScope } from "../base/index.js";
@@ -37,11 +37,11 @@ function RejectedMessageCard({ entry }) {
 function ThreadList({ studentId }) {
   const { t } = useTranslation();
   const { role } = useUser();
-  const query = usePagedQuery("/chat-threads");
-  const entries = useOutboxEntries("message");
+  const query = useThreads();
+  const entries = useOutboxEntries(SEND_MESSAGE);
   const isShown = (thread) => studentId === undefined || thread.studentId === studentId;
   const hiddenUnreadThread = query.items.find((thread) => thread.unreadCount > 0 && !isShown(thread));
-  const rejectedEntries = entries.filter((entry) => entry.errorCode !== null);
+  const rejectedEntries = entries.filter((entry) => entry.isRejected);
 
   const header = (hiddenUnreadThread || rejectedEntries.length > 0) && (
     <>

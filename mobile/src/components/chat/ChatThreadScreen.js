@@ -2,7 +2,7 @@ import { useLocalSearchParams } from "expo-router";
 import { useRef } from "react";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useUser } from "../../hooks/useAccount.js";
-import { useListedItem } from "../../hooks/useListedItem.js";
+import { useThread } from "../../hooks/messaging/chat.api.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { layout } from "../../theme/index.js";
 import { Banner, QueryBoundary, Screen } from "../base/index.js";
@@ -33,11 +33,11 @@ export function ChatThreadScreen() {
   const { t } = useTranslation();
   const user = useUser();
   const { threadId } = useLocalSearchParams();
-  const query = useListedItem("/chat-threads", threadId);
+  const query = useThread(threadId);
   const thread = query.data;
   return (
     <Screen
-      title={thread ? getOtherParticipant(thread, user).name : t("tabs.chat")}
+      title={thread ? getOtherParticipant(t, thread, user).fullName : t("tabs.chat")}
       subtitle={thread && t(`chat.subject.${user.role}`, { name: thread.studentName })}
     >
       <QueryBoundary query={query}>{() => <Conversation key={thread.id} thread={thread} />}</QueryBoundary>

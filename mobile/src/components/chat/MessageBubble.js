@@ -3,7 +3,7 @@ import { useUser } from "../../hooks/useAccount.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { colors, layout, radii, spacing, tones } from "../../theme/index.js";
 import { AppText, Icon, ZoomableImage } from "../base/index.js";
-import { OutboxEntryPill, OutboxEntryStatus } from "../outbox/OutboxEntryStatus.js";
+import { hasFailureReason, OutboxEntryPill, OutboxEntryStatus } from "../outbox/OutboxEntryStatus.js";
 
 const IMAGE_WIDTH = 240;
 const IMAGE_HEIGHT = 180;
@@ -11,7 +11,8 @@ const IMAGE_HEIGHT = 180;
 function MessageStatus({ message: { outboxEntry, sentAt, readAt }, isOwn }) {
   const { t, formatTime } = useTranslation();
   if (outboxEntry) {
-    return outboxEntry.errorCode ? <OutboxEntryStatus entry={outboxEntry} /> : <OutboxEntryPill entry={outboxEntry} />;
+    const hasActions = outboxEntry.files.length > 0 || hasFailureReason(outboxEntry);
+    return hasActions ? <OutboxEntryStatus entry={outboxEntry} /> : <OutboxEntryPill entry={outboxEntry} />;
   }
   return (
     <View style={styles.status}>

@@ -2,7 +2,8 @@ import { LIMITS } from "@frontbench/shared/limits.js";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useDraftForm, useStoredDraft } from "../../hooks/forms/useDraft.js";
-import { useOutbox } from "../../hooks/useOutbox.js";
+import { SEND_MESSAGE } from "../../hooks/messaging/chat.api.js";
+import { useOutbox } from "../../hooks/outbox/useOutbox.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { layout, radii, spacing, TOUCH_TARGET_SIZE } from "../../theme/index.js";
 import { AppText, Banner, IconButton, RemoteImage } from "../base/index.js";
@@ -32,7 +33,7 @@ function ComposerForm({ threadId, draftPath, draft, onQueued }) {
   const form = useDraftForm(draftPath, {
     defaultValues: { ...EMPTY_DRAFT, ...draft },
     sendRequest: ({ text, files }) =>
-      outbox.enqueueWrite({ type: "message", payload: { threadId, text: text.trim() }, files: files.slice(-1) }),
+      outbox.enqueueWrite(SEND_MESSAGE, { threadId, text: text.trim() }, files.slice(-1)),
     onSuccess() {
       form.reset(EMPTY_DRAFT);
       onQueued();

@@ -1,40 +1,47 @@
 import { router } from "expo-router";
 import { useState } from "react";
-import { useApiMutation } from "../../hooks/useApiMutation.js";
-import { useApiQuery } from "../../hooks/useApiQuery.js";
+import { OPEN_THREAD, useChatContacts } from "../../hooks/messaging/chat.api.js";
+import { useUser } from "../../hooks/useAccount.js";
+import { useServerMutation } from "../../hooks/useServerMutation.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { Avatar, Button, EmptyState, ListRow, QueryBoundary, Sheet } from "../base/index.js";
+import { formatSubjects } from "./participants.js";
 
-function TeacherChoices({ studentId, onThreadOpened }) {
+function ContactChoices({ studentId, contactRole, onThreadOpened }) {
   const { t } = useTranslation();
-  const query = useApiQuery(`/students/${studentId}/teachers`);
-  const threadMutation = useApiMutation(
-    (httpClient, teacherId) => httpClient.post("/chat-threads", { teacherId, studentId }),
-    { onSuccess: onThreadOpened },
-  );
+  const query = useChatContacts(studentId);
+  const opening = useServerMutation(OPEN_THREAD, { onSuccess: onThreadOpened });
+  const isTeacherList = contactRole === "teacher";
 
-  function renderTeachers({ items: teachers }) {
-    if (teachers.length === 0) {
-      return <EmptyState icon="people-outline" title={t("chat.noTeacherTitle")} message={t("chat.noTeacherMessage")} />;
+  function renderContacts({ items: contacts }) {
+    if (contacts.length === 0) {
+      return (
+        <EmptyState
+          icon="people-outline"
+          title={t(`chat.contacts.${contactRole}.emptyTitle`)}
+          message={t(`chat.contacts.${contactRole}.emptyMessage`)}
+        />
+      );
     }
-    return teachers.map((teacher) => (
+    return contacts.map(({ id, name, photoUrl, subjects, batchName }) => (
       <ListRow
-        key={teacher.id}
-        title={teacher.name}
-        subtitle={teacher.batchName}
-        leading={<Avatar name={teacher.name} photoUrl={teacher.photoUrl} tone="messages" />}
-        disabled={threadMutation.isPending}
-        onPress={() => threadMutation.mutate(teacher.id)}
+        key={id}
+        title={name}
+        subtitle={isTeacherList && `${formatSubjects(t, subjects)} · ${batchName}`}
+        leading={<Avatar name={name} photoUrl={photoUrl} tone="messages" />}
+        disabled={opening.isPending}
+        onPress={() => opening.mutate(isTeacherList ? { studentId, teacherId: id } : { studentId, parentId: id })}
       />
     ));
   }
 
-  return <QueryBoundary query={query}>{renderTeachers}</QueryBoundary>;
+  return <QueryBoundary query={query}>{renderContacts}</QueryBoundary>;
 }
 
-/** Lets a parent choose one of the child's teachers, and opens the thread with them. */
-export function NewChatButton({ studentId }) {
+/** Opens a parent's thread with one of the student's teachers, or a teacher's with a parent. Other props go to Button. */
+export function NewChatButton({ studentId, ...buttonProps }) {
   const { t } = useTranslation();
+  const contactRole = useUser().role === "parent" ? "teacher" : "parent";
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   function showThread(thread) {
@@ -44,9 +51,14 @@ export function NewChatButton({ studentId }) {
 
   return (
     <>
-      <Button label={t("chat.messageTeacher")} icon="create-outline" onPress={() => setIsSheetOpen(true)} />
-      <Sheet isOpen={isSheetOpen} title={t("chat.chooseTeacher")} onClose={() => setIsSheetOpen(false)}>
-        <TeacherChoices studentId={studentId} onThreadOpened={showThread} />
+      <Button
+        label={t(`chat.contacts.${contactRole}.action`)}
+        icon="create-outline"
+        onPress={() => setIsSheetOpen(true)}
+        {...buttonProps}
+      />
+      <Sheet isOpen={isSheetOpen} title={t(`chat.contacts.${contactRole}.title`)} onClose={() => setIsSheetOpen(false)}>
+        <ContactChoices studentId={studentId} contactRole={contactRole} onThreadOpened={showThread} />
       </Sheet>
     </>
   );

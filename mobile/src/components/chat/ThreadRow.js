@@ -19,23 +19,21 @@ function getPreviewText(t, user, message) {
 export function ThreadRow({ thread, unsentEntry }) {
   const { t, formatDay } = useTranslation();
   const user = useUser();
-  const participant = getOtherParticipant(thread, user);
+  const participant = getOtherParticipant(t, thread, user);
   const lastMessage = unsentEntry ? { senderId: user.id, text: unsentEntry.payload.text } : thread.lastMessage;
   return (
     <Card style={styles.row} onPress={() => router.push(`/chat-threads/${thread.id}`)}>
-      <Avatar {...participant} tone="messages" size={44} />
+      <Avatar name={participant.name} photoUrl={participant.photoUrl} tone="messages" size={44} />
       <View style={layout.fill}>
         <View style={layout.row}>
           <AppText variant="bodyStrong" numberOfLines={1} style={layout.fill}>
-            {participant.name}
+            {participant.fullName}
           </AppText>
           <AppText variant="caption">{formatDay(unsentEntry?.createdAt ?? thread.lastMessageAt)}</AppText>
         </View>
-        {user.role === "teacher" && (
-          <AppText variant="caption" numberOfLines={1}>
-            {t("chat.subject.teacher", { name: thread.studentName })}
-          </AppText>
-        )}
+        <AppText variant="caption" numberOfLines={1}>
+          {participant.caption}
+        </AppText>
         <View style={layout.row}>
           <AppText variant="secondary" numberOfLines={1} style={layout.fill}>
             {getPreviewText(t, user, lastMessage)}

@@ -2,9 +2,8 @@ import { DOUBT_AUTO_CLOSE_DAYS } from "@frontbench/shared/coursework.js";
 import { router, useLocalSearchParams } from "expo-router";
 import { View } from "react-native";
 import { useUser } from "../../hooks/useAccount.js";
-import { useApiMutation } from "../../hooks/useApiMutation.js";
-import { useApiQuery } from "../../hooks/useApiQuery.js";
-import { useConfirmation } from "../../hooks/useConfirmation.js";
+import { CLOSE_DOUBT, useDoubt } from "../../hooks/coursework/doubts.api.js";
+import { useServerMutation } from "../../hooks/useServerMutation.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { layout } from "../../theme/index.js";
 import { Banner, Button, QueryContent, Screen } from "../base/index.js";
@@ -13,19 +12,9 @@ import { DoubtThread } from "./DoubtThread.js";
 
 function AnsweredDoubtActions({ doubt }) {
   const { t } = useTranslation();
-  const requestConfirmation = useConfirmation();
-  const closing = useApiMutation((httpClient) => httpClient.post(`/doubts/${doubt.id}/close`));
-
-  async function closeDoubt() {
-    const confirmation = {
-      title: t("doubts.closeTitle"),
-      message: t("doubts.closeMessage"),
-      confirmLabel: t("doubts.close"),
-    };
-    if (await requestConfirmation(confirmation)) {
-      closing.mutate();
-    }
-  }
+  const closing = useServerMutation(CLOSE_DOUBT, {
+    confirmation: { title: t("doubts.closeTitle"), message: t("doubts.closeMessage"), confirmLabel: t("doubts.close") },
+  });
 
   return (
     <View style={layout.row}>
@@ -37,21 +26,20 @@ function AnsweredDoubtActions({ doubt }) {
           style={layout.fill}
         />
       )}
-      <Button label={t("doubts.close")} isLoading={closing.isPending} onPress={closeDoubt} style={layout.fill} />
+      <Button
+        label={t("doubts.close")}
+        isLoading={closing.isPending}
+        onPress={() => closing.mutate(doubt.id)}
+        style={layout.fill}
+      />
     </View>
   );
 }
 
-export function DoubtScreen() {
+function DoubtDetails({ query }) {
   const { t } = useTranslation();
-  const { doubtId } = useLocalSearchParams();
   const isStudent = useUser().role === "student";
-  const query = useApiQuery(`/doubts/${doubtId}`);
   const doubt = query.data;
-
-  if (!isStudent && doubt?.status === "open") {
-    return <DoubtAnswerForm doubt={doubt} />;
-  }
   return (
     <Screen
       title={t("doubts.doubt")}
@@ -62,7 +50,7 @@ export function DoubtScreen() {
         {() => (
           <>
             <DoubtThread doubt={doubt} />
-            {doubt.status === "open" && <Banner icon="time-outline" text={t("doubts.awaitingAnswer")} />}
+            {isStudent && doubt.status === "open" && <Banner icon="time-outline" text={t("doubts.awaitingAnswer")} />}
             {doubt.status === "answered" && (
               <Banner tone="neutral" text={t("doubts.autoClose", { dayCount: DOUBT_AUTO_CLOSE_DAYS })} />
             )}
@@ -71,4 +59,11 @@ export function DoubtScreen() {
       </QueryContent>
     </Screen>
   );
+}
+
+export function DoubtScreen() {
+  const isTeacher = useUser().role === "teacher";
+  const query = useDoubt(useLocalSearchParams().doubtId);
+  const details = <DoubtDetails query={query} />;
+  return isTeacher && query.data ? <DoubtAnswerForm doubt={query.data} fallback={details} /> : details;
 }

@@ -1,9 +1,10 @@
 import { LIMITS } from "@frontbench/shared/limits.js";
-import { router, useLocalSearchParams } from "expo-router";
+import { router } from "expo-router";
 import { useWatch } from "react-hook-form";
-import { useBatches } from "../../hooks/school/useBatches.js";
+import { POST_DOUBT } from "../../hooks/coursework/doubts.api.js";
+import { useBatches } from "../../hooks/school/batches.api.js";
 import { useDraftForm, useStoredDraft } from "../../hooks/forms/useDraft.js";
-import { useOutbox } from "../../hooks/useOutbox.js";
+import { useOutbox } from "../../hooks/outbox/useOutbox.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { AttachmentsField } from "../attachments/AttachmentsField.js";
 import { Screen, Skeleton } from "../base/index.js";
@@ -24,16 +25,22 @@ function SubjectField({ form }) {
   return <ChoiceField {...fieldProps} options={[...subjects].map((value) => ({ value, label: value }))} />;
 }
 
-function DoubtForm({ defaultValues }) {
+function DoubtForm({ draft }) {
   const { t, formatNumber } = useTranslation();
   const outbox = useOutbox();
   const form = useDraftForm(SCREEN_PATH, {
-    defaultValues,
-    sendRequest: ({ files, ...payload }) => outbox.enqueueWrite({ type: "doubt", payload, files }),
+    // A recovered photo follows the one that it was taken to replace.
+    defaultValues: { subject: "", text: "", ...draft, files: draft?.files.slice(-1) ?? [] },
+    sendRequest: ({ files, ...payload }) => outbox.enqueueWrite(POST_DOUBT, payload, files),
     onSuccess: () => router.dismissTo("/student/doubts"),
   });
   return (
-    <FormScreen form={form} title={t("doubts.ask")} submitLabel={t("doubts.post")} confirmsDiscard={false}>
+    <FormScreen
+      form={form}
+      title={t("doubts.ask")}
+      submitLabel={t("doubts.post")}
+      confirmsDiscard={form.hasStorageFailure}
+    >
       <AttachmentsField form={form} label={t("doubts.photo")} requiredText={t("doubts.photoRequired")} />
       <SubjectField form={form} />
       <TextField
@@ -48,23 +55,11 @@ function DoubtForm({ defaultValues }) {
   );
 }
 
-/** `questionText`, an unanswered question from a live class, goes before any text that the draft already has. */
-function buildDefaultValues(draft, questionText) {
-  const { subject = "", text = "", files = [] } = draft ?? {};
-  return {
-    subject,
-    text: text.includes(questionText) ? text : `${questionText}\n${text}`.trim().slice(0, LIMITS.doubtTextLength),
-    // A recovered photo follows the one that it was taken to replace.
-    files: files.slice(-1),
-  };
-}
-
 export function NewDoubtScreen() {
   const { t } = useTranslation();
-  const { text: questionText = "" } = useLocalSearchParams();
   const { isLoaded, draft } = useStoredDraft(SCREEN_PATH);
   if (isLoaded) {
-    return <DoubtForm defaultValues={buildDefaultValues(draft, questionText)} />;
+    return <DoubtForm draft={draft} />;
   }
   return (
     <Screen title={t("doubts.ask")}>

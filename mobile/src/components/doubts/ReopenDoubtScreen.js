@@ -1,6 +1,7 @@
 import { LIMITS } from "@frontbench/shared/limits.js";
 import { useLocalSearchParams } from "expo-router";
-import { useApiForm } from "../../hooks/forms/useRequestForm.js";
+import { REOPEN_DOUBT } from "../../hooks/coursework/doubts.api.js";
+import { useServerForm } from "../../hooks/forms/useServerForm.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { Banner, navigateBack } from "../base/index.js";
 import { FormScreen, TextField } from "../forms/index.js";
@@ -8,9 +9,9 @@ import { FormScreen, TextField } from "../forms/index.js";
 export function ReopenDoubtScreen() {
   const { t } = useTranslation();
   const { doubtId } = useLocalSearchParams();
-  const form = useApiForm({
+  const form = useServerForm(REOPEN_DOUBT, {
     defaultValues: { text: "" },
-    sendRequest: (httpClient, values) => httpClient.post(`/doubts/${doubtId}/reopen`, values),
+    buildVariables: ({ text }) => ({ id: doubtId, text }),
     onSuccess: navigateBack,
   });
   return (

@@ -1,7 +1,7 @@
 import { router } from "expo-router";
-import { usePagedQuery } from "../../hooks/useApiQuery.js";
-import { useBatches } from "../../hooks/school/useBatches.js";
-import { useOutboxEntries } from "../../hooks/useOutbox.js";
+import { POST_DOUBT, useDoubts } from "../../hooks/coursework/doubts.api.js";
+import { useBatches } from "../../hooks/school/batches.api.js";
+import { useUnappliedEntries } from "../../hooks/outbox/useOutbox.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { hasReadableData } from "../../services/queryCache.js";
 import { Button, EmptyState, PagedList, Screen, ScrollContent } from "../base/index.js";
@@ -9,10 +9,13 @@ import { DoubtRow, QueuedDoubtRow } from "./DoubtRows.js";
 
 export function StudentDoubtsScreen() {
   const { t } = useTranslation();
-  const query = usePagedQuery("/doubts");
+  const query = useDoubts();
   // Caches the subjects that the doubt form offers, for use offline.
   useBatches();
-  const entries = useOutboxEntries("doubt");
+  const entries = useUnappliedEntries(
+    POST_DOUBT,
+    query.items.map((doubt) => doubt.imageUrl),
+  );
   const queuedRows =
     entries.length > 0 ? entries.map((entry) => <QueuedDoubtRow key={entry.id} entry={entry} />).reverse() : null;
   const emptyState = (

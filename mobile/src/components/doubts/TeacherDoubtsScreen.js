@@ -1,6 +1,7 @@
 import { DOUBT_STATUSES } from "@frontbench/shared/coursework.js";
+import { useLocalSearchParams } from "expo-router";
 import { useState } from "react";
-import { usePagedQuery } from "../../hooks/useApiQuery.js";
+import { useDoubts } from "../../hooks/coursework/doubts.api.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { Avatar, ChipBar, EmptyState, PagedList, Screen } from "../base/index.js";
 import { DoubtRow } from "./DoubtRows.js";
@@ -16,10 +17,12 @@ function renderDoubt(doubt) {
   );
 }
 
+/** An admin opens it with a `batchId`. */
 export function TeacherDoubtsScreen() {
   const { t } = useTranslation();
   const [status, setStatus] = useState("open");
-  const query = usePagedQuery("/doubts", { status });
+  const { batchId } = useLocalSearchParams();
+  const query = useDoubts({ status, batchId });
   return (
     <Screen title={t("tabs.doubts")}>
       <ChipBar

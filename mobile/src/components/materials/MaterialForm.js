@@ -49,7 +49,9 @@ function FileField({ form, kind }) {
 function MaterialFormScreen({ form, title, courseId }) {
   const { t } = useTranslation();
   const course = useMaterialCatalog().data?.courses.find((candidate) => candidate.id === courseId);
-  const offeredSubjects = course?.subjects.filter(({ isArchived }) => !isArchived).map((summary) => summary.subject);
+  const offeredSubjects = course?.subjects
+    .filter(({ isArchived, canEdit }) => canEdit && !isArchived)
+    .map((summary) => summary.subject);
   const subjects = offeredSubjects ?? [form.getValues("subject")];
   const selectedKind = useWatch({ control: form.control, name: "kind" });
 

@@ -1,5 +1,4 @@
 import { router, useLocalSearchParams } from "expo-router";
-import { useUser } from "../../hooks/useAccount.js";
 import { useMaterialCatalog, useMaterials } from "../../hooks/coursework/materials.api.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { Button, EmptyState, ListRow, PagedList, Screen } from "../base/index.js";
@@ -14,6 +13,7 @@ function MaterialRow({ material }) {
       icon={ICONS_BY_KIND[material.kind]}
       tone="coursework"
       title={material.title}
+      truncatesTitle={false}
       subtitle={`${t(`materialKinds.${material.kind}`)} · ${formatDay(material.updatedAt)}`}
       trailing={<NewPill updatedAt={material.updatedAt} />}
       onPress={() => router.push(`/materials/${material.id}`)}
@@ -24,15 +24,15 @@ function MaterialRow({ material }) {
 export function SubjectMaterialsScreen() {
   const { t } = useTranslation();
   const { courseId, subject } = useLocalSearchParams();
-  const isTeacher = useUser().role === "teacher";
   const course = useMaterialCatalog().data?.courses.find(({ id }) => id === courseId);
+  const canAdd = course?.subjects.some((summary) => summary.subject === subject && summary.canEdit);
   const query = useMaterials({ courseId, subject });
   const openForm = () => router.push({ pathname: "/materials/new", params: { courseId, subject } });
   return (
     <Screen
       title={subject}
       subtitle={course?.title}
-      footer={isTeacher && <Button label={t("materials.add")} icon="add" onPress={openForm} />}
+      footer={canAdd && <Button label={t("materials.add")} icon="add" onPress={openForm} />}
     >
       <PagedList
         query={query}
@@ -42,7 +42,7 @@ export function SubjectMaterialsScreen() {
             icon="library-outline"
             tone="coursework"
             title={t("materials.empty")}
-            message={t(isTeacher ? "materials.emptyTeacherMessage" : "materials.emptyMessage")}
+            message={t(canAdd ? "materials.emptyTeacherMessage" : "materials.emptyMessage")}
           />
         }
       />

@@ -1,6 +1,8 @@
-import { useApiMutation } from "../../hooks/useApiMutation.js";
-import { usePagedQuery } from "../../hooks/useApiQuery.js";
+import { toTimestamp } from "@frontbench/shared/time.js";
+import { MARK_ALL_NOTIFICATIONS_READ, useInbox } from "../../hooks/messaging/notifications.api.js";
 import { useOpenNotification } from "../../hooks/messaging/useOpenNotification.js";
+import { useApp } from "../../hooks/useApp.js";
+import { useServerMutation } from "../../hooks/useServerMutation.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { AppText, Button, EmptyState, ListRow, PagedList, Pill, Screen } from "../base/index.js";
 
@@ -28,9 +30,10 @@ function NotificationRow({ notification, onPress }) {
 
 export function InboxScreen() {
   const { t, language, formatDay } = useTranslation();
-  const query = usePagedQuery("/notifications", { language });
+  const { serverClock } = useApp();
+  const query = useInbox(language);
   const openNotification = useOpenNotification();
-  const readMutation = useApiMutation((httpClient) => httpClient.post("/notifications/read"));
+  const readMutation = useServerMutation(MARK_ALL_NOTIFICATIONS_READ);
 
   const markAllButton = query.items.length > 0 && (
     <Button
@@ -38,7 +41,7 @@ export function InboxScreen() {
       variant="text"
       isCompact
       disabled={readMutation.isPending}
-      onPress={readMutation.mutate}
+      onPress={() => readMutation.mutate(toTimestamp(serverClock.getTime()))}
     />
   );
   return (

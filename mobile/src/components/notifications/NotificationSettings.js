@@ -1,35 +1,38 @@
 import { NOTIFICATION_GROUPS_BY_ROLE } from "@frontbench/shared/notifications.js";
+import { useState } from "react";
 import { View } from "react-native";
-import { useAccount, useUser } from "../../hooks/useAccount.js";
-import { useApiMutation } from "../../hooks/useApiMutation.js";
-import { useApiQuery } from "../../hooks/useApiQuery.js";
+import { UPDATE_NOTIFICATION_SETTINGS, useNotificationSettings } from "../../hooks/messaging/notifications.api.js";
+import { useUser } from "../../hooks/useAccount.js";
+import { useServerMutation } from "../../hooks/useServerMutation.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { AppText, Card, QueryBoundary } from "../base/index.js";
 import { SwitchRow } from "../forms/index.js";
 import { NotificationPermissionBanner } from "./NotificationPermissionBanner.js";
 
-const SETTINGS_PATH = "/me/notification-settings";
-
 /** Shows the requested value while it is being saved, and the stored one again after a failure. */
 function GroupSwitch({ group, isEnabled }) {
   const { t } = useTranslation();
-  const { queryClient } = useAccount();
-  const mutation = useApiMutation((httpClient, value) => httpClient.patch(SETTINGS_PATH, { [group]: value }), {
-    onSuccess: (settings) => queryClient.setQueryData([SETTINGS_PATH, {}], settings),
-  });
+  const mutation = useServerMutation(UPDATE_NOTIFICATION_SETTINGS);
+  const [requestedValue, setRequestedValue] = useState(isEnabled);
+
+  function saveValue(value) {
+    setRequestedValue(value);
+    mutation.mutate({ [group]: value });
+  }
+
   return (
     <SwitchRow
       label={t(`notifications.groups.${group}`)}
-      value={mutation.isPending ? mutation.variables : isEnabled}
+      value={mutation.isPending ? requestedValue : isEnabled}
       disabled={mutation.isPending}
-      onChange={mutation.mutate}
+      onChange={saveValue}
     />
   );
 }
 
 function SettingsCard({ groups }) {
   const { t } = useTranslation();
-  const query = useApiQuery(SETTINGS_PATH);
+  const query = useNotificationSettings();
   return (
     <Card title={t("notifications.title")} icon="notifications-outline">
       <NotificationPermissionBanner />

@@ -1,43 +1,92 @@
 import { StyleSheet, View } from "react-native";
+import { useIsEntrySending, useOutbox } from "../../hooks/outbox/useOutbox.js";
 import { useConfirmation } from "../../hooks/useConfirmation.js";
 import { useErrorText } from "../../hooks/useErrorText.js";
 import { useIsOnline } from "../../hooks/useIsOnline.js";
-import { useIsOutboxSending, useOutbox } from "../../hooks/useOutbox.js";
 import { useToast } from "../../hooks/useToast.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { layout, spacing } from "../../theme/index.js";
 import { AppText, Button, Pill } from "../base/index.js";
 
-export function OutboxEntryPill({ entry }) {
-  const { t } = useTranslation();
-  const isOnline = useIsOnline();
-  const isSending = useIsOutboxSending();
-  if (entry.errorCode) {
-    return <Pill tone="error" icon="alert-circle-outline" label={t("outbox.rejected")} />;
-  }
-  if (isOnline && isSending) {
-    return <Pill tone="primary" icon="cloud-upload-outline" label={t("outbox.sending")} />;
-  }
-  return <Pill tone="warning" icon="time-outline" label={t("outbox.waiting")} />;
+const PILL_PROPS_BY_STATE = {
+  rejected: { tone: "error", icon: "alert-circle-outline" },
+  waiting: { tone: "warning", icon: "time-outline" },
+  sending: { tone: "primary", icon: "cloud-upload-outline" },
+  retrying: { tone: "warning", icon: "refresh-outline" },
+  queued: { tone: "neutral", icon: "time-outline" },
+};
+
+/** Whether the entry failed for another reason than an unreachable server. */
+export function hasFailureReason({ errorCode, failedFileIndex }) {
+  return failedFileIndex !== null || (errorCode !== null && errorCode !== "NETWORK_ERROR");
 }
 
-/** The state of an unsent write, with Discard. A rejected write also has its reason and Retry. */
+/** Returns a key of PILL_PROPS_BY_STATE. */
+function useEntryState(entry) {
+  const isOnline = useIsOnline();
+  const isSending = useIsEntrySending(entry);
+  if (entry.isRejected) {
+    return "rejected";
+  }
+  if (!isOnline) {
+    return "waiting";
+  }
+  if (isSending) {
+    return "sending";
+  }
+  if (entry.errorCode === null) {
+    return "queued";
+  }
+  return hasFailureReason(entry) ? "retrying" : "waiting";
+}
+
+export function OutboxEntryPill({ entry }) {
+  const { t } = useTranslation();
+  const state = useEntryState(entry);
+  return <Pill {...PILL_PROPS_BY_STATE[state]} label={t(`outbox.${state}`)} />;
+}
+
+function getUploadFailureText(t, { files, failedFileIndex }) {
+  const { name, kind } = files[failedFileIndex];
+  return files.length === 1 && kind === "image"
+    ? t("outbox.photoFailed")
+    : t("outbox.fileFailed", { name: name ?? t(`attachments.${kind}`, { number: failedFileIndex + 1 }) });
+}
+
+function FailureReason({ entry }) {
+  const { t } = useTranslation();
+  const getErrorText = useErrorText();
+  const sentences = [
+    entry.failedFileIndex !== null && getUploadFailureText(t, entry),
+    entry.errorCode !== "NETWORK_ERROR" && getErrorText({ code: entry.errorCode }),
+  ];
+  return (
+    <AppText variant="secondary" tone={entry.isRejected ? "error" : "warning"}>
+      {sentences.filter(Boolean).join(" ")}
+    </AppText>
+  );
+}
+
+/** The state of an unsent write, with Discard. One that has failed also has its reason and Retry. */
 export function OutboxEntryStatus({ entry }) {
   const { t } = useTranslation();
   const outbox = useOutbox();
-  const getErrorText = useErrorText();
+  const state = useEntryState(entry);
   const requestConfirmation = useConfirmation();
   const showToast = useToast();
-  const showError = (error) => showToast(getErrorText(error));
+  const reportStorageFailure = () => showToast(t("outbox.storageFailed"));
 
   async function discardEntry() {
     const confirmation = {
       title: t("outbox.discardTitle"),
-      message: t("outbox.discardMessage"),
+      message: t(entry.mayBeApplied ? "outbox.discardUnconfirmedMessage" : "outbox.discardMessage"),
       confirmLabel: t("outbox.discard"),
     };
     if (await requestConfirmation(confirmation)) {
-      await outbox.removeEntry(entry).catch(showError);
+      const mayBeApplied = await outbox.discardEntry(entry.id).catch(reportStorageFailure);
+      if (mayBeApplied && !entry.mayBeApplied) {
+        showToast(t("outbox.discardedTooLate"));
+      }
     }
   }
 
@@ -47,16 +96,14 @@ export function OutboxEntryStatus({ entry }) {
         <OutboxEntryPill entry={entry} />
         <Button label={t("outbox.discard")} variant="text" tone="neutral" isCompact onPress={discardEntry} />
       </View>
-      {entry.errorCode && (
+      {(state === "rejected" || state === "retrying") && (
         <>
-          <AppText variant="secondary" tone="error">
-            {getErrorText({ code: entry.errorCode })}
-          </AppText>
+          <FailureReason entry={entry} />
           <Button
             label={t("outbox.retry")}
             variant="tinted"
             isCompact
-            onPress={() => outbox.retryEntry(entry).catch(showError)}
+            onPress={() => outbox.retryEntry(entry).catch(reportStorageFailure)}
           />
         </>
       )}

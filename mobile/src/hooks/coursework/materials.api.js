@@ -1,28 +1,70 @@
-import { HOUR_MS } from "@frontbench/shared/time.js";
+import { LIMITS } from "@frontbench/shared/limits.js";
 import { useEffect } from "react";
-import { prependCachedItem, removeCachedItem, setCachedData, updateCachedItem } from "../../services/cacheUpdates.js";
+import {
+  findCachedItem,
+  listCachedItems,
+  prependCachedItem,
+  removeCachedItem,
+  setCachedData,
+  setEmptyList,
+  updateCachedItem,
+} from "../../services/cacheUpdates.js";
 import { useAccount } from "../useAccount.js";
-import { createPagedQueryOptions, useServerPages, useServerQuery } from "../useServerQuery.js";
+import { prefetchPages, prefetchQuery, useListedItemQuery, useServerPages, useServerQuery } from "../useServerQuery.js";
 
 const resource = "materials";
 const getListQuery = (params) => ({ resource, path: "/materials", params });
 const getMaterialQuery = (id) => ({ resource, path: `/materials/${id}` });
+const CATALOG_QUERY = { resource, path: "/material-catalog", dependsOn: ["batches"] };
 
-export const useMaterialCatalog = () => useServerQuery({ resource, path: "/material-catalog", dependsOn: ["batches"] });
-export const useMaterials = ({ courseId, subject }) => useServerPages(getListQuery({ courseId, subject }));
-export const useMaterial = (id) => useServerQuery(getMaterialQuery(id));
+/** A list omits the text of a long note. */
+const isIncomplete = (material) => material.kind === "note" && material.noteText === null;
 
-/** Caches the first page of every subject of `courses`, so that a subject that was never opened also reads offline. */
-export function useMaterialPrefetch(courses) {
-  const { httpClient, queryClient } = useAccount();
+export const useMaterialCatalog = () => useServerQuery(CATALOG_QUERY);
+
+/** Also caches the listed long notes, so that every listed note opens offline. */
+export function useMaterials({ courseId, subject }) {
+  const account = useAccount();
+  const query = useServerPages(getListQuery({ courseId, subject }));
   useEffect(() => {
-    for (const course of courses ?? []) {
-      for (const { subject } of course.subjects) {
-        const query = { ...getListQuery({ courseId: course.id, subject }), staleTime: HOUR_MS };
-        queryClient.prefetchInfiniteQuery(createPagedQueryOptions(httpClient, query));
-      }
-    }
-  }, [httpClient, queryClient, courses]);
+    query.items
+      .filter(isIncomplete)
+      .forEach(({ id }) => prefetchQuery(account, { ...getMaterialQuery(id), staleTime: "static" }));
+  }, [account, query.items]);
+  return query;
+}
+
+export function useMaterial(id) {
+  const listedMaterial = findCachedItem(useAccount().queryClient, getListQuery(), id);
+  const listedId = listedMaterial && !isIncomplete(listedMaterial) ? id : null;
+  return useListedItemQuery(getMaterialQuery(id), getListQuery(), listedId);
+}
+
+/** Makes no request for an empty subject, or for one whose cached list agrees with its summary in the catalog. */
+function prefetchSubject(account, courseId, { subject, materialCount, updatedAt }) {
+  const query = getListQuery({ courseId, subject });
+  const materials = listCachedItems(account.queryClient, query);
+  const hasSameCount = materials.length === materialCount || materials.length >= LIMITS.defaultPageSize;
+  if (materialCount === 0) {
+    setEmptyList(account.queryClient, query);
+  } else if (!hasSameCount || materials[0].updatedAt !== updatedAt) {
+    prefetchPages(account, { ...query, staleTime: 0 });
+  }
+}
+
+export async function prefetchMaterials(account) {
+  const catalog = await prefetchQuery(account, CATALOG_QUERY);
+  for (const course of catalog?.courses ?? []) {
+    course.subjects.forEach((summary) => prefetchSubject(account, course.id, summary));
+  }
+}
+
+/** Repeats prefetchMaterials whenever `catalog` changes. */
+export function useMaterialPrefetch(catalog) {
+  const account = useAccount();
+  useEffect(() => {
+    prefetchMaterials(account);
+  }, [account, catalog]);
 }
 
 /** `file` is a picked document, if there is one. */

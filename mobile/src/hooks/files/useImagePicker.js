@@ -24,7 +24,12 @@ export function useImagePicker() {
   }
 
   async function pickImages({ limit = 1 } = {}) {
-    const options = { mediaTypes: ["images"], allowsMultipleSelection: limit > 1, selectionLimit: limit };
+    const options = {
+      mediaTypes: ["images"],
+      allowsMultipleSelection: limit > 1,
+      selectionLimit: limit,
+      orderedSelection: true,
+    };
     // The picker of older Android versions ignores selectionLimit.
     return (await collectImages(imagePicker.launchImageLibraryAsync(options))).slice(0, limit);
   }

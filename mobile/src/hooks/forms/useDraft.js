@@ -7,6 +7,8 @@ import { useAccount } from "../useAccount.js";
 import { useImagePicker } from "../files/useImagePicker.js";
 import { useRequestForm } from "./useRequestForm.js";
 import { useStableCallback } from "../useStableCallback.js";
+import { useToast } from "../useToast.js";
+import { useTranslation } from "../useTranslation.js";
 
 const OPEN_DRAFT_PATH_KEY = "openDraftPath";
 
@@ -30,37 +32,81 @@ export function useStoredDraft(path) {
   return state;
 }
 
-/** useRequestForm whose values stay stored until the form is submitted. */
-export function useDraftForm(path, { onSuccess, ...options }) {
+/** Records `path` as the screen that useDraftRecovery reopens. `onError` receives a storage failure. */
+function useOpenDraftPath(path, onError) {
   const { storage } = useAccount();
   const navigation = useNavigation();
+  const reportError = useStableCallback(onError);
+
+  useEffect(() => {
+    const record = storage.openRecord(OPEN_DRAFT_PATH_KEY);
+    record.writeValue(path).catch(reportError);
+    return navigation.addListener("beforeRemove", () => record.deleteValue().catch(reportError));
+  }, [navigation, storage, path, reportError]);
+}
+
+/** useRequestForm whose values stay stored until the form is submitted. While they are not, it `hasStorageFailure`. */
+export function useDraftForm(path, { onSuccess, ...options }) {
+  const { t } = useTranslation();
+  const { storage } = useAccount();
+  const showToast = useToast();
+  const [hasStorageFailure, setHasStorageFailure] = useState(false);
   const form = useRequestForm({
     ...options,
     async onSuccess() {
-      await storage.openRecord(getDraftKey(path)).deleteValue();
+      // The work is already queued, so this failure must not invite a second submission.
+      await storage
+        .openRecord(getDraftKey(path))
+        .deleteValue()
+        .catch(() => showToast(t("outbox.storageFailed")));
       onSuccess();
     },
   });
   const { subscribe } = form;
+  useOpenDraftPath(path, () => setHasStorageFailure(true));
 
   useEffect(() => {
-    const storeDraft = ({ values }) => storage.openRecord(getDraftKey(path)).writeValue(values).catch(console.warn);
+    const storeDraft = ({ values }) =>
+      storage
+        .openRecord(getDraftKey(path))
+        .writeValue(values)
+        .then(
+          () => setHasStorageFailure(false),
+          () => setHasStorageFailure(true),
+        );
     return subscribe({ formState: { values: true }, callback: storeDraft });
   }, [subscribe, storage, path]);
 
-  useEffect(() => {
-    storage.openRecord(OPEN_DRAFT_PATH_KEY).writeValue(path).catch(console.warn);
-    return navigation.addListener("beforeRemove", () =>
-      storage.openRecord(OPEN_DRAFT_PATH_KEY).deleteValue().catch(console.warn),
-    );
-  }, [navigation, storage, path]);
+  const storageErrorText = hasStorageFailure ? t("outbox.draftNotStored") : null;
+  return { ...form, hasStorageFailure, errorText: form.errorText ?? storageErrorText };
+}
 
-  return form;
+/** For a screen with no draft form: calls `onRecover(files)` with a photo that was taken while the app was dead. */
+export function useRecoveredPhotos(path, onRecover) {
+  const { t } = useTranslation();
+  const { storage } = useAccount();
+  const showToast = useToast();
+  const reportStorageFailure = () => showToast(t("outbox.storageFailed"));
+  const { draft } = useStoredDraft(path);
+  useOpenDraftPath(path, reportStorageFailure);
+
+  const consumeDraft = useStableCallback(() => {
+    onRecover(draft.files);
+    storage.openRecord(getDraftKey(path)).deleteValue().catch(reportStorageFailure);
+  });
+  useEffect(() => {
+    if (draft) {
+      consumeDraft();
+    }
+  }, [draft, consumeDraft]);
 }
 
 /** At start-up, adds a photo that was taken while the app was dead to the form that was open, and reopens that form. */
 export function useDraftRecovery() {
   const { storage } = useAccount();
+  const { t } = useTranslation();
+  const showToast = useToast();
+  const reportStorageFailure = useStableCallback(() => showToast(t("outbox.storageFailed")));
   const { recoverPendingImages } = useImagePicker();
 
   const recoverDraft = useStableCallback(async () => {
@@ -76,6 +122,6 @@ export function useDraftRecovery() {
   });
 
   useEffect(() => {
-    recoverDraft().catch(console.warn);
-  }, [recoverDraft]);
+    recoverDraft().catch(reportStorageFailure);
+  }, [recoverDraft, reportStorageFailure]);
 }

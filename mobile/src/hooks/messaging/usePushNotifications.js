@@ -1,9 +1,12 @@
+import { RESOURCES } from "@frontbench/shared/resources.js";
 import { usePathname, useSegments } from "expo-router";
 import { useEffect, useRef } from "react";
+import { refreshResources } from "../../services/cacheUpdates.js";
 import { getNotificationPath } from "../../services/messaging/notificationPaths.js";
 import { isTransientError } from "../../services/RequestError.js";
 import { useAccount } from "../useAccount.js";
 import { useAdapters, useApp } from "../useApp.js";
+import { registerPushToken } from "./notifications.api.js";
 import { useNotificationPermissionRequest } from "./useNotificationPermission.js";
 import { useOpenNotification } from "./useOpenNotification.js";
 import { useSocketEvent } from "../useSocketEvent.js";
@@ -12,7 +15,7 @@ import { useStableCallback } from "../useStableCallback.js";
 /** Sends the device token at start-up and whenever it changes. A failed attempt is repeated at the next connect. */
 function usePushTokenRegistration() {
   const { notifications } = useAdapters();
-  const { httpClient } = useAccount();
+  const account = useAccount();
   const sentTokenRef = useRef(null);
 
   const sendToken = useStableCallback(async ({ type: platform, data: deviceToken }) => {
@@ -21,7 +24,7 @@ function usePushTokenRegistration() {
     }
     sentTokenRef.current = deviceToken;
     try {
-      await httpClient.put("/me/push-token", { platform, deviceToken });
+      await registerPushToken(account, { platform, deviceToken });
     } catch (error) {
       if (isTransientError(error)) {
         sentTokenRef.current = null;
@@ -40,11 +43,14 @@ function usePushTokenRegistration() {
 /** A push that arrives while the app is open refreshes the current screen, and is shown unless it leads there. */
 function useForegroundPushes() {
   const { notifications } = useAdapters();
-  const { queryClient } = useAccount();
+  const { queryClient, socketClient } = useAccount();
   const currentPath = usePathname();
 
   const handleNotification = useStableCallback(async ({ request }) => {
-    queryClient.invalidateQueries();
+    // A connected socket has already reported what changed.
+    if (!socketClient.isConnected) {
+      refreshResources(queryClient, RESOURCES);
+    }
     const shouldShow = getNotificationPath(request.content.data ?? {}) !== currentPath;
     return {
       shouldShowBanner: shouldShow,

@@ -1,25 +1,34 @@
+import { toTimestamp } from "@frontbench/shared/time.js";
 import { focusManager } from "@tanstack/react-query";
 import { useIsFocused } from "expo-router";
 import { useEffect, useSyncExternalStore } from "react";
-import { refreshUnreadState } from "../../services/messaging/unreadState.js";
+import { useOutbox } from "../outbox/useOutbox.js";
 import { useAccount } from "../useAccount.js";
-import { useIsOnline } from "../useIsOnline.js";
+import { useStableCallback } from "../useStableCallback.js";
 
 const subscribeToForegroundState = (listener) => focusManager.subscribe(listener);
 const getIsForeground = () => focusManager.isFocused();
 
-/** POSTs a read receipt to `path` once an item that `isUnread` is on screen. A chat passes its `sequenceNumber`. */
-export function useReadReceipt(path, { query, isUnread, sequenceNumber }) {
-  const { httpClient, queryClient } = useAccount();
+/** Returns `sendReceipt(receipt, payload)`, which queues the receipt with the current time as `readAt`. */
+export function useReceiptSender() {
+  const { serverClock } = useAccount();
+  const outbox = useOutbox();
+  return (receipt, payload) =>
+    outbox.enqueueReceipt(receipt, { ...payload, readAt: toTimestamp(serverClock.getTime()) });
+}
+
+/** Queues `receipt` once an item that `isUnread` is on screen. */
+export function useReadReceipt(receipt, payload, isUnread) {
+  const sendReceipt = useReceiptSender();
   const isFocused = useIsFocused();
   const isForeground = useSyncExternalStore(subscribeToForegroundState, getIsForeground);
-  const isOnline = useIsOnline();
-  const shouldSendReceipt = isUnread && isFocused && isForeground && isOnline;
+  const shouldSendReceipt = isUnread && isFocused && isForeground;
+  const sendPayload = useStableCallback(() => sendReceipt(receipt, payload));
+  const payloadJson = JSON.stringify(payload);
 
-  // `query.dataUpdatedAt` repeats a failed receipt after the next successful read.
   useEffect(() => {
     if (shouldSendReceipt) {
-      httpClient.post(path, { sequenceNumber }).then(() => refreshUnreadState(queryClient), console.warn);
+      sendPayload();
     }
-  }, [httpClient, queryClient, path, sequenceNumber, shouldSendReceipt, query.dataUpdatedAt]);
+  }, [shouldSendReceipt, sendPayload, payloadJson]);
 }

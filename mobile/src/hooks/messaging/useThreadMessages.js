@@ -1,7 +1,7 @@
 import { useEffect, useState } from "react";
 import { useAccount } from "../useAccount.js";
-import { usePagedQuery } from "../useApiQuery.js";
-import { useOutboxEntries } from "../useOutbox.js";
+import { useOutboxEntries } from "../outbox/useOutbox.js";
+import { CHAT_RECEIPT, SEND_MESSAGE, useMessages } from "./chat.api.js";
 import { useReadReceipt } from "./useReadReceipt.js";
 
 function buildUnsentMessage({ adapters, userId }, entry) {
@@ -37,16 +37,13 @@ function useNextPageRequest({ data, dataUpdatedAt, fetchStatus, isError, hasNext
 /** Returns a thread's `query`, and its unsent and stored `messages`, newest first. Marks received ones as read. */
 export function useThreadMessages(threadId) {
   const account = useAccount();
-  const query = usePagedQuery(`/chat-threads/${threadId}/messages`);
+  const query = useMessages(threadId);
   const loadOlderMessages = useNextPageRequest(query);
-  const entries = useOutboxEntries("message");
+  const entries = useOutboxEntries(SEND_MESSAGE);
 
   const newestReceivedMessage = query.items.find((message) => message.senderId !== account.userId);
-  useReadReceipt(`/chat-threads/${threadId}/read`, {
-    query,
-    isUnread: newestReceivedMessage?.readAt === null,
-    sequenceNumber: newestReceivedMessage?.sequenceNumber,
-  });
+  const receipt = { threadId, readerId: account.userId, sequenceNumber: newestReceivedMessage?.sequenceNumber };
+  useReadReceipt(CHAT_RECEIPT, receipt, newestReceivedMessage?.readAt === null);
 
   // A stored message arrives before its outbox entry is removed.
   const storedRequestIds = new Set(query.items.map((message) => message.requestId));

@@ -1,50 +1,43 @@
-// Applies socket events to a thread's cached pages. Where that could leave a gap, the pages are read again by REST.
+// Applies events to `query`, a thread's cached messages. Where that could leave a gap, they are read again by REST.
 
-function findMessagesQuery(queryClient, threadId) {
-  return queryClient.getQueryCache().find({ queryKey: [`/chat-threads/${threadId}/messages`], exact: false });
-}
+import { getQueryKey, listCachedItems, prependCachedItem, updateCachedPages } from "../cacheUpdates.js";
 
 /** A response that is in flight may predate the event, and would overwrite it. */
-function canUpdateCache({ state }) {
-  return state.data !== undefined && state.fetchStatus === "idle";
+function isFetching(queryClient, query) {
+  return queryClient.getQueryState(getQueryKey(query))?.fetchStatus === "fetching";
 }
 
-async function reloadMessages(queryClient, { queryKey }) {
+async function reloadMessages(queryClient, query) {
+  const queryKey = getQueryKey(query);
   // invalidateQueries alone does not restart a query's first fetch.
   await queryClient.cancelQueries({ queryKey });
   await queryClient.invalidateQueries({ queryKey });
 }
 
-function updatePages(queryClient, { queryKey }, transformItems) {
-  queryClient.setQueryData(queryKey, (data) => ({
-    ...data,
-    pages: data.pages.map((page, pageIndex) => ({ ...page, items: transformItems(page.items, pageIndex) })),
-  }));
-}
-
-export async function applyNewMessage(queryClient, message) {
-  const query = findMessagesQuery(queryClient, message.threadId);
-  if (!query) {
-    return;
+/** The sender gets a message twice, as an event and as a response, so one that is cached changes nothing. */
+export async function addCachedMessage(queryClient, query, message) {
+  const nextSequenceNumber = (listCachedItems(queryClient, query)[0]?.sequenceNumber ?? 0) + 1;
+  if (message.sequenceNumber === nextSequenceNumber) {
+    prependCachedItem(queryClient, query, message);
   }
-  const newestSequenceNumber = query.state.data?.pages[0].items[0]?.sequenceNumber ?? 0;
-  if (canUpdateCache(query) && message.sequenceNumber === newestSequenceNumber + 1) {
-    updatePages(queryClient, query, (items, pageIndex) => (pageIndex === 0 ? [message, ...items] : items));
-  } else {
+  if (message.sequenceNumber > nextSequenceNumber || isFetching(queryClient, query)) {
     await reloadMessages(queryClient, query);
   }
 }
 
-export async function applyReadReceipt(queryClient, { threadId, readerId, sequenceNumber, readAt }) {
-  const query = findMessagesQuery(queryClient, threadId);
-  if (!query) {
-    return;
-  }
+/** Returns the number of cached messages that the receipt marks as read. */
+export function markCachedMessagesRead(queryClient, query, { readerId, sequenceNumber, readAt }) {
   const isNewlyRead = (message) =>
     message.readAt === null && message.senderId !== readerId && message.sequenceNumber <= sequenceNumber;
-  if (canUpdateCache(query)) {
-    updatePages(queryClient, query, (items) => items.map((item) => (isNewlyRead(item) ? { ...item, readAt } : item)));
-  } else {
+  const readCount = listCachedItems(queryClient, query).filter(isNewlyRead).length;
+  updateCachedPages(queryClient, query, (items) =>
+    items.map((item) => (isNewlyRead(item) ? { ...item, readAt } : item)),
+  );
+  return readCount;
+}
+
+export async function restartMessageFetch(queryClient, query) {
+  if (isFetching(queryClient, query)) {
     await reloadMessages(queryClient, query);
   }
 }

@@ -1,3 +1,5 @@
+const INBOX_PATH = "/inbox";
+
 /** Returns the path of the screen that a notification opens. */
 export function getNotificationPath({ type, entityId, studentId, examMode }) {
   switch (type) {
@@ -17,6 +19,10 @@ export function getNotificationPath({ type, entityId, studentId, examMode }) {
     case "test_moved":
     case "extra_time_granted":
       return `/tests/${entityId}`;
+    case "late_answers_reported":
+      return `/tests/${entityId}/late-answers`;
+    case "late_answers_accepted":
+    case "late_answers_declined":
     case "rank_available":
     case "test_regraded":
       return examMode === "paper" ? `/students/${studentId}/results/${entityId}` : `/attempts/${entityId}/result`;
@@ -41,8 +47,20 @@ export function getNotificationPath({ type, entityId, studentId, examMode }) {
     case "fee_voided":
     case "fee_payment_reversed":
       return `/fee-dues/${entityId}`;
+    case "student_phone_removed":
+      return `/users/${entityId}`;
     // A new course has no screen of its own, and a newer server may send a type that this version lacks.
     default:
-      return "/inbox";
+      return INBOX_PATH;
   }
+}
+
+/** Whether `path` holds the id of an item. */
+export function isItemPath(path) {
+  return /\/[\da-f-]{36}/.test(path);
+}
+
+/** Whether the screen at `path` shows what the notification is about. */
+export function isNotificationScreen(notification, path) {
+  return path !== INBOX_PATH && path === getNotificationPath(notification);
 }

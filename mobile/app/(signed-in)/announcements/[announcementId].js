@@ -1,1 +1,0 @@
-export { AnnouncementScreen as default } from "../../../src/components/announcements/AnnouncementScreen.js";

@@ -1,0 +1,1 @@
+export { EditAnnouncementScreen as default } from "../../../../src/components/announcements/AnnouncementForm.js";

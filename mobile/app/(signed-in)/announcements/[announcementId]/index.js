@@ -1,0 +1,1 @@
+export { AnnouncementScreen as default } from "../../../../src/components/announcements/AnnouncementScreen.js";

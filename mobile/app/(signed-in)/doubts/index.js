@@ -1,0 +1,1 @@
+export { TeacherDoubtsScreen as default } from "../../../src/components/doubts/TeacherDoubtsScreen.js";
