@@ -1,7 +1,7 @@
 import { updateCachedData } from "../services/cacheUpdates.js";
 import { useUser } from "./useAccount.js";
 import { useSelectedStudent } from "./useSelectedStudent.js";
-import { useServerQuery } from "./useServerQuery.js";
+import { prefetchQuery, useServerQuery } from "./useServerQuery.js";
 
 const HOME = { resource: "home", path: "/home" };
 
@@ -14,10 +14,18 @@ const RESOURCES_BY_ROLE = {
   admin: ["batches", "fees", "notifications", "users"],
 };
 
+const getHomeQuery = ({ user, studentId }) => ({
+  ...HOME,
+  params: { studentId },
+  dependsOn: RESOURCES_BY_ROLE[user.role],
+});
+
+export const prefetchHome = (account, viewer) => prefetchQuery(account, getHomeQuery(viewer));
+
 /** The one request behind Home and the tab badges. */
 export function useHome() {
   const { studentId } = useSelectedStudent();
-  return useServerQuery({ ...HOME, params: { studentId }, dependsOn: RESOURCES_BY_ROLE[useUser().role] });
+  return useServerQuery(getHomeQuery({ user: useUser(), studentId }));
 }
 
 /** Applies `getChanges(home, {studentId})` to each cached Home; a parent has one for each child. */

@@ -33,6 +33,14 @@ export function setCachedData(queryClient, query, data) {
   queryClient.setQueryData(getQueryKey(query), data);
 }
 
+/** Caches a list that another response has shown to be empty, unless it is cached. It is fetched when it is opened. */
+export function setEmptyList(queryClient, query) {
+  if (queryClient.getQueryData(getQueryKey(query)) === undefined) {
+    const data = { pages: [{ items: [], nextCursor: null }], pageParams: [null] };
+    queryClient.setQueryData(getQueryKey(query), data, { updatedAt: 0 });
+  }
+}
+
 /** Replaces the data of each matching query with `getNextData(data, params)`. A stale query stays stale. */
 export function updateCachedData(queryClient, filter, getNextData) {
   for (const { queryKey, state } of queryClient.getQueryCache().findAll({ queryKey: getQueryKey(filter) })) {
@@ -45,7 +53,7 @@ export function updateCachedData(queryClient, filter, getNextData) {
   }
 }
 
-function updateCachedPages(queryClient, filter, getNextItems) {
+export function updateCachedPages(queryClient, filter, getNextItems) {
   updateCachedData(queryClient, filter, (data) => ({
     ...data,
     pages: data.pages.map((page, pageIndex) => ({ ...page, items: getNextItems(page.items, pageIndex) })),
@@ -69,12 +77,12 @@ export function prependCachedItem(queryClient, filter, item) {
 }
 
 /** Returns the items of the matching lists, those of the most recently fetched list first. */
-export function listCachedItems(queryClient, filter, { fetchedAfter = 0 } = {}) {
+export function listCachedItems(queryClient, filter, { fetchedAfter = -1 } = {}) {
   return queryClient
     .getQueryCache()
     .findAll({ queryKey: getQueryKey(filter), predicate: ({ state }) => state.dataUpdatedAt > fetchedAfter })
     .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
-    .flatMap(({ state }) => state.data.pages ?? [])
+    .flatMap(({ state }) => state.data?.pages ?? [])
     .flatMap((page) => page.items);
 }
 

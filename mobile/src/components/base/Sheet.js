@@ -1,10 +1,9 @@
 import BottomSheet, { BottomSheetBackdrop, BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import { Portal } from "@gorhom/portal";
 import { useIsFocused } from "expo-router";
-import { useEffect } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { useAdapters } from "../../hooks/useApp.js";
+import { useHardwareBack } from "../../hooks/useHardwareBack.js";
 import { useStableCallback } from "../../hooks/useStableCallback.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { colors, layout, spacing } from "../../theme/index.js";
@@ -17,17 +16,9 @@ function SheetBackdrop(props) {
 
 function OpenSheet({ title, onClose, children }) {
   const { t } = useTranslation();
-  const { backHandler } = useAdapters();
   const insets = useSafeAreaInsets();
   const closeSheet = useStableCallback(() => onClose());
-
-  useEffect(() => {
-    const subscription = backHandler.addEventListener("hardwareBackPress", () => {
-      closeSheet();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [backHandler, closeSheet]);
+  useHardwareBack(closeSheet);
 
   return (
     <Portal>

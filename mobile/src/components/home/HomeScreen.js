@@ -2,6 +2,7 @@ import { getGivenName } from "@frontbench/shared/accounts.js";
 import { router } from "expo-router";
 import { useUser } from "../../hooks/useAccount.js";
 import { useHome } from "../../hooks/home.api.js";
+import { useOfflinePrefetch } from "../../hooks/outbox/useOfflinePrefetch.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { TOUCH_TARGET_SIZE } from "../../theme/index.js";
 import { RunningAttemptBanner } from "../attempts/RunningAttemptBanner.js";
@@ -17,6 +18,7 @@ export function HomeScreen() {
   const { t } = useTranslation();
   const user = useUser();
   const query = useHome();
+  useOfflinePrefetch(query.data);
   const RoleHome = HOME_COMPONENTS_BY_ROLE[user.role];
 
   const headerButtons = (

@@ -4,8 +4,9 @@ import { AccountContext, UserContext } from "../../hooks/useAccount.js";
 import { useAnswerSynchronization } from "../../hooks/attempts/useAnswerSynchronization.js";
 import { useApp } from "../../hooks/useApp.js";
 import { useDraftRecovery } from "../../hooks/forms/useDraft.js";
-import { useChatEvents } from "../../hooks/messaging/useChatEvents.js";
-import { useOutboxProcessing } from "../../hooks/useOutboxProcessing.js";
+import { useChatEvents } from "../../hooks/messaging/chat.api.js";
+import { useOpenedItemReceipts } from "../../hooks/messaging/useOpenedItemReceipts.js";
+import { useOutboxProcessing } from "../../hooks/outbox/useOutboxProcessing.js";
 import { useProfileSynchronization } from "../../hooks/accounts/useProfileSynchronization.js";
 import { usePushNotifications } from "../../hooks/messaging/usePushNotifications.js";
 import { useSocketConnection } from "../../hooks/useSocketConnection.js";
@@ -21,6 +22,7 @@ function BackgroundTasks() {
   useDraftRecovery();
   useChatEvents();
   usePushNotifications();
+  useOpenedItemReceipts();
   useTestDraftsStore();
   return null;
 }
