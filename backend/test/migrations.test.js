@@ -92,6 +92,7 @@ test("a migration that breaks a foreign key is rolled back", () => {
     { version: 1, sql: PARENT_AND_CHILD_SQL },
     { version: 2, sql: "DELETE FROM parents" },
   ];
+  applyMigrations(connection, migrations.slice(0, 1));
 
   assert.throws(() => applyMigrations(connection, migrations), /schema version 2 leaves a row of children/);
   assert.deepEqual(connection.prepare("SELECT id FROM parents").pluck().all(), [1]);
