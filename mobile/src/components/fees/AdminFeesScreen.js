@@ -1,6 +1,7 @@
 import { router, useLocalSearchParams } from "expo-router";
 import { useState } from "react";
-import { useFeeDues, useFeeStudent } from "../../hooks/fees/fees.api.js";
+import { useUserDetails } from "../../hooks/accounts/users.api.js";
+import { useFeeDues } from "../../hooks/fees/fees.api.js";
 import { useBatches } from "../../hooks/school/batches.api.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { BatchFilterButton, Button, ChipBar, EmptyState, IconButton, PagedList, Screen } from "../base/index.js";
@@ -41,9 +42,13 @@ function AddFeeButton({ params }) {
 
 function StudentAccountScreen({ studentId }) {
   const { t } = useTranslation();
-  const { data: student } = useFeeStudent(studentId);
+  const { data: student } = useUserDetails(studentId);
   return (
-    <Screen title={t("tabs.fees")} subtitle={student?.name} footer={<AddFeeButton params={{ studentId }} />}>
+    <Screen
+      title={t("tabs.fees")}
+      subtitle={student?.name}
+      footer={<AddFeeButton params={{ studentId, studentName: student?.name }} />}
+    >
       <FeeDueList studentId={studentId} />
     </Screen>
   );

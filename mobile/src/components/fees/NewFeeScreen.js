@@ -3,7 +3,7 @@ import { LIMITS } from "@frontbench/shared/limits.js";
 import { DAY_MS } from "@frontbench/shared/time.js";
 import { router, useLocalSearchParams } from "expo-router";
 import { useRef } from "react";
-import { CREATE_FEE, useFeeStudent } from "../../hooks/fees/fees.api.js";
+import { CREATE_FEE } from "../../hooks/fees/fees.api.js";
 import { useServerForm } from "../../hooks/forms/useServerForm.js";
 import { useBatches } from "../../hooks/school/batches.api.js";
 import { useApp } from "../../hooks/useApp.js";
@@ -19,12 +19,11 @@ const DEFAULT_PAYMENT_PERIOD_MS = 15 * DAY_MS;
 /** Adds a due for the student in the `studentId` parameter, or else for every student of a batch. */
 export function NewFeeScreen() {
   const { t, formatMoney } = useTranslation();
-  const { studentId } = useLocalSearchParams();
+  const { studentId, studentName } = useLocalSearchParams();
   const { serverClock } = useApp();
   const showToast = useToast();
   const requestConfirmation = useConfirmation();
   const batches = useBatches();
-  const { data: student } = useFeeStudent(studentId);
   const submittedValuesRef = useRef(null);
 
   /** Whether the form is showing the duplicate warning for exactly these values. */
@@ -63,7 +62,7 @@ export function NewFeeScreen() {
   });
 
   return (
-    <FormScreen title={t("fees.newFee")} subtitle={student?.name} form={form} submitLabel={t("fees.add")}>
+    <FormScreen title={t("fees.newFee")} subtitle={studentName} form={form} submitLabel={t("fees.add")}>
       {!studentId && (
         <Banner
           tone="fees"

@@ -1,7 +1,7 @@
 import { LIMITS } from "@frontbench/shared/limits.js";
 import { HOUR_MS } from "@frontbench/shared/time.js";
 import { removeCachedItem, setCachedData, updateCachedItem } from "../../services/cacheUpdates.js";
-import { prefetchPages, useListedItemQuery, useServerPages, useServerQuery } from "../useServerQuery.js";
+import { prefetchPages, useListedItemQuery, useServerPages } from "../useServerQuery.js";
 
 const resource = "fees";
 const resources = [resource];
@@ -12,7 +12,6 @@ const getFeeDueQuery = (id) => ({ resource, path: `/fee-dues/${id}` });
 /** For admins. */
 export const useFeeDues = ({ filter, studentId, batchId, limit }) =>
   useServerPages(getListQuery({ filter, studentId, batchId, limit }));
-export const useFeeStudent = (id) => useServerQuery({ resource: "users", path: `/users/${id}`, enabled: Boolean(id) });
 export const useFamilyFeeDues = (studentId) => useServerPages(getFamilyListQuery(studentId));
 export const useFeeDue = (id) => useListedItemQuery(getFeeDueQuery(id), getListQuery(), id);
 
