@@ -3,7 +3,7 @@ import { parseFileUrl } from "../../backend/src/storage/signedUrls.js";
 import { getUploadDirectory } from "../../backend/src/storage/uploadedFiles.js";
 import { pressButton } from "../support/preview.js";
 
-async function attachSeededPhoto({ page, t, preview }) {
+export async function attachSeededPhoto({ page, t, preview }) {
   const fileName = parseFileUrl(preview.school.doubts.open.imageUrl);
   const [fileChooser] = await Promise.all([page.waitForEvent("filechooser"), pressButton(page, t("photo.gallery"))]);
   await fileChooser.setFiles(path.join(getUploadDirectory(preview.backend.context.config), fileName));
@@ -22,6 +22,7 @@ async function postDoubt(tools, handleUpload) {
   await pressButton(tools.page, tools.t("doubts.post"));
 }
 
+const refuseUpload = (route) => route.fulfill({ status: 415, json: { code: "UNSUPPORTED_FILE_TYPE" } });
 const getPhysicsQuery = ({ courses }) => `courseId=${courses.class10.id}&subject=Physics`;
 
 export const SCREENS = [
@@ -41,6 +42,11 @@ export const SCREENS = [
   { name: "assignments-teacher", login: "teacher", getPath: () => "/assignments" },
   { name: "assignment-new", login: "teacher", getPath: () => "/assignments/new" },
   {
+    name: "assignment-edit",
+    login: "teacher",
+    getPath: ({ assignments }) => `/assignments/${assignments.pending.id}/edit`,
+  },
+  {
     name: "assignment-pending",
     login: "student",
     getPath: ({ assignments }) => `/assignments/${assignments.pending.id}`,
@@ -52,6 +58,21 @@ export const SCREENS = [
     async preparePage(tools) {
       await attachSeededPhoto(tools);
       await attachSeededPhoto(tools);
+    },
+  },
+  {
+    name: "assignment-refused",
+    login: "student",
+    getPath: ({ assignments }) => `/assignments/${assignments.pending.id}/submit`,
+    async preparePage(tools) {
+      await tools.page.route("**/uploads", refuseUpload);
+      await attachSeededPhoto(tools);
+      await attachSeededPhoto(tools);
+      await tools.page.getByLabel(tools.t("attachments.image", { number: 2 }), { exact: true }).waitFor();
+      await pressButton(tools.page, tools.t("assignments.submit"));
+      await tools.page.getByText(tools.t("assignments.changeFiles")).waitFor();
+      // The queued photos must survive a restart.
+      await tools.page.reload();
     },
   },
   {
@@ -69,6 +90,15 @@ export const SCREENS = [
     login: "teacher",
     getPath: ({ assignments }) => `/submissions/${assignments.ungraded.submissions[0].id}`,
   },
+  {
+    name: "assignment-photo-failed",
+    login: "teacher",
+    getPath: ({ assignments }) => `/submissions/${assignments.ungraded.submissions[0].id}`,
+    async preparePage({ page }) {
+      await page.route("**/files/*", (route) => route.abort());
+      await page.reload();
+    },
+  },
 
   { name: "doubts-student", login: "student", getPath: () => "/student/doubts" },
   { name: "doubts-empty", login: "sibling", getPath: () => "/student/doubts" },
@@ -82,8 +112,7 @@ export const SCREENS = [
     name: "doubts-rejected",
     login: "student",
     getPath: () => "/doubts/new",
-    preparePage: (tools) =>
-      postDoubt(tools, (route) => route.fulfill({ status: 415, json: { code: "UNSUPPORTED_FILE_TYPE" } })),
+    preparePage: (tools) => postDoubt(tools, refuseUpload),
   },
   { name: "doubts-teacher", login: "teacher", getPath: () => "/teacher/doubts" },
   { name: "doubt-new", login: "student", getPath: () => "/doubts/new", preparePage: fillDoubt },

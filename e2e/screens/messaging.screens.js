@@ -1,4 +1,5 @@
 import { pressButton } from "../support/preview.js";
+import { attachSeededPhoto } from "./coursework.screens.js";
 
 const getThreadPath = (school) => `/chat-threads/${school.chatThread.id}`;
 
@@ -24,9 +25,24 @@ export const SCREENS = [
       await pressButton(page, t("chat.addPhoto"));
     },
   },
+  {
+    name: "thread-photo-failed",
+    login: "parent",
+    getPath: getThreadPath,
+    async preparePage(tools) {
+      const { page, t } = tools;
+      await page.route("**/uploads", (route) => route.abort());
+      await pressButton(page, t("chat.addPhoto"));
+      await attachSeededPhoto(tools);
+      await pressButton(page, t("chat.send"));
+      await page.getByText(t("outbox.photoFailed")).waitFor();
+    },
+  },
   { name: "announcements", login: "parent", getPath: () => "/announcements" },
   { name: "announcements-empty", login: "newStudent", getPath: () => "/announcements" },
   { name: "announcement", login: "student", getPath: (school) => `/announcements/${school.announcement.id}` },
+  { name: "announcement-author", login: "teacher", getPath: (school) => `/announcements/${school.announcement.id}` },
+  { name: "announcement-edit", login: "teacher", getPath: (school) => `/announcements/${school.announcement.id}/edit` },
   { name: "announcement-new", login: "admin", getPath: () => "/announcements/new" },
   {
     name: "permission-denied",

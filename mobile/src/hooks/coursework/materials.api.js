@@ -2,6 +2,7 @@ import { LIMITS } from "@frontbench/shared/limits.js";
 import { useEffect } from "react";
 import {
   findCachedItem,
+  getQueryKey,
   listCachedItems,
   prependCachedItem,
   removeCachedItem,
@@ -22,14 +23,18 @@ const isIncomplete = (material) => material.kind === "note" && material.noteText
 
 export const useMaterialCatalog = () => useServerQuery(CATALOG_QUERY);
 
+function prefetchNote(account, { id, version }) {
+  if (account.queryClient.getQueryData(getQueryKey(getMaterialQuery(id)))?.version !== version) {
+    prefetchQuery(account, { ...getMaterialQuery(id), staleTime: 0 });
+  }
+}
+
 /** Also caches the listed long notes, so that every listed note opens offline. */
 export function useMaterials({ courseId, subject }) {
   const account = useAccount();
   const query = useServerPages(getListQuery({ courseId, subject }));
   useEffect(() => {
-    query.items
-      .filter(isIncomplete)
-      .forEach(({ id }) => prefetchQuery(account, { ...getMaterialQuery(id), staleTime: "static" }));
+    query.items.filter(isIncomplete).forEach((note) => prefetchNote(account, note));
   }, [account, query.items]);
   return query;
 }
