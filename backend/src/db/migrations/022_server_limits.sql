@@ -9,7 +9,12 @@ CREATE TABLE discarded_files (file_name TEXT PRIMARY KEY) STRICT, WITHOUT ROWID;
 ALTER TABLE sign_in_failures ADD COLUMN client_address TEXT NOT NULL DEFAULT '';
 CREATE INDEX sign_in_failures_by_address ON sign_in_failures (client_address, failed_at, limit_key);
 
+-- A code's failures become rows. One that has used up its tries expires, because each address now has its own.
+INSERT INTO sign_in_failures (limit_key, failed_at)
+SELECT 'code|' || code_hash, created_at FROM one_time_codes JOIN json_each('[1, 2, 3, 4, 5]') ON value <= failure_count;
+UPDATE one_time_codes SET expires_at = created_at WHERE failure_count >= 5;
 ALTER TABLE one_time_codes DROP COLUMN failure_count;
+
 ALTER TABLE one_time_codes ADD COLUMN client_address TEXT NOT NULL DEFAULT '';
 ALTER TABLE one_time_codes ADD COLUMN channel TEXT NOT NULL DEFAULT 'sms' CHECK (channel IN ('sms', 'mail'));
 -- Identifies the request that used the code, which may be repeated after a lost response.
