@@ -1,5 +1,6 @@
 import { useEffect, useRef } from "react";
 import { View } from "react-native";
+import { browserDownloadAdapters } from "./browserDownloadAdapters.js";
 import { useVideoPlayer, VideoView } from "./browserVideoPlayer.js";
 
 /** A phone plays received audio by itself; a browser needs an element for it. */
@@ -36,6 +37,7 @@ function StreamView({ stream, mirror, style }) {
 }
 
 export const browserMediaAdapters = {
+  ...browserDownloadAdapters,
   clipboard: { setStringAsync: (text) => navigator.clipboard.writeText(text) },
   keepAwake: { activateKeepAwakeAsync: async () => {}, deactivateKeepAwake: async () => {} },
   inCallManager: { start() {}, stop() {} },

@@ -23,6 +23,12 @@ class BrowserVideoPlayer {
     for (const [eventName, status] of Object.entries(STATUSES_BY_EVENT)) {
       element.addEventListener(eventName, () => this.#emitEvent("statusChange", { status }));
     }
+    for (const eventName of ["play", "pause"]) {
+      element.addEventListener(eventName, () => this.#emitEvent("playingChange", { isPlaying: this.playing }));
+    }
+    element.addEventListener("ratechange", () =>
+      this.#emitEvent("playbackRateChange", { playbackRate: element.playbackRate }),
+    );
     element.addEventListener("timeupdate", () => {
       const { currentTime, buffered } = element;
       const bufferedPosition = buffered.length > 0 ? buffered.end(buffered.length - 1) : 0;
@@ -32,6 +38,14 @@ class BrowserVideoPlayer {
 
   get duration() {
     return this.element.duration;
+  }
+
+  get playing() {
+    return !this.element.paused;
+  }
+
+  set playbackRate(rate) {
+    Object.assign(this.element, { playbackRate: rate, defaultPlaybackRate: rate });
   }
 
   set currentTime(seconds) {
@@ -65,10 +79,6 @@ class BrowserVideoPlayer {
 
   pause() {
     this.element.pause();
-  }
-
-  seekBy(seconds) {
-    this.element.currentTime += seconds;
   }
 
   unloadSource() {

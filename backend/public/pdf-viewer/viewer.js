@@ -46,5 +46,8 @@ async function renderDocument(fileUrl) {
 
 renderDocument(decodeURIComponent(location.hash.slice(1))).catch((error) => {
   console.error(error);
-  window.ReactNativeWebView?.postMessage("failed");
+  // Optional chaining would be a syntax error before Chrome 80, and then nothing would be reported.
+  if (window.ReactNativeWebView) {
+    window.ReactNativeWebView.postMessage("failed");
+  }
 });

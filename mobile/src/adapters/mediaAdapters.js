@@ -3,12 +3,14 @@ import * as KeepAwake from "expo-keep-awake";
 import { useVideoPlayer, VideoView } from "expo-video";
 import InCallManager from "react-native-incall-manager";
 import { mediaDevices, permissions, RTCPeerConnection, RTCView } from "react-native-webrtc";
+import { downloadAdapters } from "./downloadAdapters.js";
 
 function StreamView({ stream, ...props }) {
   return <RTCView streamURL={stream.toURL()} objectFit="contain" {...props} />;
 }
 
 export const mediaAdapters = {
+  ...downloadAdapters,
   clipboard: Clipboard,
   keepAwake: KeepAwake,
   inCallManager: InCallManager,

@@ -3,19 +3,28 @@
 import { EventEmitter } from "node:events";
 import { useEffect, useState } from "react";
 import { View } from "react-native";
+import { createFakeDownloads } from "./fakeDownloads.js";
 
-function createFakePlayer() {
+/** `isLoadInstant()` says whether a new source is ready at once. */
+export function createFakePlayer(isLoadInstant = () => true) {
   const events = new EventEmitter();
+
+  function setPlaying(isPlaying) {
+    player.playing = isPlaying;
+    events.emit("playingChange", { isPlaying });
+  }
+
   const player = {
     source: null,
     currentTime: 0,
     duration: 2700,
-    play: jest.fn(),
-    pause: jest.fn(),
-    seekBy: jest.fn(),
+    playing: false,
+    playbackRate: 1,
+    play: jest.fn(() => setPlaying(true)),
+    pause: jest.fn(() => setPlaying(false)),
     replaceAsync: jest.fn(async (source) => {
       player.source = source;
-      events.emit("statusChange", { status: "readyToPlay" });
+      events.emit("statusChange", { status: isLoadInstant() ? "readyToPlay" : "loading" });
     }),
     addListener(type, listener) {
       events.on(type, listener);
@@ -68,6 +77,8 @@ export function createFakeMedia() {
   const openTracks = new Set();
   const openConnections = new Set();
   const mountedPlayers = new Set();
+  const downloads = createFakeDownloads();
+  let isLoadInstant = true;
 
   async function getUserMedia({ video }) {
     if (deniedPermissions.has(video ? "camera" : "microphone")) {
@@ -79,7 +90,7 @@ export function createFakeMedia() {
   }
 
   function useVideoPlayer() {
-    const [player] = useState(createFakePlayer);
+    const [player] = useState(() => createFakePlayer(() => isLoadInstant));
     useEffect(() => {
       mountedPlayers.add(player);
       return () => void mountedPlayers.delete(player);
@@ -88,7 +99,9 @@ export function createFakeMedia() {
   }
 
   return {
+    ...downloads,
     adapters: {
+      ...downloads.adapters,
       clipboard: { setStringAsync: jest.fn(async () => true) },
       keepAwake: { activateKeepAwakeAsync: jest.fn(async () => {}), deactivateKeepAwake: jest.fn(async () => {}) },
       inCallManager: { start: jest.fn(), stop: jest.fn() },
@@ -102,6 +115,10 @@ export function createFakeMedia() {
     },
     /** Holds "camera" or "microphone" while the user denies it. */
     deniedMediaPermissions: deniedPermissions,
+    /** From now on a player stays loading until the test emits its `statusChange`. */
+    delayVideoLoading() {
+      isLoadInstant = false;
+    },
     getPlayer: () => [...mountedPlayers].at(-1),
     getOpenTrack: (kind) => [...openTracks].find((track) => track.kind === kind),
     /** `direction` is "sendonly" or "recvonly". */

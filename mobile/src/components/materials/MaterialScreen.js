@@ -1,11 +1,13 @@
 import { router, useLocalSearchParams } from "expo-router";
-import { useUser } from "../../hooks/useAccount.js";
 import { DELETE_MATERIAL, useMaterial } from "../../hooks/coursework/materials.api.js";
 import { useServerMutation } from "../../hooks/useServerMutation.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
-import { PdfViewer } from "../attachments/PdfViewer.js";
-import { AppText, Card, IconButton, navigateBack, QueryBoundary, Screen, ScrollContent } from "../base/index.js";
-import { VideoPlayer } from "../video/VideoPlayer.js";
+import { createMaterialItem, getMediaItemId } from "../../services/video/mediaItems.js";
+import { AppText, Card, IconButton, navigateBack, Screen, ScrollContent } from "../base/index.js";
+import { ScreenFooter } from "../base/Screen.js";
+import { DownloadControls } from "../downloads/DownloadControls.js";
+import { MediaTitle } from "../downloads/MediaTitle.js";
+import { DownloadBoundary, MediaViewer } from "../downloads/MediaViewer.js";
 
 function MaterialActions({ material }) {
   const { t } = useTranslation();
@@ -37,17 +39,16 @@ function MaterialActions({ material }) {
 }
 
 function MaterialContent({ material, query }) {
-  if (material.kind === "pdf") {
-    return <PdfViewer url={material.fileUrl} />;
-  }
-  if (material.kind === "video") {
-    // A replaced video starts from its beginning.
+  const item = createMaterialItem(material);
+  if (item) {
     return (
-      <VideoPlayer
-        key={material.updatedAt}
-        url={material.fileUrl}
-        positionKey={`material:${material.id}:${material.updatedAt}`}
-      />
+      <>
+        <MediaTitle title={material.title} />
+        <MediaViewer item={item} onRetry={query.refetch} />
+        <ScreenFooter>
+          <DownloadControls item={item} />
+        </ScreenFooter>
+      </>
     );
   }
   return (
@@ -62,16 +63,17 @@ function MaterialContent({ material, query }) {
 export function MaterialScreen() {
   const { t, formatDay } = useTranslation();
   const { materialId } = useLocalSearchParams();
-  const isTeacher = useUser().role === "teacher";
   const query = useMaterial(materialId);
   const material = query.data;
   return (
     <Screen
-      title={material?.title ?? t("materials.title")}
-      subtitle={material && `${material.subject} · ${formatDay(material.updatedAt)}`}
-      headerRight={isTeacher && material && <MaterialActions material={material} />}
+      title={material?.subject ?? t("materials.title")}
+      subtitle={material && formatDay(material.updatedAt)}
+      headerRight={material?.canEdit && <MaterialActions material={material} />}
     >
-      <QueryBoundary query={query}>{() => <MaterialContent material={material} query={query} />}</QueryBoundary>
+      <DownloadBoundary query={query} itemId={getMediaItemId("material", materialId)}>
+        {() => <MaterialContent material={material} query={query} />}
+      </DownloadBoundary>
     </Screen>
   );
 }

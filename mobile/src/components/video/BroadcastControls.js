@@ -1,10 +1,10 @@
+import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useToast } from "../../hooks/useToast.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
-import { colors, radii } from "../../theme/index.js";
+import { colors, radii, spacing } from "../../theme/index.js";
 import { AppText, Icon, Touchable } from "../base/index.js";
-
-const CONTROL_WIDTH = 76;
+import { LaptopSheet } from "./LaptopSheet.js";
 
 /** `caption` is the short visible text, and `label` the action as a screen reader says it. */
 function Control({ icon, caption, label, isOff = false, ...props }) {
@@ -20,10 +20,11 @@ function Control({ icon, caption, label, isOff = false, ...props }) {
   );
 }
 
-export function BroadcastControls({ broadcast, onOpenLaptopSetup }) {
+export function BroadcastControls({ broadcast }) {
   const { t } = useTranslation();
   const showToast = useToast();
-  const { camera, isMuted, isCameraOn } = broadcast;
+  const [isLaptopSheetOpen, setIsLaptopSheetOpen] = useState(false);
+  const { media, camera, isMuted, isCameraOn } = broadcast;
   return (
     <View style={styles.controls}>
       <Control
@@ -51,15 +52,16 @@ export function BroadcastControls({ broadcast, onOpenLaptopSetup }) {
         icon="laptop-outline"
         caption={t("video.laptop")}
         label={t("video.useLaptop")}
-        onPress={onOpenLaptopSetup}
+        onPress={() => setIsLaptopSheetOpen(true)}
       />
+      <LaptopSheet isOpen={isLaptopSheetOpen} rtmpUrl={media.rtmpUrl} onClose={() => setIsLaptopSheetOpen(false)} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  controls: { width: 2 * CONTROL_WIDTH, flexDirection: "row", flexWrap: "wrap", alignContent: "space-evenly" },
-  control: { width: CONTROL_WIDTH, alignItems: "center", gap: 2 },
+  controls: { flexDirection: "row", justifyContent: "space-evenly", paddingVertical: spacing.sm },
+  control: { minWidth: 54, alignItems: "center", gap: 2 },
   circle: {
     width: 44,
     height: 44,

@@ -1,31 +1,50 @@
+import { RENDITIONS } from "@frontbench/shared/video.js";
 import { useEffect, useState } from "react";
-import { useAccount } from "../../hooks/useAccount.js";
 import { useAdapters } from "../../hooks/useApp.js";
 import { useAppStateChange } from "../../hooks/useAppStateChange.js";
+import { useStableCallback } from "../../hooks/useStableCallback.js";
+import { useUrlResolver } from "../../hooks/video/media.api.js";
+import { useRendition } from "../../hooks/video/useVideoSettings.js";
 import { startLivePlayback } from "../../services/video/livePlayback.js";
 import { layout } from "../../theme/index.js";
+import { RenditionButton } from "./RenditionButton.js";
 import { StreamNotice } from "./StreamNotice.js";
 import { VideoStage } from "./VideoStage.js";
 
-/** Plays the class over HLS. After an interruption it loads the playlist again, which returns to the live edge. */
-export function LivePlayer({ media, allowsFullScreen }) {
+/**
+ * Plays the class over HLS. After an interruption it loads the playlist again, which returns to the live edge.
+ * With `thumbnailHeight`, it is that high and has no buttons.
+ */
+export function LivePlayer({ sessionId, media, allowsFullScreen = true, thumbnailHeight }) {
   const { useVideoPlayer, VideoView } = useAdapters();
-  const { httpClient } = useAccount();
+  const resolveUrl = useUrlResolver();
   const player = useVideoPlayer(null);
-  const [isPlayable, setIsPlayable] = useState(false);
+  const { renditionName, chooseRendition, fallBackToDataSaver } = useRendition(sessionId);
+  const onRepeatedStalls = useStableCallback(fallBackToDataSaver);
+  const [playbackState, setPlaybackState] = useState("loading");
+  const [resumeCount, setResumeCount] = useState(0);
   const [isForeground, setIsForeground] = useState(true);
   useAppStateChange(setIsForeground);
 
-  const uri = media.streamStatus === "live" && isForeground ? httpClient.resolveUrl(media.hlsUrl) : null;
+  const canPlay = media.streamStatus === "live" && isForeground && renditionName !== null;
+  const uri = canPlay ? resolveUrl(renditionName === "dataSaver" ? media.dataSaverHlsUrl : media.hlsUrl) : null;
   useEffect(() => {
     if (uri) {
-      return startLivePlayback(player, uri, { onPlayableChange: setIsPlayable });
+      const { segmentSeconds } = RENDITIONS[renditionName];
+      return startLivePlayback(player, uri, { segmentSeconds, onStateChange: setPlaybackState, onRepeatedStalls });
     }
-  }, [player, uri]);
+  }, [player, uri, renditionName, onRepeatedStalls, resumeCount]);
 
+  const isThumbnail = thumbnailHeight !== undefined;
   const hasStream = ["live", "reconnecting"].includes(media.streamStatus);
+  const offersRenditions = !isThumbnail && renditionName !== null && media.hlsUrl !== undefined;
   return (
-    <VideoStage orientation={media.orientation} allowsFullScreen={allowsFullScreen && hasStream}>
+    <VideoStage
+      orientation={media.orientation}
+      height={thumbnailHeight}
+      allowsFullScreen={allowsFullScreen && hasStream && !isThumbnail}
+      controls={offersRenditions && <RenditionButton renditionName={renditionName} onChoose={chooseRendition} />}
+    >
       {/* Android cannot rotate the default SurfaceView. */}
       <VideoView
         player={player}
@@ -34,7 +53,12 @@ export function LivePlayer({ media, allowsFullScreen }) {
         surfaceType="textureView"
         style={layout.fill}
       />
-      <StreamNotice media={media} isPlayable={isPlayable} />
+      <StreamNotice
+        media={media}
+        playbackState={playbackState}
+        isCompact={isThumbnail}
+        onResume={() => setResumeCount(resumeCount + 1)}
+      />
     </VideoStage>
   );
 }

@@ -1,94 +1,85 @@
-import { SECOND_MS } from "@frontbench/shared/time.js";
 import { useLocalSearchParams } from "expo-router";
-import { useRef } from "react";
-import { StyleSheet } from "react-native";
-import { useUser } from "../../hooks/useAccount.js";
-import { useApiQuery } from "../../hooks/useApiQuery.js";
+import { useSession } from "../../hooks/sessions/sessions.api.js";
+import { useServerMutation } from "../../hooks/useServerMutation.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
-import { AppText, EmptyState, ListRow, QueryBoundary, Screen, ScrollContent } from "../base/index.js";
+import { DELETE_RECORDING, useRecording } from "../../hooks/video/recordings.api.js";
+import { createRecordingItem, getMediaItemId } from "../../services/video/mediaItems.js";
+import { EmptyState, IconButton, Screen } from "../base/index.js";
+import { DownloadControls } from "../downloads/DownloadControls.js";
+import { DownloadBoundary, MediaViewer } from "../downloads/MediaViewer.js";
 import { RecordingUpload } from "./RecordingUpload.js";
-import { VideoPlayer } from "./VideoPlayer.js";
 
-const PREPARATION_POLL_INTERVAL_MS = 3 * SECOND_MS;
-
-function RecordingContent({ sessionId, recording }) {
-  const { t, formatDuration } = useTranslation();
-  const playerRef = useRef(null);
-  if (recording.recordingStatus === "preparing") {
-    return (
-      <EmptyState
-        icon="hourglass-outline"
-        title={t("recording.preparingTitle")}
-        message={t("recording.preparingMessage")}
-      />
-    );
-  }
-  if (recording.recordingStatus === "none") {
-    return (
-      <EmptyState
-        icon="videocam-off-outline"
-        tone="neutral"
-        title={t("recording.noneTitle")}
-        message={t("recording.noneMessage")}
-      />
-    );
-  }
+function DeleteRecordingButton({ sessionId }) {
+  const { t } = useTranslation();
+  const deletion = useServerMutation(DELETE_RECORDING, {
+    confirmation: {
+      title: t("recording.deleteTitle"),
+      message: t("recording.deleteMessage"),
+      confirmLabel: t("common.delete"),
+    },
+  });
   return (
-    <>
-      <VideoPlayer ref={playerRef} url={recording.recordingUrl} positionKey={`session:${sessionId}`} />
-      {recording.questions.length > 0 && (
-        <ScrollContent style={styles.questions}>
-          {recording.questions.map(({ handRaiseId, questionText, positionSeconds }) => (
-            <ListRow
-              key={handRaiseId}
-              icon="hand-left-outline"
-              title={t("recording.jumpToQuestion")}
-              subtitle={questionText}
-              onPress={() => playerRef.current.seekTo(positionSeconds)}
-            >
-              <AppText variant="caption">
-                {t("recording.position", { time: formatDuration(positionSeconds * SECOND_MS) })}
-              </AppText>
-            </ListRow>
-          ))}
-        </ScrollContent>
-      )}
-    </>
+    <IconButton
+      icon="trash-outline"
+      tone="error"
+      label={t("recording.delete")}
+      disabled={deletion.isPending}
+      onPress={() => deletion.mutate({ sessionId })}
+    />
   );
 }
 
-export function RecordingScreen() {
-  const { sessionId } = useLocalSearchParams();
-  const { t, formatDateTime } = useTranslation();
-  const { role } = useUser();
-  const { data: session } = useApiQuery(`/sessions/${sessionId}`);
-  // Nothing is cached: a recording cannot play offline, and its URL expires.
-  const recordingQuery = useApiQuery(
-    `/sessions/${sessionId}/recording`,
-    {},
-    {
-      isPersisted: false,
-      gcTime: 0,
-      refetchInterval: ({ state }) =>
-        state.data?.recordingStatus === "preparing" ? PREPARATION_POLL_INTERVAL_MS : false,
-    },
+function MissingRecording({ isPreparing }) {
+  const { t } = useTranslation();
+  return isPreparing ? (
+    <EmptyState
+      icon="hourglass-outline"
+      title={t("recording.preparingTitle")}
+      message={t("recording.preparingMessage")}
+    />
+  ) : (
+    <EmptyState
+      icon="videocam-off-outline"
+      tone="neutral"
+      title={t("recording.noneTitle")}
+      message={t("recording.noneMessage")}
+    />
   );
-  const canUpload = ["teacher", "admin"].includes(role) && session?.status === "ended" && recordingQuery.isSuccess;
+}
 
+/** With the route parameter `handRaiseId`, the recording opens at that question. */
+export function RecordingScreen() {
+  const { sessionId, handRaiseId } = useLocalSearchParams();
+  const { t, formatDateTime } = useTranslation();
+  const { data: session } = useSession(sessionId);
+  const query = useRecording(sessionId);
+  const { recordingStatus = "none", canDelete } = query.data ?? {};
+  const item = recordingStatus === "ready" ? createRecordingItem(sessionId, session, query.data) : null;
+  const canUpload = canDelete && session?.status === "ended";
+
+  const footer = session && (item || canUpload) && (
+    <>
+      {item && <DownloadControls item={item} />}
+      {canUpload && <RecordingUpload sessionId={sessionId} recording={query.data} />}
+    </>
+  );
   return (
     <Screen
       title={session?.title ?? t("recording.title")}
       subtitle={session && `${session.batchName} · ${formatDateTime(session.startAt)}`}
       hasOfflineBanner={false}
-      footer={canUpload && <RecordingUpload sessionId={sessionId} recording={recordingQuery.data} />}
+      headerRight={canDelete && recordingStatus !== "none" && <DeleteRecordingButton sessionId={sessionId} />}
+      footer={footer}
     >
-      <QueryBoundary query={recordingQuery}>
-        {(recording) => <RecordingContent sessionId={sessionId} recording={recording} />}
-      </QueryBoundary>
+      <DownloadBoundary query={query} itemId={getMediaItemId("recording", sessionId)}>
+        {() =>
+          item ? (
+            <MediaViewer item={item} initialHandRaiseId={handRaiseId} onRetry={query.refetch} />
+          ) : (
+            <MissingRecording isPreparing={recordingStatus === "preparing"} />
+          )
+        }
+      </DownloadBoundary>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  questions: { flexGrow: 0, maxHeight: "40%" },
-});

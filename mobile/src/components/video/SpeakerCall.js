@@ -3,6 +3,7 @@ import { useAdapters } from "../../hooks/useApp.js";
 import { useMicrophone } from "../../hooks/video/useCaptureDevices.js";
 import { useLoudspeaker } from "../../hooks/video/useLoudspeaker.js";
 import { useMediaPublisher, useMediaReceiver } from "../../hooks/video/useMediaConnection.js";
+import { useRendition } from "../../hooks/video/useVideoSettings.js";
 import { useStableCallback } from "../../hooks/useStableCallback.js";
 import { layout } from "../../theme/index.js";
 import { StreamNotice } from "./StreamNotice.js";
@@ -20,14 +21,22 @@ function getMicrophoneState(microphone, publisher) {
   return publisher.isConnected ? "on" : "connecting";
 }
 
+function getPlaybackState(receiver) {
+  if (!receiver.isConnected) {
+    return "loading";
+  }
+  return receiver.remoteStream ? "playing" : "audioOnly";
+}
+
 /** An unmuted student's real-time call with the teacher. HLS is seconds late, too slow for a conversation. */
 export function SpeakerCall({ sessionId, media, onMicrophoneStateChange }) {
   const { StreamView } = useAdapters();
   const microphone = useMicrophone();
   const isEnabled = microphone.status === "open";
   const publisher = useMediaPublisher(sessionId, { isEnabled, microphoneStream: microphone.stream });
+  const hasVideo = useRendition(sessionId).renditionName === "standard";
   // MediaMTX disconnects the readers of a path when its publisher changes.
-  const receiver = useMediaReceiver(sessionId, { isEnabled, hasVideo: true, restartKey: media.publisherId });
+  const receiver = useMediaReceiver(sessionId, { isEnabled, hasVideo, restartKey: media.publisherId });
   useLoudspeaker(isEnabled);
 
   const microphoneState = getMicrophoneState(microphone, publisher);
@@ -39,7 +48,7 @@ export function SpeakerCall({ sessionId, media, onMicrophoneStateChange }) {
   return (
     <VideoStage orientation={media.orientation} allowsFullScreen={false}>
       {receiver.remoteStream && <StreamView stream={receiver.remoteStream} style={layout.fill} />}
-      <StreamNotice media={media} isPlayable={receiver.isConnected} />
+      <StreamNotice media={media} playbackState={getPlaybackState(receiver)} />
     </VideoStage>
   );
 }

@@ -1,19 +1,21 @@
 import { useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useAdapters } from "../../hooks/useApp.js";
+import { useConfirmation } from "../../hooks/useConfirmation.js";
 import { useKeepAwake } from "../../hooks/useKeepAwake.js";
 import { useTeacherBroadcast } from "../../hooks/video/useTeacherBroadcast.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { colors, layout, spacing } from "../../theme/index.js";
-import { Banner, Pill } from "../base/index.js";
+import { AppText, Button, IconButton, Pill } from "../base/index.js";
 import { BroadcastControls } from "./BroadcastControls.js";
-import { LaptopSheet } from "./LaptopSheet.js";
+import { BroadcastBanner, BroadcastWarnings } from "./BroadcastWarnings.js";
+import { LivePlayer } from "./LivePlayer.js";
 import { VideoNotice } from "./VideoNotice.js";
 
-const PREVIEW_HEIGHT_FRACTION = 0.4;
+const ENLARGED_HEIGHT_FRACTION = 0.32;
+const MIN_ENLARGED_HEIGHT = 160;
 // The hand queue needs the rest of the window.
-const LIVE_HEIGHT_FRACTION = 0.24;
-const MIN_STAGE_HEIGHT = 144;
+const THUMBNAIL_HEIGHT = 96;
 const STATUS_TONES = {
   preview: "neutral",
   waiting: "neutral",
@@ -22,44 +24,16 @@ const STATUS_TONES = {
   offline: "error",
   unavailable: "error",
 };
+const NO_PICTURE_TEXT_KEYS = { loading: "video.loading", offline: "common.offline", unavailable: "video.unavailable" };
 
-/** `deviceName` is "camera" or "microphone". */
-function DeviceProblemBanner({ deviceName, device }) {
-  const { t } = useTranslation();
-  const { openSettings } = useAdapters();
-  if (device.status === "denied") {
-    return (
-      <Banner
-        tone="warning"
-        text={t(`video.denied.${deviceName}`)}
-        actionLabel={t("common.settings")}
-        onAction={openSettings}
-        style={styles.banner}
-      />
-    );
-  }
-  if (device.status === "failed") {
-    return (
-      <Banner
-        tone="warning"
-        text={t(`video.failed.${deviceName}`)}
-        actionLabel={t("common.retry")}
-        onAction={device.reopenDevice}
-        style={styles.banner}
-      />
-    );
-  }
-  return null;
-}
-
-function CameraPreview({ broadcast: { camera, status } }) {
+function CameraPreview({ broadcast: { camera, status }, height, isThumbnail }) {
   const { t } = useTranslation();
   const { StreamView } = useAdapters();
   return (
-    <View style={layout.fill}>
+    <View style={{ height }}>
       {camera.stream && <StreamView stream={camera.stream} mirror={camera.isFrontCamera} style={layout.fill} />}
       {!camera.stream && camera.status !== "opening" && (
-        <VideoNotice icon="videocam-off-outline" title={t("video.cameraOff")} />
+        <VideoNotice icon="videocam-off-outline" title={t("video.cameraOff")} isCompact={isThumbnail} />
       )}
       <View aria-live="polite" style={styles.status}>
         <Pill label={t(`video.broadcastStatus.${status}`)} tone={STATUS_TONES[status]} />
@@ -68,43 +42,116 @@ function CameraPreview({ broadcast: { camera, status } }) {
   );
 }
 
-/** The teacher's camera and its controls: a private preview until `isLive`, and then the broadcast. */
-export function TeacherVideo({ sessionId, isLive }) {
+/** A colleague's lesson. Without one there is no player, whose release would reset the audio session on iOS. */
+function LessonView({ sessionId, media, height, isThumbnail }) {
+  const { t } = useTranslation();
+  if (media.publisherUserId) {
+    return <LivePlayer sessionId={sessionId} media={media} thumbnailHeight={isThumbnail ? height : undefined} />;
+  }
+  return (
+    <View style={{ height }}>
+      <VideoNotice title={t(NO_PICTURE_TEXT_KEYS[media.streamStatus] ?? "video.nobodyOnAir")} isCompact />
+    </View>
+  );
+}
+
+function GoOnAirControls({ broadcast: { media, goOnAir } }) {
+  const { t } = useTranslation();
+  const requestConfirmation = useConfirmation();
+
+  async function confirmTakeover() {
+    const takeover = {
+      title: t("video.takeOverTitle"),
+      message: t("video.takeOverMessage"),
+      confirmLabel: t("video.goOnAir"),
+    };
+    if (!media.publisherUserId || (await requestConfirmation(takeover))) {
+      goOnAir();
+    }
+  }
+
+  return (
+    <View style={styles.goOnAir}>
+      <AppText variant="caption" tone="inverse" align="center" maxFontSizeMultiplier={1.2}>
+        {t("video.notOnAir")}
+      </AppText>
+      <Button
+        label={t("video.goOnAir")}
+        icon="videocam"
+        isCompact
+        disabled={!media.whipUrl}
+        onPress={confirmTakeover}
+      />
+    </View>
+  );
+}
+
+/** The picture and its controls. In a live class it is a thumbnail beside them until the teacher enlarges it. */
+function TeacherStage({ sessionId, isLive, broadcast }) {
   const { t } = useTranslation();
   const window = useWindowDimensions();
-  const broadcast = useTeacherBroadcast(sessionId, isLive);
-  const [isLaptopSheetOpen, setIsLaptopSheetOpen] = useState(false);
-  useKeepAwake();
+  const [isEnlarged, setIsEnlarged] = useState(false);
+  const isThumbnail = isLive && !isEnlarged;
+  const enlargedHeight = Math.max(MIN_ENLARGED_HEIGHT, window.height * ENLARGED_HEIGHT_FRACTION);
+  const height = isThumbnail ? THUMBNAIL_HEIGHT : enlargedHeight;
+  const isWatching = broadcast.mode === "watching";
 
-  if (!broadcast.isPhoneSource) {
-    const isInterrupted = !["waiting", "live"].includes(broadcast.status);
-    return (
-      <Banner
-        tone={isInterrupted ? "warning" : "primary"}
-        icon="laptop-outline"
-        text={t(isInterrupted ? "video.otherDeviceStopped" : "video.otherDeviceSending")}
-        actionLabel={t("video.useThisPhone")}
-        onAction={broadcast.switchToPhone}
-        style={styles.banner}
-      />
-    );
-  }
-  const height = Math.max(MIN_STAGE_HEIGHT, window.height * (isLive ? LIVE_HEIGHT_FRACTION : PREVIEW_HEIGHT_FRACTION));
+  return (
+    <View style={[styles.stage, isThumbnail && styles.thumbnailStage]}>
+      <View style={isThumbnail && layout.fill}>
+        {isWatching ? (
+          <LessonView sessionId={sessionId} media={broadcast.media} height={height} isThumbnail={isThumbnail} />
+        ) : (
+          <CameraPreview broadcast={broadcast} height={height} isThumbnail={isThumbnail} />
+        )}
+        {isLive && (
+          <IconButton
+            icon={isEnlarged ? "chevron-up-circle" : "chevron-down-circle"}
+            label={t(isEnlarged ? "video.shrink" : "video.enlarge")}
+            tone="inverse"
+            onPress={() => setIsEnlarged(!isEnlarged)}
+            style={styles.resizeButton}
+          />
+        )}
+      </View>
+      {isWatching ? <GoOnAirControls broadcast={broadcast} /> : <BroadcastControls broadcast={broadcast} />}
+    </View>
+  );
+}
+
+/**
+ * The teacher's camera and its controls: a private preview until `isLive`. This phone then goes on air only if it
+ * `hasStartedClass` or its teacher taps Go on air, and otherwise plays the lesson.
+ */
+export function TeacherVideo({ sessionId, isLive, hasStartedClass = false }) {
+  const { t } = useTranslation();
+  const broadcast = useTeacherBroadcast(sessionId, { isLive, hasStartedClass });
+  // incall-manager clears the keep-awake flag at the end of a call.
+  useKeepAwake(broadcast.mode);
+  const isInterrupted = !["waiting", "live"].includes(broadcast.status);
+
   return (
     <View>
-      <View style={[styles.stage, { height }]}>
-        <CameraPreview broadcast={broadcast} />
-        <BroadcastControls broadcast={broadcast} onOpenLaptopSetup={() => setIsLaptopSheetOpen(true)} />
-      </View>
-      <DeviceProblemBanner deviceName="microphone" device={broadcast.microphone} />
-      <DeviceProblemBanner deviceName="camera" device={broadcast.camera} />
-      <LaptopSheet isOpen={isLaptopSheetOpen} rtmpUrl={broadcast.rtmpUrl} onClose={() => setIsLaptopSheetOpen(false)} />
+      {broadcast.mode === "otherDevice" ? (
+        <BroadcastBanner
+          tone={isInterrupted ? "warning" : "primary"}
+          icon="laptop-outline"
+          text={t(isInterrupted ? "video.otherDeviceStopped" : "video.otherDeviceSending")}
+          actionLabel={t("video.useThisPhone")}
+          onAction={broadcast.goOnAir}
+        />
+      ) : (
+        <TeacherStage sessionId={sessionId} isLive={isLive} broadcast={broadcast} />
+      )}
+      <BroadcastWarnings broadcast={broadcast} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  stage: { flexDirection: "row", backgroundColor: colors.mediaBackground },
-  status: { position: "absolute", left: spacing.sm, right: spacing.sm, bottom: spacing.sm, alignItems: "center" },
-  banner: { borderRadius: 0, paddingHorizontal: spacing.lg },
+  stage: { backgroundColor: colors.mediaBackground },
+  thumbnailStage: { flexDirection: "row", alignItems: "center" },
+  resizeButton: { position: "absolute", top: -spacing.xs, left: -spacing.xs },
+  status: { position: "absolute", left: spacing.xs, right: spacing.xs, bottom: spacing.sm, alignItems: "center" },
+  goOnAir: { width: 188, alignSelf: "center", gap: spacing.xs, padding: spacing.sm },
 });

@@ -1,36 +1,55 @@
 import { useIsFocused } from "expo-router";
-import { useEffect, useImperativeHandle, useState } from "react";
+import { useEffect, useImperativeHandle, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useAccount } from "../../hooks/useAccount.js";
 import { useAdapters } from "../../hooks/useApp.js";
 import { useIsOnline } from "../../hooks/useIsOnline.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
-import { playFromPosition, startResumablePlayback } from "../../services/video/resumablePlayback.js";
+import { useUrlResolver } from "../../hooks/video/media.api.js";
+import { changePlaybackRate, startResumablePlayback } from "../../services/video/resumablePlayback.js";
 import { colors, layout } from "../../theme/index.js";
+import { ChipBar } from "../base/index.js";
 import { VideoNotice } from "./VideoNotice.js";
 
+const SPEED_OPTIONS = [0.75, 1, 1.25, 1.5, 2].map((value) => ({ value, label: `${value}×` }));
+
+/** The system's own controls can change the speed too. */
+function SpeedChips({ player }) {
+  const [speed, setSpeed] = useState(1);
+  useEffect(() => {
+    const subscription = player.addListener("playbackRateChange", ({ playbackRate }) => setSpeed(playbackRate));
+    return () => subscription.remove();
+  }, [player]);
+  return <ChipBar options={SPEED_OPTIONS} value={speed} onChange={(rate) => changePlaybackRate(player, rate)} />;
+}
+
 /**
- * Fills its parent with a stored video, resumed where this account left the one named by `positionKey`.
- * `ref` receives {seekTo(positionSeconds)}.
+ * Fills its parent with the video at the signed `url`, or with its download at `localUri`, resumed where this account
+ * left the one named by `positionKey`. `ref` receives {seekTo(positionSeconds)}.
  */
-export function VideoPlayer({ url, positionKey, ref }) {
+export function VideoPlayer({ url, localUri, positionKey, onRetry, ref }) {
   const { t } = useTranslation();
   const { useVideoPlayer, VideoView } = useAdapters();
-  const { httpClient, queryClient, storage } = useAccount();
-  const isOnline = useIsOnline();
+  const { storage } = useAccount();
+  const resolveUrl = useUrlResolver();
+  const isOffline = !useIsOnline() && !localUri;
   const player = useVideoPlayer(null);
+  const playbackRef = useRef(null);
   const [hasFailed, setHasFailed] = useState(false);
   const [retryCount, setRetryCount] = useState(0);
 
-  const uri = httpClient.resolveUrl(url);
+  // A newly signed or compacted `url` has the same content, so it does not interrupt a video that plays.
+  const [playedUrl, setPlayedUrl] = useState(url);
+  if (hasFailed && playedUrl !== url) {
+    setPlayedUrl(url);
+  }
+
+  const uri = localUri ?? resolveUrl(playedUrl);
   useEffect(() => {
-    const stopPlayback = startResumablePlayback(player, uri, {
-      storage,
-      positionKey,
-      onError: () => setHasFailed(true),
-    });
+    const playback = startResumablePlayback(player, uri, { storage, positionKey, onError: () => setHasFailed(true) });
+    playbackRef.current = playback;
     return () => {
-      stopPlayback();
+      playback.stopPlayback();
       setHasFailed(false);
     };
   }, [player, uri, storage, positionKey, retryCount]);
@@ -38,32 +57,32 @@ export function VideoPlayer({ url, positionKey, ref }) {
   const isFocused = useIsFocused();
   useEffect(() => {
     if (!isFocused) {
-      player.pause();
+      playbackRef.current.pausePlayback();
     }
-  }, [player, isFocused]);
+  }, [isFocused, uri]);
 
-  useImperativeHandle(ref, () => ({ seekTo: (positionSeconds) => playFromPosition(player, positionSeconds) }), [
-    player,
-  ]);
+  useImperativeHandle(ref, () => ({ seekTo: (positionSeconds) => playbackRef.current.seekTo(positionSeconds) }), []);
 
   function retryPlayback() {
-    // The signed URL may have expired.
-    queryClient.invalidateQueries();
+    onRetry?.();
     setRetryCount(retryCount + 1);
   }
 
   return (
-    <View style={styles.frame}>
-      <VideoView player={player} nativeControls contentFit="contain" style={layout.fill} />
-      {hasFailed && (
-        <VideoNotice
-          icon={isOnline ? "alert-circle-outline" : "cloud-offline-outline"}
-          title={t(isOnline ? "video.playbackFailed" : "common.offline")}
-          actionLabel={t("common.retry")}
-          onAction={retryPlayback}
-        />
-      )}
-    </View>
+    <>
+      <View style={styles.frame}>
+        <VideoView player={player} nativeControls contentFit="contain" style={layout.fill} />
+        {hasFailed && (
+          <VideoNotice
+            icon={isOffline ? "cloud-offline-outline" : "alert-circle-outline"}
+            title={t(isOffline ? "common.offline" : "video.playbackFailed")}
+            actionLabel={t("common.retry")}
+            onAction={retryPlayback}
+          />
+        )}
+      </View>
+      <SpeedChips player={player} />
+    </>
   );
 }
 

@@ -1,6 +1,10 @@
+import { Portal } from "@gorhom/portal";
+import { useIsFocused } from "expo-router";
+import { StatusBar } from "expo-status-bar";
 import { useState } from "react";
-import { Modal, StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useHardwareBack } from "../../hooks/useHardwareBack.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { colors, spacing } from "../../theme/index.js";
 import { IconButton } from "../base/index.js";
@@ -16,30 +20,29 @@ function FullScreenFrame({ orientation, onClose, children }) {
   const height = window.height - 2 * Math.max(insets.top, insets.bottom);
   const isRotated = orientation === "landscape" && height > width;
   const frameStyle = isRotated ? { width: height, height: width, transform: [{ rotate: "90deg" }] } : { width, height };
+  useHardwareBack(onClose);
+  // On iOS a Modal would cover the invitation to speak, or keep it from appearing.
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={["portrait", "landscape"]}
-      onRequestClose={onClose}
-    >
-      <View style={styles.backdrop}>
+    <Portal>
+      <View aria-modal style={[StyleSheet.absoluteFill, styles.backdrop]}>
+        <StatusBar style="light" />
         <View style={frameStyle}>{children}</View>
       </View>
-    </Modal>
+    </Portal>
   );
 }
 
 /**
  * The box of a live video, shaped by its `orientation`. Full screen is the app's own: expo-video's pauses JavaScript
- * on Android, where a student would then miss an invitation to speak.
+ * on Android, where a student would then miss an invitation to speak. `controls` are left out of full screen.
  */
-export function VideoStage({ orientation, allowsFullScreen, children }) {
+export function VideoStage({ orientation, height, allowsFullScreen, controls, children }) {
   const { t } = useTranslation();
   const window = useWindowDimensions();
+  const isFocused = useIsFocused();
   const [isFullScreen, setIsFullScreen] = useState(false);
   const closeFullScreen = () => setIsFullScreen(false);
-  if (isFullScreen && !allowsFullScreen) {
+  if (isFullScreen && !(allowsFullScreen && isFocused)) {
     closeFullScreen();
   }
 
@@ -58,10 +61,11 @@ export function VideoStage({ orientation, allowsFullScreen, children }) {
       </FullScreenFrame>
     );
   }
-  const height = Math.min(window.width / ASPECT_RATIOS[orientation], window.height * MAX_WINDOW_HEIGHT_FRACTION);
+  const defaultHeight = Math.min(window.width / ASPECT_RATIOS[orientation], window.height * MAX_WINDOW_HEIGHT_FRACTION);
   return (
-    <View style={[styles.stage, { height }]}>
+    <View style={[styles.stage, { height: height ?? defaultHeight }]}>
       {children}
+      {controls}
       {allowsFullScreen && (
         <IconButton
           icon="expand-outline"

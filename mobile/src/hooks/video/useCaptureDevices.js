@@ -1,4 +1,5 @@
-import { useEffect, useState } from "react";
+import { useEffect, useRef, useState } from "react";
+import { useAccountInstance } from "../useAccount.js";
 import { useAdapters } from "../useApp.js";
 import { useAppStateChange } from "../useAppStateChange.js";
 import { useStableCallback } from "../useStableCallback.js";
@@ -9,25 +10,39 @@ const DENIAL_ERROR_NAMES = ["SecurityError", "NotAllowedError"];
 const OPENING_CAPTURE = { status: "opening", stream: null };
 const DISABLED_CAPTURE = { status: "off", stream: null };
 
+/** The getUserMedia calls that have not settled, of either device. */
+const createPendingRequests = () => new Set();
+
 /** Returns {status, stream} for one device. `status` is "off", "opening", "open", "denied" or "failed". */
 function useCapture(permissionName, constraints, isEnabled) {
   const { mediaDevices, mediaPermissions, releaseStream } = useAdapters();
+  const pendingRequests = useAccountInstance(createPendingRequests);
+  const wasPromptingRef = useRef(false);
+  const releaseRef = useRef(null);
   const [capture, setCapture] = useState(OPENING_CAPTURE);
   const [openCount, setOpenCount] = useState(0);
   const reopenDevice = () => setOpenCount((count) => count + 1);
 
   const openDevice = useStableCallback(async () => {
+    // A phone cannot open a camera that it has not released.
+    await releaseRef.current;
+    const request = mediaDevices.getUserMedia(constraints);
+    pendingRequests.add(request);
     try {
-      return { status: "open", stream: await mediaDevices.getUserMedia(constraints) };
+      return { status: "open", stream: await request };
     } catch (error) {
       return { status: DENIAL_ERROR_NAMES.includes(error.name) ? "denied" : "failed", stream: null };
+    } finally {
+      pendingRequests.delete(request);
     }
   });
 
   // The system takes devices from a background app, and the user may have granted access in Settings. Android's
-  // permission prompt also backgrounds the app, so reopening without this check would prompt in a loop.
+  // permission prompt also backgrounds the app, and its result arrives before or after the return to the foreground.
   useAppStateChange(async (isForeground) => {
-    if (isForeground && (await mediaPermissions.query({ name: permissionName })) === "granted") {
+    if (!isForeground) {
+      wasPromptingRef.current = pendingRequests.size > 0;
+    } else if (!wasPromptingRef.current && (await mediaPermissions.query({ name: permissionName })) === "granted") {
       reopenDevice();
     }
   });
@@ -42,7 +57,7 @@ function useCapture(permissionName, constraints, isEnabled) {
     return () => {
       isCurrent = false;
       setCapture(OPENING_CAPTURE);
-      opened.then(({ stream }) => stream && releaseStream(stream));
+      releaseRef.current = opened.then(({ stream }) => stream && releaseStream(stream));
     };
   }, [isEnabled, openCount, openDevice, releaseStream]);
 

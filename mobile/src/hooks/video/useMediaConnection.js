@@ -1,6 +1,7 @@
 import { useEffect, useState } from "react";
 import { DISCONNECTED_STATE, MediaConnection } from "../../services/video/MediaConnection.js";
 import { useAccount } from "../useAccount.js";
+import { getOfferPath } from "./media.api.js";
 
 /** Returns the function that stops the connection. */
 function openConnection(account, options) {
@@ -16,7 +17,7 @@ export function useMediaPublisher(sessionId, { isEnabled, microphoneStream, came
   useEffect(() => {
     const tracks = [microphoneStream, cameraStream].flatMap((stream) => stream?.getTracks() ?? []);
     if (isEnabled && tracks.length > 0) {
-      return openConnection(account, { url: `/sessions/${sessionId}/media/whip`, tracks, onStateChange: setState });
+      return openConnection(account, { url: getOfferPath(sessionId, "whip"), tracks, onStateChange: setState });
     }
   }, [account, sessionId, isEnabled, microphoneStream, cameraStream, restartKey]);
   return state;
@@ -30,7 +31,7 @@ export function useMediaReceiver(sessionId, { isEnabled, hasVideo = false, resta
     const receivedKinds = hasVideo ? ["audio", "video"] : ["audio"];
     if (isEnabled) {
       return openConnection(account, {
-        url: `/sessions/${sessionId}/media/whep`,
+        url: getOfferPath(sessionId, "whep"),
         receivedKinds,
         onStateChange: setState,
       });

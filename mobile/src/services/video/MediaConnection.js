@@ -47,7 +47,7 @@ export class MediaConnection {
       "track",
       ignoreStaleEvents((event) => this.#handleTrack(event)),
     );
-    this.#negotiateSession(peerConnection).catch(ignoreStaleEvents(() => this.#retryConnection()));
+    this.#negotiateSession(peerConnection).catch(ignoreStaleEvents((error) => this.#handleNegotiationError(error)));
   }
 
   stopConnection() {
@@ -69,6 +69,14 @@ export class MediaConnection {
       this.#updateState({ connectionId: connectionUrl.split("/").pop() });
       await peerConnection.setRemoteDescription({ type: "answer", sdp: answer });
     }
+  }
+
+  /** MediaMTX refuses a whole offer whose video section lacks the teacher's codec, as on a phone without H.264. */
+  #handleNegotiationError(error) {
+    if (error.code === "SDP_OFFER_INVALID") {
+      this.#options.receivedKinds = this.#options.receivedKinds.filter((kind) => kind === "audio");
+    }
+    this.#retryConnection();
   }
 
   /** Received audio plays by itself; only video needs a view. */

@@ -2,24 +2,27 @@ const SAVE_INTERVAL_SECONDS = 5;
 // A video that was watched this near to its end starts again from the beginning.
 const FINISHED_MARGIN_SECONDS = 3;
 
-export function playFromPosition(player, positionSeconds) {
-  player.currentTime = positionSeconds;
-  player.play();
+export function changePlaybackRate(player, playbackRate) {
+  player.playbackRate = playbackRate;
 }
 
 /**
  * Plays `uri` in an expo-video `player` from the position saved under `positionKey` in the account's `storage`, and
- * keeps that position current. Returns a function that saves it once more and stops listening.
+ * keeps that position current. Returns {seekTo(positionSeconds), pausePlayback, stopPlayback}.
  */
 export function startResumablePlayback(player, uri, { storage, positionKey, onError }) {
   const storageKey = `playbackPosition:${positionKey}`;
   let savedSeconds = 0;
   // Null until the seek to the saved position: the player reports 0 while it loads.
   let currentSeconds = null;
+  // A seek that was requested while the video was loading, or null.
+  let requestedSeconds = null;
+  let playsWhenReady = true;
 
   function savePosition() {
-    if (currentSeconds !== null) {
-      savedSeconds = currentSeconds;
+    const positionSeconds = currentSeconds ?? requestedSeconds;
+    if (positionSeconds !== null) {
+      savedSeconds = positionSeconds;
       storage.openRecord(storageKey).writeValue(savedSeconds).catch(console.warn);
     }
   }
@@ -29,8 +32,11 @@ export function startResumablePlayback(player, uri, { storage, positionKey, onEr
       onError();
     } else if (status === "readyToPlay" && currentSeconds === null) {
       const isFinished = player.duration > 0 && savedSeconds > player.duration - FINISHED_MARGIN_SECONDS;
-      currentSeconds = isFinished ? 0 : savedSeconds;
-      playFromPosition(player, currentSeconds);
+      currentSeconds = requestedSeconds ?? (isFinished ? 0 : savedSeconds);
+      player.currentTime = currentSeconds;
+      if (playsWhenReady) {
+        player.play();
+      }
     }
   }
 
@@ -53,10 +59,28 @@ export function startResumablePlayback(player, uri, { storage, positionKey, onEr
     player.addListener("timeUpdate", handleTime),
   ];
   player.timeUpdateEventInterval = 1;
+  // Android's default raises the pitch with the speed.
+  player.preservesPitch = true;
   loadVideo().catch(onError);
 
-  return () => {
-    subscriptions.forEach((subscription) => subscription.remove());
-    savePosition();
+  return {
+    seekTo(positionSeconds) {
+      playsWhenReady = true;
+      if (currentSeconds === null) {
+        requestedSeconds = positionSeconds;
+      } else {
+        player.currentTime = positionSeconds;
+        player.play();
+      }
+    },
+    pausePlayback() {
+      playsWhenReady = false;
+      player.pause();
+    },
+    /** Saves the position once more and stops listening. */
+    stopPlayback() {
+      subscriptions.forEach((subscription) => subscription.remove());
+      savePosition();
+    },
   };
 }
