@@ -2,13 +2,16 @@
 
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
+import { findSpeakerHand } from "../backend/src/db/queries/hands/hands.queries.js";
 import { synchronizeSessionMedia } from "../backend/src/services/video/media.service.js";
 import { getRecording } from "../backend/src/services/video/recordings.service.js";
+import { synchronizeMediaAndSpeakers } from "../backend/src/services/video/speakerAudio.service.js";
 import { issueToken } from "../backend/src/services/accounts/tokens.service.js";
 import { buildSdpOffer } from "../backend/test/support/media.js";
 import { detectTone, inspectVideo, waitForSegments, waitUntil } from "./support/mediaAnalysis.js";
 import {
   isReceivingTone,
+  readVideoDelay,
   startClassInBrowser,
   STUDENT_TONE_HZ,
   TEACHER_TONE_HZ,
@@ -41,6 +44,10 @@ test("a class in which a student speaks", async (testContext) => {
     await waitUntil(() => isReceivingTone(teacherPage, STUDENT_TONE_HZ));
   });
 
+  await testContext.test("the backend knows that the speaker's audio has arrived", () =>
+    waitUntil(() => findSpeakerHand(preview.backend.context.database, session.id).isAudioConnected),
+  );
+
   await testContext.test("the speaker hears the teacher in real time", () =>
     waitUntil(() => isReceivingTone(studentPage, TEACHER_TONE_HZ)),
   );
@@ -67,6 +74,16 @@ test("a class in which a student speaks", async (testContext) => {
     await studentPage.getByRole("button", { name: "Full screen" }).waitFor();
 
     await waitForNewFrame(studentPage);
+  });
+
+  await testContext.test("the data saver plays the teacher's frames and voice", async () => {
+    await pressButton(studentPage, /^Video quality/);
+
+    await studentPage.getByRole("radio", { name: /Data saver/ }).click();
+
+    await waitUntil(async () => (await readVideoDelay(studentPage)) > 10_000);
+    const segmentUrl = await waitForSegments(hlsUrl.replace("index", "data-saver/index"), 1);
+    assert.ok((await detectTone(segmentUrl, TEACHER_TONE_HZ)).includes(true));
   });
 
   await testContext.test("ending the class makes a recording that decodes", async () => {
@@ -161,6 +178,17 @@ test("a class from OBS", async (testContext) => {
   await testContext.test("the teacher's phone plays the speaker", () =>
     waitUntil(() => isReceivingTone(teacherPage, STUDENT_TONE_HZ)),
   );
+
+  await testContext.test("a speaker without an H.264 decoder hears the laptop", async () => {
+    await studentPage.route("**/media/whep", (route) =>
+      route.continue({ postData: route.request().postData().replaceAll("H264/", "H263/") }),
+    );
+
+    publishTestPattern(testContext, rtmpUrl, { toneHz: 2500 });
+
+    await studentPage.getByText("Sound only while you speak").waitFor();
+    await waitUntil(() => isReceivingTone(studentPage, 2500));
+  });
 });
 
 test("a mute closes a connection that is still in its handshake", async (testContext) => {
@@ -173,6 +201,8 @@ test("a mute closes a connection that is still in its handshake", async (testCon
   await inviteStudent();
   await pressButton(studentPage, "Speak");
   await waitUntil(hasStudentPublisher);
+  await synchronizeMediaAndSpeakers(preview.backend.context);
+  assert.equal(findSpeakerHand(preview.backend.context.database, session.id).isAudioConnected, false);
 
   await pressButton(teacherPage, /^Mute/);
   await studentPage.getByText("Your teacher muted you").waitFor();

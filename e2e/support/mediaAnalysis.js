@@ -8,8 +8,8 @@ const runProgram = promisify(execFile);
 const WAIT_TIMEOUT_MS = 60_000;
 
 /** Polls until `getValue` resolves with a truthy value, and resolves with it. */
-export async function waitUntil(getValue) {
-  const signal = AbortSignal.timeout(WAIT_TIMEOUT_MS);
+export async function waitUntil(getValue, timeoutMs = WAIT_TIMEOUT_MS) {
+  const signal = AbortSignal.timeout(Math.ceil(timeoutMs));
   while (!signal.aborted) {
     const value = await getValue();
     if (value) {
@@ -17,7 +17,7 @@ export async function waitUntil(getValue) {
     }
     await setTimeout(50);
   }
-  throw new Error(`condition was not met within ${WAIT_TIMEOUT_MS} ms: ${getValue}`);
+  throw new Error(`condition was not met within ${timeoutMs} ms: ${getValue}`);
 }
 
 /** Decodes every frame, and resolves with {durationSeconds, frameSizes, decodingErrors}. */

@@ -7,7 +7,7 @@ import { pressButton } from "./preview.js";
 export const TEACHER_TONE_HZ = 440;
 export const STUDENT_TONE_HZ = 1500;
 // The low bits of the time in milliseconds, drawn as black and white columns.
-const TIME_BIT_COUNT = 20;
+export const TIME_BIT_COUNT = 20;
 
 /** Runs in the browser before the app. Setting `window.isCameraFrozen` stops the frames, as a phone's camera does. */
 function installSyntheticDevices({ toneHz, width, height, bitCount }) {
