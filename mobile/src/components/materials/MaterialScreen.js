@@ -1,9 +1,8 @@
-import { router, useLocalSearchParams } from "expo-router";
+import { useLocalSearchParams } from "expo-router";
 import { DELETE_MATERIAL, useMaterial } from "../../hooks/coursework/materials.api.js";
-import { useServerMutation } from "../../hooks/useServerMutation.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { createMaterialItem, getMediaItemId } from "../../services/video/mediaItems.js";
-import { AppText, Card, IconButton, navigateBack, Screen, ScrollContent } from "../base/index.js";
+import { AppText, Card, ItemActions, Screen, ScrollContent } from "../base/index.js";
 import { ScreenFooter } from "../base/Screen.js";
 import { DownloadControls } from "../downloads/DownloadControls.js";
 import { MediaTitle } from "../downloads/MediaTitle.js";
@@ -11,30 +10,19 @@ import { DownloadBoundary, MediaViewer } from "../downloads/MediaViewer.js";
 
 function MaterialActions({ material }) {
   const { t } = useTranslation();
-  const deletion = useServerMutation(DELETE_MATERIAL, {
-    confirmation: {
-      title: t("materials.deleteTitle"),
-      message: t("materials.deleteMessage", { title: material.title }),
-      confirmLabel: t("common.delete"),
-    },
-    onSuccess: navigateBack,
-  });
-
+  const confirmation = {
+    title: t("materials.deleteTitle"),
+    message: t("materials.deleteMessage", { title: material.title }),
+    confirmLabel: t("common.delete"),
+  };
   return (
-    <>
-      <IconButton
-        icon="create-outline"
-        label={t("materials.edit")}
-        onPress={() => router.push(`/materials/${material.id}/edit`)}
-      />
-      <IconButton
-        icon="trash-outline"
-        tone="error"
-        label={t("common.delete")}
-        disabled={deletion.isPending}
-        onPress={() => deletion.mutate(material.id)}
-      />
-    </>
+    <ItemActions
+      id={material.id}
+      editLabel={t("materials.edit")}
+      editPath={`/materials/${material.id}/edit`}
+      deleteMutation={DELETE_MATERIAL}
+      confirmation={confirmation}
+    />
   );
 }
 
