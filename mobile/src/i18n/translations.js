@@ -10,6 +10,7 @@ import auth from "./locales/accounts/auth.json";
 import chat from "./locales/messaging/chat.json";
 import common from "./locales/common.json";
 import doubts from "./locales/coursework/doubts.json";
+import downloads from "./locales/video/downloads.json";
 import fees from "./locales/fees/fees.json";
 import home from "./locales/home.json";
 import lateAnswers from "./locales/attempts/lateAnswers.json";
@@ -39,6 +40,7 @@ const AREA_TRANSLATIONS = [
   chat,
   common,
   doubts,
+  downloads,
   fees,
   home,
   lateAnswers,

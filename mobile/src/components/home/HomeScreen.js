@@ -23,6 +23,9 @@ export function HomeScreen() {
 
   const headerButtons = (
     <>
+      {user.role !== "admin" && (
+        <IconButton icon="download-outline" label={t("downloads.title")} onPress={() => router.push("/downloads")} />
+      )}
       <IconButton
         icon="notifications-outline"
         label={t("home.inbox")}
