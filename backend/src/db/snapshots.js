@@ -6,7 +6,7 @@ const PAGES_PER_STEP = 256;
 
 /** Copies a database that the server is writing to. `beforeStep(remainingBytes)` can throw to abort the copy. */
 export async function writeDatabaseSnapshot(databasePath, snapshotPath, beforeStep) {
-  const source = new SqliteConnection(databasePath, { readonly: true });
+  const source = new SqliteConnection(databasePath, { fileMustExist: true });
   const snapshotDescriptor = fs.openSync(snapshotPath, "w");
   try {
     // Outside a read transaction, SQLite would restart the copy at each of the server's writes.
@@ -19,6 +19,8 @@ export async function writeDatabaseSnapshot(databasePath, snapshotPath, beforeSt
         return PAGES_PER_STEP;
       },
     });
+    // The write-ahead log has grown meanwhile. Without this, the server's next commit would block while it moves it all.
+    source.exec("COMMIT; PRAGMA wal_checkpoint(PASSIVE)");
   } finally {
     source.close();
     fs.closeSync(snapshotDescriptor);

@@ -10,7 +10,8 @@ function checkHeartbeats({ connections }) {
 export const CLEANUP_JOBS = [
   { intervalMs: SECOND_MS, runJob: checkHeartbeats },
   { intervalMs: HOUR_MS, runJob: deleteExpiredCredentials },
-  { intervalMs: HOUR_MS, runJob: deleteExpiredIdempotencyRecords },
+  // These run often, so that each run has little to do.
+  { intervalMs: 5 * SECOND_MS, runJob: deleteExpiredIdempotencyRecords },
   { intervalMs: 5 * SECOND_MS, runJob: discardExpiredUploads },
   { intervalMs: 5 * SECOND_MS, runJob: deleteDiscardedFiles },
 ];

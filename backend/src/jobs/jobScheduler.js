@@ -1,27 +1,33 @@
 /**
  * Schedules `jobs`, each {intervalMs, runJob(context), stopJob?(context)}.
- * A job derives its work from the database, so a restart loses none. A job never overlaps itself.
+ * A job derives its work from the database, so a restart loses none.
+ * The interval starts when a run has ended, so a slow job still leaves that long for requests.
  */
 export function createJobScheduler(context, jobs) {
-  const timers = [];
-  const runsInProgress = new Map();
+  const timersByJob = new Map();
+  const latestRunsByJob = new Map();
+  let isStopped = false;
 
-  function triggerJob(job) {
-    if (runsInProgress.has(job)) {
-      return;
+  async function runAndReschedule(job) {
+    try {
+      await job.runJob(context);
+    } catch (error) {
+      context.logger.error({ job: job.runJob.name, err: error }, "job failed");
     }
-    const run = Promise.resolve(context)
-      .then(job.runJob)
-      .catch((error) => context.logger.error({ job: job.runJob.name, err: error }, "job failed"))
-      .finally(() => runsInProgress.delete(job));
-    runsInProgress.set(job, run);
+    scheduleJob(job, job.intervalMs);
+  }
+
+  function scheduleJob(job, delayMs) {
+    if (!isStopped) {
+      timersByJob.set(
+        job,
+        setTimeout(() => latestRunsByJob.set(job, runAndReschedule(job)), delayMs),
+      );
+    }
   }
 
   function startJobs() {
-    for (const job of jobs) {
-      triggerJob(job);
-      timers.push(setInterval(triggerJob, job.intervalMs, job));
-    }
+    jobs.forEach((job) => latestRunsByJob.set(job, runAndReschedule(job)));
   }
 
   /** Runs every job once, in order, and rejects on the first failure. */
@@ -32,9 +38,10 @@ export function createJobScheduler(context, jobs) {
   }
 
   async function stopJobs() {
-    timers.forEach(clearInterval);
+    isStopped = true;
+    timersByJob.forEach((timer) => clearTimeout(timer));
     await Promise.all(jobs.map((job) => job.stopJob?.(context)));
-    await Promise.all(runsInProgress.values());
+    await Promise.all(latestRunsByJob.values());
   }
 
   return { startJobs, runJobs, stopJobs };
