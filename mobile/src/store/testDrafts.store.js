@@ -1,7 +1,8 @@
-// A teacher's unsaved edits, kept on the phone. A draft is {title, changes}: `changes` holds only the fields that
-// differ from the server's test, so saving never reverts another teacher's edit of a different field.
+// A teacher's drafts (see testDraft.js), kept on the phone, and the state of their saves, which outlive any screen.
 
 import { createStore } from "zustand";
+import { DRAFT_MIGRATIONS } from "../services/tests/testDraft.js";
+import { listImages } from "../services/tests/testValues.js";
 
 const LOCAL_ID_PREFIX = "local-";
 
@@ -18,12 +19,22 @@ export function isLocalTestId(testId) {
 }
 
 function listStoredImageNames(draft) {
-  return draft?.changes.questions?.flatMap((question) => question.storedImageName ?? []) ?? [];
+  return listImages(draft?.changes.questions).flatMap((image) => image.storedName ?? []);
 }
 
 export function createTestDraftsStore({ adapters, storage, unsentWorkCounters }) {
-  const store = createStore(() => ({ isRestored: false, hasStorageError: false, draftsByTestId: {}, setDraft }));
-  const openDraftRecord = (testId) => storage.openRecord(STORAGE_KEY_PREFIX + testId);
+  const store = createStore(() => ({
+    isRestored: false,
+    hasStorageError: false,
+    draftsByTestId: {},
+    /** Each is {isPending, shouldPublish, uploadProgress, isUnconfirmed, error}. */
+    savesByTestId: {},
+    /** A screen that was opened with a local id follows the test to its id on the server. */
+    serverIdsByLocalId: {},
+    setDraft,
+    setSave,
+  }));
+  const openDraftRecord = (testId) => storage.openRecord(STORAGE_KEY_PREFIX + testId, DRAFT_MIGRATIONS);
 
   async function readDrafts() {
     const testIds = await storage.listKeySuffixes(STORAGE_KEY_PREFIX);
@@ -44,15 +55,19 @@ export function createTestDraftsStore({ adapters, storage, unsentWorkCounters })
       .forEach((fileName) => adapters.files.deleteStoredFile(fileName).catch(console.warn));
   }
 
-  /** A null `draft` removes the stored one. */
+  /** A null `draft` removes the stored one. Resolves once the write has ended. */
   function setDraft(testId, draft) {
     const { [testId]: previousDraft, ...otherDrafts } = store.getState().draftsByTestId;
     store.setState({ draftsByTestId: draft ? { ...otherDrafts, [testId]: draft } : otherDrafts });
     deleteUnusedImages(previousDraft);
-    writeDraft(testId, draft).then(
+    return writeDraft(testId, draft).then(
       () => store.setState({ hasStorageError: false }),
       () => store.setState({ hasStorageError: true }),
     );
+  }
+
+  function setSave(testId, save) {
+    store.setState({ savesByTestId: { ...store.getState().savesByTestId, [testId]: save } });
   }
 
   readDrafts().then(

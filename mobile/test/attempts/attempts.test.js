@@ -203,7 +203,6 @@ describe("rendering", () => {
       "Saving…",
       "Choose one option",
       "B",
-      "joule",
       "Mark for review",
       "Clear response",
     ]);

@@ -88,6 +88,7 @@ describe("editing", () => {
     const { fetchTest } = await openEditor({ questions });
 
     await pressButton(/First\?/);
+    await pressButton(/^Option A:/);
     await pressButton("Remove option A");
     await pressButton("Done");
     await saveDraft();
@@ -207,8 +208,9 @@ describe("unsaved changes", () => {
     const { device, fetchTest } = await openEditor();
     await pressButton(/First\?/);
     await act(async () => device.setOnline(false));
+    await pressButton("Question: add a picture");
     await pressButton("Gallery");
-    await screen.findByText("Remove photo");
+    await screen.findByLabelText("Remove photo");
     await pressButton("Done");
     await pressButton("Save draft");
     await screen.findByText("You are offline.");

@@ -21,7 +21,7 @@ function getAnswerKey(database, attempt, questionId, fieldPath) {
 }
 
 /** Returns the distinct `values` in ascending order, so that equal answers are stored as equal text. */
-function normalizeAnswer(values, { kind, optionCount, isMultiSelect }, fieldPath) {
+export function normalizeAnswer(values, { kind, optionCount, isMultiSelect }, fieldPath) {
   const answer = [...new Set(values)].sort((left, right) => left - right);
   const isOptionIndex = (value) => Number.isInteger(value) && value >= 0 && value < optionCount;
   if (kind === "choice" && !answer.every(isOptionIndex)) {

@@ -1,3 +1,4 @@
+import { setImmediate } from "node:timers/promises";
 import { hasDeadlinePassed } from "@frontbench/shared/attempts.js";
 import { calculateScoreHundredths } from "@frontbench/shared/scoring.js";
 import { findSelections } from "../../db/queries/attempts/answers.queries.js";
@@ -8,6 +9,8 @@ import {
   updateScore,
 } from "../../db/queries/attempts/attempts.queries.js";
 import { selectQuestions } from "../../db/queries/tests/questions.queries.js";
+
+const ATTEMPTS_PER_TRANSACTION = 100;
 
 /** A submission at or after the deadline is automatic and is dated at the deadline, however late it runs. */
 function storeSubmission({ database, clock }, attempt, questions) {
@@ -25,11 +28,11 @@ export function isAttemptInProgress({ clock }, attempt) {
 }
 
 /** Scores the saved answers and returns the submitted row. An attempt that is already submitted is unchanged. */
-export function finalizeAttempt(context, attempt) {
+export function finalizeAttempt(context, attempt, questions) {
   if (attempt.submittedAt !== null) {
     return attempt;
   }
-  storeSubmission(context, attempt, selectQuestions(context.database, attempt.testId));
+  storeSubmission(context, attempt, questions ?? selectQuestions(context.database, attempt.testId));
   return findAttempt(context.database, attempt.id);
 }
 
@@ -39,16 +42,21 @@ export function rescoreAttempt({ database }, attempt) {
   updateScore(database, attempt.id, calculateScoreHundredths(questions, findSelections(database, attempt.id)));
 }
 
-/** Submits every attempt whose deadline has passed, optionally for one `testId`, in one transaction. */
-export function submitOverdueAttempts(context, { testId = null } = {}) {
+/** Submits up to `limit` attempts whose deadline has passed, optionally of one `testId`, and returns their number. */
+export function submitOverdueAttempts(context, { testId = null, limit = -1 } = {}) {
   const { database, clock } = context;
-  const questionsByTestId = new Map();
-  database.runInTransaction(() => {
-    for (const attempt of selectOverdueAttempts(database, { testId, currentTime: clock.getTime() })) {
-      if (!questionsByTestId.has(attempt.testId)) {
-        questionsByTestId.set(attempt.testId, selectQuestions(database, attempt.testId));
-      }
-      storeSubmission(context, attempt, questionsByTestId.get(attempt.testId));
-    }
-  });
+  const attempts = selectOverdueAttempts(database, { testId, limit, currentTime: clock.getTime() });
+  for (const overdueTestId of new Set(attempts.map((attempt) => attempt.testId))) {
+    const questions = selectQuestions(database, overdueTestId);
+    const testAttempts = attempts.filter((attempt) => attempt.testId === overdueTestId);
+    database.runInTransaction(() => testAttempts.forEach((attempt) => storeSubmission(context, attempt, questions)));
+  }
+  return attempts.length;
+}
+
+/** A whole school can run out of time together, so other requests run between the transactions. */
+export async function submitAllOverdueAttempts(context, { testId } = {}) {
+  while (submitOverdueAttempts(context, { testId, limit: ATTEMPTS_PER_TRANSACTION }) === ATTEMPTS_PER_TRANSACTION) {
+    await setImmediate();
+  }
 }

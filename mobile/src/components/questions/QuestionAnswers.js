@@ -1,3 +1,4 @@
+import { isValidAnswerRange } from "@frontbench/shared/numericAnswers.js";
 import { classifyAnswer } from "@frontbench/shared/scoring.js";
 import { StyleSheet, View } from "react-native";
 import { useStableCallback } from "../../hooks/useStableCallback.js";
@@ -76,7 +77,9 @@ export function GradedNumericAnswer({ question, answer, answerLabel }) {
           tone={classifyAnswer(question, answer) === "right" ? "success" : "error"}
         />
       )}
-      <NumericValueRow text={formatAnswerKey(t, question)} note={t("question.correctAnswer")} tone="success" />
+      {isValidAnswerRange(question.correctRange) && (
+        <NumericValueRow text={formatAnswerKey(t, question)} note={t("question.correctAnswer")} tone="success" />
+      )}
     </View>
   );
 }

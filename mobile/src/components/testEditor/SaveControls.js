@@ -1,17 +1,18 @@
 import { router } from "expo-router";
 import { useState } from "react";
 import { View } from "react-native";
+import { useConflictText } from "../../hooks/forms/useConflictText.js";
 import { useAdapters } from "../../hooks/useApp.js";
 import { useConfirmation } from "../../hooks/useConfirmation.js";
 import { useErrorText } from "../../hooks/useErrorText.js";
 import { useTestDraftsStore } from "../../hooks/tests/useTestDraft.js";
-import { useToast } from "../../hooks/useToast.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { findDetailViolations } from "../../services/tests/testDetailRules.js";
-import { findQuestionViolations } from "../../services/tests/testValues.js";
+import { applyDraftFields } from "../../services/tests/testDraft.js";
+import { BLANK_TEST_VALUES, findQuestionViolations } from "../../services/tests/testValues.js";
 import { createLocalTestId } from "../../store/testDrafts.store.js";
 import { layout } from "../../theme/index.js";
-import { AppText, Banner, Button, navigateBack, ProgressBar } from "../base/index.js";
+import { AppText, Banner, Button, ProgressBar } from "../base/index.js";
 
 /** Returns {text, screenPath?} for the first thing that prevents the save, or null. */
 function findValidationFailure(values, { shouldPublish }, t) {
@@ -42,7 +43,13 @@ function LockedChangesControls({ draft }) {
 
   function moveChangesToNewTest() {
     const testId = createLocalTestId(adapters);
-    store.getState().setDraft(testId, { title: draft.values.title, changes: draft.values });
+    const questions = draft.values.questions.map((question) => ({ ...question, key: adapters.createUuid() }));
+    store
+      .getState()
+      .setDraft(
+        testId,
+        applyDraftFields(null, { ...draft.values, questions }, { savedValues: BLANK_TEST_VALUES, version: null }),
+      );
     draft.discardChanges();
     router.replace(`/tests/${testId}/edit`);
   }
@@ -60,7 +67,7 @@ export function SaveControls({ draft, saving }) {
   const { t, formatDateTime } = useTranslation();
   const getErrorText = useErrorText();
   const requestConfirmation = useConfirmation();
-  const showToast = useToast();
+  const getConflictText = useConflictText();
   const [refusedRequest, setRefusedRequest] = useState(null);
   const isPublished = Boolean(draft.test?.published);
 
@@ -74,23 +81,25 @@ export function SaveControls({ draft, saving }) {
     });
   }
 
-  function reportSuccess(_test, { shouldPublish }) {
-    showToast(t(shouldPublish ? "testEditor.published" : "testEditor.saved"));
-    if (shouldPublish) {
-      navigateBack();
+  function describeError(error) {
+    if (error.code !== "EDIT_CONFLICT") {
+      return { text: getErrorText(error), screenPath: findErrorScreenPath(error) };
     }
+    const hasCopies = draft.values.questions.some((question) => question.isConflictCopy);
+    const texts = [getConflictText(error, t("testEditor.fields")), hasCopies && t("testEditor.conflictCopies")];
+    return { text: texts.filter(Boolean).join(" "), tone: "warning" };
   }
 
   async function saveTest(request) {
     const isValid = !findValidationFailure(draft.values, request, t);
     setRefusedRequest(isValid ? null : request);
     if (isValid && (!request.shouldPublish || (await confirmPublishing()))) {
-      saving.mutate(request, { onSuccess: reportSuccess });
+      saving.saveTest(request);
     }
   }
 
   function openScreen(screenPath) {
-    saving.reset();
+    saving.clearError();
     router.push(`${draft.editorPath}/${screenPath}`);
   }
 
@@ -99,9 +108,9 @@ export function SaveControls({ draft, saving }) {
   }
   const failure = refusedRequest
     ? findValidationFailure(draft.values, refusedRequest, t)
-    : saving.error && { text: getErrorText(saving.error), screenPath: findErrorScreenPath(saving.error) };
+    : saving.error && describeError(saving.error);
   const getButtonProps = (shouldPublish) => ({
-    isLoading: saving.isPending && saving.variables.shouldPublish === shouldPublish,
+    isLoading: saving.isPending && saving.shouldPublish === shouldPublish,
     onPress: () => saveTest({ shouldPublish }),
     style: layout.fill,
   });
@@ -109,12 +118,13 @@ export function SaveControls({ draft, saving }) {
     <>
       {failure && (
         <Banner
-          tone="error"
+          tone={failure.tone ?? "error"}
           text={failure.text}
           actionLabel={t("testEditor.fix")}
           onAction={failure.screenPath ? () => openScreen(failure.screenPath) : null}
         />
       )}
+      {saving.isUnconfirmed && <Banner tone="warning" text={t("save.unconfirmed")} />}
       {saving.uploadProgress !== null && (
         <>
           <AppText variant="caption">{t("testEditor.uploading")}</AppText>

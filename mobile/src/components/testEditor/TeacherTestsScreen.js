@@ -1,9 +1,21 @@
 import { router } from "expo-router";
 import { useState } from "react";
-import { usePagedQuery } from "../../hooks/useApiQuery.js";
-import { useBatches } from "../../hooks/school/useBatches.js";
+import { useBatchFilter, useHasAllSubjects } from "../../hooks/school/batches.api.js";
+import { useTests } from "../../hooks/tests/tests.api.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
-import { AppText, BatchFilterButton, Button, ChipBar, EmptyState, ListRow, PagedList, Screen } from "../base/index.js";
+import {
+  AppText,
+  BatchFilterButton,
+  Button,
+  ChipBar,
+  ChipGroup,
+  EmptyState,
+  ListRow,
+  PagedList,
+  Pill,
+  Screen,
+} from "../base/index.js";
+import { formatTestBatches, formatTestSubjects } from "../questions/questionText.js";
 import { TestStatusPill } from "./TestStatusPill.js";
 import { UnsavedTestsBanner } from "./UnsavedTestsBanner.js";
 
@@ -26,11 +38,19 @@ function TestRow({ test }) {
   return (
     <ListRow
       title={test.title}
-      subtitle={`${test.batchName} · ${test.subject} · ${countText}`}
+      subtitle={`${formatTestBatches(test)} · ${formatTestSubjects(test)}`}
       onPress={() => router.push(isDraft ? `/tests/${test.id}/edit` : `/tests/${test.id}`)}
     >
       <TestStatusPill status={test.status} />
       <AppText variant="caption">{statusText}</AppText>
+      <AppText variant="caption">{countText}</AppText>
+      {test.pendingLateReportCount > 0 && (
+        <Pill
+          tone="warning"
+          icon="hourglass-outline"
+          label={t("lateAnswers.pendingPill", { count: test.pendingLateReportCount })}
+        />
+      )}
     </ListRow>
   );
 }
@@ -38,16 +58,22 @@ function TestRow({ test }) {
 export function TeacherTestsScreen() {
   const { t } = useTranslation();
   const [period, setPeriod] = useState("all");
-  const [batchId, setBatchId] = useState(undefined);
-  const batches = useBatches();
-  const query = usePagedQuery("/tests", { period, batchId });
+  const [subjects, setSubjects] = useState("own");
+  const { options: batchOptions, batch, batchId, setBatchId } = useBatchFilter();
+  const hasAllSubjects = useHasAllSubjects();
+  const query = useTests({ period, batchId, subjects });
+  const subjectOptions = ["own", "all"].map((value) => ({ value, label: t(`testEditor.subjectScopes.${value}`) }));
 
   return (
     <Screen
       title={t("tabs.tests")}
-      subtitle={batches.items.find((batch) => batch.id === batchId)?.name}
-      headerRight={<BatchFilterButton options={batches.options} value={batchId} onChange={setBatchId} />}
-      footer={<Button label={t("testEditor.newTest")} icon="add" onPress={() => router.push("/tests/new")} />}
+      subtitle={batch?.name}
+      headerRight={<BatchFilterButton options={batchOptions} value={batchId} onChange={setBatchId} />}
+      footer={
+        !batch?.isArchived && (
+          <Button label={t("testEditor.newTest")} icon="add" onPress={() => router.push("/tests/new")} />
+        )
+      }
     >
       <ChipBar
         options={PERIODS.map((value) => ({ value, label: t(`testEditor.periods.${value}`) }))}
@@ -57,6 +83,7 @@ export function TeacherTestsScreen() {
       <UnsavedTestsBanner />
       <PagedList
         query={query}
+        header={!hasAllSubjects && <ChipGroup options={subjectOptions} value={subjects} onChange={setSubjects} />}
         renderItem={(test) => <TestRow test={test} />}
         empty={
           <EmptyState

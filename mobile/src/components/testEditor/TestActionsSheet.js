@@ -1,8 +1,9 @@
 import { router } from "expo-router";
 import { useState } from "react";
-import { useApiMutation } from "../../hooks/useApiMutation.js";
-import { useBatches } from "../../hooks/school/useBatches.js";
+import { useBatches } from "../../hooks/school/batches.api.js";
+import { COPY_TEST, DELETE_TEST } from "../../hooks/tests/tests.api.js";
 import { useConfirmation } from "../../hooks/useConfirmation.js";
+import { useServerMutation } from "../../hooks/useServerMutation.js";
 import { useToast } from "../../hooks/useToast.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { Button, ChipGroup, ListRow, navigateBack, QueryBoundary, Sheet } from "../base/index.js";
@@ -13,13 +14,13 @@ function CopyTestSheet({ draft, onClose }) {
   const showToast = useToast();
   const batches = useBatches();
   const [batchId, setBatchId] = useState(null);
-  const copying = useApiMutation((httpClient) => httpClient.post(`/tests/${draft.testId}/copy`, { batchId }), {
-    onSuccess: (copy) => showToast(t("testEditor.copied", { batchName: copy.batchName })),
+  const copying = useServerMutation(COPY_TEST, {
+    onSuccess(copy) {
+      showToast(t("testEditor.copied", { batchName: copy.batchName }));
+      router.replace(`/tests/${copy.id}/edit`);
+    },
   });
-
-  function copyTest() {
-    copying.mutate(undefined, { onSuccess: (copy) => router.replace(`/tests/${copy.id}/edit`) });
-  }
+  const copyTest = () => copying.mutate({ id: draft.testId, batchId });
 
   return (
     <Sheet isOpen title={t("testEditor.copyToBatch")} onClose={onClose}>
@@ -33,13 +34,26 @@ function CopyTestSheet({ draft, onClose }) {
   );
 }
 
+/** The screen under the editor may be the deleted test's overview. */
+function leaveEditor() {
+  return router.canDismiss() ? router.dismissAll() : navigateBack();
+}
+
 export function TestActionsSheet({ draft, onClose }) {
   const { t } = useTranslation();
   const requestConfirmation = useConfirmation();
   const [isCopying, setIsCopying] = useState(false);
-  const deletion = useApiMutation(async (httpClient) => draft.test && httpClient.delete(`/tests/${draft.testId}`), {
-    onSuccess: draft.discardChanges,
-  });
+  // The draft goes with the test, also when this sheet has closed before the response.
+  const deletion = useServerMutation(
+    {
+      ...DELETE_TEST,
+      updateCache(...parameters) {
+        DELETE_TEST.updateCache(...parameters);
+        draft.discardChanges();
+      },
+    },
+    { onSuccess: leaveEditor },
+  );
 
   async function discardChanges() {
     if (
@@ -62,8 +76,12 @@ export function TestActionsSheet({ draft, onClose }) {
         confirmLabel: t("common.delete"),
       })
     ) {
-      // The screen under the editor may be the deleted test's overview.
-      deletion.mutate(undefined, { onSuccess: () => (router.canDismiss() ? router.dismissAll() : navigateBack()) });
+      if (draft.test) {
+        deletion.mutate(draft.testId);
+      } else {
+        draft.discardChanges();
+        leaveEditor();
+      }
     }
   }
 
@@ -83,7 +101,7 @@ export function TestActionsSheet({ draft, onClose }) {
           onPress={discardChanges}
         />
       )}
-      {!draft.lockCodesByField.questions && (
+      {draft.canEdit && !draft.test?.startedCount && (
         <ListRow
           title={t("testEditor.deleteTest")}
           icon="trash-outline"

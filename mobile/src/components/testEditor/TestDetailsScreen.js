@@ -2,15 +2,17 @@ import { LIMITS } from "@frontbench/shared/limits.js";
 import { TEST_LIMITS } from "@frontbench/shared/tests.js";
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "@frontbench/shared/time.js";
 import { router } from "expo-router";
+import { useState } from "react";
 import { useWatch } from "react-hook-form";
 import { useApp } from "../../hooks/useApp.js";
-import { useBatches } from "../../hooks/school/useBatches.js";
 import { useFormChanges } from "../../hooks/forms/useFormChanges.js";
 import { useRequestForm } from "../../hooks/forms/useRequestForm.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { findDetailViolations } from "../../services/tests/testDetailRules.js";
-import { Banner, navigateBack, QueryBoundary } from "../base/index.js";
-import { ChoiceField, DateTimeField, FormScreen, TextField } from "../forms/index.js";
+import { Banner, navigateBack } from "../base/index.js";
+import { DateTimeField, FormScreen, SwitchField, TextField } from "../forms/index.js";
+import { SubjectField } from "../school/SubjectField.js";
+import { BatchFields } from "./BatchFields.js";
 import { DefaultMarksFields } from "./DefaultMarksFields.js";
 import { TestDraftBoundary } from "./TestDraftBoundary.js";
 
@@ -23,20 +25,19 @@ function getInitialDetails({ questions, ...details }, currentTime) {
 function TestDetailsForm({ draft, onDone, ...screenProps }) {
   const { t, formatDuration } = useTranslation();
   const { serverClock } = useApp();
-  const batches = useBatches();
+  const [openedDraft] = useState(draft);
   const form = useRequestForm({
     defaultValues: getInitialDetails(draft.values, serverClock.getTime()),
     sendRequest: onDone,
   });
-  const { batchId, subject, opensAt, closesAt, durationMin } = useWatch({ control: form.control });
-  const getSubjects = (id) => batches.items.find((batch) => batch.id === id)?.subjects ?? [];
+  const { batchId, opensAt, closesAt, durationMin } = useWatch({ control: form.control });
 
   useFormChanges(form, (details, previousDetails) => {
     // The form's untouched fields may be older than the server's test, so they are stored only for a new test.
     const entries = Object.entries(details).filter(([field, value]) => !draft.test || value !== previousDetails[field]);
-    draft.updateValues(Object.fromEntries(entries));
-    if (details.batchId !== previousDetails.batchId && !getSubjects(details.batchId).includes(details.subject)) {
-      form.setValue("subject", null);
+    openedDraft.updateValues(Object.fromEntries(entries));
+    if (details.batchId !== previousDetails.batchId) {
+      form.setValue("additionalBatchIds", []);
     }
     // A test that is moved past its closing time keeps the length of its window.
     if (details.opensAt !== previousDetails.opensAt && details.opensAt >= details.closesAt) {
@@ -53,7 +54,6 @@ function TestDetailsForm({ draft, onDone, ...screenProps }) {
   }
 
   const isEditable = (field) => !draft.lockCodesByField[field];
-  const subjects = [...new Set([...getSubjects(batchId), subject])].filter(Boolean);
   const windowMs = closesAt - opensAt;
   const isWindowTooShort = windowMs > 0 && windowMs < Number(durationMin) * MINUTE_MS;
   return (
@@ -69,19 +69,9 @@ function TestDetailsForm({ draft, onDone, ...screenProps }) {
         placeholder={t("testEditor.titleExample")}
         maxLength={LIMITS.titleLength}
       />
-      {isEditable("batchId") && (
-        <QueryBoundary query={batches}>
-          {() => (
-            <ChoiceField
-              {...getFieldProps("batchId")}
-              options={batches.options}
-              hint={batches.items.length === 0 ? t("common.noBatchesMessage") : null}
-            />
-          )}
-        </QueryBoundary>
-      )}
-      {isEditable("subject") && subjects.length > 0 && (
-        <ChoiceField {...getFieldProps("subject")} options={subjects.map((value) => ({ value, label: value }))} />
+      <BatchFields draft={draft} form={form} getFieldProps={getFieldProps} />
+      {isEditable("subject") && batchId !== null && (
+        <SubjectField form={form} name="subject" batchId={batchId} hint={t("testEditor.subjectHint")} isRequired />
       )}
       {isEditable("opensAt") && <DateTimeField {...getFieldProps("opensAt")} />}
       {isEditable("closesAt") && <DateTimeField {...getFieldProps("closesAt")} hint={t("testEditor.closesHint")} />}
@@ -92,6 +82,14 @@ function TestDetailsForm({ draft, onDone, ...screenProps }) {
         <Banner tone="warning" text={t("testEditor.windowTooShort", { duration: formatDuration(windowMs) })} />
       )}
       {isEditable("questions") && <DefaultMarksFields draft={draft} getFieldProps={getFieldProps} />}
+      {isEditable("isShuffled") && (
+        <SwitchField
+          form={form}
+          name="isShuffled"
+          label={t("testEditor.fields.isShuffled")}
+          hint={t("testEditor.shuffleHint")}
+        />
+      )}
     </FormScreen>
   );
 }

@@ -2,7 +2,7 @@ import { Redirect, useLocalSearchParams } from "expo-router";
 import { useState } from "react";
 import { useStore } from "zustand";
 import { useUser } from "../../hooks/useAccount.js";
-import { useApiQuery } from "../../hooks/useApiQuery.js";
+import { useTest } from "../../hooks/tests/tests.api.js";
 import { useAdapters } from "../../hooks/useApp.js";
 import { useTestDraft, useTestDraftsStore } from "../../hooks/tests/useTestDraft.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
@@ -20,15 +20,20 @@ export function TestDraftBoundary({ children }) {
   const adapters = useAdapters();
   const { role } = useUser();
   const [newTestId] = useState(() => createLocalTestId(adapters));
-  const { testId = newTestId } = useLocalSearchParams();
-  const isLocal = isLocalTestId(testId);
-  const query = useApiQuery(`/tests/${testId}`, {}, { enabled: !isLocal });
+  const { testId: routeTestId = newTestId } = useLocalSearchParams();
   const store = useTestDraftsStore();
+  const testId = useStore(store, (state) => state.serverIdsByLocalId[routeTestId] ?? routeTestId);
+  const isLocal = isLocalTestId(testId);
+  const query = useTest(testId, { enabled: !isLocal });
   const isRestored = useStore(store, (state) => state.isRestored);
   const hasChanges = useStore(store, (state) => testId in state.draftsByTestId);
 
   if (role === "student" || role === "parent") {
     return <Redirect href="/" />;
+  }
+  // A teacher of another subject gets no questions until the test has closed.
+  if (query.data && !query.data.questions) {
+    return <Redirect href={`/tests/${testId}`} />;
   }
   if (isRestored && (isLocal || hasReadableData(query))) {
     return (

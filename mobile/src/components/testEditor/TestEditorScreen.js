@@ -1,69 +1,36 @@
-import { LIMITS } from "@frontbench/shared/limits.js";
 import { router } from "expo-router";
 import { useState } from "react";
-import { FlatList, StyleSheet, View } from "react-native";
-import { useStore } from "zustand";
-import { useStableCallback } from "../../hooks/useStableCallback.js";
-import { useTestDraftsStore } from "../../hooks/tests/useTestDraft.js";
+import { FlatList, StyleSheet } from "react-native";
+import { useDraftFormulas } from "../../hooks/tests/useDraftFormulas.js";
 import { useTestSaving } from "../../hooks/tests/useTestSaving.js";
+import { useStableCallback } from "../../hooks/useStableCallback.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
-import { calculateTotalMarks } from "../../services/tests/testValues.js";
+import { listSections } from "../../services/tests/testValues.js";
 import { layout, spacing } from "../../theme/index.js";
-import { AppText, Banner, Button, IconButton, Screen, SectionTitle } from "../base/index.js";
+import { AppText, IconButton, navigateBack, Screen } from "../base/index.js";
 import { QuestionActionsSheet } from "./QuestionActionsSheet.js";
+import { QuestionListHeader } from "./QuestionListHeader.js";
 import { QuestionRow } from "./QuestionRow.js";
 import { SaveControls } from "./SaveControls.js";
 import { TestActionsSheet } from "./TestActionsSheet.js";
-import { TestDetailsCard } from "./TestDetailsCard.js";
 import { TestDraftBoundary } from "./TestDraftBoundary.js";
 
-function QuestionListHeader({ draft }) {
-  const { t } = useTranslation();
-  const hasStorageError = useStore(useTestDraftsStore(), (state) => state.hasStorageError);
-  const { editorPath, lockCodesByField } = draft;
-  const { questions } = draft.values;
-  const isFull = questions.length >= LIMITS.questionsPerTest;
-  const buttonProps = { variant: "outlined", isCompact: true, style: styles.addButton };
-
-  return (
-    <View style={styles.header}>
-      {hasStorageError && <Banner tone="error" text={t("testEditor.storageFailed")} />}
-      <TestDetailsCard draft={draft} />
-      <View style={styles.summary}>
-        <SectionTitle>{t("tests.questionCount", { count: questions.length })}</SectionTitle>
-        <AppText variant="secondary">{t("tests.markCount", { count: calculateTotalMarks(questions) })}</AppText>
-      </View>
-      {lockCodesByField.questions && <Banner icon="lock-closed-outline" text={t("testEditor.questionsLocked")} />}
-      {!lockCodesByField.questions && isFull && (
-        <Banner text={t("testEditor.questionLimit", { limit: LIMITS.questionsPerTest })} />
-      )}
-      {!lockCodesByField.questions && !isFull && (
-        <View style={layout.wrappingRow}>
-          <Button
-            {...buttonProps}
-            label={t("testEditor.addQuestion")}
-            icon="add"
-            onPress={() => router.push(`${editorPath}/question?questionIndex=${questions.length}`)}
-          />
-          <Button
-            {...buttonProps}
-            label={t("testEditor.import")}
-            icon="download-outline"
-            onPress={() => router.push(`${editorPath}/import`)}
-          />
-        </View>
-      )}
-    </View>
-  );
+/** Returns the subject of the question at `index` if that differs from the one before it, or else null. */
+function findSectionStart({ subject, questions }, index) {
+  const getSection = (question) => question && (question.subject ?? subject);
+  const section = getSection(questions[index]);
+  return section === getSection(questions[index - 1]) ? null : section;
 }
 
 function TestEditor({ draft }) {
   const { t } = useTranslation();
-  const saving = useTestSaving(draft);
+  const saving = useTestSaving(draft, { onPublished: navigateBack });
   const [isTestSheetOpen, setIsTestSheetOpen] = useState(false);
   const [sheetQuestionIndex, setSheetQuestionIndex] = useState(null);
   const { questions } = draft.values;
-  const isLocked = Boolean(draft.lockCodesByField.questions);
+  const { formulas, errors: formulaErrors } = useDraftFormulas(draft, questions);
+  const isMixed = listSections(draft.values).length > 1;
+  const isLocked = !draft.canEdit || Boolean(draft.lockCodesByField.questions);
   const hasChanges = draft.changedFields.length > 0;
   const openQuestion = useStableCallback((questionIndex) =>
     router.push(`${draft.editorPath}/${isLocked ? "preview" : "question"}?questionIndex=${questionIndex}`),
@@ -87,10 +54,10 @@ function TestEditor({ draft }) {
   );
   return (
     <Screen
-      title={t("testEditor.editTest")}
-      subtitle={t(hasChanges ? "testEditor.unsaved" : "testEditor.allSaved")}
+      title={t(draft.canEdit ? "testEditor.editTest" : "tests.title")}
+      subtitle={draft.canEdit && t(hasChanges ? "testEditor.unsaved" : "testEditor.allSaved")}
       headerRight={headerButtons}
-      footer={(hasChanges || !draft.test?.published) && <SaveControls draft={draft} saving={saving} />}
+      footer={draft.canEdit && (hasChanges || !draft.test?.published) && <SaveControls draft={draft} saving={saving} />}
     >
       <FlatList
         data={questions}
@@ -98,6 +65,9 @@ function TestEditor({ draft }) {
           <QuestionRow
             question={item}
             questionIndex={index}
+            sectionTitle={isMixed && findSectionStart(draft.values, index)}
+            formulas={formulas}
+            formulaErrors={formulaErrors}
             onOpen={openQuestion}
             onOpenActions={isLocked ? null : setSheetQuestionIndex}
           />

@@ -1,11 +1,14 @@
 import { Redirect, useLocalSearchParams } from "expo-router";
 import { useState } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
+import { useDraftFormulas } from "../../hooks/tests/useDraftFormulas.js";
+import { useDraftImages } from "../../hooks/tests/useDraftImages.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
-import { formatAnswerKey, toQuestionInput } from "../../services/tests/testValues.js";
-import { layout } from "../../theme/index.js";
-import { QuestionView } from "../attempts/QuestionView.js";
-import { AppText, Button, Card, navigateBack, Screen, ScrollContent } from "../base/index.js";
+import { toQuestionInput } from "../../services/tests/testValues.js";
+import { colors, layout } from "../../theme/index.js";
+import { Button, navigateBack, Screen, ScrollContent } from "../base/index.js";
+import { QuestionHeading } from "../questions/QuestionHeading.js";
+import { QuestionView } from "../questions/QuestionView.js";
 import { TestDraftBoundary } from "./TestDraftBoundary.js";
 
 /** Shows the draft, unsaved changes included, with the attempt screen's question view. Choices are not stored. */
@@ -15,13 +18,15 @@ function TestPreview({ draft, initialIndex }) {
   const [selectionsByKey, setSelectionsByKey] = useState({});
   const [isAnswerShown, setIsAnswerShown] = useState(false);
   const { questions } = draft.values;
+  const { formulas } = useDraftFormulas(draft, questions);
+  const { getImageUrl } = useDraftImages(draft);
   const question = questions[questionIndex];
   if (!question) {
     return <Redirect href={draft.editorPath} />;
   }
 
   const isLast = questionIndex === questions.length - 1;
-  const input = { ...toQuestionInput(question), imageUrl: draft.getImageUrl(question) };
+  const input = toQuestionInput(question, { getImageUrl });
   const footer = (
     <View style={layout.row}>
       <Button
@@ -52,21 +57,13 @@ function TestPreview({ draft, initialIndex }) {
       }
       footer={footer}
     >
-      <ScrollContent key={question.key}>
-        {isAnswerShown && (
-          <Card
-            title={t("testEditor.answerKey", { letters: formatAnswerKey(question.correct) })}
-            icon="checkmark-circle"
-            tone="success"
-          >
-            {input.explanation !== "" && <AppText variant="secondary">{input.explanation}</AppText>}
-          </Card>
-        )}
+      <ScrollContent key={question.key} style={styles.page}>
+        <QuestionHeading question={input} questionIndex={questionIndex} questionCount={questions.length} />
         <QuestionView
           question={input}
-          questionIndex={questionIndex}
-          questionCount={questions.length}
-          selection={selectionsByKey[question.key] ?? []}
+          formulas={formulas}
+          isKeyShown={isAnswerShown}
+          answer={selectionsByKey[question.key] ?? []}
           onChange={(selection) => setSelectionsByKey({ ...selectionsByKey, [question.key]: selection })}
         />
       </ScrollContent>
@@ -78,3 +75,7 @@ export function TestPreviewScreen() {
   const initialIndex = Number(useLocalSearchParams().questionIndex) || 0;
   return <TestDraftBoundary>{(draft) => <TestPreview draft={draft} initialIndex={initialIndex} />}</TestDraftBoundary>;
 }
+
+const styles = StyleSheet.create({
+  page: { backgroundColor: colors.surface },
+});

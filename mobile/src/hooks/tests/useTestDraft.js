@@ -2,7 +2,13 @@ import { getLockedTestFields } from "@frontbench/shared/tests.js";
 import { MINUTE_MS } from "@frontbench/shared/time.js";
 import { useMemo } from "react";
 import { useStore } from "zustand";
-import { BLANK_TEST_VALUES, toTestValues } from "../../services/tests/testValues.js";
+import { applyDraftFields } from "../../services/tests/testDraft.js";
+import {
+  BLANK_TEST_VALUES,
+  toAnswerKeyValues,
+  toQuestionValues,
+  toTestValues,
+} from "../../services/tests/testValues.js";
 import { createTestDraftsStore } from "../../store/testDrafts.store.js";
 import { useAccountInstance } from "../useAccount.js";
 import { useAdapters } from "../useApp.js";
@@ -13,51 +19,54 @@ export function useTestDraftsStore() {
   return useAccountInstance(createTestDraftsStore);
 }
 
-/** The editor's state: the phone's unsaved changes over the server's `test`, which is null for a local `testId`. */
+/**
+ * The editor's state: the phone's unsaved changes over the server's `test`, which is null for a local `testId`.
+ * Its update functions record a change against this `test`. A form keeps those of the render that gave it its values.
+ */
 export function useTestDraft(testId, test) {
-  const { files } = useAdapters();
+  const { createUuid } = useAdapters();
   const store = useTestDraftsStore();
   const currentTime = useServerTime(MINUTE_MS);
   const changes = useStore(store, (state) => state.draftsByTestId[testId]?.changes);
   const savedValues = useMemo(() => (test ? toTestValues(test) : BLANK_TEST_VALUES), [test]);
   const savedState = { ...savedValues, published: test?.published, hasAttempts: test?.startedCount > 0 };
-
-  const getChanges = () => store.getState().draftsByTestId[testId]?.changes;
-  const getValues = () => ({ ...savedValues, ...getChanges() });
+  const getStoredDraft = () => store.getState().draftsByTestId[testId];
 
   function updateValues(fields) {
-    const values = { ...getValues(), ...fields };
-    const changedEntries = Object.entries(values).filter(([field, value]) => value !== savedValues[field]);
-    const draft = { title: values.title, changes: Object.fromEntries(changedEntries) };
-    store.getState().setDraft(testId, changedEntries.length > 0 ? draft : null);
+    const draft = applyDraftFields(getStoredDraft(), fields, { savedValues, version: test?.version ?? null });
+    store.getState().setDraft(testId, draft);
   }
 
-  /** A URL in an old draft has expired, so the server's current URL of the same file is preferred. */
-  function getImageUrl({ storedImageName, imageUrl }) {
-    if (storedImageName) {
-      return files.getStoredFileUri(storedImageName);
-    }
-    const isSameFile = (question) => question.imageUrl?.startsWith(imageUrl.split("?")[0]);
-    return imageUrl && (savedValues.questions.find(isSameFile)?.imageUrl ?? imageUrl);
+  /** `editQuestions` receives a copy of the question array, and changes it in place. */
+  function updateQuestions(editQuestions) {
+    const questions = [...(getStoredDraft()?.changes.questions ?? savedValues.questions)];
+    editQuestions(questions);
+    updateValues({ questions });
+  }
+
+  function updateQuestion(questionIndex, fields) {
+    updateQuestions((questions) => questions.splice(questionIndex, 1, { ...questions[questionIndex], ...fields }));
   }
 
   return {
     testId,
     test,
     editorPath: `/tests/${testId}/edit`,
+    savedValues,
     values: { ...savedValues, ...changes },
     changedFields: Object.keys(changes ?? {}),
+    canEdit: test?.canEdit ?? true,
     lockCodesByField: getLockedTestFields(savedState, currentTime),
-    getChanges,
-    getValues,
-    getImageUrl,
     updateValues,
-    /** `editQuestions` receives a copy of the question array, and changes it in place. */
-    updateQuestions(editQuestions) {
-      const questions = [...getValues().questions];
-      editQuestions(questions);
-      updateValues({ questions });
+    updateQuestions,
+    updateQuestion,
+    /** `answerKey` and `newQuestions` are as in the API. */
+    updateAnswerKey: (questionIndex, answerKey) => updateQuestion(questionIndex, toAnswerKeyValues(answerKey)),
+    addQuestions: (newQuestions) =>
+      updateQuestions((list) => list.push(...newQuestions.map((question) => toQuestionValues(question, createUuid())))),
+    discardChanges() {
+      store.getState().setDraft(testId, null);
+      store.getState().setSave(testId, undefined);
     },
-    discardChanges: () => store.getState().setDraft(testId, null),
   };
 }

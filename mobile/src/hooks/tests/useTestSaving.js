@@ -1,60 +1,67 @@
-import { useNavigation } from "expo-router";
-import { useState } from "react";
-import { toTestInput } from "../../services/tests/testValues.js";
+import { useIsFocused } from "expo-router";
+import { useEffect, useRef } from "react";
+import { useStore } from "zustand";
 import { useAccount } from "../useAccount.js";
-import { useApiMutation } from "../useApiMutation.js";
+import { useErrorText } from "../useErrorText.js";
+import { useIsOnline } from "../useIsOnline.js";
+import { useToast } from "../useToast.js";
+import { useTranslation } from "../useTranslation.js";
+import { createTestSave } from "./testSave.js";
+import { useTestDraftsStore } from "./useTestDraft.js";
 
 /**
- * A mutation that takes {shouldPublish} and sends the `draft` of useTestDraft: photos first, then the test.
- * `uploadProgress` is a fraction from 0 to 1 while photos are uploaded, and null otherwise.
+ * Returns the state of the save of `draft` (see testDrafts.store.js), and `saveTest({shouldPublish})`.
+ * A save continues after Back. Its failure is then a toast, and `onPublished` is not called.
  */
-export function useTestSaving(draft) {
-  const { adapters, httpClient, queryClient } = useAccount();
-  const navigation = useNavigation();
-  const [uploadProgress, setUploadProgress] = useState(null);
+export function useTestSaving({ testId, values }, { onPublished }) {
+  const account = useAccount();
+  const { t } = useTranslation();
+  const getErrorText = useErrorText();
+  const showToast = useToast();
+  const isOnline = useIsOnline();
+  const isFocused = useIsFocused();
+  const store = useTestDraftsStore();
+  const save = useStore(store, (state) => state.savesByTestId[testId]);
+  const hasPendingKey = useStore(store, (state) => Boolean(state.draftsByTestId[testId]?.pendingKey));
+  const wasInterrupted = hasPendingKey && !save;
+  const isVisibleRef = useRef(false);
 
-  /** Each URL is recorded in the draft at once, so that a retry uploads only the remaining photos. */
-  async function uploadImages() {
-    const pendingQuestions = draft
-      .getValues()
-      .questions.filter((question) => question.storedImageName && !question.imageUrl);
-    for (const [uploadIndex, { storedImageName }] of pendingQuestions.entries()) {
-      const onProgress = (fraction) => setUploadProgress((uploadIndex + fraction) / pendingQuestions.length);
-      const file = { uri: adapters.files.getStoredFileUri(storedImageName), mimeType: "image/jpeg" };
-      onProgress(0);
-      const { url } = await httpClient.uploadFile(file, { onProgress });
-      const addUrl = (question) =>
-        question.storedImageName === storedImageName ? { ...question, imageUrl: url } : question;
-      draft.updateValues({ questions: draft.getValues().questions.map(addUrl) });
+  useEffect(() => {
+    isVisibleRef.current = isFocused;
+    return () => {
+      isVisibleRef.current = false;
+    };
+  }, [isFocused]);
+
+  useEffect(() => {
+    if (wasInterrupted && isOnline && isFocused) {
+      createTestSave(account, testId).resolveInterruptedSave();
+    }
+  }, [account, testId, wasInterrupted, isOnline, isFocused]);
+
+  async function saveTest({ shouldPublish }) {
+    // Read from the store, because a second tap can precede the next render.
+    if (store.getState().savesByTestId[testId]?.isPending) {
+      return;
+    }
+    const error = await createTestSave(account, testId).sendDraft(shouldPublish);
+    if (!error) {
+      showToast(t(shouldPublish ? "testEditor.published" : "testEditor.saved"));
+    } else if (!isVisibleRef.current) {
+      const parameters = { title: values.title, reason: getErrorText(error) };
+      showToast(t(shouldPublish ? "testEditor.notPublished" : "testEditor.notSaved", parameters));
+    }
+    if (!error && shouldPublish && isVisibleRef.current) {
+      onPublished();
     }
   }
 
-  async function sendChanges() {
-    const sentChanges = draft.getChanges();
-    const input = toTestInput(draft.getValues());
-    const changedInput = Object.fromEntries(Object.keys(sentChanges).map((field) => [field, input[field]]));
-    const test = await (draft.test
-      ? httpClient.put(`/tests/${draft.testId}`, changedInput)
-      : httpClient.post("/tests", input));
-    queryClient.setQueryData([`/tests/${test.id}`, {}], test);
-    if (navigation.isFocused()) {
-      navigation.setParams({ testId: test.id });
-    }
-    // An edit made while the request was in flight stays unsaved instead of being lost.
-    if (draft.getChanges() === sentChanges) {
-      draft.discardChanges();
-    }
-    return test;
-  }
-
-  /** A test is created as a draft and then published, so a lost response can never publish it twice. */
-  async function saveTest(_httpClient, { shouldPublish }) {
-    await uploadImages().finally(() => setUploadProgress(null));
-    const test = draft.getChanges() ? await sendChanges() : draft.test;
-    return shouldPublish ? httpClient.post(`/tests/${test.id}/publish`) : test;
-  }
-
-  // The editor shows `error` until the next save, in place of the default toast.
-  const mutation = useApiMutation(saveTest, { onError: () => {} });
-  return { ...mutation, uploadProgress };
+  return {
+    isPending: false,
+    uploadProgress: null,
+    isUnconfirmed: wasInterrupted,
+    ...save,
+    saveTest,
+    clearError: () => store.getState().setSave(testId, undefined),
+  };
 }

@@ -25,11 +25,12 @@ export function selectAttemptsInProgress(database, testId) {
 }
 
 /** A null `testId` selects the overdue attempts of every test. */
-export function selectOverdueAttempts(database, { testId, currentTime }) {
+export function selectOverdueAttempts(database, { testId, currentTime, limit }) {
   return database.getRows(
     `${SELECT_ATTEMPTS}
-     WHERE submitted_at IS NULL AND deadline_at <= :currentTime AND (:testId IS NULL OR test_id = :testId)`,
-    { testId, currentTime },
+     WHERE submitted_at IS NULL AND deadline_at <= :currentTime AND (:testId IS NULL OR test_id = :testId)
+     LIMIT :limit`,
+    { testId, currentTime, limit },
   );
 }
 

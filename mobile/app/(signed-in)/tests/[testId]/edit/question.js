@@ -1,1 +1,1 @@
-export { QuestionScreen as default } from "../../../../../src/components/testEditor/QuestionScreen.js";
+export { QuestionScreen as default } from "../../../../../src/components/questionEditor/QuestionScreen.js";

@@ -1,0 +1,1 @@
+export { ScreenshotsScreen as default } from "../../../../../src/components/questionEditor/ScreenshotsScreen.js";
