@@ -33,7 +33,7 @@ function waitForServer({ socketClient }) {
  * Resolves with {isApplied, result} for the write that was sent with `idempotencyKey`. The server cancels one that has
  * not arrived. While the server is unreachable, this calls `onUnconfirmed` and keeps asking.
  */
-async function resolveWrite(account, idempotencyKey, onUnconfirmed) {
+export async function resolveWrite(account, idempotencyKey, onUnconfirmed) {
   for (;;) {
     try {
       return await account.httpClient.post(`/idempotency-keys/${idempotencyKey}/resolve`);

@@ -60,5 +60,5 @@ export function createServerClock({ clock, storage }) {
   }
 
   setReference(clock.getTime());
-  return { getTime, synchronizeTime, restoreOffset, subscribeToCorrections };
+  return { getTime, synchronizeTime, storeCheckpoint, restoreOffset, subscribeToCorrections };
 }

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { useFormState } from "react-hook-form";
 import { StyleSheet } from "react-native";
-import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
+import { KeyboardAwareScrollView, KeyboardStickyView, useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useLeaveConfirmation } from "../../hooks/forms/useLeaveConfirmation.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
@@ -11,12 +11,21 @@ import { Screen, ScreenFooter } from "../base/Screen.js";
 
 /**
  * A screen for the result of useRequestForm, useServerForm or useEditForm.
- * The submit button stays above the keyboard.
+ * The submit button stays above the keyboard, unless a `keyboardAccessory` takes its place while the user types.
  * Leaving with unsaved input asks first; a form that stores its own draft passes `confirmsDiscard={false}`.
  */
-export function FormScreen({ form, submitLabel, isSubmitDisabled, confirmsDiscard = true, children, ...screenProps }) {
+export function FormScreen({
+  form,
+  submitLabel,
+  isSubmitDisabled,
+  confirmsDiscard = true,
+  keyboardAccessory,
+  children,
+  ...screenProps
+}) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const [footerHeight, setFooterHeight] = useState(0);
   const { isDirty, errors } = useFormState({ control: form.control });
   const errorText = Object.keys(errors).length > 0 ? t("form.checkFields") : form.errorText;
@@ -55,7 +64,15 @@ export function FormScreen({ form, submitLabel, isSubmitDisabled, confirmsDiscar
           {form.uploadProgress > 0 && <ProgressBar fraction={form.uploadProgress} label={t("attachments.uploading")} />}
           {form.isUnconfirmed && <Banner tone="warning" text={t("save.unconfirmed")} />}
           {errorText && <Banner tone="error" text={errorText} />}
-          <Button label={submitLabel} isLoading={form.isSubmitting} disabled={isSubmitDisabled} onPress={form.submit} />
+          {keyboardAccessory}
+          {!(keyboardAccessory && isKeyboardVisible) && (
+            <Button
+              label={submitLabel}
+              isLoading={form.isSubmitting}
+              disabled={isSubmitDisabled}
+              onPress={form.submit}
+            />
+          )}
         </ScreenFooter>
       </KeyboardStickyView>
     </Screen>
