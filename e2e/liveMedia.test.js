@@ -108,6 +108,21 @@ test("a class in which a student speaks", async (testContext) => {
 
     await studentPage.waitForFunction(() => document.querySelector("video")?.currentTime > 1);
   });
+
+  await testContext.test("the downloaded recording plays after a restart without the server", async () => {
+    await pressButton(studentPage, /^Download \(/);
+    await studentPage.getByText("Saved on this phone").waitFor();
+    await studentPage.route(`${await studentPage.evaluate(() => window.previewServerUrl)}/**`, (route) =>
+      route.abort(),
+    );
+
+    await studentPage.goto("/downloads");
+    await pressButton(studentPage, /^Physics: laws of motion/);
+
+    await studentPage.waitForFunction(
+      () => document.querySelector("video")?.getVideoPlaybackQuality().totalVideoFrames > 15,
+    );
+  });
 });
 
 test("a class from an upright phone, with interruptions", async (testContext) => {

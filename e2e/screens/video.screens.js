@@ -3,6 +3,7 @@ import { pressButton } from "../support/preview.js";
 const getLivePath = ({ sessions }) => `/sessions/${sessions.live.id}`;
 const getScheduledPath = ({ sessions }) => `/sessions/${sessions.startingSoon.id}`;
 const getRecordingPath = ({ sessions }) => `/sessions/${sessions.ended.id}/recording`;
+const getPdfPath = ({ materials }) => `/materials/${materials.lenses.id}`;
 
 function waitForPicture({ page }) {
   return page.waitForFunction(() => document.querySelector("video")?.getVideoPlaybackQuality().totalVideoFrames > 5);
@@ -28,6 +29,21 @@ async function publishFromPhone({ page, preview }) {
   await page.waitForFunction(() => document.querySelector("video")?.videoHeight === 854);
 }
 
+async function downloadItem({ page, t }) {
+  await pressButton(page, /\(.+ MB\)/);
+  await page.getByText(t("downloads.saved")).waitFor();
+}
+
+/** Lists a complete recording and a PDF whose download has failed. */
+async function fillDownloads({ page, t, preview }) {
+  await downloadItem({ page, t });
+  await page.route("**/files/*.pdf?*", (route) => route.abort());
+  await page.goto(getPdfPath(preview.school));
+  await pressButton(page, /\(.+ MB\)/);
+  await page.getByText(t("downloads.failed")).waitFor();
+  await page.goto("/downloads");
+}
+
 export const SCREENS = [
   { name: "student", login: "student", getPath: getLivePath, preparePage: waitForPicture },
   {
@@ -35,6 +51,30 @@ export const SCREENS = [
     login: "student",
     getPath: getLivePath,
     preparePage: (tools) => pressAfterPicture(tools, "video.fullScreen"),
+  },
+  {
+    name: "quality",
+    login: "student",
+    getPath: getLivePath,
+    preparePage: (tools) => pressAfterPicture(tools, "video.quality"),
+  },
+  {
+    name: "data-saver",
+    login: "student",
+    getPath: getLivePath,
+    async preparePage({ page, t }) {
+      await pressButton(page, t("video.quality"));
+      await pressButton(page, t("video.renditions.dataSaver.name"), { role: "radio" });
+      await page.waitForResponse(/data-saver\/\d+\.ts/);
+      await waitForPicture({ page });
+    },
+  },
+  { name: "second-teacher", login: "secondTeacher", getPath: getLivePath, preparePage: waitForPicture },
+  {
+    name: "second-teacher-enlarged",
+    login: "secondTeacher",
+    getPath: getLivePath,
+    preparePage: (tools) => pressAfterPicture(tools, "video.enlarge"),
   },
   { name: "teacher-preview", login: "teacher", getPath: getScheduledPath, preparePage: waitForPicture },
   {
@@ -68,4 +108,8 @@ export const SCREENS = [
   },
   { name: "recording", login: "teacher", getPath: getRecordingPath, preparePage: waitForPicture },
   { name: "recording-none", login: "student", getPath: (school) => `${getScheduledPath(school)}/recording` },
+  { name: "recording-downloaded", login: "student", getPath: getRecordingPath, preparePage: downloadItem },
+  { name: "pdf-downloaded", login: "student", getPath: getPdfPath, preparePage: downloadItem },
+  { name: "downloads", login: "student", getPath: getRecordingPath, preparePage: fillDownloads },
+  { name: "downloads-empty", login: "student", getPath: () => "/downloads" },
 ].map((screen) => ({ ...screen, hasVideo: true }));

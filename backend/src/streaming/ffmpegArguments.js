@@ -22,19 +22,23 @@ const LOG_FRAMES_FILTER = "showinfo=checksum=0";
 // The colour options keep the H.264 headers equal across runs, which concatenation without re-encoding needs.
 function buildH264Options(frameRate, keyframeSeconds) {
   return splitOptions(`
-    -r ${frameRate} -fps_mode cfr -c:v libx264 -preset veryfast -g ${frameRate * keyframeSeconds} -sc_threshold 0
+    -r ${frameRate} -fps_mode cfr -c:v libx264 -g ${frameRate * keyframeSeconds} -sc_threshold 0
     -colorspace bt709 -color_primaries bt709 -color_trc bt709 -color_range tv -chroma_sample_location left`);
 }
 
-const STANDARD_VIDEO = [
+const REAL_TIME_VIDEO = [
   ...buildH264Options(FRAME_RATE, RENDITIONS.standard.segmentSeconds),
-  ...splitOptions("-tune zerolatency -threads 1 -crf 28 -maxrate 560k -bufsize 900k"),
+  ...splitOptions("-preset veryfast -tune zerolatency -threads 1 -crf 28 -maxrate 560k -bufsize 900k"),
 ];
 
-// The data saver keeps the pixels and drops frames, so writing stays legible. Its buffer holds one sharp keyframe.
+// Looking 0.2 s ahead lets x264 spend its bits on what stays in the picture, the board, and few on what moves.
+const STANDARD_VIDEO = [...REAL_TIME_VIDEO, ...splitOptions("-mbtree 1 -rc-lookahead 3")];
+
+// The data saver keeps the pixels and drops frames. Its keyframes are sharp, so writing stays legible, and the frames
+// between them are coarse. x264 scales CRF with a frame's duration, hence the high value.
 const DATA_SAVER_VIDEO = [
   ...buildH264Options(DATA_SAVER_FRAME_RATE, RENDITIONS.dataSaver.segmentSeconds),
-  ...splitOptions("-tune zerolatency -threads 1 -crf 30 -maxrate 36k -bufsize 160k"),
+  ...splitOptions("-preset medium -tune zerolatency -threads 1 -crf 41 -i_qfactor 0.4 -maxrate 36k -bufsize 160k"),
 ];
 
 const ENCODINGS_BY_RENDITION = {
@@ -131,7 +135,7 @@ export function buildFrameProbeArguments(sourceUrl) {
 export function buildRelayArguments({ sourceUrl, targetUrl, orientation }) {
   return [
     ...buildRtspInput(sourceUrl, "video+audio"),
-    ...["-vf", buildFitFilter(orientation), ...STANDARD_VIDEO],
+    ...["-vf", buildFitFilter(orientation), ...REAL_TIME_VIDEO],
     ...splitOptions(`-profile:v baseline -c:a libopus -ar ${SAMPLE_RATE} -ac 2 -b:a 48k -f rtsp -rtsp_transport tcp`),
     targetUrl,
   ];
@@ -158,7 +162,8 @@ export function buildConcatenationArguments({ listFileName, outputFileName }) {
 export function buildCompactionArguments({ inputPath, outputFileName }) {
   return [
     ...["-i", inputPath, ...buildH264Options(FRAME_RATE, 10)],
-    ...splitOptions("-crf 28 -af aresample=32000:async=1:first_pts=0 -c:a aac -b:a 32k -movflags +faststart"),
+    ...splitOptions("-preset veryfast -crf 32"),
+    ...splitOptions("-af aresample=32000:async=1:first_pts=0 -c:a aac -b:a 32k -movflags +faststart"),
     outputFileName,
   ];
 }
