@@ -1,6 +1,5 @@
 // Erases deleted users' data in short transactions, so that other requests run between them.
 
-import { setImmediate } from "node:timers/promises";
 import {
   deleteFinishedErasures,
   iterateErasureSteps,
@@ -8,6 +7,7 @@ import {
   truncateWriteAheadLog,
 } from "../../db/queries/accounts/erasures.queries.js";
 import { discardUnreferencedUploads } from "../../db/queries/uploads.queries.js";
+import { runInSteps } from "../../steps.js";
 import { deleteDiscardedFiles } from "../uploads.service.js";
 
 async function erasePersonalData({ database }, erasure) {
@@ -21,9 +21,7 @@ async function erasePersonalData({ database }, erasure) {
     return done;
   }
 
-  while (!database.runInTransaction(runNextStep)) {
-    await setImmediate();
-  }
+  await runInSteps(() => database.runInTransaction(runNextStep));
 }
 
 /** A job runs this too, for an erasure that a crash interrupted or whose last step a backup blocked. */
