@@ -240,3 +240,23 @@ describe("denied permission", () => {
     await waitFor(() => expect(screen.queryByText(/Notifications are off/)).not.toBeOnTheScreen());
   });
 });
+
+describe("the privacy policy in Profile", () => {
+  test("opens the configured address", async () => {
+    const school = await startSchool({ environment: { PRIVACY_POLICY_URL: "https://school.example/privacy" } });
+    const device = await launchApp(school, { user: school.parent, path: "/profile" });
+
+    await pressButton(/Privacy policy/);
+
+    expect(device.adapters.openUrl).toHaveBeenCalledWith("https://school.example/privacy");
+  });
+
+  test("is absent when none is configured", async () => {
+    const school = await startSchool();
+
+    await launchApp(school, { user: school.parent, path: "/profile" });
+
+    await screen.findByText("Sign out");
+    expect(screen.queryByText("Privacy policy")).not.toBeOnTheScreen();
+  });
+});

@@ -1,7 +1,16 @@
 // What Home or a list has shown opens offline, and a write leaves the cached lists and counts right.
 
-import { screen, waitFor } from "@testing-library/react-native";
-import { backend, launchApp, openPath, pressButton, startSchool, waitForCachedText } from "../support/app.js";
+import { DAY_MS, MINUTE_MS } from "@frontbench/shared/time.js";
+import { cleanupAsync, screen, waitFor } from "@testing-library/react-native";
+import {
+  backend,
+  launchApp,
+  openPath,
+  pressButton,
+  restartApp,
+  startSchool,
+  waitForCachedText,
+} from "../support/app.js";
 import { attachPhoto, sendChatText } from "../support/coursework.js";
 
 describe("after only Home has been opened", () => {
@@ -9,6 +18,12 @@ describe("after only Home has been opened", () => {
     const thread = await backend.openThread(school);
     backend.sendTexts(school, school.teacher, thread, ["First message", "Second message"]);
     return `/chat-threads/${thread.id}`;
+  }
+
+  async function addTwoSessions(school) {
+    await backend.scheduleSession(school, { title: "First class" });
+    await backend.scheduleSession(school, { title: "Second class", startAt: school.server.clock.getTimestamp(DAY_MS) });
+    return "/student/schedule";
   }
 
   test.each([
@@ -32,6 +47,7 @@ describe("after only Home has been opened", () => {
       async ({ student }) => `/doubts/${(await backend.postDoubt(student, { text: "Why is it inverted?" })).id}`,
     ],
     ["an unread chat", "parent", "First message", addTeacherMessages],
+    ["the schedule", "student", "Second class", addTwoSessions],
     ["the inbox", "student", "New course", () => "/inbox"],
   ])("%s can be read offline by a %s", async (_description, role, expectedText, prepareScreen) => {
     const school = await startSchool();
@@ -57,6 +73,26 @@ describe("after only Home has been opened", () => {
     await pressButton(/1 unread/);
 
     expect(await screen.findByText("Exams begin on 1 March.")).toBeOnTheScreen();
+  });
+
+  test("an announcement that came while the app was closed is cached when Home loads before the socket", async () => {
+    const school = await startSchool();
+    await backend.postAnnouncement(school, { body: "First notice" });
+    const device = await launchApp(school, { user: school.student });
+    await waitForCachedText(device, "First notice");
+    await cleanupAsync();
+    await backend.postAnnouncement(school, { body: "Second notice" });
+    const stalledSocket = { close: () => {} };
+    jest.spyOn(device.adapters, "createSocket").mockReturnValueOnce(stalledSocket);
+    const dateSpy = jest.spyOn(Date, "now").mockImplementation(() => new Date().getTime() + MINUTE_MS);
+    await restartApp(device);
+    await screen.findByText("2 unread");
+    dateSpy.mockRestore();
+    device.requests.length = 0;
+
+    stalledSocket.onclose({ code: 1006 });
+
+    await waitFor(() => expect(device.requests).toContain("GET /announcements"));
   });
 });
 

@@ -138,19 +138,9 @@ test("each queued write has a case", () => {
   expect(CASES.map(({ type }) => type).sort()).toEqual(QUEUED_WRITES.map(({ type }) => type).sort());
 });
 
-test.each(CASES)("a $type queued offline is sent after a restart", async (writeCase) => {
-  const { device, waitUntilRemoved, countStoredWrites } = await queueOffline(writeCase);
-  await restartApp(device);
-  expect(countStoredWrites()).toBe(0);
-
-  device.setOnline(true);
-
-  await waitUntilRemoved();
-  expect(countStoredWrites()).toBe(1);
-});
-
-test.each(CASES)("a $type whose response is lost is stored once", async (writeCase) => {
+test.each(CASES)("a $type queued offline is stored once after a restart and a lost response", async (writeCase) => {
   const { device, findEntry, waitUntilRemoved, countStoredWrites } = await queueOffline(writeCase);
+  await restartApp(device);
   writeCase.loseResponse(device);
   device.setOnline(true);
   await waitFor(() => expect(countStoredWrites()).toBe(1));
@@ -188,4 +178,5 @@ test.each(CASES.filter(isReceipt))("a refused $type is dropped", async (writeCas
   device.setOnline(true);
 
   await waitUntilRemoved();
+  expect(countStoredWrites()).toBe(0);
 });

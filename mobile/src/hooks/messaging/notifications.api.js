@@ -14,9 +14,7 @@ const SETTINGS_QUERY = { resource: "profile", path: "/me/notification-settings" 
 
 export const useInbox = (language) => useServerPages(getInboxQuery({ language }));
 export const useNotificationSettings = () => useServerQuery(SETTINGS_QUERY);
-/** Offline it resolves at once, instead of waiting for the network. */
-export const prefetchInbox = (account, { language }) =>
-  prefetchPages(account, { ...getInboxQuery({ language }), networkMode: "always", retry: false });
+export const prefetchInbox = (account, { language }) => prefetchPages(account, getInboxQuery({ language }));
 export const listCachedNotifications = ({ queryClient }, language) =>
   listCachedItems(queryClient, getInboxQuery({ language }));
 export const registerPushToken = ({ httpClient }, token) => httpClient.put("/me/push-token", token);

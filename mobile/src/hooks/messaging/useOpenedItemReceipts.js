@@ -2,6 +2,7 @@ import { usePathname } from "expo-router";
 import { useEffect, useRef } from "react";
 import { isItemPath, isNotificationScreen } from "../../services/messaging/notificationPaths.js";
 import { useAccount } from "../useAccount.js";
+import { useIsOnline } from "../useIsOnline.js";
 import { useStableCallback } from "../useStableCallback.js";
 import { useTranslation } from "../useTranslation.js";
 import { listCachedNotifications, NOTIFICATION_RECEIPT, prefetchInbox } from "./notifications.api.js";
@@ -11,12 +12,13 @@ import { useReceiptSender } from "./useReadReceipt.js";
 export function useOpenedItemReceipts() {
   const account = useAccount();
   const { language } = useTranslation();
+  const isOnline = useIsOnline();
   const sendReceipt = useReceiptSender();
   const currentPath = usePathname();
   const previousPathRef = useRef(currentPath);
 
   const markNotificationsRead = useStableCallback(async (paths) => {
-    if (paths.some(isItemPath)) {
+    if (isOnline && paths.some(isItemPath)) {
       await prefetchInbox(account, { language });
     }
     listCachedNotifications(account, language)

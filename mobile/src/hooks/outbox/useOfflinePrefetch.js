@@ -31,9 +31,9 @@ const PREFETCHES_BY_ROLE = {
 
 /**
  * Caches the lists that Home leads to, for each of a parent's children, so that they open offline.
- * It runs when Home is shown or `shownHome` changes, and requests only the lists that are missing or stale.
+ * It runs when Home is shown or fetched again, and requests only the lists that are missing or stale.
  */
-export function useOfflinePrefetch(shownHome) {
+export function useOfflinePrefetch(homeUpdatedAt) {
   const account = useAccount();
   const user = useUser();
   const { language } = useTranslation();
@@ -55,8 +55,8 @@ export function useOfflinePrefetch(shownHome) {
   });
 
   useEffect(() => {
-    if (isFocused && shownHome) {
+    if (isFocused && homeUpdatedAt > 0) {
       prefetchLists();
     }
-  }, [isFocused, shownHome, prefetchLists]);
+  }, [isFocused, homeUpdatedAt, prefetchLists]);
 }

@@ -199,6 +199,8 @@ export class Outbox {
 
   async #deleteEntry(entry) {
     await this.store.getState().updateEntries((entries) => entries.filter(({ id }) => id !== entry.id));
+    // A new attempt may have started while the deletion was being stored.
+    this.#abortControllersByEntryId.get(entry.id)?.abort();
     await this.#deleteFiles(entry);
   }
 
