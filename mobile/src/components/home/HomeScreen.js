@@ -18,7 +18,7 @@ export function HomeScreen() {
   const { t } = useTranslation();
   const user = useUser();
   const query = useHome();
-  useOfflinePrefetch(query.data);
+  useOfflinePrefetch(query.dataUpdatedAt);
   const RoleHome = HOME_COMPONENTS_BY_ROLE[user.role];
 
   const headerButtons = (
