@@ -38,7 +38,7 @@ const STANDARD_VIDEO = [...REAL_TIME_VIDEO, ...splitOptions("-mbtree 1 -rc-looka
 // between them are coarse. x264 scales CRF with a frame's duration, hence the high value.
 const DATA_SAVER_VIDEO = [
   ...buildH264Options(DATA_SAVER_FRAME_RATE, RENDITIONS.dataSaver.segmentSeconds),
-  ...splitOptions("-preset medium -tune zerolatency -threads 1 -crf 41 -i_qfactor 0.4 -maxrate 36k -bufsize 160k"),
+  ...splitOptions("-preset medium -tune zerolatency -threads 1 -crf 43 -i_qfactor 0.38 -maxrate 36k -bufsize 160k"),
 ];
 
 const ENCODINGS_BY_RENDITION = {

@@ -15,10 +15,19 @@ function restoreDownload(download) {
 export function createDownloadStore({ adapters, httpClient, storage, userId }) {
   const record = storage.openRecord("downloads");
   const transfersByFileName = new Map();
-  const store = createStore(() => ({ downloads: null, writtenBytesByFileName: {}, startDownload, deleteDownload }));
-  const loaded = record
-    .readValue()
-    .then((downloads) => store.setState({ downloads: (downloads ?? []).map(restoreDownload) }));
+  const store = createStore(() => ({
+    downloads: null,
+    writtenBytesByFileName: {},
+    startDownload,
+    deleteDownload,
+    cancelTransfers,
+  }));
+  // A list that cannot be read is shown as empty, and `startDownload` rejects instead of overwriting it.
+  const loaded = record.readValue();
+  loaded.then(
+    (downloads) => store.setState({ downloads: (downloads ?? []).map(restoreDownload) }),
+    () => store.setState({ downloads: [] }),
+  );
 
   const findDownload = (id) => store.getState().downloads.find((download) => download.id === id);
 
@@ -42,6 +51,10 @@ export function createDownloadStore({ adapters, httpClient, storage, userId }) {
       transfersByFileName.set(fileName, createDownloadTransfer(adapters, fileName, reportProgress));
     }
     return transfersByFileName.get(fileName);
+  }
+
+  function cancelTransfers() {
+    transfersByFileName.forEach((transfer) => transfer.cancelTransfer());
   }
 
   async function discardFile({ fileName }) {

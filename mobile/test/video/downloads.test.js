@@ -53,7 +53,6 @@ describe("a download", () => {
     act(() => task.reportProgress(100_000));
 
     await screen.findByText("0.1 MB of 0.4 MB");
-    await act(task.finishTask);
   });
 
   test("leaves no file when it is cancelled", async () => {
@@ -79,6 +78,17 @@ describe("a download", () => {
     await act((await startTask(device, "Retry")).finishTask);
 
     await screen.findByText("0.4 MB used on this phone");
+  });
+
+  test("stops when its account signs out", async () => {
+    const { device } = await openPdf();
+    const task = await startTask(device);
+    await openPath("/profile");
+
+    await pressButton("Sign out");
+    await pressAlertButton(device, "Sign out");
+
+    await waitFor(() => expect(task.state).toBe("cancelled"));
   });
 
   test("is refused when the phone is nearly full", async () => {

@@ -1,3 +1,4 @@
+import { useEffect } from "react";
 import { useStore } from "zustand";
 import { createDownloadStore } from "../../store/downloads.store.js";
 import { useAccountInstance } from "../useAccount.js";
@@ -19,6 +20,12 @@ export const useDownloads = () => useDownloadStore((state) => state.downloads);
 export const useDownload = (id) => useDownloads()?.find((download) => download.id === id);
 export const useWrittenBytes = ({ fileName }) =>
   useDownloadStore((state) => state.writtenBytesByFileName[fileName] ?? 0);
+
+/** Stops the account's transfers when it signs out. */
+export function useDownloadCancellation() {
+  const store = useAccountInstance(createDownloadStore);
+  useEffect(() => store.getState().cancelTransfers, [store]);
+}
 
 /** Returns {startDownload(item), deleteDownload(id)}, which report their failures as toasts. */
 export function useDownloadActions() {
