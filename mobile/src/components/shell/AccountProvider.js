@@ -11,6 +11,7 @@ import { useProfileSynchronization } from "../../hooks/accounts/useProfileSynchr
 import { usePushNotifications } from "../../hooks/messaging/usePushNotifications.js";
 import { useSocketConnection } from "../../hooks/useSocketConnection.js";
 import { useTestDraftsStore } from "../../hooks/tests/useTestDraft.js";
+import { useDownloadCancellation } from "../../hooks/video/useDownloads.js";
 import { createAccount } from "../../services/account.js";
 
 /** Work that continues on every screen. It is a leaf, so that its state changes render nothing else. */
@@ -24,6 +25,7 @@ function BackgroundTasks() {
   usePushNotifications();
   useOpenedItemReceipts();
   useTestDraftsStore();
+  useDownloadCancellation();
   return null;
 }
 
