@@ -1,8 +1,9 @@
-// Edits, second editors and slow saves of assignments, grades, doubts and announcements.
+// Edits, second editors, slow saves and refused files in assignments, grades, doubts and announcements.
 
 import { DAY_MS } from "@frontbench/shared/time.js";
 import { screen, waitFor } from "@testing-library/react-native";
 import { backend, launchApp, pressAlertButton, pressButton, startSchool, typeText } from "../support/app.js";
+import { attachPhoto } from "../support/coursework.js";
 
 /** Presses `submitLabel`, leaves while the request is in transit, and then lets the request arrive. */
 async function leaveDuringSave(device, submitLabel, requestLine) {
@@ -160,5 +161,39 @@ describe("announcements", () => {
     await leaveDuringSave(device, "Post announcement", "POST /announcements");
 
     expect((await school.student.api.get("/announcements")).body.items).toEqual([]);
+  });
+});
+
+describe("two photos and a PDF that cannot be used", () => {
+  async function attachFiles(pdfBytes) {
+    const school = await startSchool();
+    const { id } = await backend.addAssignment(school);
+    const device = await launchApp(school, { user: school.student, path: `/assignments/${id}` });
+    device.setNextDocument({ name: "page 3.pdf", mimeType: "application/pdf", bytes: pdfBytes });
+    await pressButton("Add your work");
+    await attachPhoto(1);
+    await attachPhoto(2);
+    await pressButton("Attach a PDF");
+  }
+
+  test("an empty PDF is named and not attached", async () => {
+    await attachFiles("");
+
+    await screen.findByText("“page 3.pdf” is empty. Choose another file.");
+    expect(screen.queryByText("page 3.pdf")).not.toBeOnTheScreen();
+  });
+
+  test("after the server refuses the PDF by name, the photos are submitted without it", async () => {
+    await attachFiles("not a PDF");
+    await screen.findByText("page 3.pdf");
+    await pressButton("Submit");
+    await screen.findByText(/“page 3.pdf” could not be uploaded/);
+
+    await pressButton("Change files");
+    await pressButton("Submit");
+
+    await screen.findByText("Submitted");
+    await screen.findByText("Submit again");
+    expect(screen.getAllByRole("button", { name: /^Photo \d$/ })).toHaveLength(2);
   });
 });

@@ -3,6 +3,7 @@ import {
   backend,
   launchApp,
   openPath,
+  pressAlertButton,
   pressButton,
   restartApp,
   startSchool,
@@ -157,4 +158,58 @@ test("a parent sees each teacher's subjects", async () => {
   await pressButton("Message a teacher");
 
   expect(await screen.findByRole("button", { name: /Vikram Rao/ })).toHaveTextContent(/Mathematics/);
+});
+
+describe("a chat photo that cannot upload", () => {
+  const failUpload = () => Promise.reject(new Error("connection was reset"));
+  const stallUpload = (_file, _url, { signal }) =>
+    new Promise((_resolve, reject) => signal.addEventListener("abort", () => reject(new Error("aborted"))));
+
+  async function sendPhotoAndText(uploadFile) {
+    const school = await startSchool();
+    const { id } = await backend.openThread(school);
+    const device = await launchApp(school, { user: school.parent, path: `/chat-threads/${id}` });
+    device.adapters.files.uploadFile = uploadFile;
+    await pressButton("Add a photo");
+    await pressButton("Gallery");
+    await pressButton("Send");
+    await screen.findByRole("button", { name: "Send", disabled: true });
+    await sendChatText("Hello");
+    return device;
+  }
+
+  test("does not block a later text", async () => {
+    await sendPhotoAndText(failUpload);
+
+    expect(await screen.findByText("Sent")).toBeOnTheScreen();
+  });
+
+  test("says that the upload failed", async () => {
+    await sendPhotoAndText(failUpload);
+
+    expect(await screen.findByText(/The photo could not be uploaded/)).toBeOnTheScreen();
+  });
+
+  test("can be discarded during the upload", async () => {
+    const device = await sendPhotoAndText(stallUpload);
+
+    await pressButton("Discard");
+    await pressAlertButton(device, "Discard");
+
+    await screen.findByText("Sent");
+    expect(screen.queryByRole("button", { name: "Photo" })).not.toBeOnTheScreen();
+  });
+
+  test("times out after 45 seconds without progress", async () => {
+    const setTimeoutSpy = jest.spyOn(globalThis, "setTimeout");
+    // Testing Library takes a mocked setTimeout for fake timers.
+    setTimeoutSpy._isMockFunction = false;
+    await sendPhotoAndText(stallUpload);
+    const [onTimeout] = setTimeoutSpy.mock.calls.findLast(([, delayMs]) => delayMs === 45_000);
+    setTimeoutSpy.mockRestore();
+
+    onTimeout();
+
+    expect(await screen.findByText("Sent")).toBeOnTheScreen();
+  });
 });

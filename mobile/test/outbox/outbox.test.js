@@ -10,7 +10,7 @@ import {
   typeText,
   waitForCachedText,
 } from "../support/app.js";
-import { askDoubt, attachPhoto, sendChatText } from "../support/coursework.js";
+import { askDoubt, attachPhoto } from "../support/coursework.js";
 import { createFakeDevice } from "../support/fakeDevice.js";
 
 const POST_DOUBT = /^POST \/doubts$/;
@@ -199,94 +199,6 @@ test("a write that is sent while its Discard question is open is reported as sen
   await pressAlertButton(device, "Discard");
 
   expect(await screen.findByText(/It was being sent meanwhile/)).toBeOnTheScreen();
-});
-
-describe("a chat photo that cannot upload", () => {
-  const failUpload = () => Promise.reject(new Error("connection was reset"));
-  const stallUpload = (_file, _url, { signal }) =>
-    new Promise((_resolve, reject) => signal.addEventListener("abort", () => reject(new Error("aborted"))));
-
-  async function sendPhotoAndText(uploadFile) {
-    const school = await startSchool();
-    const { id } = await backend.openThread(school);
-    const device = await launchApp(school, { user: school.parent, path: `/chat-threads/${id}` });
-    device.adapters.files.uploadFile = uploadFile;
-    await pressButton("Add a photo");
-    await pressButton("Gallery");
-    await pressButton("Send");
-    await screen.findByRole("button", { name: "Send", disabled: true });
-    await sendChatText("Hello");
-    return device;
-  }
-
-  test("does not block a later text", async () => {
-    await sendPhotoAndText(failUpload);
-
-    expect(await screen.findByText("Sent")).toBeOnTheScreen();
-  });
-
-  test("says that the upload failed", async () => {
-    await sendPhotoAndText(failUpload);
-
-    expect(await screen.findByText(/The photo could not be uploaded/)).toBeOnTheScreen();
-  });
-
-  test("can be discarded during the upload", async () => {
-    const device = await sendPhotoAndText(stallUpload);
-
-    await pressButton("Discard");
-    await pressAlertButton(device, "Discard");
-
-    await screen.findByText("Sent");
-    expect(screen.queryByRole("button", { name: "Photo" })).not.toBeOnTheScreen();
-  });
-
-  test("times out after 45 seconds without progress", async () => {
-    const setTimeoutSpy = jest.spyOn(globalThis, "setTimeout");
-    // Testing Library takes a mocked setTimeout for fake timers.
-    setTimeoutSpy._isMockFunction = false;
-    await sendPhotoAndText(stallUpload);
-    const [onTimeout] = setTimeoutSpy.mock.calls.findLast(([, delayMs]) => delayMs === 45_000);
-    setTimeoutSpy.mockRestore();
-
-    onTimeout();
-
-    expect(await screen.findByText("Sent")).toBeOnTheScreen();
-  });
-});
-
-describe("two photos and a PDF that cannot be used", () => {
-  async function attachFiles(pdfBytes) {
-    const school = await startSchool();
-    const { id } = await backend.addAssignment(school);
-    const device = await launchApp(school, { user: school.student, path: `/assignments/${id}` });
-    device.setNextDocument({ name: "page 3.pdf", mimeType: "application/pdf", bytes: pdfBytes });
-    await pressButton("Add your work");
-    await attachPhoto(1);
-    await attachPhoto(2);
-    await pressButton("Attach a PDF");
-  }
-
-  test("an empty PDF is named and not attached", async () => {
-    await attachFiles("");
-
-    await screen.findByText("“page 3.pdf” is empty. Choose another file.");
-    expect(screen.queryByText("page 3.pdf")).not.toBeOnTheScreen();
-  });
-
-  test("after the server refuses the PDF by name, the photos are submitted without it", async () => {
-    await attachFiles("not a PDF");
-    await screen.findByText("page 3.pdf");
-    await pressButton("Submit");
-    await screen.findByText(/“page 3.pdf” could not be uploaded/);
-
-    await pressButton("Change files");
-    await pressButton("Submit");
-
-    await screen.findByText("Submitted");
-    await waitForEmptyOutbox();
-    expect(screen.getAllByRole("button", { name: /^Photo \d$/ })).toHaveLength(2);
-  });
 });
 
 test("a draft that cannot be stored is reported", async () => {

@@ -171,7 +171,7 @@ test.each(CASES.filter((writeCase) => !isReceipt(writeCase)))(
 );
 
 test.each(CASES.filter(isReceipt))("a refused $type is dropped", async (writeCase) => {
-  const { device, waitUntilRemoved } = await queueOffline(writeCase);
+  const { device, waitUntilRemoved, countStoredWrites } = await queueOffline(writeCase);
   await pressButton("Back");
   writeCase.refuseRequest(device);
 
