@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import fc from "fast-check";
-import { readQuestionField, readQuestionFile, readRowErrors } from "../support/questionFiles.js";
+import { readQuestionField, readQuestionFile, readRowErrors } from "./support/questionFiles.js";
 
 const OPTIONS = ["A. joule", "B. newton", "C. watt"];
 
@@ -10,6 +10,7 @@ test("a question, its options and an ANSWER line become a question", async () =>
 
   assert.deepEqual(questions, [
     {
+      fileIndex: 0,
       rowNumber: 1,
       text: "Unit of force?",
       options: ["joule", "newton", "watt"],
@@ -111,6 +112,12 @@ test("a title above the first question is ignored", async () => {
   assert.deepEqual([questions[0].text, errors], ["Unit?", []]);
 });
 
+test("an empty line inside a question without a number loses nothing", async () => {
+  const lines = ["A ball falls.", "", "Unit of its weight?", ...OPTIONS, "ANSWER: B"];
+
+  assert.deepEqual(await readQuestionField(lines, "text"), ["A ball falls.\nUnit of its weight?"]);
+});
+
 test("a BOM and CRLF line endings leave the text unchanged", async () => {
   const file = Buffer.from("\uFEFFUnit?\r\nA. joule\r\nB. newton\r\nANSWER: B\r\n");
 
@@ -125,7 +132,6 @@ for (const [description, lines, expectedError] of [
   ["a question without options", ["Define force.", "ANSWER: a push or pull"], [1, "TOO_FEW_OPTIONS"]],
   ["a skipped letter", ["Unit?", ...OPTIONS, "E. pascal", "ANSWER: B"], [5, "OPTION_LINE_INVALID"]],
   ["a last option with a mistyped label", ["Unit?", ...OPTIONS, "D pascal", "ANSWER: B"], [5, "OPTION_LINE_INVALID"]],
-  ["a paragraph without options", ["Define force.", "", "Unit?", ...OPTIONS, "ANSWER: B"], [1, "TEXT_WITHOUT_OPTIONS"]],
 ]) {
   test(`${description} is reported as ${expectedError[1]} on line ${expectedError[0]}`, async () => {
     assert.deepEqual(await readRowErrors(lines), [expectedError]);

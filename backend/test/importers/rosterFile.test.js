@@ -1,21 +1,20 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import writeExcelFile from "write-excel-file/node";
-import { readRoster } from "../../src/importers/readRoster.js";
-import { mapRosterColumns } from "../../src/importers/rosterColumns.js";
-import { getRosterTemplate } from "../../src/importers/rosterTemplate.js";
-import { writeWorkbook } from "../../src/importers/writeWorkbook.js";
+import { readRoster } from "../../src/importers/roster/readRoster.js";
+import { mapRosterColumns } from "../../src/importers/roster/rosterColumns.js";
+import { getRosterTemplate } from "../../src/importers/roster/rosterTemplate.js";
+import { createWorkbook } from "../support/workbooks.js";
 
 function readLines(...lines) {
   return readRoster(Buffer.from(lines.join("\n")));
 }
 
 async function readStudent(...lines) {
-  return (await readLines(...lines)).students[0];
+  return (await readLines(...lines)).rows[0];
 }
 
 function listErrors(roster) {
-  return roster.errors.map(({ rowNumber, code }) => [rowNumber, code]);
+  return roster.rows.filter((row) => row.error).map(({ error }) => [error.rowNumber, error.code]);
 }
 
 for (const [heading, expectedKey] of [
@@ -52,7 +51,9 @@ const EXPECTED_STUDENT = {
   phone: "+919876543210",
   parents: [{ name: "Arun Das", phone: "+919876543210" }],
   batchName: "10 A",
-  courseTitle: "10",
+  className: "10",
+  courseTitle: null,
+  warningCodes: [],
 };
 const HEADER = "Adm No,Name,Class,Section,Father,Father mobile";
 const ROW = "007,Riya Das,10,A,Arun Das,98765 43210";
@@ -64,10 +65,12 @@ for (const [variant, text] of Object.entries({
   "reversed columns": [HEADER, ROW].map((line) => line.split(",").reverse().join()).join("\n"),
   "a BOM and CRLF": `\uFEFF${HEADER}\r\n${ROW}\r\n`,
   "a title and empty rows": `Students, 2027\n\n${HEADER}\n,,,,,\n${ROW}\n\n`,
+  "a header of two rows": `Adm No,Name,Class,Section,Father's details,\n,,,,Name,Mobile\n${ROW}`,
+  "a signature under the list": `${HEADER}\n${ROW}\n,Class Teacher,,,Principal,`,
   "an unknown column": `${HEADER},Caste\n${ROW},General`,
 })) {
   test(`a CSV file with ${variant} gives the expected student`, async () => {
-    const { rowNumber, ...student } = await readStudent(text);
+    const { location, ...student } = await readStudent(text);
 
     assert.deepEqual(student, EXPECTED_STUDENT);
   });
@@ -76,17 +79,16 @@ for (const [variant, text] of Object.entries({
 test("a workbook with numeric cells gives the expected student", async () => {
   const rows = [["007", "Riya Das", 10, "A", "Arun Das", 9876543210]];
 
-  const roster = await readRoster(await writeWorkbook([{ name: "Students", header: HEADER.split(","), rows }]));
+  const roster = await readRoster(await createWorkbook([HEADER.split(","), ...rows]));
 
-  assert.deepEqual(roster.students, [{ rowNumber: 2, ...EXPECTED_STUDENT }]);
+  assert.deepEqual(roster.rows, [{ location: { rowNumber: 2 }, ...EXPECTED_STUDENT }]);
 });
 
 test("an admission number that Excel converted to a date is an error", async () => {
-  const dateCell = { value: new Date("2020-12-01"), format: "mmm-yy" };
-  const workbook = await writeExcelFile([
+  const workbook = await createWorkbook([
     ["Adm No", "Name"],
-    [dateCell, "Riya Das"],
-  ]).toBuffer();
+    [new Date("2020-12-01"), "Riya Das"],
+  ]);
 
   assert.deepEqual(listErrors(await readRoster(workbook)), [[2, "CELL_IS_DATE"]]);
 });
@@ -114,6 +116,10 @@ for (const [cell, expectedPhone] of [
   ["9876543210.0", "+919876543210"],
   ["9876543210 / 9123456780", "+919876543210"],
   ['"9,87,65,43,210"', "+919876543210"],
+  ["98765 43210 91234 56780", "+919876543210"],
+  ["(+91) 98765-43210", "+919876543210"],
+  ["+971 50 123 4567", "+971501234567"],
+  ["080-23456789", null],
   ["N/A", null],
 ]) {
   test(`the phone cell "${cell}" is read as ${expectedPhone}`, async () => {
@@ -160,6 +166,29 @@ test("a number headed as the student's is not given to a parent", async () => {
   assert.deepEqual(student.parents, [{ name: "Arun Das", phone: null }]);
 });
 
+test("numbers marked (F) and (M) in one cell go to the father and the mother", async () => {
+  const student = await readStudent(
+    "Name,Father,Mother,Mobile",
+    "Riya Das,Arun Das,Mala Das,9876543211 (M) 9876543210 (F)",
+  );
+
+  assert.deepEqual(
+    student.parents.map((parent) => parent.phone),
+    ["+919876543210", "+919876543211"],
+  );
+});
+
+test("a landline gets a warning", async () => {
+  assert.deepEqual((await readStudent("Name,Phone", "Riya Das,0522-2345678")).warningCodes, ["PHONE_NOT_MOBILE"]);
+});
+
+test("the PEN is not used when the file has admission numbers", async () => {
+  assert.equal(
+    (await readStudent("Name,Student PEN,Admission No.", "Riya Das,20000000001,007")).admissionNumber,
+    "007",
+  );
+});
+
 test("a guardian who repeats the father is one parent", async () => {
   const student = await readStudent("Name,Father,Guardian,Guardian phone", "Riya Das,Arun Das,Arun Das,9876543210");
 
@@ -188,7 +217,7 @@ test("parents who are named together on one row may share a number on others", a
     "Om Das,,MALA DAS,9876543210",
   );
 
-  assert.deepEqual(roster.errors, []);
+  assert.deepEqual(listErrors(roster), []);
 });
 
 test("a number on 13 rows is a placeholder even when no parent is named", async () => {
@@ -196,5 +225,5 @@ test("a number on 13 rows is a placeholder even when no parent is named", async 
 
   const roster = await readLines("Name,Mobile", ...rows);
 
-  assert.equal(roster.errors.length, 13);
+  assert.equal(listErrors(roster).length, 13);
 });

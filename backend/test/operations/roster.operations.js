@@ -9,7 +9,6 @@ export const OPERATIONS = [
   {
     name: "POST /roster-imports",
     allowedUsers: ["admin"],
-    ignoresIdempotencyKey: true,
     buildRequest: buildRosterRequest,
   },
 ];

@@ -1,30 +1,18 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import {
+  getUserByName,
+  importLines,
+  listCodes,
+  listNames,
+  searchUsers,
+  sendRoster,
+} from "../importers/support/rosterRequests.js";
 import { startSchool } from "../support/school.js";
 
 const HEADER = "Adm No,Name,Class,Section,Father,Father mobile";
 const RIYA_ROW = "001,Riya Das,9,A,Arun Das,9876543210";
 const SIBLING_ROW = "002,Om Das,9,B,ARUN DAS,98765 43210";
-
-function sendRoster(admin, urlPath, lines) {
-  return admin.api.post(urlPath).attach("file", Buffer.from(lines.join("\n")), "roster.csv");
-}
-
-async function importLines(admin, ...lines) {
-  return (await sendRoster(admin, "/roster-imports", lines).expect(201)).body;
-}
-
-async function searchUsers(admin, search) {
-  return (await admin.api.get("/users").query({ search }).expect(200)).body.items;
-}
-
-async function getUserByName(admin, name) {
-  const [{ id }] = await searchUsers(admin, name);
-  return (await admin.api.get(`/users/${id}`).expect(200)).body;
-}
-
-const listNames = (rows) => rows.map((row) => row.name);
-const listCodes = (rowMessages) => rowMessages.map(({ rowNumber, code }) => [rowNumber, code]);
 
 test("a preview lists the students of the rows without an error", async (testContext) => {
   const { admin } = await startSchool(testContext);
@@ -84,7 +72,7 @@ for (const [description, lines] of Object.entries({
   });
 }
 
-test("a family that edited its names is not enrolled again", async (testContext) => {
+test("a family whose names the office corrected is not enrolled again", async (testContext) => {
   const { admin } = await startSchool(testContext);
   await importLines(admin, HEADER, RIYA_ROW);
   for (const { id, name } of await searchUsers(admin, "Das")) {
@@ -206,4 +194,69 @@ test("the value of an unknown column is not stored", async (testContext) => {
 
   const databaseBytes = server.database.connection.serialize();
   assert.deepEqual([databaseBytes.includes("Riya Das"), databaseBytes.includes("4321 8765 2109")], [true, false]);
+});
+
+test("a student who edited their own name gets no second account", async (testContext) => {
+  const { admin, student } = await startSchool(testContext);
+  await student.api.patch("/me", { name: "Cool Aarav" }).expect(200);
+
+  const report = await importLines(admin, "Name,Batch,Student mobile", `Aarav Sharma,10 A,${student.phone}`);
+
+  assert.deepEqual([report.students.length, report.newStudentCount], [1, 0]);
+});
+
+test("a UDISE+ list matches the students that the school's own list enrolled", async (testContext) => {
+  const { admin } = await startSchool(testContext);
+  await importLines(admin, HEADER, RIYA_ROW);
+
+  const report = await importLines(admin, "Class,Section,Name,Student PEN", "IX,A,RIYA DAS,20000000001");
+
+  assert.deepEqual([report.students.length, report.newStudentCount], [1, 0]);
+});
+
+test("Mr. and Mrs. Dev Rao are two parents, whom siblings share", async (testContext) => {
+  const { admin } = await startSchool(testContext);
+  const rows = ["Om Rao", "Ira Rao"].map((name) => `${name},9,Mr. Dev Rao,Mrs. Dev Rao,9876543210`);
+
+  const report = await importLines(admin, "Name,Class,Father,Mother,Mobile", ...rows);
+
+  assert.deepEqual([report.newStudentCount, report.newParentCount], [2, 2]);
+});
+
+test("a preview warns when an enrolled student would get a parent who is not linked now", async (testContext) => {
+  const { admin, student } = await startSchool(testContext);
+  const lines = [
+    "Name,Batch,Student mobile,Father,Father mobile",
+    `Aarav Sharma,10 A,${student.phone},Dev Sharma,9876543210`,
+  ];
+
+  const { body } = await sendRoster(admin, "/roster-imports/preview", lines);
+
+  assert.deepEqual(listCodes(body.warnings), [[2, "PARENT_ADDED"]]);
+});
+
+test("an import whose response was lost resolves to its totals, which name nobody", async (testContext) => {
+  const { admin } = await startSchool(testContext);
+  await sendRoster(admin, "/roster-imports", [HEADER, RIYA_ROW]).set("Idempotency-Key", "roster-key-1").expect(201);
+
+  const { body } = await admin.api.post("/idempotency-keys/roster-key-1/resolve");
+
+  assert.deepEqual(body.result, {
+    newStudentCount: 1,
+    updatedStudentCount: 0,
+    newParentCount: 1,
+    newBatchNames: ["Class 9 A"],
+  });
+});
+
+test("an idempotency key is refused for another file", async (testContext) => {
+  const { admin } = await startSchool(testContext);
+  await sendRoster(admin, "/roster-imports", [HEADER, RIYA_ROW]).set("Idempotency-Key", "roster-key-1").expect(201);
+
+  const { body } = await sendRoster(admin, "/roster-imports", [HEADER, SIBLING_ROW]).set(
+    "Idempotency-Key",
+    "roster-key-1",
+  );
+
+  assert.equal(body.code, "IDEMPOTENCY_KEY_REUSED");
 });

@@ -1,73 +1,68 @@
 // Finds every way to read an answer key, so that the caller can report a key with two readings instead of guessing.
 // A reading is an ascending array of option indexes.
 
-import { getOptionLetter, TEST_LIMITS } from "@frontbench/shared/tests.js";
-import { normalizeHeading } from "../readTable.js";
+import { TEST_LIMITS } from "@frontbench/shared/tests.js";
+import { ALPHABETS, LABEL_SOURCE, parseOptionLabel, parseOptionName } from "./optionLabels.js";
 
-const LETTER_PATTERN = /^\(?([a-z])[.)]?$/i;
-const NUMBER_PATTERN = /^\(?(\d{1,2})(?:\.0*|\))?$/;
-const LABELLED_TEXT_PATTERN = /^\(?([a-z])[.)] ?(.+)$/i;
-const OPTION_NAME_PATTERN = /^(?:option|opt|op|choice|answer|ans|विकल्प)([a-z]|\d{1,2})$/;
-const LIST_SEPARATOR_PATTERN = /[,;|&]| and | और /i;
+const KEY_WORD_SOURCE =
+  "(?:the )?(?:(?:correct|right|final) (?:answers?|ans|options?|choice)|answer key|answers?|ans|(?:key|correct)(?= ?[:=–-]))|(?:सही )?उत्तर|सही विकल्प";
+// A dash before a digit stays in the key, because it may be a minus sign.
+const KEY_LINE_PATTERN = new RegExp(
+  `^[([]?(${KEY_WORD_SOURCE})(?![\\p{L}\\p{M}])((?: (?:is|are)\\b)?\\s*[:.=]*(?:\\s*[-–—>→]+(?![\\d.]))?\\s*)(.*)$`,
+  "isu",
+);
+const UNPUNCTUATED_KEY_PATTERN = new RegExp(`^(?:$|[([]?${LABEL_SOURCE}(?:$|[.),\\]])|option |[-−]?[\\d.]+$)`, "i");
+const LABELLED_TEXT_PATTERN = new RegExp(`^(?:option )?[([]?(${LABEL_SOURCE})([.)\\]]+[ :–-]*| ?[:–—-] | )(.+)$`, "i");
+const FURTHER_LABEL_PATTERN = new RegExp(`^(?:[,&/]|and|or|और|या) ?\\(?${LABEL_SOURCE}(?![\\p{L}\\p{M}])`, "iu");
+const LIST_SEPARATOR_PATTERN = /[,;|&]| and | और |(?<=\)) ?(?=\()/i;
+export const TICK_PATTERN = /[✅✔✓☑🗸]\uFE0F?|[([]correct(?: answer)?[)\]]/giu;
 
-function normalizeSpaces(text) {
-  return text
-    .normalize("NFC")
-    .replaceAll(/\s{2,}|[^\S ]/g, " ")
-    .trim();
+/** Returns {text, isPlural} for a line such as "Ans. (b)" or "उत्तर: ख", and undefined for "Answer the following". */
+export function parseKeyLine(line) {
+  const [, keyWord, separator, keyText] = KEY_LINE_PATTERN.exec(line) ?? [];
+  if (!keyWord) {
+    return undefined;
+  }
+  const text = /^[([]/.test(line) ? keyText.replace(/[)\]]$/, "") : keyText;
+  // A sentence may wrap before its last word, "answer."
+  const isSentenceEnd = text === "" && /^[a-z]/.test(line);
+  if (isSentenceEnd || (separator.trim() === "" && !separator.includes("\t") && !UNPUNCTUATED_KEY_PATTERN.test(text))) {
+    return undefined;
+  }
+  // In "Ans:-5" the dash may be punctuation, so the key must not read as a number.
+  const hasDoubtfulSign = /^[-–]/.test(text) && !/\s$/.test(separator);
+  return { text: hasDoubtfulSign ? `:${text}` : text, isPlural: /answers|key/i.test(keyWord) };
 }
 
-/** Returns 1 for "B", "b", "(b)" or "B.", and null for any other form. */
-export function parseOptionLetter(text) {
-  const letter = LETTER_PATTERN.exec(text)?.[1];
-  return letter ? letter.toUpperCase().charCodeAt(0) - "A".charCodeAt(0) : null;
-}
-
-/** Returns 1 for "2", "(2)" or "2.0", and null for any other form. */
-export function parseOptionNumber(text) {
-  const digits = NUMBER_PATTERN.exec(text)?.[1];
-  return digits ? Number(digits) - 1 : null;
-}
-
-/** Returns 1 for "Option B", "option_b", "Option2" or "Choice 2", and null for any other form. */
-export function parseOptionName(text) {
-  const label = OPTION_NAME_PATTERN.exec(normalizeHeading(text))?.[1];
-  return label ? (parseOptionLetter(label) ?? parseOptionNumber(label)) : null;
+function normalizeText(text) {
+  return text.normalize("NFC").replaceAll(/\s+/g, " ").trim();
 }
 
 /** An exact match excludes the looser ones, because case matters in "CO" and "Co". */
 function findOptionsByText(text, options) {
-  const findIndexes = (isMatch) => [...options.keys()].filter((optionIndex) => isMatch(options[optionIndex]));
+  const findIndexes = (isMatch) =>
+    [...options.keys()].filter((optionIndex) => options[optionIndex] !== "" && isMatch(options[optionIndex]));
+  const simplify = (value) => value.toLowerCase().replace(/[.।]$/, "");
   const exactIndexes = findIndexes((option) => option === text);
   return exactIndexes.length > 0
     ? exactIndexes
-    : findIndexes((option) => option.toLowerCase() === text.toLowerCase() || Number(option) === Number(text));
+    : findIndexes((option) => simplify(option) === simplify(text) || Number(option) === Number(text));
 }
 
-/** Splits "A,C", "A; C", "A and C", "A C" and "AC". Letters out of order, as in "BAD", are a word and not a list. */
-function splitList(key) {
-  if (key.length > TEST_LIMITS.optionTextLength) {
-    return [];
-  }
+/** Splits "A,C", "(A, C)", "A and C", "A C" and "AC". Letters out of order, as in "BAD", are a word and not a list. */
+export function splitKeyList(keyText) {
+  const key = keyText.replace(/^[([]([^()[\]]*(?:,|[A-Z]{2})[^()[\]]*)[)\]]$/, "$1");
   if (/^[A-Z]+$/.test(key) && [...key].sort().join("") === key) {
     return [...key];
   }
-  const separator = /^[a-z]( [a-z])+$/i.test(key) ? " " : LIST_SEPARATOR_PATTERN;
+  const separator = /^[a-z](\s+[a-z])+$/i.test(key) ? /\s+/ : LIST_SEPARATOR_PATTERN;
   return key
     .split(separator)
     .map((item) => item.trim())
     .filter((item) => item !== "");
 }
 
-/** Reads "B) Paris", provided that option B is "Paris". */
-function readLabelledText(key, options) {
-  const [, letter, text] = LABELLED_TEXT_PATTERN.exec(key) ?? [];
-  return text
-    ? findOptionsByText(text, options).filter((index) => getOptionLetter(index) === letter.toUpperCase())
-    : [];
-}
-
-function selectDistinctReadings(candidates, options) {
+export function selectDistinctReadings(candidates, options) {
   const readings = candidates
     .filter((indexes) => indexes.length > 0 && new Set(indexes).size === indexes.length)
     .filter((indexes) => indexes.every((optionIndex) => optionIndex in options))
@@ -75,27 +70,54 @@ function selectDistinctReadings(candidates, options) {
   return [...new Map(readings.map((reading) => [reading.join(), reading])).values()];
 }
 
-/** Returns the reading of `keyText` as option letters, in an array that is empty when it has none. */
-export function findLetterReadings(keyText, options) {
-  return selectDistinctReadings([splitList(normalizeSpaces(keyText)).map(parseOptionLetter)], options);
+function readLabels(items, alphabets) {
+  return items.map((item) => parseOptionLabel(item, alphabets) ?? parseOptionName(item, alphabets));
 }
 
-/** Returns the distinct readings of `keyText` as letters, 1-based numbers, column names or option texts. */
-export function findReadings(keyText, optionTexts) {
-  if (keyText === "") {
-    return [];
+/** Reads "(b) Paris". In a paper, text that is no option's is a remark, such as the start of the solution. */
+function readLabelledText(key, options, { alphabets, allowsRemark }) {
+  const [, label, punctuation, text] = LABELLED_TEXT_PATTERN.exec(key) ?? [];
+  const optionIndex = label ? parseOptionLabel(label, alphabets) : null;
+  if (!(optionIndex in options)) {
+    return { readings: [] };
   }
-  const key = normalizeSpaces(keyText);
-  const options = optionTexts.map(normalizeSpaces);
-  const items = splitList(key);
+  const namedIndexes = [text, text.replace(/^\((.*)\)$/, "$1")].flatMap((form) => findOptionsByText(form, options));
+  if (namedIndexes.length > 0) {
+    return { readings: namedIndexes.includes(optionIndex) ? [[optionIndex]] : [] };
+  }
+  const isRemark = allowsRemark && punctuation !== " " && !/^\d\.\d/.test(key) && !FURTHER_LABEL_PATTERN.test(text);
+  return isRemark ? { readings: [[optionIndex]], remark: text } : { readings: [] };
+}
+
+/**
+ * Returns {readings, remark?}: the distinct readings of `keyText` as labels, column names or option texts.
+ * `alphabet` is that of the options' labels. When they are printed beside the options (`hasPrintedLabels`), "B" is the
+ * second option even if another option's text is "B".
+ */
+export function readChoiceKey(keyText, { options: optionTexts, alphabet, hasPrintedLabels = false }) {
+  const key = normalizeText(keyText.replaceAll(TICK_PATTERN, "")).replace(
+    /^:[-–]| (?:is|are) (?:the )?correct(?: answer| option)?\.?$/i,
+    "",
+  );
+  const options = optionTexts.map(normalizeText);
+  if (key === "") {
+    return { readings: [] };
+  }
+  const items = key.length > TEST_LIMITS.optionTextLength ? [] : splitKeyList(key);
+  const labelReadings = hasPrintedLabels ? selectDistinctReadings([readLabels(items, [alphabet])], options) : [];
+  if (labelReadings.length > 0) {
+    return { readings: labelReadings };
+  }
+  // "I and II" is usually an option's text, so Roman numerals are labels only where the options have them.
+  const alphabets = [alphabet ?? "latin", ...ALPHABETS.filter((name) => name !== "roman")];
   const textMatches = items.length > options.length ? [] : items.map((item) => findOptionsByText(item, options));
+  const labelledText = readLabelledText(key, options, { alphabets, allowsRemark: hasPrintedLabels });
   const candidates = [
-    items.map(parseOptionLetter),
-    items.map(parseOptionNumber),
-    items.map(parseOptionName),
+    readLabels(items, alphabets),
     textMatches.every((indexes) => indexes.length === 1) ? textMatches.flat() : [],
-    readLabelledText(key, options),
     ...findOptionsByText(key, options).map((optionIndex) => [optionIndex]),
+    ...(labelledText.remark ? [] : labelledText.readings),
   ];
-  return selectDistinctReadings(candidates, options);
+  const readings = selectDistinctReadings(candidates, options);
+  return readings.length > 0 ? { readings } : labelledText;
 }

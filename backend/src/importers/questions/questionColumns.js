@@ -1,71 +1,121 @@
 // Maps the headings of a question table to the fields of a question.
 
-import { LIMITS } from "@frontbench/shared/limits.js";
 import { ApiError } from "../../errors.js";
-import { normalizeHeading } from "../readTable.js";
-import { parseOptionLetter, parseOptionName, parseOptionNumber } from "./answerKey.js";
+import { normalizeHeading } from "../headerRows.js";
+import { ALPHABETS, parseOptionLabel, parseOptionName } from "./optionLabels.js";
 
-// When a table has several headings of one field, the earliest in its list is read.
-const HEADINGS_BY_FIELD = {
-  text: ["question text", "question", "questions", "question statement", "ques", "stem", "prompt", "text", "प्रश्न"],
-  answerKey: [
-    "correct option",
-    "correct options",
-    "correct choice",
-    "correct answer",
-    "correct answers",
-    "correct ans",
-    "right answer",
-    "answer key",
-    "correct",
-    "answer",
-    "answers",
-    "ans",
-    "key",
-    "सही उत्तर",
-    "उत्तर",
+const MARKS = "(?:marks?|marking|points?|score|grade|weight(?:age)?)";
+const RIGHT = "(?:positive|pos|plus|correct|right)";
+const WRONG = "(?:negative|neg|minus|wrong|incorrect|penalty|deduct(?:ed|ion)?)";
+
+// Each source matches a normalized heading. When a table has several headings of one field, the earliest source wins.
+const HEADING_SOURCES_BY_FIELD = {
+  text: [
+    "questiontext",
+    "question(?:statement|title|name|body|english|en)",
+    "questions?",
+    "ques|stem|prompt|text|प्रश्न|सवाल",
   ],
-  type: ["question type", "type", "प्रकार"],
-  marks: ["marks", "mark", "positive marks", "max marks", "points", "अंक"],
-  negative: ["negative marks", "negative mark", "negative marking", "neg marks", "negative", "penalty", "ऋणात्मक अंक"],
-  subject: ["subject", "विषय"],
-  topic: ["topic", "chapter", "अध्याय"],
-  explanation: ["explanation", "answer explanation", "solution", "व्याख्या"],
+  answerKey: [
+    "(?:correct|right)(?:options?|opt|choices?)(?:no|number|letter)?|सहीविकल्प",
+    "(?:correct|right)(?:answers?|ans)",
+    "answerkey",
+    "correct",
+    "answers?|ans|(?:सही)?उत्तर",
+    "key",
+  ],
+  options: ["options|choices|विकल्प"],
+  type: ["questiontype", "type|प्रकार"],
+  marks: [
+    `${RIGHT}${MARKS}|${MARKS}(?:for|if|per)?${RIGHT}(?:answer)?|positive|धनात्मकअंक`,
+    `(?:max(?:imum)?|default|question)?(?:marks?|points?)(?:perquestion)?|अंक`,
+    "score|weight(?:age)?",
+  ],
+  negative: [
+    `${WRONG}(?:answer)?${MARKS}|${MARKS}(?:for|if|per)?${WRONG}(?:answer)?|(?:ऋणात्मक|नकारात्मक)अंकन?`,
+    "negative|neg|penalty|deduction",
+  ],
+  subject: ["subject(?:name)?|विषय"],
+  topic: ["topic(?:name)?", "chapter(?:name)?|अध्याय"],
+  explanation: ["(?:answer)?explanation|व्याख्या", "solution(?:text)?|हल"],
 };
+const HEADING_PATTERNS = Object.entries(HEADING_SOURCES_BY_FIELD).flatMap(([field, sources]) =>
+  sources.map((source) => ({ field, pattern: new RegExp(`^(?:${source})$`) })),
+);
 
-/** Also drops a hint in brackets, as in "Correct answer (A/B/C/D)". */
-function normalizeFieldHeading(heading) {
-  return normalizeHeading(heading.replace(/\([^()]*\)\s*\*?$/, ""));
+/** Drops a hint, as in "Correct answer (A/B/C/D)" or "Answer 1 - max 75 characters". */
+function removeHint(heading) {
+  return heading.replace(/(?<=\S)\s*(?:\([^()]*\)|\s[-–]\s|\*).*$/s, "");
 }
 
-/** Returns the option index that `heading` names, or null. A bare "Q" or "25" is too high to be an option. */
-function parseOptionHeading(heading) {
-  const bareIndex = parseOptionLetter(heading) ?? parseOptionNumber(heading);
-  if (bareIndex !== null) {
-    return bareIndex <= LIMITS.maxOptionsPerQuestion ? bareIndex : null;
-  }
-  return parseOptionName(heading) ?? parseOptionName(normalizeFieldHeading(heading));
+/** The sign in "Marks (+)" or "-ve marks" decides the field, so it becomes a word. */
+function spellSigns(heading) {
+  return heading.replace(/(?<=^|[\s(])(?:(\+)|[-−–]) ?(?:ve\b|(?=\)|$|marks?))(?!.*\/)/i, (_match, plus) =>
+    plus ? "positive" : "negative",
+  );
+}
+
+/** Returns the index in HEADING_PATTERNS of the pattern that `heading` matches, or -1. */
+function findPatternIndex(heading) {
+  const indexes = [spellSigns(heading), spellSigns(removeHint(heading))]
+    .map(normalizeHeading)
+    .map((text) => HEADING_PATTERNS.findIndex(({ pattern }) => pattern.test(text)));
+  return indexes.find((index) => index !== -1) ?? -1;
+}
+
+function parseOptionHeading(heading, alphabets) {
+  const name = removeHint(heading).replace(/[\s_]*(?:text|english|en)$/i, "");
+  return (
+    parseOptionLabel(heading, alphabets) ?? parseOptionName(heading, alphabets) ?? parseOptionName(name, alphabets)
+  );
 }
 
 function findIndexes(values, expectedValue) {
   return [...values.keys()].filter((index) => values[index] === expectedValue);
 }
 
-function findFieldColumnIndexes(headings, field) {
-  const normalizedHeadings = headings.map(normalizeFieldHeading);
-  const match = HEADINGS_BY_FIELD[field].map(normalizeHeading).find((heading) => normalizedHeadings.includes(heading));
-  return findIndexes(normalizedHeadings, match);
+/** Returns the column indexes that each field and each option has. More than one is a repeat. */
+function findColumns(headings) {
+  const hasRomanLabels = headings.some((heading) => parseOptionHeading(heading, ["roman"]) === 1);
+  const alphabets = ALPHABETS.filter((alphabet) => (alphabet === "roman") === hasRomanLabels);
+  const patternIndexes = headings.map(findPatternIndex);
+  const optionIndexes = headings.map((heading) => parseOptionHeading(heading, alphabets));
+  const findField = (field) => {
+    const ownIndexes = patternIndexes.filter(
+      (index, columnIndex) => HEADING_PATTERNS[index]?.field === field && optionIndexes[columnIndex] === null,
+    );
+    return findIndexes(patternIndexes, Math.min(...ownIndexes));
+  };
+  return {
+    alphabet: alphabets[0],
+    fields: Object.fromEntries(Object.keys(HEADING_SOURCES_BY_FIELD).map((field) => [field, findField(field)])),
+    options: Array.from(
+      { length: Math.max(-1, ...optionIndexes.filter((index) => index !== null)) + 1 },
+      (_value, optionIndex) => findIndexes(optionIndexes, optionIndex),
+    ),
+  };
 }
 
-/** Options numbered from "Option 0" are refused, because their numeric keys would be read one option too early. */
-export function isQuestionHeader(headings) {
-  const optionIndexes = headings.map(parseOptionHeading);
-  return (
-    optionIndexes.includes(0) &&
-    optionIndexes.includes(1) &&
-    !optionIndexes.includes(-1) &&
-    ["text", "answerKey"].every((field) => findFieldColumnIndexes(headings, field).length > 0)
-  );
+function hasOptionColumns({ options }) {
+  return options[0]?.length > 0 && options[1]?.length > 0;
+}
+
+/** Whether the table has columns for both the options and the key. A paper's answer grid has only one of the two. */
+export function hasOptionAndKeyColumns(headings) {
+  const columns = findColumns(headings);
+  return hasOptionColumns(columns) && columns.fields.answerKey.length > 0;
+}
+
+/** Returns 0 for a row that is no header. "Option 0" is refused, because its keys would be read one option too early. */
+export function countQuestionColumns(headings) {
+  const columns = findColumns(headings);
+  const { text, answerKey, options } = columns.fields;
+  const isZeroBased = headings.some((heading) => /^(?:option|opt|choice|answer)?0$/.test(normalizeHeading(heading)));
+  const isHeader =
+    text.length > 0 && (hasOptionColumns(columns) || options.length > 0 || answerKey.length > 0) && !isZeroBased;
+  return isHeader
+    ? [...Object.values(columns.fields), ...columns.options].filter((indexes) => indexes.length > 0).length
+    : 0;
 }
 
 function getOnlyColumnIndex({ rowNumber, cells }, columnIndexes) {
@@ -79,14 +129,10 @@ function getOnlyColumnIndex({ rowNumber, cells }, columnIndexes) {
 
 /** Returns the column index of each field and of each option. The index of a missing column is undefined. */
 export function mapQuestionColumns(header) {
-  const fieldColumnIndexes = {};
-  for (const field of Object.keys(HEADINGS_BY_FIELD)) {
-    fieldColumnIndexes[field] = getOnlyColumnIndex(header, findFieldColumnIndexes(header.cells, field));
-  }
-  const optionIndexes = header.cells.map(parseOptionHeading);
-  const optionColumnIndexes = Array.from({ length: Math.max(...optionIndexes) + 1 }, (_value, optionIndex) =>
-    getOnlyColumnIndex(header, findIndexes(optionIndexes, optionIndex)),
-  );
-  const usedColumnIndexes = new Set([...Object.values(fieldColumnIndexes), ...optionColumnIndexes]);
-  return { fieldColumnIndexes, optionColumnIndexes, usedColumnIndexes };
+  const { alphabet, fields, options } = findColumns(header.cells);
+  const fieldEntries = Object.entries(fields).map(([field, indexes]) => [field, getOnlyColumnIndex(header, indexes)]);
+  const fieldColumnIndexes = Object.fromEntries(fieldEntries);
+  const optionColumnIndexes = options.map((indexes) => getOnlyColumnIndex(header, indexes));
+  const usedColumnIndexes = [...Object.values(fieldColumnIndexes), ...optionColumnIndexes];
+  return { alphabet, fieldColumnIndexes, optionColumnIndexes, usedColumnIndexes };
 }

@@ -1,82 +1,198 @@
-// Reads one question from each row of an XLSX or CSV table.
+// Makes a draft of a question from each row of a table.
 
 import { parseMarks, parseNegativeMarks } from "@frontbench/shared/tests.js";
-import { normalizeHeading } from "../readTable.js";
-import { findReadings, parseOptionNumber } from "./answerKey.js";
-import { createErrorEntry, createQuestionEntry } from "./importEntries.js";
+import { findFaultCode, listDrawingMarkers, removeMarkers } from "../files/markers.js";
+import { normalizeHeading } from "../headerRows.js";
+import { listIgnoredHeadings } from "../readTables.js";
+import { parseKeyLine, readChoiceKey } from "./answerKey.js";
+import { parseOptionLabel } from "./optionLabels.js";
+import { findLabels, findOptionSets } from "./optionSets.js";
 import { mapQuestionColumns } from "./questionColumns.js";
 
 // `pattern` matches the normalized Type cell. Without `isMultiSelect`, the size of the answer key decides.
 const QUESTION_TYPES = [
-  { pattern: /^(|mcqs?|mc|multi(ple)?choice(question)?|objective)$/ },
-  { pattern: /^(scq|radio|(mcq)?single(choice|correct|select|answer)?)$/, isMultiSelect: false },
-  { pattern: /^(msq|checkbox|(mcq)?multi(ple)?(correct|select|answers?|response)?)$/, isMultiSelect: true },
-  { pattern: /^(true(or)?false|tf|boolean)$/, isMultiSelect: false, defaultOptions: ["True", "False"] },
+  { pattern: /^$/ },
+  { pattern: /^(mcqs?|mc|multi(ple)?choice(question)?|objective)$/, kind: "choice" },
+  { pattern: /^(scq|radio|(mcq)?single(choice|correct|select|answer)?)$/, kind: "choice", isMultiSelect: false },
+  {
+    pattern: /^(msq|checkbox|(mcq)?multi(ple)?(correct|select|answers?|response)?)$/,
+    kind: "choice",
+    isMultiSelect: true,
+  },
+  { pattern: /^(true(or)?false|tf|boolean)$/, kind: "choice", isMultiSelect: false, defaultOptions: ["True", "False"] },
+  { pattern: /^(numeric(al)?|integer|number|nat|nvq)(value|answer)?(type)?$/, kind: "numeric" },
 ];
+const PICTURE_HEADING_PATTERN = /image|img|picture|figure|diagram|चित्र/i;
+const NO_PENALTY_PATTERN = /^(?:[-–—]|no|nil|none|n\/?a)$/i;
+const MARKING_PATTERN = /^(.*?)(?: ?marks?)?(?: ?[/,] ?([-−–].+))?$/is;
+const FORMULA_ERROR_PATTERN = /^#(?:REF!|VALUE!|NAME\?|DIV\/0!|NUM!|N\/A|ERROR!)$/;
 
-// One key of 0 may be a typing error; more suggest that the file numbers its options from 0.
-const ZERO_BASED_KEY_COUNT = 2;
+function findLastOptionSet(texts) {
+  return findOptionSets(texts.map((text) => ({ text, labels: findLabels(text) }))).at(-1);
+}
 
-/** Returns the row's texts by field, with its question type, its options and the readings of its answer key. */
-function parseRow(row, { fieldColumnIndexes, optionColumnIndexes, usedColumnIndexes }) {
-  const getCell = (columnIndex) => row.cells[columnIndex] ?? "";
-  const texts = Object.fromEntries(Object.entries(fieldColumnIndexes).map(([field, index]) => [field, getCell(index)]));
-  const questionType = QUESTION_TYPES.find(({ pattern }) => pattern.test(normalizeHeading(texts.type)));
-  const optionCells = optionColumnIndexes.map(getCell);
-  const optionCount = optionCells.findLastIndex((cell) => cell !== "") + 1;
-  const options = optionCount > 0 ? optionCells.slice(0, optionCount) : (questionType?.defaultOptions ?? []);
+/** Removes the labels from "(a) Mars" and "(b) Jupiter", when every option has its own. */
+function removeOptionLabels(options) {
+  const labels = options.map((option) => findLabels(option)[0]);
+  const texts = options.map((option, index) => option.slice(labels[index]?.endOffset).trim());
+  const isOwnLabel = (label, index) =>
+    label?.startOffset === 0 &&
+    "().".includes(label.form || " ") &&
+    parseOptionLabel(label.label) === index &&
+    texts[index] !== "";
+  return labels.every(isOwnLabel) ? texts : options;
+}
+
+/** Returns {text, options} for a cell that holds a question with its labelled options. */
+function splitQuestionCell(cell) {
+  const lines = cell.split("\n").map((line) => line.trim());
+  const optionSet = findLastOptionSet(lines);
+  if (!optionSet || optionSet.strayLineIndex !== undefined || optionSet.endLineIndex < lines.length - 1) {
+    return { text: cell, options: [] };
+  }
+  const { options, alphabet, startLineIndex, startOffset } = optionSet;
+  const text = [...lines.slice(0, startLineIndex), lines[startLineIndex].slice(0, startOffset)].join("\n").trim();
+  return { text, options, alphabet, hasPrintedLabels: true };
+}
+
+/** A drawing on an option's or the explanation's cell belongs to it, and any other on the row to the question. */
+function addDrawings({ cells, drawings }, { fieldColumnIndexes, optionColumnIndexes, usedColumnIndexes }) {
+  // A Word table has its markers in the cells' texts.
+  const unusedCellDrawings = cells.flatMap((cell, columnIndex) =>
+    usedColumnIndexes.includes(columnIndex) ? [] : listDrawingMarkers(cell).map((marker) => ({ columnIndex, marker })),
+  );
+  const ownerIndexes = [fieldColumnIndexes.explanation, ...optionColumnIndexes];
+  const markedCells = [...cells];
+  for (const { columnIndex, marker } of [...drawings, ...unusedCellDrawings]) {
+    markedCells[ownerIndexes.includes(columnIndex) ? columnIndex : fieldColumnIndexes.text] += marker;
+  }
+  return markedCells;
+}
+
+function readContent(texts, optionCells, { kind, defaultOptions }) {
+  const options = optionCells.slice(0, optionCells.findLastIndex((cell) => cell !== "") + 1);
+  if (kind === "numeric") {
+    return { text: texts.text, options: [] };
+  }
+  if (options.length > 0 || defaultOptions) {
+    return { text: texts.text, options: options.length > 0 ? removeOptionLabels(options) : defaultOptions };
+  }
+  const content = splitQuestionCell(`${texts.text}\n${texts.options}`.trim());
+  return texts.options === "" ? content : { ...content, kind: "choice" };
+}
+
+/** The marks cell may hold both values, as in "+4/-1". */
+function readMarks(texts) {
+  const [, marksText, pairedNegativeText] = MARKING_PATTERN.exec(texts.marks);
+  const negativeText = (texts.negative || pairedNegativeText)?.replace(NO_PENALTY_PATTERN, "0");
   return {
-    ...texts,
-    rowNumber: row.rowNumber,
-    hasExtraCells: row.hasExtraCells,
-    hasDateCell: row.dateColumnIndexes.some((columnIndex) => usedColumnIndexes.has(columnIndex)),
-    questionType,
-    options,
-    readings: findReadings(texts.answerKey, options),
+    marks: marksText ? parseMarks(marksText) : undefined,
+    negative: negativeText ? parseNegativeMarks(negativeText) : undefined,
+  };
+}
+
+/** In a CSV row with one option too few, the key is under the last option's heading. */
+function isKeyShifted(options, keyText) {
+  const isLetter = (text) => parseOptionLabel(text, ["latin"]) !== null;
+  const isKeyOfEarlierOptions = (option, index) =>
+    index >= 2 && readChoiceKey(option, { options: options.slice(0, index) }).readings.length > 0;
+  return !isLetter(keyText) && options.some(isKeyOfEarlierOptions);
+}
+
+function findRowFault(row, { header, optionColumnIndexes, usedColumnIndexes }, { texts, questionType, options }) {
+  // A note beside a sheet's table is harmless, but a cell right after the last option may be one more.
+  const nextOptionIndex = optionColumnIndexes.at(-1) + 1;
+  const hasUnheadedOption = Boolean(row.cells[nextOptionIndex]) && !header.cells[nextOptionIndex];
+  const usedCells = row.cells.filter((_cell, columnIndex) => usedColumnIndexes.includes(columnIndex));
+  const markerCode = findFaultCode([texts.answerKey, texts.subject, texts.topic].join(""));
+  const faults = [
+    row.isHidden && ["ROW_HIDDEN", "row is hidden or filtered out"],
+    (row.hasExtraCells || hasUnheadedOption) && ["EXTRA_CELLS", "row has more cells than the header row"],
+    row.hasMissingCells &&
+      isKeyShifted(options, texts.answerKey) && ["MISSING_CELLS", "row has fewer cells than the header row"],
+    !questionType && [
+      "QUESTION_TYPE_UNSUPPORTED",
+      `type ${JSON.stringify(texts.type)} is not a choice or numeric type`,
+    ],
+    // A spreadsheet converts "1/2" to a date and "3:4" to a time, and the typed text cannot be recovered.
+    row.dateColumnIndexes.some((index) => usedColumnIndexes.includes(index)) && [
+      "CELL_IS_DATE",
+      "row has a date or time cell where text is expected",
+    ],
+    usedCells.some((cell) => FORMULA_ERROR_PATTERN.test(cell)) &&
+      !/error/i.test(texts.text) && ["FORMULA_ERROR", "row has a cell that shows a formula error"],
+    markerCode && [markerCode, "row has a cell that cannot be converted to text"],
+  ];
+  const [code, message] = faults.find(Boolean) ?? [];
+  return code && { code, message };
+}
+
+function createDraft(row, columns) {
+  const cells = addDrawings(row, columns);
+  const getCell = (columnIndex) => cells[columnIndex] ?? "";
+  const texts = Object.fromEntries(
+    Object.entries(columns.fieldColumnIndexes).map(([field, index]) => [field, getCell(index)]),
+  );
+  const questionType = QUESTION_TYPES.find(({ pattern }) => pattern.test(normalizeHeading(texts.type)));
+  const content = readContent(texts, columns.optionColumnIndexes.map(getCell), questionType ?? {});
+  const namesPicture = columns.pictureColumnIndexes.some((index) =>
+    /[./#]/.test(row.cells[index].replace(/^n\/a$/i, "")),
+  );
+  const isOptionText = content.options.includes(texts.answerKey);
+  return {
+    location: row.location,
+    alphabet: columns.alphabet,
+    kind: questionType?.kind ?? (columns.hasUnknownColumns ? "choice" : undefined),
+    isMultiSelect: questionType?.isMultiSelect,
+    ...content,
+    keys: [{ text: (isOptionText ? null : parseKeyLine(texts.answerKey)?.text) || texts.answerKey }],
+    ...readMarks(texts),
+    subject: removeMarkers(texts.subject),
+    topic: removeMarkers(texts.topic),
+    explanation: texts.explanation,
+    warningCode: namesPicture ? "PICTURE_MISSING" : undefined,
+    fault: findRowFault(row, columns, { texts, questionType, options: content.options }),
   };
 }
 
 /** A sheet often has rows that hold only a serial number or prefilled marks. */
-function hasQuestionContent({ text, options, answerKey }) {
-  return text !== "" || options.length > 0 || answerKey !== "";
+function hasQuestionContent({ text, options, keys }) {
+  return text !== "" || options.length > 0 || keys[0].text !== "";
 }
 
-function createRowEntry(row, { defaultMarks, defaultNegative }, mayBeZeroBased) {
-  if (row.hasExtraCells) {
-    return createErrorEntry(row, "EXTRA_CELLS", "row has more cells than the header row");
+/** A key of 0 that is no option's text suggests that the table counts its options from 0, so no position is certain. */
+function markZeroBasedKeys(drafts) {
+  const isPosition = (item, options) => /^\d$/.test(item) && Number(item) <= options.length;
+  const listItems = (draft) => draft.keys[0].text.split(/[,;|] ?/);
+  const positionDrafts = new Set(
+    drafts.filter(
+      (draft) => draft.options.length > 0 && listItems(draft).every((item) => isPosition(item, draft.options)),
+    ),
+  );
+  const hasZeroKey = (draft) =>
+    listItems(draft).includes("0") && readChoiceKey(draft.keys[0].text, draft).readings.length === 0;
+  if (positionDrafts.size < 2 || ![...positionDrafts].some(hasZeroKey)) {
+    return drafts;
   }
-  if (!row.questionType) {
-    return createErrorEntry(row, "QUESTION_TYPE_UNSUPPORTED", `type ${JSON.stringify(row.type)} is not a choice type`);
-  }
-  // A spreadsheet converts "1/2" to a date and "3:4" to a time, and the typed text cannot be recovered.
-  if (row.hasDateCell) {
-    return createErrorEntry(row, "CELL_IS_DATE", "row has a date or time cell where text is expected");
-  }
-  if (mayBeZeroBased && row.readings.flat().includes(parseOptionNumber(row.answerKey))) {
-    const message = `answer key "${row.answerKey}" may be 0-based, because other rows have the key "0"`;
-    return createErrorEntry(row, "ANSWER_KEY_AMBIGUOUS", message);
-  }
-  const fields = {
-    text: row.text,
-    options: row.options,
-    isMultiSelect: row.questionType.isMultiSelect,
-    marks: row.marks === "" ? defaultMarks : parseMarks(row.marks),
-    negative: row.negative === "" ? defaultNegative : parseNegativeMarks(row.negative),
-    subject: row.subject || null,
-    topic: row.topic || null,
-    explanation: row.explanation || null,
+  const keyFault = {
+    code: "ANSWER_KEY_AMBIGUOUS",
+    message: 'answer key may be 0-based, because a row has the key "0"',
   };
-  const answerKey = { rowNumber: row.rowNumber, text: row.answerKey, readings: row.readings };
-  return createQuestionEntry(row.rowNumber, fields, answerKey);
+  return drafts.map((draft) => (positionDrafts.has(draft) ? { ...draft, keyFault } : draft));
 }
 
-/** Returns {entries, ignoredHeadings} for a table from findTable. */
-export function readQuestionTable({ header, rows }, defaults) {
-  const columns = mapQuestionColumns(header);
-  const parsedRows = rows.map((row) => parseRow(row, columns)).filter(hasQuestionContent);
-  const zeroKeyCount = parsedRows.filter((row) => row.answerKey === "0" && row.readings.length === 0).length;
+/** Returns {drafts, ignoredHeadings} for a table from findTables. */
+export function readQuestionTable({ header, rows }) {
+  const mapping = mapQuestionColumns(header);
+  const ignoredHeadings = listIgnoredHeadings(header, mapping.usedColumnIndexes);
+  // Options under headings that are not recognized must not turn the key "2" into a numerical answer.
+  const hasUnknownColumns = mapping.optionColumnIndexes.length === 0 && ignoredHeadings.length > 1;
+  const pictureColumnIndexes = [...header.cells.keys()].filter(
+    (index) => PICTURE_HEADING_PATTERN.test(header.cells[index]) && !mapping.usedColumnIndexes.includes(index),
+  );
+  const columns = { ...mapping, header, hasUnknownColumns, pictureColumnIndexes };
   return {
-    entries: parsedRows.map((row) => createRowEntry(row, defaults, zeroKeyCount >= ZERO_BASED_KEY_COUNT)),
-    ignoredHeadings: header.cells.filter((heading, index) => heading !== "" && !columns.usedColumnIndexes.has(index)),
+    drafts: markZeroBasedKeys(rows.map((row) => createDraft(row, columns)).filter(hasQuestionContent)),
+    ignoredHeadings,
   };
 }

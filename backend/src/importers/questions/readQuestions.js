@@ -1,30 +1,68 @@
-import { createHeaderNotFoundError, decodeText, findTable, isWorkbook } from "../readTable.js";
-import { readAikenText } from "./aikenText.js";
-import { isQuestionHeader } from "./questionColumns.js";
+import { ApiError } from "../../errors.js";
+import { FAULT_MARKERS } from "../files/markers.js";
+import { readImportFile } from "../files/readImportFile.js";
+import { joinSheetRows } from "../papers/sheetText.js";
+import { readPaper } from "../papers/readPaper.js";
+import { assertRowCount, createHeaderNotFoundError, findTables } from "../readTables.js";
+import { createEntry } from "./importEntries.js";
+import { countQuestionColumns, hasOptionAndKeyColumns } from "./questionColumns.js";
+import { extractPictures } from "./questionPictures.js";
 import { readQuestionTable } from "./questionTable.js";
 
-async function readEntries(buffer, defaults) {
-  const table = await findTable(buffer, isQuestionHeader);
-  if (table) {
-    return { ...readQuestionTable(table, defaults), unreadSheetCount: table.unreadSheetCount };
+/** A paper's answer grid also has a header, such as "Question" and "Answer", but its questions come before it. */
+function isQuestionTable({ header, titleRows }) {
+  return (
+    hasOptionAndKeyColumns(header.cells) ||
+    !readPaper(joinSheetRows(titleRows)).drafts.some((draft) => draft.options.length > 0)
+  );
+}
+
+function readPaperFile({ text, sheets }) {
+  const paperText = text ?? joinSheetRows(sheets.flatMap((sheet) => sheet.rows));
+  const paper = readPaper(paperText);
+  if (paper.drafts.some((draft) => draft.options.length > 0 || draft.keys.length > 0)) {
+    return paper;
   }
-  const entries = isWorkbook(buffer) ? null : readAikenText(decodeText(buffer), defaults);
-  if (!entries) {
-    throw createHeaderNotFoundError('"Question", "A", "B" and "Answer" columns, and the file is not Aiken text');
+  if (paperText.includes(FAULT_MARKERS.FONT_UNREADABLE)) {
+    throw new ApiError(415, "FONT_UNREADABLE", "file is typed in a font that does not use Unicode");
   }
-  return { entries, ignoredHeadings: [], unreadSheetCount: 0 };
+  throw createHeaderNotFoundError('"Question", "A", "B" and "Answer" columns, and no question has options or a key');
+}
+
+function readDrafts(file) {
+  const { tables, unreadSheetNames } = findTables(file, countQuestionColumns);
+  if (tables.length === 0 || !isQuestionTable(tables[0])) {
+    return readPaperFile(file);
+  }
+  const results = tables.map(readQuestionTable);
+  return {
+    drafts: results.flatMap((result) => result.drafts),
+    ignoredHeadings: [...new Set(results.flatMap((result) => result.ignoredHeadings))],
+    unreadSheetNames,
+  };
 }
 
 /**
- * Reads an XLSX, CSV or Aiken file, told apart by content. A question that states no marks takes them from
- * `defaults`, which is {defaultMarks, defaultNegative}. A row is in either `questions` or `errors`.
+ * Reads a table or a question paper from an XLSX, DOCX, CSV or text file. A question that states no marks takes them
+ * from `defaults`, which is {defaultMarks, defaultNegative}. Each question of the file is in `questions` or `errors`.
+ * Image URLs are placeholders, whose bytes are in `imagesByUrl`.
  */
 export async function readQuestions(buffer, defaults) {
-  const { entries, ignoredHeadings, unreadSheetCount } = await readEntries(buffer, defaults);
+  const file = await readImportFile(buffer);
+  const { drafts, ignoredHeadings = [], unreadSheetNames = [], skippedTexts = [] } = readDrafts(file);
+  assertRowCount(drafts.length);
+  const imagesByUrl = new Map();
+  const entries = [];
+  for (const [fileIndex, draft] of drafts.entries()) {
+    const illustratedDraft = await extractPictures(draft, { pictures: file.pictures, imagesByUrl });
+    entries.push(createEntry({ ...illustratedDraft, location: { ...draft.location, fileIndex } }, defaults));
+  }
   return {
     questions: entries.flatMap((entry) => entry.question ?? []),
     errors: entries.flatMap((entry) => entry.error ?? []),
     ignoredHeadings,
-    unreadSheetCount,
+    unreadSheetNames,
+    skippedTexts,
+    imagesByUrl,
   };
 }

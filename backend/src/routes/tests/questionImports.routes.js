@@ -1,10 +1,8 @@
-// A preview reads the file and stores nothing, so these routes have no service.
-
 import { z } from "zod";
 import { writeQuestionTemplate } from "../../importers/questions/questionTemplate.js";
-import { readQuestions } from "../../importers/questions/readQuestions.js";
 import { requireRole } from "../../middleware/authentication.js";
 import { receiveImportFile } from "../../middleware/multipart.js";
+import { previewQuestions } from "../../services/tests/questionImports.service.js";
 import { marksSchema, negativeMarksSchema } from "./tests.routes.js";
 
 const defaultsSchema = z.object({
@@ -12,7 +10,7 @@ const defaultsSchema = z.object({
   defaultNegative: z.coerce.number().pipe(negativeMarksSchema).default(0),
 });
 
-export function registerQuestionImportRoutes(router) {
+export function registerQuestionImportRoutes(router, context) {
   const requireStaff = requireRole("teacher", "admin");
   let template;
 
@@ -22,6 +20,7 @@ export function registerQuestionImportRoutes(router) {
   });
 
   router.post("/question-imports/preview", requireStaff, receiveImportFile(), async (request, response) => {
-    response.json(await readQuestions(request.file.buffer, defaultsSchema.parse(request.body)));
+    const defaults = defaultsSchema.parse(request.body);
+    response.json(await previewQuestions(context, request.user, request.file.buffer, defaults));
   });
 }

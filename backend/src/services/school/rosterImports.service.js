@@ -1,73 +1,147 @@
-// A preview enrols the rows as the import does and then rolls back, so that the two cannot disagree.
+// A preview and an import apply the rows to the same in-memory copy of the school, so that the two cannot disagree.
+// Only the import then saves it.
 
+import { hash } from "node:crypto";
+import { setImmediate as yieldToEventLoop } from "node:timers/promises";
 import { ApiError, createFieldError } from "../../errors.js";
-import { collectRowResults, readRoster } from "../../importers/readRoster.js";
-import { getDefaultBatch, loadBatches, resolveBatch, saveBatches } from "./rosterBatches.service.js";
-import { enrolFamily } from "./rosterFamilies.service.js";
+import { parseImportFile } from "../../importers/importProcess.js";
+import { catchRowError } from "../../importers/roster/rosterStudents.js";
+import { runWriteOnce } from "../idempotency.service.js";
+import { RosterAccounts } from "./RosterAccounts.js";
+import {
+  formatBatchName,
+  getDefaultBatch,
+  joinBatch,
+  listReplacedBatches,
+  loadBatches,
+  resolveBatch,
+  saveBatches,
+} from "./rosterBatches.service.js";
+import { addFamily, findStudent } from "./rosterFamilies.service.js";
+import { publishAdminChange } from "./schoolChanges.service.js";
 
-/** Each row has its own savepoint, so a row with an error leaves nothing behind. */
-function enrolRows(context, rows, batchId) {
+const PREVIEW_ROWS_PER_TURN = 200;
+
+function createPlan(context, { batchId, otherBatchAction }) {
   const batches = loadBatches(context);
-  const defaultBatch = getDefaultBatch(batches, batchId);
-  const rowNumbersByStudentId = new Map();
+  return {
+    batches,
+    defaultBatch: getDefaultBatch(context, batches, batchId),
+    otherBatchAction,
+    accounts: new RosterAccounts(context.database),
+    locationsByStudent: new Map(),
+  };
+}
 
-  function enrolRow(row) {
-    const batch = row.batchName === null ? defaultBatch : resolveBatch(batches, row);
-    const family = enrolFamily(context, row, batch);
-    const studentId = family.student.id;
-    const firstRowNumber = rowNumbersByStudentId.get(studentId);
-    if (firstRowNumber) {
-      const message = `the row identifies the same student as row ${firstRowNumber}`;
-      throw new ApiError(409, "DUPLICATE_STUDENT", message, { firstRowNumber });
-    }
-    rowNumbersByStudentId.set(studentId, row.rowNumber);
-    const isJoiningBatch = batch !== undefined && !batch.studentIds.has(studentId);
-    if (isJoiningBatch) {
-      batch.studentIds.add(studentId);
-      batch.addedStudentIds.push(studentId);
-    }
-    return { ...family, row, isChanged: family.isChanged || isJoiningBatch };
+/** Returns {isJoining, batchChange?}. A student who is in other batches joins only as `otherBatchAction` says. */
+function planMembership({ batches, otherBatchAction }, batch, student) {
+  if (!batch || batch.studentIds.has(student.id)) {
+    return { isJoining: false };
   }
+  const replacedBatches = student.isNew ? [] : listReplacedBatches(batches, batch, student.id);
+  if (replacedBatches.length === 0) {
+    joinBatch(batch, student.id, []);
+    return { isJoining: true };
+  }
+  const isJoining = otherBatchAction !== "leave";
+  if (isJoining) {
+    joinBatch(batch, student.id, otherBatchAction === "move" ? replacedBatches : []);
+  }
+  const currentBatchNames = replacedBatches.map((replacedBatch) => formatBatchName(batches, replacedBatch));
+  const batchName = formatBatchName(batches, batch);
+  return { isJoining, batchChange: { id: student.id, name: student.name, currentBatchNames, batchName } };
+}
 
-  return { batches, ...collectRowResults(rows, (row) => context.database.runInTransaction(() => enrolRow(row))) };
+function assertFirstOccurrence({ locationsByStudent }, student) {
+  const { rowNumber: firstRowNumber, sheetName: firstSheetName } = locationsByStudent.get(student) ?? {};
+  if (firstRowNumber) {
+    const message = `the row identifies the same student as row ${firstRowNumber}`;
+    throw new ApiError(409, "DUPLICATE_STUDENT", message, { firstRowNumber, firstSheetName });
+  }
+}
+
+function planRow(plan, row) {
+  const batch = row.batchName === null ? plan.defaultBatch : resolveBatch(plan.batches, row);
+  const storedStudent = findStudent(plan.accounts, row, batch);
+  assertFirstOccurrence(plan, storedStudent);
+  if (storedStudent?.deactivatedAt) {
+    return { row, student: storedStudent, newParentCount: 0, isChanged: false, warningCodes: ["STUDENT_DEACTIVATED"] };
+  }
+  const family = addFamily(plan.accounts, row, storedStudent);
+  plan.locationsByStudent.set(family.student, row.location);
+  const { isJoining, batchChange } = planMembership(plan, batch, family.student);
+  return { ...family, row, batchChange, isChanged: family.isChanged || isJoining };
+}
+
+function planRows(plan, rows) {
+  return rows.map((row) => catchRowError(row, () => planRow(plan, row)));
 }
 
 function serializeStudent({ admissionNumber, name, phone, email, batchName, parents }) {
   return { admissionNumber, name, phone, email, batchName, parents };
 }
 
-function buildReport(roster, { batches, results, errors }) {
+function buildReport({ ignoredColumns, unreadSheetNames }, { batches }, outcomes) {
+  const results = outcomes.filter((outcome) => !outcome.error);
   return {
     students: results.map(({ row }) => serializeStudent(row)),
-    errors: [...roster.errors, ...errors].sort((first, second) => first.rowNumber - second.rowNumber),
-    warnings: results.flatMap(({ row, warningCodes }) =>
-      warningCodes.map((code) => ({ rowNumber: row.rowNumber, code })),
-    ),
+    errors: outcomes.flatMap((outcome) => outcome.error ?? []),
+    warnings: results.flatMap(({ row, warningCodes }) => warningCodes.map((code) => ({ ...row.location, code }))),
+    otherBatchStudents: results.flatMap((result) => result.batchChange ?? []),
     newStudentCount: results.filter(({ student }) => student.isNew).length,
     updatedStudentCount: results.filter(({ student, isChanged }) => !student.isNew && isChanged).length,
-    newParentCount: results.flatMap(({ parents }) => parents).filter((parent) => parent.isNew).length,
-    newBatchNames: batches.filter((batch) => batch.isNew && batch.studentIds.size > 0).map((batch) => batch.name),
-    ignoredColumns: roster.ignoredColumns,
-    unreadSheetCount: roster.unreadSheetCount,
+    newParentCount: results.reduce((count, result) => count + result.newParentCount, 0),
+    newBatchNames: batches
+      .filter((batch) => batch.isNew && batch.studentIds.size > 0)
+      .map((batch) => formatBatchName(batches, batch)),
+    ignoredColumns,
+    unreadSheetNames,
+    unreadSheetCount: unreadSheetNames.length,
   };
 }
 
-/** `batchId` is the batch of the rows that name none. */
-export async function previewRoster(context, fileBytes, { batchId }) {
-  const roster = await readRoster(fileBytes);
-  return context.database.runAndRollBack(() => buildReport(roster, enrolRows(context, roster.students, batchId)));
+async function buildPreview(context, roster, options) {
+  await yieldToEventLoop();
+  const plan = createPlan(context, options);
+  const outcomes = [];
+  for (let rowIndex = 0; rowIndex < roster.rows.length; rowIndex += PREVIEW_ROWS_PER_TURN) {
+    await yieldToEventLoop();
+    outcomes.push(...planRows(plan, roster.rows.slice(rowIndex, rowIndex + PREVIEW_ROWS_PER_TURN)));
+  }
+  return buildReport(roster, plan, outcomes);
 }
 
-/** Imports the rows without an error in one transaction. */
-export async function importRoster(context, fileBytes, { batchId }) {
-  const roster = await readRoster(fileBytes);
-  return context.database.runInTransaction(() => {
-    const enrolment = enrolRows(context, roster.students, batchId);
-    const rowWithoutBatch = enrolment.results.find(({ row }) => row.batchName === null)?.row;
-    if (rowWithoutBatch && batchId === undefined) {
-      throw createFieldError("batchId", `is required, because row ${rowWithoutBatch.rowNumber} names no batch`);
-    }
-    saveBatches(context, enrolment.batches);
-    return buildReport(roster, enrolment);
+/** `options` is {batchId?, otherBatchAction}. `batchId` is the batch of the rows that name none. */
+export async function previewRoster(context, fileBytes, options) {
+  return buildPreview(context, await parseImportFile("readRoster", fileBytes), options);
+}
+
+function storeRoster(context, admin, roster, options) {
+  const plan = createPlan(context, options);
+  const outcomes = planRows(plan, roster.rows);
+  const rowWithoutBatch = outcomes.find(({ row }) => row?.batchName === null)?.row;
+  if (rowWithoutBatch && !plan.defaultBatch) {
+    throw createFieldError("batchId", `is required, because row ${rowWithoutBatch.location.rowNumber} names no batch`);
+  }
+  plan.accounts.saveChanges(context, admin);
+  saveBatches(context, plan.batches);
+  publishAdminChange(context);
+  return buildReport(roster, plan, outcomes);
+}
+
+/** The result under an idempotency key outlives a person's deletion, so it holds no names or numbers. */
+function selectTotals({ newStudentCount, updatedStudentCount, newParentCount, newBatchNames }) {
+  return { newStudentCount, updatedStudentCount, newParentCount, newBatchNames };
+}
+
+/** Imports the rows without an error in one transaction. A repeat returns the first totals, with the file's rows. */
+export async function importRoster(context, admin, fileBytes, options, writeIdentity) {
+  const roster = await parseImportFile("readRoster", fileBytes);
+  const requestContent = ["importRoster", options, hash("sha256", fileBytes)];
+  let report;
+  const totals = runWriteOnce(context, { ...writeIdentity, requestContent }, () => {
+    report = context.database.runInTransaction(() => storeRoster(context, admin, roster, options));
+    return selectTotals(report);
   });
+  return report ?? { ...(await buildPreview(context, roster, options)), ...totals };
 }

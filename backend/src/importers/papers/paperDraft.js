@@ -1,0 +1,112 @@
+// Turns a section of a paper, with the key-list entries for it, into the draft that importEntries.js describes.
+
+import { parseMarks, parseNegativeMarks } from "@frontbench/shared/tests.js";
+import { parseKeyLine, readChoiceKey, TICK_PATTERN } from "../questions/answerKey.js";
+import { parseNumericKey } from "../questions/numericKey.js";
+import { LABEL_SOURCE } from "../questions/optionLabels.js";
+
+const MARKS_SUFFIX_PATTERN = /\s*[([] ?([\d.]+) ?(?:marks?|अंक) ?[)\]]$/i;
+// "Sol. (b) Jupiter is…" gives the key, unlike "Sol. (a) is wrong because…".
+const SOLUTION_KEY_PATTERN = new RegExp(
+  `^[([](${LABEL_SOURCE})[)\\]](?! ?(?:is|are|and|or|[,&])\\B| (?:is|are|and|or) )[\\s:.]*`,
+  "i",
+);
+const TAB_REPLACEMENT = "    ";
+
+/** Lines keep their indentation relative to each other, because a program's code depends on it. */
+function joinTextLines([firstLine, ...otherLines]) {
+  const lines = otherLines.filter((line) => line.text !== "");
+  const commonLength = Math.min(...lines.map((line) => line.indentation.length));
+  return [firstLine?.text ?? "", ...lines.map((line) => line.indentation.slice(commonLength) + line.text)]
+    .join("\n")
+    .replaceAll(/(?<=\S) *\t[\t ]*|\t/g, TAB_REPLACEMENT)
+    .trim();
+}
+
+/** The text after an entry's number is a key if it reads as one, and otherwise the start of the solution. */
+function classifyEntryLine(line, question) {
+  if (line.key) {
+    return line;
+  }
+  const isKey =
+    question.options.length > 0
+      ? readChoiceKey(line.text, question).readings.length > 0
+      : parseNumericKey(line.text) !== null;
+  return { ...line, key: parseKeyLine(line.text) ?? (isKey ? { text: line.text } : undefined) };
+}
+
+/** A tick marks a correct option. So does an asterisk on only one, in a question that has no other key. */
+function readMarkedOptions(options, hasKey) {
+  const removeTick = (option) => option.replaceAll(TICK_PATTERN, "").trim() || option;
+  const removeAsterisk = (option) => option.replace(/(?<=[^*]{2})\*$/, "").trim();
+  const listMarkedIndexes = (removeMark) =>
+    [...options.keys()].filter((index) => removeMark(options[index]) !== options[index]);
+  const removeMark = !hasKey && listMarkedIndexes(removeAsterisk).length === 1 ? removeAsterisk : removeTick;
+  const indexes = listMarkedIndexes(removeMark);
+  const keyText = indexes.map((index) => `Option ${index + 1}`).join(", ");
+  return indexes.length > 0 && indexes.length < options.length
+    ? { options: options.map(removeMark), keys: [{ text: keyText }] }
+    : { options, keys: [] };
+}
+
+/** "Ans 3. (b)" repeats the number of question 3. */
+function removeQuestionNumber(keyText, { questionNumber, alphabet, options }) {
+  const [, digits, key] = /^(\d+)[.):] ?(\D.*)$/.exec(keyText) ?? [];
+  return options.length > 0 && alphabet !== "digits" && Number(digits) === questionNumber ? key : keyText;
+}
+
+function readAnswer(answerLines, section) {
+  const keys = answerLines
+    .filter((line) => line.key)
+    .map((line) => ({ rowNumber: line.rowNumber, text: removeQuestionNumber(line.key.text, section) }));
+  const explanation = answerLines
+    .filter((line) => !line.key && !line.field)
+    .map((line) => line.explanation ?? line.text)
+    .join("\n")
+    .replaceAll(/ *\t\s*/g, " ")
+    .trim();
+  const [source, label] = SOLUTION_KEY_PATTERN.exec(explanation) ?? [];
+  const goesThroughOptions = explanation.split("\n").filter((line) => SOLUTION_KEY_PATTERN.test(line)).length > 1;
+  if (label && keys.length === 0 && section.options.length > 0 && !goesThroughOptions) {
+    return { keys: [{ text: `(${label})` }], explanation: explanation.slice(source.length) };
+  }
+  return { keys, explanation };
+}
+
+export function createPaperDraft(section) {
+  const { textLines, alphabet, questionNumber, entries = [], fault } = section;
+  const labelling = { alphabet, hasPrintedLabels: alphabet !== undefined };
+  const entryLines = entries.flatMap(({ lines: [firstLine, ...otherLines] }) => [
+    classifyEntryLine(firstLine, { options: section.options, ...labelling }),
+    ...otherLines,
+  ]);
+  const answerLines = [...section.answerLines, ...entryLines];
+  const { keys, explanation } = readAnswer(answerLines, section);
+  // Items (i), (ii) with a number as the key are statements to count, not options.
+  if (alphabet === "roman" && keys.some((key) => parseNumericKey(key.text))) {
+    return createPaperDraft({
+      ...section,
+      textLines: section.bodyLines ?? textLines,
+      options: [],
+      alphabet: undefined,
+    });
+  }
+  const marked = readMarkedOptions(section.options, keys.length > 0);
+  const text = joinTextLines(textLines);
+  const findField = (name) => answerLines.find((line) => line.field?.name === name)?.field.text;
+  const marksText = findField("marks") ?? MARKS_SUFFIX_PATTERN.exec(text)?.[1];
+  const { rowNumber } = textLines[0] ?? answerLines[0];
+  return {
+    location: questionNumber === undefined ? { rowNumber } : { rowNumber, questionNumber },
+    text: [joinTextLines(section.passageLines ?? []), text.replace(MARKS_SUFFIX_PATTERN, "")]
+      .filter(Boolean)
+      .join("\n\n"),
+    options: marked.options,
+    ...labelling,
+    keys: [...keys, ...marked.keys],
+    explanation,
+    marks: marksText && parseMarks(marksText),
+    negative: findField("negative") && parseNegativeMarks(findField("negative")),
+    fault,
+  };
+}

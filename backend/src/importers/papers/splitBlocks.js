@@ -1,0 +1,191 @@
+// Splits a paper at its question numbers. Instructions, statements, options and the steps of a solution are numbered
+// too, so a number starts a question only when the numbers around it agree.
+// A block is {number?, lines}. One without a number holds what precedes a question, or questions without numbers.
+
+import { findStartedAlphabet } from "../questions/optionSets.js";
+import { endsSentence, isDirections, isHeading, isInstruction, isSectionHeading } from "./headings.js";
+import { startsWithLabel } from "./paperLines.js";
+
+const USUAL_OPTION_COUNT = 4;
+const MAX_NUMBER_GAP = 5;
+const MAX_QUESTION_LINE_COUNT = 100;
+
+function startsOptions(line) {
+  const ownLabels = line.labels.filter(
+    ({ label, form, startOffset }) => !/\d/.test(label) && (startOffset === 0 || form !== "."),
+  );
+  return ownLabels.some(findStartedAlphabet) && (ownLabels.length > 1 || ownLabels[0].startOffset === 0);
+}
+
+function isAnswerLine(line) {
+  return line.key !== undefined || line.explanation !== undefined;
+}
+
+function isNumbered(line) {
+  return line.number !== undefined && !line.number.isWeak;
+}
+
+/** Describes the lines from `lineIndex` up to the next numbered one, which is at `nextIndex`. */
+function scanAhead(lines, lineIndex) {
+  let nextIndex = lineIndex + 1;
+  while (nextIndex < lines.length && !isNumbered(lines[nextIndex])) {
+    nextIndex += 1;
+  }
+  const ownLines = lines.slice(lineIndex, nextIndex);
+  return {
+    nextIndex,
+    nextNumber: lines[nextIndex]?.number,
+    hasBody: ownLines.some((line) => startsOptions(line) || line.key !== undefined),
+    hasBreak: ownLines.some((line) => line.explanation !== undefined || isSectionHeading(line.text)),
+  };
+}
+
+/** Returns the items numbered 1, 2, 3… from `lineIndex`, up to the first one that options or a key follow. */
+function readList(lines, lineIndex) {
+  const items = [{ lineIndex, ...lines[lineIndex].number, ...scanAhead(lines, lineIndex) }];
+  for (;;) {
+    const { value, lastValue, style, nextIndex, nextNumber, hasBody, hasBreak } = items.at(-1);
+    if (hasBody || hasBreak || nextNumber?.style !== style || ![value + 1, lastValue + 1].includes(nextNumber.value)) {
+      return items;
+    }
+    items.push({ lineIndex: nextIndex, ...nextNumber, ...scanAhead(lines, nextIndex) });
+  }
+}
+
+/** Returns the number that follows `items`, or that follows the list of options right after them. */
+function findLaterNumber(lines, items) {
+  const { nextIndex, nextNumber, hasBody, hasBreak } = items.at(-1);
+  return nextNumber?.value === 1 && !hasBody && !hasBreak ? readList(lines, nextIndex).at(-1).nextNumber : nextNumber;
+}
+
+/** After the options 1 to 4 of question 4, "5." continues both sequences. Returns the items that are not questions. */
+function excludeNextQuestion(lines, items, block) {
+  const expectedValue = block.number.value + 1;
+  const itemIndex = items.findIndex(({ value, style }) => value === expectedValue && style === block.number.style);
+  if (itemIndex < 1 || items[itemIndex - 1].lastValue < 2 || findLaterNumber(lines, items)?.value === expectedValue) {
+    return items;
+  }
+  const { value, nextNumber, hasBody, hasBreak } = items[itemIndex];
+  const hasOwnList = nextNumber?.value === 1 && !hasBody && !hasBreak;
+  const hasOwnBody = hasBody && (block.isAnswered || nextNumber?.value === value + 1);
+  return value > USUAL_OPTION_COUNT || hasOwnList || hasOwnBody ? items.slice(0, itemIndex) : items;
+}
+
+/** Outside a numbered question, a list holds instructions, or belongs to a question without a number. */
+function isUnownedList(items, block) {
+  const { value, lastValue, style, nextNumber, hasBody } = items.at(-1);
+  const introduction = block.lines.at(-1)?.text ?? "";
+  if (nextNumber?.style === style && [value + 1, lastValue + 1].includes(nextNumber.value)) {
+    return false;
+  }
+  if (
+    !hasBody &&
+    nextNumber &&
+    (/instruction|^note|निर्देश/i.test(introduction) || items.some(({ text }) => isInstruction(text)))
+  ) {
+    return true;
+  }
+  const isIntroduced = introduction.endsWith("?") || (hasBody && (endsSentence(introduction) || style.endsWith(")")));
+  return lastValue > 1 && introduction !== "" && isIntroduced && !isHeading(introduction);
+}
+
+/** Returns the items of the list at `lineIndex` that stay in `block`. */
+function findInnerItems(lines, lineIndex, block) {
+  const { number } = lines[lineIndex];
+  if (number?.value !== 1 || number.isWeak || number.style === "Q") {
+    return [];
+  }
+  const items = readList(lines, lineIndex);
+  if (!block.number) {
+    return isUnownedList(items, block) ? items : [];
+  }
+  const { value, lastValue, nextNumber } = items.at(-1);
+  // A new section may start again from 1, with questions that have no options.
+  const isNewSection =
+    block.hasOptions &&
+    number.style === block.number.style &&
+    nextNumber?.value === value + 1 &&
+    value !== block.number.value &&
+    value !== block.number.value + 1;
+  return lastValue < 2 || isNewSection ? [] : excludeNextQuestion(lines, items, block);
+}
+
+function startsQuestion(lines, lineIndex, block, previousNumber) {
+  const { number, text } = lines[lineIndex];
+  if (!number || isSectionHeading(text)) {
+    return false;
+  }
+  const isNext = number.value === (previousNumber?.value ?? 0) + 1;
+  const hasSameStyle = number.style === previousNumber?.style;
+  if (!number.isWeak && (number.style === "Q" || (isNext && hasSameStyle))) {
+    return true;
+  }
+  const { hasBody, nextNumber } = scanAhead(lines.slice(lineIndex, lineIndex + MAX_QUESTION_LINE_COUNT), 0);
+  const hasOwnBody = hasBody || (nextNumber?.value === 1 && nextNumber.style !== "Q");
+  const isBlockComplete = !block.number || block.hasOptions || block.isAnswered;
+  if (number.isWeak) {
+    // "1 kg of iron…" is not the first question, but "1 - Which…" and "Q1 Which…" are.
+    const isPlausible =
+      number.value === undefined
+        ? hasSameStyle || !block.number
+        : isNext && (number.style !== "" || /^[^a-z]/.test(number.text));
+    return (
+      isPlausible &&
+      isBlockComplete &&
+      hasOwnBody &&
+      (block.isAnswered || number.value !== undefined || previousNumber?.value === undefined)
+    );
+  }
+  const isNear =
+    hasSameStyle &&
+    number.value > 1 &&
+    number.value >= previousNumber.value &&
+    number.value <= previousNumber.value + MAX_NUMBER_GAP;
+  // In another style than the questions', "(5)" may be an option and "5" before a tab a row of a table.
+  const mayBeInner = !hasSameStyle && /^\(|\t/.test(number.style);
+  return (
+    !block.number || isNear || (isBlockComplete && (mayBeInner ? hasOwnBody && block.isAnswered : hasOwnBody || isNext))
+  );
+}
+
+function endsBlock(lines, lineIndex, block) {
+  const line = lines[lineIndex];
+  if (startsWithLabel(line) || isAnswerLine(line)) {
+    return false;
+  }
+  if (isSectionHeading(line.text)) {
+    return true;
+  }
+  if (!block.number) {
+    return isDirections(line.text);
+  }
+  const isLastInBlock = () =>
+    !scanAhead(lines, lineIndex).hasBody &&
+    !startsWithLabel(lines[lineIndex + 1]?.number ? line : (lines[lineIndex + 1] ?? line));
+  return (
+    (block.hasOptions || block.isAnswered) && (isDirections(line.text) || (isHeading(line.text) && isLastInBlock()))
+  );
+}
+
+export function splitBlocks(lines) {
+  const blocks = [{ lines: [] }];
+  let previousNumber;
+  let listEndIndex = -1;
+  lines.forEach((line, lineIndex) => {
+    if (lineIndex > listEndIndex) {
+      listEndIndex = findInnerItems(lines, lineIndex, blocks.at(-1)).at(-1)?.lineIndex ?? -1;
+    }
+    const isInList = lineIndex <= listEndIndex;
+    if (!isInList && startsQuestion(lines, lineIndex, blocks.at(-1), previousNumber)) {
+      blocks.push({ number: line.number, lines: [] });
+      previousNumber = line.number;
+    } else if (!isInList && endsBlock(lines, lineIndex, blocks.at(-1))) {
+      blocks.push({ lines: [] });
+    }
+    const block = blocks.at(-1);
+    block.lines.push(line);
+    block.hasOptions ||= isInList || startsOptions(line);
+    block.isAnswered ||= isAnswerLine(line);
+  });
+  return blocks.filter((block) => block.lines.length > 0);
+}

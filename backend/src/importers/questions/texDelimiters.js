@@ -1,0 +1,12 @@
+// A "$" pair has spaces inside both signs or neither, and no digit follows it, so "$5 and ____ make $10" is money.
+const DELIMITED_TEX_PATTERN =
+  /\$\$([^$]+)\$\$|(?<!\\)\\\[(.+?)\\\]|(?<!\\)\$(?:(?!\s)([^$\n]*[^$\s\\])| ([^$\n]+) )\$(?!\d)/gs;
+
+/** Rewrites $…$, $$…$$ and \[…\] as \(…\). Text between dollar signs is TeX only if it holds a backslash, "^" or "_". */
+export function convertTexDelimiters(text) {
+  return text.replaceAll(DELIMITED_TEX_PATTERN, (source, displayTex, bracketedTex, inlineTex, spacedTex) => {
+    const tex = displayTex ?? bracketedTex ?? inlineTex ?? spacedTex;
+    const isTex = bracketedTex !== undefined || (/[\\^_]/.test(tex) && !/__|\\\(/.test(tex));
+    return isTex ? `\\(${tex.trim()}\\)` : source;
+  });
+}
