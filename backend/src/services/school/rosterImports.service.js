@@ -6,6 +6,7 @@ import { setImmediate as yieldToEventLoop } from "node:timers/promises";
 import { ApiError, createFieldError } from "../../errors.js";
 import { parseImportFile } from "../../importers/importProcess.js";
 import { catchRowError } from "../../importers/roster/rosterStudents.js";
+import { runInSteps } from "../../steps.js";
 import { runWriteOnce } from "../idempotency.service.js";
 import { RosterAccounts } from "./RosterAccounts.js";
 import {
@@ -20,7 +21,7 @@ import {
 import { addFamily, findStudent } from "./rosterFamilies.service.js";
 import { publishAdminChange } from "./schoolChanges.service.js";
 
-const PREVIEW_ROWS_PER_TURN = 200;
+const PREVIEW_ROWS_PER_STEP = 200;
 
 function createPlan(context, { batchId, otherBatchAction }) {
   const batches = loadBatches(context);
@@ -104,10 +105,11 @@ async function buildPreview(context, roster, options) {
   await yieldToEventLoop();
   const plan = createPlan(context, options);
   const outcomes = [];
-  for (let rowIndex = 0; rowIndex < roster.rows.length; rowIndex += PREVIEW_ROWS_PER_TURN) {
-    await yieldToEventLoop();
-    outcomes.push(...planRows(plan, roster.rows.slice(rowIndex, rowIndex + PREVIEW_ROWS_PER_TURN)));
-  }
+  await yieldToEventLoop();
+  await runInSteps(() => {
+    outcomes.push(...planRows(plan, roster.rows.slice(outcomes.length, outcomes.length + PREVIEW_ROWS_PER_STEP)));
+    return outcomes.length === roster.rows.length;
+  });
   return buildReport(roster, plan, outcomes);
 }
 

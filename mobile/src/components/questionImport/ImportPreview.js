@@ -1,117 +1,134 @@
-import { LIMITS } from "@frontbench/shared/limits.js";
 import { useNavigation } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
 import { useRef, useState } from "react";
-import { FlatList, StyleSheet, View } from "react-native";
-import { useAdapters } from "../../hooks/useApp.js";
+import { FlatList, StyleSheet } from "react-native";
+import { useImportSelection } from "../../hooks/imports/useImportSelection.js";
+import { useConfirmation } from "../../hooks/useConfirmation.js";
 import { useToast } from "../../hooks/useToast.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
-import { selectNewQuestions, toQuestionValues } from "../../services/tests/testValues.js";
 import { layout, spacing } from "../../theme/index.js";
 import { Banner, Button, ChipBar, EmptyState, navigateBack, Screen } from "../base/index.js";
-import { ImportedQuestionCard, RowErrorCard } from "./ImportCards.js";
+import { ImportedQuestionCard, MissingKeyCard, RowErrorCard } from "./ImportCards.js";
+import { ImportNotices } from "./ImportNotices.js";
 
-function ImportNotices({ preview, newQuestionCount, capacity }) {
+/** Returns the rows of each view that has any. Those that need a decision come first. */
+function groupRowsByView(items, errors) {
+  const selectItems = (...statuses) => items.filter((item) => statuses.includes(item.status));
+  const rowsByView = {
+    keyChanged: selectItems("keyChanged"),
+    needsKey: selectItems("needsKey"),
+    leftOut: errors.filter((error) => !error.question),
+    ready: selectItems("new", "duplicate"),
+  };
+  return Object.fromEntries(Object.entries(rowsByView).filter(([, rows]) => rows.length > 0));
+}
+
+function ApplyButton({ selection: { additionCount, keyChangeCount, capacity }, onPress }) {
   const { t } = useTranslation();
-  const { questions, ignoredHeadings, unreadSheetCount } = preview;
+  const labels = [
+    (additionCount > 0 || keyChangeCount === 0) && t("questionImport.add", { count: additionCount }),
+    keyChangeCount > 0 && t("questionImport.updateKeys", { count: keyChangeCount }),
+  ];
   return (
-    <View style={styles.notices}>
-      {newQuestionCount < questions.length && (
-        <Banner text={t("questionImport.alreadyAdded", { count: questions.length - newQuestionCount })} />
-      )}
-      {newQuestionCount > capacity && (
-        <Banner tone="warning" text={t("questionImport.overCapacity", { limit: LIMITS.questionsPerTest, capacity })} />
-      )}
-      {unreadSheetCount > 0 && <Banner tone="warning" text={t("questionImport.unreadSheets")} />}
-      {ignoredHeadings.length > 0 && (
-        <Banner text={t("questionImport.ignoredColumns", { headings: ignoredHeadings.join(", ") })} />
-      )}
-    </View>
+    <Button
+      label={labels.filter(Boolean).join(" · ")}
+      disabled={additionCount + keyChangeCount === 0 || additionCount > capacity}
+      onPress={onPress}
+    />
   );
 }
 
-/** Shows the response of POST /question-imports/preview, and adds the selected questions to the draft. */
+function PreviewRow({ view, row, formulas, selection }) {
+  if (view === "leftOut") {
+    return <RowErrorCard error={row} />;
+  }
+  const cardProps = { item: row, formulas, isSelected: selection.selectedIds.has(row.id) };
+  return view === "needsKey" ? (
+    <MissingKeyCard {...cardProps} onChangeKey={(correct) => selection.setAnswerKey(row, correct)} />
+  ) : (
+    <ImportedQuestionCard {...cardProps} onSelect={(isSelected) => selection.setItemSelected(row, isSelected)} />
+  );
+}
+
+/** Shows what a file holds, and applies the selected questions and key changes to the draft. */
 export function ImportPreview({ draft, preview, onClose }) {
   const { t } = useTranslation();
-  const { createUuid } = useAdapters();
   const navigation = useNavigation();
   const showToast = useToast();
-  const { questions, errors } = preview;
-  const [capacity] = useState(LIMITS.questionsPerTest - draft.values.questions.length);
-  // A corrected file is usually imported again as a whole.
-  const [newQuestions] = useState(() => selectNewQuestions(questions, draft.values.questions));
-  const createFullSelection = () => new Set(newQuestions.slice(0, capacity));
-  const [selection, setSelection] = useState(createFullSelection);
-  const [isShowingErrors, setIsShowingErrors] = useState(errors.length > 0);
-  const isAddedRef = useRef(false);
+  const requestConfirmation = useConfirmation();
+  const selection = useImportSelection(draft, preview);
+  const rowsByView = groupRowsByView(selection.items, preview.errors);
+  const [view, setView] = useState(Object.keys(rowsByView)[0]);
+  const isAppliedRef = useRef(false);
 
-  // Back returns to the form, where pasted text can be corrected.
-  usePreventRemove(true, ({ data }) => (isAddedRef.current ? navigation.dispatch(data.action) : onClose()));
-
-  function toggleQuestion(question) {
-    const nextSelection = new Set(selection);
-    if (!nextSelection.delete(question)) {
-      nextSelection.add(question);
+  async function closePreview() {
+    const hasMarkedKeys = rowsByView.needsKey?.some((item) => selection.selectedIds.has(item.id));
+    const confirmation = {
+      title: t("questionImport.discardTitle"),
+      message: t("questionImport.discardMessage"),
+      confirmLabel: t("questionImport.discard"),
+    };
+    if (!hasMarkedKeys || (await requestConfirmation(confirmation))) {
+      onClose();
     }
-    setSelection(nextSelection);
   }
 
-  function addQuestions() {
-    if (isAddedRef.current) {
+  // Back returns to the form, where pasted text can be corrected.
+  usePreventRemove(true, ({ data }) => (isAppliedRef.current ? navigation.dispatch(data.action) : closePreview()));
+
+  function applySelection() {
+    if (isAppliedRef.current) {
       return;
     }
-    isAddedRef.current = true;
-    const selectedQuestions = questions.filter((question) => selection.has(question));
-    draft.updateQuestions((list) =>
-      list.push(...selectedQuestions.map((question) => toQuestionValues(question, createUuid()))),
-    );
-    showToast(t("questionImport.added", { count: selection.size }));
+    isAppliedRef.current = true;
+    selection.applySelection();
+    const { additionCount, keyChangeCount } = selection;
+    const messages = [
+      additionCount > 0 && t("questionImport.added", { count: additionCount }),
+      keyChangeCount > 0 && t("questionImport.keysUpdated", { count: keyChangeCount }),
+    ];
+    showToast(messages.filter(Boolean).join(" · "));
     navigateBack();
   }
 
-  const viewOptions = [
-    { value: false, label: t("questionImport.ready", { count: questions.length }) },
-    { value: true, label: t("questionImport.leftOut", { count: errors.length }) },
-  ];
-  const selectionButton = !isShowingErrors && questions.length > 0 && (
+  const viewOptions = Object.entries(rowsByView).map(([name, rows]) => ({
+    value: name,
+    label: `${t(`questionImport.views.${name}`)} (${rows.length})`,
+  }));
+  const hasSelection = selection.selectedIds.size > 0;
+  const selectionButton = view === "ready" && (
     <Button
-      label={t(selection.size > 0 ? "questionImport.selectNone" : "questionImport.selectAll")}
+      label={t(hasSelection ? "questionImport.selectNone" : "questionImport.selectAll")}
       variant="text"
       isCompact
-      onPress={() => setSelection(selection.size > 0 ? new Set() : createFullSelection())}
+      onPress={() => selection.setAllSelected(!hasSelection)}
     />
   );
   const footerButton =
-    questions.length > 0 ? (
-      <Button
-        label={t("questionImport.add", { count: selection.size })}
-        disabled={selection.size === 0 || selection.size > capacity}
-        onPress={addQuestions}
-      />
+    selection.items.length > 0 ? (
+      <ApplyButton selection={selection} onPress={applySelection} />
     ) : (
       <Button label={t("questionImport.tryAgain")} onPress={onClose} />
     );
   return (
     <Screen title={t("questionImport.previewTitle")} headerRight={selectionButton} footer={footerButton}>
-      {errors.length > 0 && <ChipBar options={viewOptions} value={isShowingErrors} onChange={setIsShowingErrors} />}
+      {viewOptions.some(({ value }) => value !== "ready") && (
+        <ChipBar options={viewOptions} value={view} onChange={setView} />
+      )}
       <FlatList
-        key={String(isShowingErrors)}
-        data={isShowingErrors ? errors : questions}
-        keyExtractor={(item) => String(item.rowNumber)}
-        renderItem={({ item }) =>
-          isShowingErrors ? (
-            <RowErrorCard error={item} />
-          ) : (
-            <ImportedQuestionCard
-              question={item}
-              isSelected={selection.has(item)}
-              onPress={() => toggleQuestion(item)}
-            />
-          )
-        }
+        key={view}
+        data={rowsByView[view]}
+        keyExtractor={(_row, rowIndex) => String(rowIndex)}
+        renderItem={({ item }) => (
+          <PreviewRow view={view} row={item} formulas={preview.formulas} selection={selection} />
+        )}
         ListHeaderComponent={
-          <ImportNotices preview={preview} newQuestionCount={newQuestions.length} capacity={capacity} />
+          <>
+            {view === "needsKey" && <Banner icon="hand-left-outline" text={t("questionImport.tapKey")} />}
+            {view === viewOptions.at(-1)?.value && <ImportNotices preview={preview} selection={selection} />}
+          </>
         }
+        ListHeaderComponentStyle={styles.header}
         ListEmptyComponent={
           <EmptyState
             icon="document-outline"
@@ -128,5 +145,5 @@ export function ImportPreview({ draft, preview, onClose }) {
 
 const styles = StyleSheet.create({
   content: { ...layout.content, gap: spacing.sm, paddingTop: spacing.sm },
-  notices: { gap: spacing.sm },
+  header: { gap: spacing.sm },
 });

@@ -1,57 +1,47 @@
 import { LIMITS } from "@frontbench/shared/limits.js";
 import { useState } from "react";
 import { Keyboard } from "react-native";
-import { useApiMutation } from "../../hooks/useApiMutation.js";
-import { useAdapters } from "../../hooks/useApp.js";
 import { useDocumentPicker } from "../../hooks/files/useDocumentPicker.js";
-import { useErrorText } from "../../hooks/useErrorText.js";
-import { useFileUpload } from "../../hooks/files/useFileUpload.js";
 import { useRequestForm } from "../../hooks/forms/useRequestForm.js";
-import { useSpreadsheetSharing } from "../../hooks/files/useSpreadsheetSharing.js";
+import { useQuestionPreview, useQuestionTemplateSharing } from "../../hooks/imports/questionImports.api.js";
+import { useAdapters } from "../../hooks/useApp.js";
+import { useErrorText } from "../../hooks/useErrorText.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { toDefaultMarksInput } from "../../services/tests/testValues.js";
-import { AppText, Banner, Button, Card, ProgressBar } from "../base/index.js";
+import { AppText, Banner, Button, Card } from "../base/index.js";
 import { FormScreen, TextField } from "../forms/index.js";
+import { ImportProgress } from "../imports/ImportProgress.js";
+import { formatFileError } from "../imports/importText.js";
 import { TestDraftBoundary } from "../testEditor/TestDraftBoundary.js";
 import { ImportPreview } from "./ImportPreview.js";
-
-/** Prefers a text that names the row or the expected columns to the general one for the same code. */
-function useImportErrorText() {
-  const { t } = useTranslation();
-  const getErrorText = useErrorText();
-  return (error) =>
-    error && t(`questionImport.fileErrors.${error.code}`, { ...error.details, defaultValue: getErrorText(error) });
-}
 
 function QuestionImport({ draft }) {
   const { t } = useTranslation();
   const { files } = useAdapters();
-  const getErrorText = useImportErrorText();
+  const getErrorText = useErrorText();
   const pickDocument = useDocumentPicker();
-  const { uploadFile, progress } = useFileUpload();
-  const templateSharing = useSpreadsheetSharing("/question-imports/template", "question-template.xlsx");
+  const templateSharing = useQuestionTemplateSharing();
+  const fileReading = useQuestionPreview(toDefaultMarksInput(draft.values));
+  const textReading = useQuestionPreview(toDefaultMarksInput(draft.values));
   const [preview, setPreview] = useState(null);
+  const formatError = (error) => formatFileError({ t, getErrorText }, "questionImport", error);
 
-  async function requestPreview(file) {
-    const { defaultMarks, defaultNegative } = toDefaultMarksInput(draft.values);
-    const fields = { defaultMarks: String(defaultMarks), defaultNegative: String(defaultNegative) };
+  async function showPreview(reading, file) {
     Keyboard.dismiss();
-    setPreview(await uploadFile(file, { path: "/question-imports/preview", fields }));
+    setPreview(await reading.requestPreview(file));
   }
 
-  // The error is shown in the file's card, in place of the default toast.
-  const fileReading = useApiMutation((_httpClient, file) => requestPreview(file), { onError: () => {} });
   const form = useRequestForm({
     defaultValues: { text: "" },
     sendRequest: async ({ text }) =>
-      requestPreview({ uri: await files.writeTextFile("questions.txt", text), mimeType: "text/plain" }),
+      showPreview(textReading, { uri: await files.writeTextFile("questions.txt", text), mimeType: "text/plain" }),
   });
 
   // Android's file providers disagree on the MIME type of a CSV file, so the picker has no filter.
   async function pickFile() {
     const file = await pickDocument({ maxBytes: LIMITS.importFileBytes });
     if (file) {
-      fileReading.mutate(file);
+      await showPreview(fileReading, file);
     }
   }
 
@@ -60,7 +50,7 @@ function QuestionImport({ draft }) {
   }
   return (
     <FormScreen
-      form={{ ...form, errorText: getErrorText(form.error) }}
+      form={{ ...form, errorText: formatError(textReading.error ?? form.error) }}
       title={t("questionImport.title")}
       subtitle={draft.values.title}
       submitLabel={t("questionImport.checkText")}
@@ -68,8 +58,8 @@ function QuestionImport({ draft }) {
     >
       <Card title={t("questionImport.fromFile")} icon="document-attach-outline" tone="tests">
         <AppText variant="secondary">{t("questionImport.fileHint")}</AppText>
-        {fileReading.isError && <Banner tone="error" text={getErrorText(fileReading.error)} />}
-        {fileReading.isPending && <ProgressBar fraction={progress ?? 0} label={t("questionImport.reading")} />}
+        {fileReading.error && <Banner tone="error" text={formatError(fileReading.error)} />}
+        <ImportProgress progress={fileReading.progress} />
         <Button
           label={t("questionImport.chooseFile")}
           icon="folder-open-outline"

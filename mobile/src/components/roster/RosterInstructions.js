@@ -1,5 +1,5 @@
 import { View } from "react-native";
-import { useSpreadsheetSharing } from "../../hooks/files/useSpreadsheetSharing.js";
+import { useRosterTemplateSharing } from "../../hooks/imports/rosterImports.api.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { layout } from "../../theme/index.js";
 import { AppText, Banner, Button, Card, Icon, ScrollContent } from "../base/index.js";
@@ -8,7 +8,7 @@ const ICONS_BY_COLUMN_GROUP = { student: "person-outline", batch: "school-outlin
 
 export function RosterInstructions() {
   const { t } = useTranslation();
-  const templateSharing = useSpreadsheetSharing("/roster-imports/template", "roster-template.xlsx");
+  const templateSharing = useRosterTemplateSharing();
   return (
     <ScrollContent>
       <AppText>{t("roster.introduction")}</AppText>

@@ -4,6 +4,8 @@ import { FlatList, View } from "react-native";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { layout } from "../../theme/index.js";
 import { AppText, Card, ChipBar, ScrollContent } from "../base/index.js";
+import { formatLocation } from "../imports/importText.js";
+import { BatchChangeLine } from "./RosterChoices.js";
 import { RosterSummary } from "./RosterSummary.js";
 
 function StudentCard({ student }) {
@@ -28,9 +30,11 @@ function StudentCard({ student }) {
 
 function RowErrorCard({ error }) {
   const { t } = useTranslation();
+  const { firstRowNumber: rowNumber, firstSheetName: sheetName } = error.details ?? {};
+  const firstRow = rowNumber && formatLocation(t, { rowNumber, sheetName });
   return (
-    <Card accessible title={t("roster.row", { number: error.rowNumber })} icon="alert-circle-outline" tone="error">
-      <AppText variant="secondary">{t(`roster.rowErrors.${error.code}`, error.details)}</AppText>
+    <Card accessible title={formatLocation(t, error)} icon="alert-circle-outline" tone="error">
+      <AppText variant="secondary">{t(`roster.rowErrors.${error.code}`, { ...error.details, firstRow })}</AppText>
     </Card>
   );
 }
@@ -43,7 +47,7 @@ function RowList({ rows, renderRow }) {
 export function RosterReport({ report, children }) {
   const { t } = useTranslation();
   const [view, setView] = useState("summary");
-  const listOptions = ["errors", "students"]
+  const listOptions = ["errors", "otherBatchStudents", "students"]
     .filter((name) => report[name].length > 0)
     .map((name) => ({ value: name, label: `${t(`roster.views.${name}`)} (${report[name].length})` }));
   return (
@@ -60,6 +64,16 @@ export function RosterReport({ report, children }) {
         </ScrollContent>
       )}
       {view === "errors" && <RowList rows={report.errors} renderRow={(error) => <RowErrorCard error={error} />} />}
+      {view === "otherBatchStudents" && (
+        <RowList
+          rows={report.otherBatchStudents}
+          renderRow={(student) => (
+            <Card>
+              <BatchChangeLine student={student} />
+            </Card>
+          )}
+        />
+      )}
       {view === "students" && (
         <RowList rows={report.students} renderRow={(student) => <StudentCard student={student} />} />
       )}

@@ -5,7 +5,9 @@ const MAX_LISTED_ROW_COUNT = 20;
 
 function WarningBanner({ code, warnings }) {
   const { t } = useTranslation();
-  const rowNumbers = warnings.filter((warning) => warning.code === code).map((warning) => warning.rowNumber);
+  const rowNumbers = warnings
+    .filter((warning) => warning.code === code)
+    .map(({ sheetName, rowNumber }) => (sheetName ? `${rowNumber} (${sheetName})` : rowNumber));
   const rows =
     rowNumbers.slice(0, MAX_LISTED_ROW_COUNT).join(", ") + (rowNumbers.length > MAX_LISTED_ROW_COUNT ? "…" : "");
   return (
@@ -43,7 +45,9 @@ export function RosterSummary({ report }) {
         )}
         {errors.length > 0 && <AppText variant="secondary">{t("roster.errorAdvice")}</AppText>}
       </Card>
-      {report.unreadSheetCount > 0 && <Banner tone="warning" text={t("roster.unreadSheets")} />}
+      {report.unreadSheetNames.length > 0 && (
+        <Banner tone="warning" text={t("imports.unreadSheets", { names: report.unreadSheetNames.join(", ") })} />
+      )}
       {warningCodes.map((code) => (
         <WarningBanner key={code} code={code} warnings={warnings} />
       ))}
