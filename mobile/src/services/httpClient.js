@@ -122,9 +122,10 @@ export function createHttpClient({ adapters, serverClock, token = null, onErrorR
     resolveUrl,
 
     /** `file` is {uri, mimeType}. `fields` are extra multipart text fields. */
-    async uploadFile(file, { path = "/uploads", fields = {}, signal, onProgress } = {}) {
+    async uploadFile(file, { path = "/uploads", fields = {}, idempotencyKey, signal, onProgress } = {}) {
+      const headers = { ...commonHeaders, ...(idempotencyKey && { "Idempotency-Key": idempotencyKey }) };
       const startUpload = (options) =>
-        adapters.files.uploadFile(file, resolveUrl(path), { headers: commonHeaders, fields, ...options });
+        adapters.files.uploadFile(file, resolveUrl(path), { headers, fields, ...options });
       return handleResponse(await runUploadWithTimeout(startUpload, { signal, onProgress }));
     },
 

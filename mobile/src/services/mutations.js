@@ -50,9 +50,9 @@ export async function resolveWrite(account, idempotencyKey, onUnconfirmed) {
 function createMutationClient(account, { idempotencyKey, signal, onUploadProgress, onUnconfirmed }) {
   const { httpClient } = account;
 
-  const createWriteMethod = (method) => async (path, body) => {
+  async function settleWrite(request) {
     try {
-      return await httpClient[method](path, body, { idempotencyKey, signal });
+      return await request;
     } catch (error) {
       const isOutcomeUnknown = UNKNOWN_OUTCOME_CODES.includes(error.code);
       const outcome = isOutcomeUnknown ? await resolveWrite(account, idempotencyKey, onUnconfirmed) : null;
@@ -61,7 +61,10 @@ function createMutationClient(account, { idempotencyKey, signal, onUploadProgres
       }
       return outcome.result;
     }
-  };
+  }
+
+  const createWriteMethod = (method) => (path, body) =>
+    settleWrite(httpClient[method](path, body, { idempotencyKey, signal }));
 
   /** Resolves with the file's URL. A form that is submitted again does not upload the same file twice. */
   async function uploadFile(file) {
@@ -77,6 +80,9 @@ function createMutationClient(account, { idempotencyKey, signal, onUploadProgres
     put: createWriteMethod("put"),
     patch: createWriteMethod("patch"),
     delete: createWriteMethod("delete"),
+    /** For a write whose body is a file. */
+    postFile: (path, file) =>
+      settleWrite(httpClient.uploadFile(file, { path, idempotencyKey, signal, onProgress: onUploadProgress })),
     uploadFile,
   };
 }
