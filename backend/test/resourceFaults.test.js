@@ -3,6 +3,8 @@ import fs from "node:fs";
 import { Writable } from "node:stream";
 import { test } from "node:test";
 import pino from "pino";
+import { deliverDuePushes } from "../src/services/messaging/push.service.js";
+import { createStudentFee } from "./support/fees.js";
 import { createImage, uploadFile } from "./support/files.js";
 import { openThread, sendTexts } from "./support/messaging.js";
 import { startSchool } from "./support/school.js";
@@ -16,6 +18,13 @@ function fillDisk({ database: { connection } }) {
   connection.exec("VACUUM");
   connection.pragma("max_page_count = 1");
   return () => connection.pragma("max_page_count = 1000000");
+}
+
+/** Unlike fillDisk, also fails an update in place, as a write-ahead log that cannot grow does. */
+function refuseWrites(testContext, { database }) {
+  testContext.mock.method(database, "runStatement", () => {
+    throw Object.assign(new Error("database or disk is full"), { code: "SQLITE_FULL" });
+  });
 }
 
 function startSilentSchool(testContext) {
@@ -78,9 +87,19 @@ test("a socket that stops reading is dropped before 32 MB has been sent to it", 
 
 test("GET /me works when a full disk refuses the token's renewal", async (testContext) => {
   const { server, student } = await startSilentSchool(testContext);
-  testContext.mock.method(server.database, "runStatement", () => {
-    throw Object.assign(new Error("database or disk is full"), { code: "SQLITE_FULL" });
-  });
+  refuseWrites(testContext, server);
 
   assert.equal((await student.api.get("/me")).status, 200);
+});
+
+test("a push is not sent again and again while the disk is full", async (testContext) => {
+  const school = await startSilentSchool(testContext);
+  const { context, pushSender } = school.server;
+  await createStudentFee(school);
+  refuseWrites(testContext, school.server);
+
+  await assert.rejects(deliverDuePushes(context));
+  await assert.rejects(deliverDuePushes(context));
+
+  assert.deepEqual(pushSender.pushes, []);
 });

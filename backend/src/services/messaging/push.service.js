@@ -77,12 +77,21 @@ async function attemptPush(context, notification) {
   }
 }
 
+function storePushStates(database, pushStates) {
+  database.runInTransaction(() => pushStates.forEach((pushState) => updatePushState(database, pushState)));
+}
+
 export async function deliverDuePushes(context) {
   const { database, clock, pushSender } = context;
   const notifications = pushSender ? selectNotificationsDueForPush(database, clock.getTime(), MAX_PUSHES_PER_RUN) : [];
   if (notifications.length === 0) {
     return;
   }
-  const pushStates = await Promise.all(notifications.map((notification) => attemptPush(context, notification)));
-  database.runInTransaction(() => pushStates.forEach((pushState) => updatePushState(database, pushState)));
+  // Stored before sending, so that a server which cannot record an outcome does not send the same pushes in every run.
+  const pushDueAt = clock.getTime() + RETRY_DELAYS_MS[0];
+  storePushStates(
+    database,
+    notifications.map(({ id, pushFailureCount }) => ({ id, pushFailureCount, pushDueAt })),
+  );
+  storePushStates(database, await Promise.all(notifications.map((notification) => attemptPush(context, notification))));
 }
