@@ -38,17 +38,17 @@ function throwUnreadableImage(error) {
   throw new ApiError(415, "UNSUPPORTED_FILE_TYPE", `file is not a readable image: ${error.message.split("\n")[0]}`);
 }
 
-/** Re-encoding applies the EXIF orientation and drops all metadata, including the location. */
-async function reencodeImage(filePath) {
+async function readPixelCount(filePath) {
   const { width, height } = await sharp(filePath, { limitInputPixels: false }).metadata().catch(throwUnreadableImage);
   if (width * height > LIMITS.imagePixelCount) {
-    const limitMegapixels = LIMITS.imagePixelCount / 1_000_000;
-    throw new ApiError(
-      413,
-      "IMAGE_TOO_LARGE",
-      `image is ${width}x${height} pixels; the limit is ${limitMegapixels} megapixels`,
-    );
+    const message = `image is ${width}x${height} pixels; the limit is ${LIMITS.imagePixelCount / 1_000_000} megapixels`;
+    throw new ApiError(413, "IMAGE_TOO_LARGE", message);
   }
+  return width * height;
+}
+
+/** Re-encoding applies the EXIF orientation and drops all metadata, including the location. */
+async function reencodeImage(filePath) {
   const imageBytes = await sharp(filePath, { failOn: "error" })
     .autoOrient()
     .resize(LIMITS.imageLongEdgePixels, LIMITS.imageLongEdgePixels, { fit: "inside", withoutEnlargement: true })
@@ -57,15 +57,20 @@ async function reencodeImage(filePath) {
   await fs.writeFile(filePath, imageBytes);
 }
 
-// Two images at a time bound the memory, and leave half of the thread pool free for file reads.
-const limitAllReencodings = pLimit(2);
-const reencodingLimitsByOwnerId = new Map();
+// One image of each size at a time bounds the memory, and leaves half of the thread pool free for file reads.
+const enqueueSmallImage = pLimit(1);
+const enqueueLargeImage = pLimit(1);
+const queuesByOwnerId = new Map();
 
-/** An owner has one image in the shared queue at a time, so a user with large photos delays nobody else. */
+/** An owner has one image in the shared queues at a time, and a photo that the app has resized never waits for a large one. */
 function enqueueReencoding(filePath, ownerId) {
-  const limitOwnReencodings = reencodingLimitsByOwnerId.get(ownerId) ?? pLimit(1);
-  reencodingLimitsByOwnerId.set(ownerId, limitOwnReencodings);
-  return limitOwnReencodings(() => limitAllReencodings(() => reencodeImage(filePath)));
+  const enqueueOwnImage = queuesByOwnerId.get(ownerId) ?? pLimit(1);
+  queuesByOwnerId.set(ownerId, enqueueOwnImage);
+  return enqueueOwnImage(async () => {
+    const isLarge = (await readPixelCount(filePath)) > LIMITS.imageLongEdgePixels ** 2;
+    const enqueueImage = isLarge ? enqueueLargeImage : enqueueSmallImage;
+    await enqueueImage(() => reencodeImage(filePath));
+  });
 }
 
 export async function syncToDisk(filePath) {
