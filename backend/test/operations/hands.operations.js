@@ -78,6 +78,11 @@ export const OPERATIONS = [
     buildRequest: async (school) => ({ parameters: await createInvitedHand(school), body: { questionText: "How?" } }),
   },
   {
+    name: "GET /hands",
+    allowedUsers: ["teacher"],
+    buildRequest: async (school) => ({ query: { ids: (await createInvitedHand(school)).handRaiseId } }),
+  },
+  {
     name: "POST /hand-replies",
     allowedUsers: ["teacher"],
     buildRequest: (school) => buildUnansweredRequest(school, { text: "See page 4." }),

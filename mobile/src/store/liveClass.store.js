@@ -11,8 +11,8 @@ function reuseUnchangedHands(previousHands, hands) {
 }
 
 /**
- * One session as this device last heard of it. Only the server's frames change `hand` and `queue`, and the server
- * sends both again on every join.
+ * One session as this device last heard of it. Only the server's frames change it, and the server sends all of them
+ * again on every join.
  */
 export function createLiveClassStore({ socketClient, adapters }, sessionId) {
   let joinRetryTimer;
@@ -21,13 +21,18 @@ export function createLiveClassStore({ socketClient, adapters }, sessionId) {
   const store = createStore(() => ({
     isJoined: false,
     participantCount: 0,
+    teacherCount: 0,
     areHandsPaused: false,
-    /** The student's latest hand, raised or closed. */
-    hand: null,
+    /** The student's latest hand, raised or closed; null for none, and undefined until the first join. */
+    hand: undefined,
+    poll: null,
+    reportedProblemKinds: [],
     /** True only on the device that accepted the invitation. */
     isMicrophoneRequested: false,
-    /** The payload of the teacher's latest `hand:queue`. */
+    // The payloads of the teacher's latest `hand:queue`, `poll:tally` and `problem:counts`.
     queue: null,
+    tally: null,
+    problemCounts: null,
     joinSession,
     sendEvent,
     sendEventWithRetry,
@@ -36,7 +41,7 @@ export function createLiveClassStore({ socketClient, adapters }, sessionId) {
   }));
 
   const reducersByFrameType = {
-    "session:participants": (_state, { participantCount }) => ({ participantCount }),
+    "session:participants": (_state, { participantCount, teacherCount }) => ({ participantCount, teacherCount }),
     "hand:paused": (_state, { isPaused }) => ({ areHandsPaused: isPaused }),
     "hand:state": (state, { hand, closedHand = null }) => ({
       hand: hand ?? closedHand,
@@ -45,6 +50,10 @@ export function createLiveClassStore({ socketClient, adapters }, sessionId) {
     "hand:queue": (state, queue) => ({
       queue: { ...queue, hands: reuseUnchangedHands(state.queue?.hands ?? [], queue.hands) },
     }),
+    "poll:state": (_state, { poll }) => ({ poll }),
+    "poll:tally": (_state, tally) => ({ tally }),
+    "problem:state": (_state, { kinds }) => ({ reportedProblemKinds: kinds }),
+    "problem:counts": (_state, problemCounts) => ({ problemCounts }),
   };
 
   function subscribeToFrames([type, reduceState]) {

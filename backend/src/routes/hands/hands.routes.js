@@ -11,13 +11,15 @@ import {
 } from "../../schemas.js";
 import { getClassSummary } from "../../services/hands/classSummary.service.js";
 import { saveQuestion } from "../../services/hands/handQuestions.service.js";
-import { createHandReply } from "../../services/hands/handReplies.service.js";
+import { createHandReply, listQuestions } from "../../services/hands/handReplies.service.js";
 import { listHands, listParticipants } from "../../services/hands/handViews.service.js";
 import { clearUnansweredHands, listUnansweredHands } from "../../services/hands/unansweredHands.service.js";
 
 const handQuerySchema = z.object({ state: z.enum(["raised", "answered", "dismissed", "all"]).default("raised") });
 const handPathSchema = z.object({ sessionId: z.string(), handRaiseId: z.uuid() });
-const handListSchema = z.object({ handRaiseIds: z.array(idSchema).min(1).max(LIMITS.handsPerReply) });
+const handIdsSchema = z.array(idSchema).min(1).max(LIMITS.handsPerReply);
+const handListSchema = z.object({ handRaiseIds: handIdsSchema });
+const questionQuerySchema = z.object({ ids: z.string().transform((text) => text.split(",")).pipe(handIdsSchema) });
 const replySchema = handListSchema.extend({
   text: createOptionalTextSchema(LIMITS.handReplyLength),
   imageUrl: fileUrlSchema.nullish(),
@@ -40,6 +42,10 @@ export function registerHandRoutes(router, context) {
 
   router.get("/sessions/:sessionId/summary", requireRole("teacher"), (request, response) => {
     response.json(getClassSummary(context, request.user, request.params.sessionId));
+  });
+
+  router.get("/hands", requireRole("teacher"), (request, response) => {
+    response.json(listQuestions(context, request.user, questionQuerySchema.parse(request.query)));
   });
 
   router.post("/hand-replies", requireRole("teacher"), (request, response) => {

@@ -1,6 +1,5 @@
-import { isWithdrawnHand } from "@frontbench/shared/hands.js";
 import { selectSessionAttendanceTotals } from "../../db/queries/sessions/attendance.queries.js";
-import { getNamedHands, serializeNamedHand } from "./handViews.service.js";
+import { getNamedHands, isLeftWithoutAnswer, serializeNamedHand } from "./handViews.service.js";
 import { listPollResults } from "./polls.service.js";
 import { getSessionWithStatus } from "../sessions/sessionAccess.service.js";
 
@@ -33,7 +32,7 @@ export function getClassSummary(context, user, sessionId) {
     answeredCount: answeredHands.length,
     medianWaitMs: calculateMedian(waitTimes),
     unansweredHands: hands
-      .filter((hand) => hand.state === "dismissed" && !isWithdrawnHand(hand) && hand.resolution === null)
+      .filter(isLeftWithoutAnswer)
       .map((hand) => ({ ...serializeNamedHand(context, hand), dismissalReason: hand.dismissalReason })),
     polls: listPollResults(context, sessionId),
   };

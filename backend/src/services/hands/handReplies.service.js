@@ -2,13 +2,15 @@
 
 import { randomUUID } from "node:crypto";
 import { toTimestamp } from "@frontbench/shared/time.js";
+import { findUser } from "../../db/queries/accounts/users.queries.js";
 import { findHandReply, insertHandReply, updateHandReply } from "../../db/queries/hands/handReplies.queries.js";
 import { ApiError } from "../../errors.js";
 import { assertBatchIsCurrent } from "../access.service.js";
 import { notifyUsers } from "../notifications.service.js";
 import { resolveFileUrl } from "../uploads.service.js";
 import { closeAsAnswered, getVisibleHand } from "./handTransitions.service.js";
-import { sendHandState } from "./liveClassBroadcasts.service.js";
+import { describeReply, serializeQuestion } from "./handViews.service.js";
+import { broadcastUnansweredChange, sendHandState } from "./liveClassBroadcasts.service.js";
 
 const isWrittenReply = (reply) => Boolean(reply?.text || reply?.imageFileName);
 
@@ -21,6 +23,7 @@ function applyReply(context, { session, hand }, reply) {
   updateHandReply(context.database, hand.id, reply.id);
   if (hand.state === "answered") {
     sendHandState(context, session.id, hand.studentId);
+    broadcastUnansweredChange(context, session.batchId);
   } else {
     closeAsAnswered(context, session, hand);
   }
@@ -38,6 +41,16 @@ export function getEditableHands(context, teacher, handRaiseIds) {
     assertBatchIsCurrent(context, session.batchId);
     return { session, hand };
   });
+}
+
+/** Returns the hands that a teacher is about to reply to, each with the reply that it already has. */
+export function listQuestions(context, teacher, { ids }) {
+  const hands = ids.map((handRaiseId) => {
+    const { hand } = getVisibleHand(context, teacher, handRaiseId);
+    const studentName = findUser(context.database, hand.studentId).name;
+    return { ...serializeQuestion(context, { ...hand, studentName }), state: hand.state, reply: describeReply(context, hand) };
+  });
+  return { hands };
 }
 
 /** The result's `handRaiseIds` leaves out the hands that another reply reached first. */

@@ -1,6 +1,6 @@
 // What each role sees of the hands. A student's view never names or quotes another student.
 
-import { INVITATION_TIMEOUT_MS } from "@frontbench/shared/hands.js";
+import { INVITATION_TIMEOUT_MS, isWithdrawnHand } from "@frontbench/shared/hands.js";
 import { DAY_MS, toTimestamp } from "@frontbench/shared/time.js";
 import { findHandReply } from "../../db/queries/hands/handReplies.queries.js";
 import {
@@ -17,12 +17,22 @@ import { getSessionWithStatus, getVisibleSession } from "../sessions/sessionAcce
 const QUEUE_FRAME_HAND_COUNT = 100;
 const CALLED_ON_PERIOD_MS = 30 * DAY_MS;
 
+/** Like `hand.isUnanswered`, but also true for a hand with no text and no photo. */
+export function isLeftWithoutAnswer(hand) {
+  return hand.state === "dismissed" && !isWithdrawnHand(hand) && hand.resolution === null;
+}
+
 /** Returns null for a closed hand. */
 export function getQueuePosition({ database }, hand) {
   return hand.state === "raised" ? countRaisedHands(database, hand.sessionId, hand.sequenceNumber) : null;
 }
 
-function serializeReply(context, { text, imageFileName, teacherName, repliedAt }) {
+/** Returns null for a hand with no reply. */
+export function describeReply(context, { replyId }) {
+  if (replyId === null) {
+    return null;
+  }
+  const { text, imageFileName, teacherName, repliedAt } = findHandReply(context.database, replyId);
   return { text, imageUrl: createFileUrl(context, imageFileName), teacherName, repliedAt: toTimestamp(repliedAt) };
 }
 
@@ -34,7 +44,7 @@ export function serializeOwnHand(context, hand, queuePosition = getQueuePosition
     queuePosition,
     questionText: hand.questionText,
     imageUrl: createFileUrl(context, hand.imageFileName),
-    reply: hand.replyId && serializeReply(context, findHandReply(context.database, hand.replyId)),
+    reply: describeReply(context, hand),
     isUnanswered: hand.isUnanswered,
     resolution: hand.resolution,
     speakerState: hand.speakerState,

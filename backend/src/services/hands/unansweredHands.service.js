@@ -9,12 +9,10 @@ import { buildPage } from "../../pagination.js";
 import { publishChange } from "../changes.service.js";
 import { getSessionScope } from "../sessions/sessionAccess.service.js";
 import { getEditableHands } from "./handReplies.service.js";
-import { serializeQuestion } from "./handViews.service.js";
+import { isLeftWithoutAnswer, serializeQuestion } from "./handViews.service.js";
 import { broadcastUnansweredChange, sendHandState } from "./liveClassBroadcasts.service.js";
 
-export function countUnansweredHands(context, teacher) {
-  return countUnansweredHandRows(context.database, getSessionScope(context, teacher));
-}
+const HOME_HAND_COUNT = 3;
 
 export function listUnansweredHands(context, teacher, { subjects, cursor, limit }) {
   const scope = getSessionScope(context, teacher, { subjects });
@@ -27,9 +25,17 @@ export function listUnansweredHands(context, teacher, { subjects, cursor, limit 
   }));
 }
 
-/** Ignores a hand that is no longer unanswered. */
+/** The part of a teacher's Home. */
+export function summarizeUnansweredHands(context, teacher) {
+  return {
+    unansweredHandCount: countUnansweredHandRows(context.database, getSessionScope(context, teacher)),
+    oldestUnansweredHands: listUnansweredHands(context, teacher, { limit: HOME_HAND_COUNT }).items,
+  };
+}
+
+/** Ignores a hand that is raised, answered or already resolved. */
 export function clearUnansweredHands(context, teacher, { handRaiseIds }) {
-  const unansweredHands = getEditableHands(context, teacher, handRaiseIds).filter(({ hand }) => hand.isUnanswered);
+  const unansweredHands = getEditableHands(context, teacher, handRaiseIds).filter(({ hand }) => isLeftWithoutAnswer(hand));
   context.database.runInTransaction(() => {
     for (const { session, hand } of unansweredHands) {
       markHandCleared(context.database, hand.id);

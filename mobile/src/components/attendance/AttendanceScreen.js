@@ -1,8 +1,7 @@
 import { router } from "expo-router";
-import { useState } from "react";
 import { useUser } from "../../hooks/useAccount.js";
-import { usePagedQuery } from "../../hooks/useApiQuery.js";
-import { useBatches } from "../../hooks/school/useBatches.js";
+import { useBatchFilter } from "../../hooks/school/batches.api.js";
+import { useBatchAttendance, useStudentAttendance } from "../../hooks/sessions/attendance.api.js";
 import { useSelectedStudent } from "../../hooks/useSelectedStudent.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import {
@@ -17,14 +16,14 @@ import {
   Screen,
   StudentScope,
 } from "../base/index.js";
-import { formatAttendancePercent, StudentAttendance, useStudentAttendance } from "./StudentAttendance.js";
+import { formatAttendancePercent, StudentAttendance } from "./StudentAttendance.js";
 
-function BatchAttendance({ batchId }) {
+function BatchAttendance({ batchId, isArchived }) {
   const { t } = useTranslation();
   return (
     <PagedList
-      query={usePagedQuery(`/batches/${batchId}/attendance`)}
-      getSectionTitle={() => t("attendance.period")}
+      query={useBatchAttendance(batchId)}
+      getSectionTitle={() => t(isArchived ? "attendance.archivedPeriod" : "attendance.period")}
       renderItem={(student) => (
         <ListRow
           leading={<Avatar name={student.name} tone="attendance" />}
@@ -46,17 +45,16 @@ function BatchAttendance({ batchId }) {
 }
 
 function StaffAttendance() {
-  const batchQuery = useBatches();
-  const [selectedBatchId, setSelectedBatchId] = useState(null);
-  const batchId = selectedBatchId ?? batchQuery.items[0]?.id;
+  const batchQuery = useBatchFilter();
+  const batchId = batchQuery.batchId ?? batchQuery.items[0]?.id;
 
   if (!batchId) {
     return <QueryBoundary query={batchQuery}>{() => <NoBatchesState />}</QueryBoundary>;
   }
   return (
     <>
-      <ChipBar options={batchQuery.options} value={batchId} onChange={setSelectedBatchId} />
-      <BatchAttendance key={batchId} batchId={batchId} />
+      <ChipBar options={batchQuery.options} value={batchId} onChange={batchQuery.setBatchId} />
+      <BatchAttendance key={batchId} batchId={batchId} isArchived={batchQuery.batch?.isArchived} />
     </>
   );
 }

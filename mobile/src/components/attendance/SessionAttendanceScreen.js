@@ -1,11 +1,13 @@
-import { SECOND_MS } from "@frontbench/shared/time.js";
 import { useLocalSearchParams } from "expo-router";
 import { useState } from "react";
-import { useApiQuery, usePagedQuery } from "../../hooks/useApiQuery.js";
+import { useSessionAttendance } from "../../hooks/sessions/attendance.api.js";
+import { useSession } from "../../hooks/sessions/sessions.api.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { AppText, Avatar, ChipBar, EmptyState, ListRow, PagedList, Screen } from "../base/index.js";
 
-const REFRESH_INTERVAL_MS = 5 * SECOND_MS;
+function countByPresence({ studentCount, presentCount, partialCount }) {
+  return { present: presentCount, partial: partialCount, absent: studentCount - presentCount - partialCount };
+}
 
 function ParticipantRow({ student }) {
   const { t } = useTranslation();
@@ -28,16 +30,12 @@ export function SessionAttendanceScreen() {
   const { t } = useTranslation();
   const { sessionId } = useLocalSearchParams();
   const [presence, setPresence] = useState("present");
-  const session = useApiQuery(`/sessions/${sessionId}`).data;
+  const session = useSession(sessionId).data;
   const hasEnded = session?.status === "ended";
-  const query = usePagedQuery(
-    `/sessions/${sessionId}/attendance`,
-    { presence },
-    { refetchInterval: hasEnded ? false : REFRESH_INTERVAL_MS },
-  );
+  const query = useSessionAttendance(sessionId, { presence, hasEnded });
   const totals = query.data?.pages[0];
-  const counts = totals && { present: totals.presentCount, absent: totals.studentCount - totals.presentCount };
-  const presenceOptions = ["present", "absent"].map((value) => {
+  const counts = totals && countByPresence(totals);
+  const presenceOptions = (hasEnded ? ["present", "partial", "absent"] : ["present", "absent"]).map((value) => {
     const label = t(`attendance.${value}`);
     return { value, label: counts ? `${label} (${counts[value]})` : label };
   });

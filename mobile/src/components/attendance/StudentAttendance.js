@@ -1,7 +1,16 @@
 import { MINUTE_MS } from "@frontbench/shared/time.js";
-import { usePagedQuery } from "../../hooks/useApiQuery.js";
+import { View } from "react-native";
+import { useStudentAttendance } from "../../hooks/sessions/attendance.api.js";
+import { useSelectedStudent } from "../../hooks/useSelectedStudent.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
+import { layout } from "../../theme/index.js";
 import { DetailRow, EmptyState, FigureCard, ListRow, PagedList, Pill, StatisticRow } from "../base/index.js";
+
+const PILL_PROPS_BY_PRESENCE = {
+  present: { tone: "success", icon: "checkmark" },
+  partial: { tone: "warning", icon: "time-outline" },
+  absent: { tone: "error", icon: "close" },
+};
 
 export function formatAttendancePercent({ presentCount, sessionCount }) {
   return sessionCount === 0 ? "–" : `${Math.round((presentCount * 100) / sessionCount)}%`;
@@ -9,10 +18,11 @@ export function formatAttendancePercent({ presentCount, sessionCount }) {
 
 function AttendanceTotals({ totals }) {
   const { t, formatDuration } = useTranslation();
-  const { presentCount, sessionCount, attendedMin } = totals;
+  const { presentCount, partialCount, sessionCount, attendedMin } = totals;
   const statistics = [
     { label: t("attendance.present"), value: presentCount, tone: "success" },
-    { label: t("attendance.absent"), value: sessionCount - presentCount, tone: "warning" },
+    { label: t("attendance.partial"), value: partialCount, tone: "warning" },
+    { label: t("attendance.absent"), value: sessionCount - presentCount - partialCount, tone: "error" },
   ];
   return (
     <FigureCard figure={formatAttendancePercent(totals)} sentence={t("attendance.percentSentence")}>
@@ -22,22 +32,28 @@ function AttendanceTotals({ totals }) {
   );
 }
 
+function PresencePill({ attendance: { presence, attendedMin, heldMin } }) {
+  const { t } = useTranslation();
+  return <Pill label={t(`attendance.outcomes.${presence}`, { attendedMin, heldMin })} {...PILL_PROPS_BY_PRESENCE[presence]} />;
+}
+
 function AttendanceRow({ session }) {
-  const { t, formatDateTime } = useTranslation();
-  const { title, startAt, isPresent, attendedMin, heldMin } = session;
+  const { formatDateTime } = useTranslation();
   return (
-    <ListRow title={title} subtitle={formatDateTime(startAt)}>
-      {isPresent ? (
-        <Pill tone="success" icon="checkmark" label={t("attendance.presentFor", { attendedMin, heldMin })} />
-      ) : (
-        <Pill tone="warning" icon="close" label={t("attendance.absent")} />
-      )}
+    <ListRow title={session.title} subtitle={formatDateTime(session.startAt)}>
+      <PresencePill attendance={session} />
     </ListRow>
   );
 }
 
-export function useStudentAttendance(studentId) {
-  return usePagedQuery(`/students/${studentId}/attendance`);
+/** The selected student's attendance of one session that was held. */
+export function OwnAttendance({ sessionId }) {
+  const [attendance] = useStudentAttendance(useSelectedStudent().studentId, sessionId).items;
+  return attendance ? (
+    <View style={layout.row}>
+      <PresencePill attendance={attendance} />
+    </View>
+  ) : null;
 }
 
 /** `query` is the result of useStudentAttendance. */

@@ -1,7 +1,8 @@
 import { useLocalSearchParams } from "expo-router";
+import { useStudentAttendance } from "../../hooks/sessions/attendance.api.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { Screen } from "../base/index.js";
-import { StudentAttendance, useStudentAttendance } from "./StudentAttendance.js";
+import { StudentAttendance } from "./StudentAttendance.js";
 
 export function StudentAttendanceScreen() {
   const { t } = useTranslation();

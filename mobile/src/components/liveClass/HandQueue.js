@@ -1,17 +1,23 @@
 import { FlatList, StyleSheet } from "react-native";
 import { useStore } from "zustand";
+import { useHandSelection } from "../../hooks/hands/useHandSelection.js";
 import { useTouchStableValue } from "../../hooks/hands/useTouchStableValue.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { spacing } from "../../theme/index.js";
 import { AppText, EmptyState, Skeleton } from "../base/index.js";
+import { SelectionBar } from "../hands/HandSelection.js";
+import { AutomaticEndAlert } from "./ClassEndControls.js";
 import { HandQueueHeader } from "./HandQueueHeader.js";
 import { HandQueueRow } from "./HandQueueRow.js";
+import { ProblemAlert } from "./ProblemReports.js";
 import { SpeakerControls } from "./SpeakerControls.js";
 
-function HandList({ store, currentQueue }) {
+const listWaitingHands = ({ hands, speaker }) => hands.filter((hand) => hand.id !== speaker?.id);
+
+function HandList({ store, currentQueue, selection }) {
   const { t } = useTranslation();
-  const [{ hands, handCount, speaker }, touchHandlers] = useTouchStableValue(currentQueue);
-  const unlistedCount = handCount - hands.length;
+  const [queue, touchHandlers] = useTouchStableValue(currentQueue);
+  const unlistedCount = queue.handCount - queue.hands.length;
   const unlistedNote = (
     <AppText variant="secondary" align="center" style={styles.note}>
       {t("queue.unlisted", { count: unlistedCount })}
@@ -21,12 +27,12 @@ function HandList({ store, currentQueue }) {
   return (
     <FlatList
       aria-label={t("queue.label")}
-      data={hands}
-      renderItem={({ item, index }) =>
-        item.id === speaker?.id ? null : <HandQueueRow store={store} hand={item} position={index + 1} />
-      }
+      data={listWaitingHands(queue)}
+      renderItem={({ item }) => (
+        <HandQueueRow store={store} hand={item} isSelected={selection.selectedIds.includes(item.id)} onToggle={selection.toggleHand} />
+      )}
       ListEmptyComponent={
-        <EmptyState icon="hand-left-outline" title={t("queue.emptyTitle")} message={t("queue.emptyMessage")} />
+        <EmptyState icon="hand-left-outline" title={t(queue.speaker ? "queue.noOtherHands" : "queue.emptyTitle")} message={t("queue.emptyMessage")} />
       }
       ListFooterComponent={unlistedCount > 0 ? unlistedNote : null}
       windowSize={5}
@@ -35,16 +41,22 @@ function HandList({ store, currentQueue }) {
   );
 }
 
-export function HandQueue({ store }) {
+/** Alerts and controls are under the list, so that their coming and going moves no row. */
+export function HandQueue({ store, session }) {
   const queue = useStore(store, (state) => state.queue);
+  const selection = useHandSelection(queue ? listWaitingHands(queue) : []);
   if (!queue) {
     return <Skeleton />;
   }
+  const hasSelection = selection.selectedIds.length > 0;
   return (
     <>
-      <HandQueueHeader store={store} queue={queue} />
-      <HandList store={store} currentQueue={queue} />
-      <SpeakerControls store={store} queue={queue} />
+      <HandQueueHeader store={store} session={session} queue={queue} />
+      <HandList store={store} currentQueue={queue} selection={selection} />
+      <AutomaticEndAlert session={session} />
+      <ProblemAlert store={store} />
+      {hasSelection && <SelectionBar selection={selection} />}
+      {(!hasSelection || queue.speaker) && <SpeakerControls store={store} queue={queue} />}
     </>
   );
 }

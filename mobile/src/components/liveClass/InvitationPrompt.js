@@ -1,7 +1,8 @@
 import { INVITATION_TIMEOUT_MS } from "@frontbench/shared/hands.js";
 import { SECOND_MS } from "@frontbench/shared/time.js";
+import { Portal } from "@gorhom/portal";
 import { useEffect } from "react";
-import { Keyboard, Modal, StyleSheet, View } from "react-native";
+import { Keyboard, ScrollView, StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 import { useAdapters } from "../../hooks/useApp.js";
 import { useServerTime } from "../../hooks/useServerTime.js";
@@ -28,10 +29,14 @@ function RemainingTime({ store }) {
   );
 }
 
-/** Covers every screen and vibrates until the student responds. It is centred, away from a thumb on Lower hand. */
+/**
+ * Covers every screen and vibrates until the student responds. It is centred, away from a thumb on Lower hand.
+ * It is not a Modal, which iOS may never show while another one closes.
+ */
 export function InvitationPrompt({ store, acceptMutation, declineMutation }) {
   const { t } = useTranslation();
-  const { haptics } = useAdapters();
+  const { haptics, backHandler } = useAdapters();
+  const declineInvitation = declineMutation.mutate;
 
   useEffect(() => {
     const triggerVibration = () => haptics.notificationAsync("warning");
@@ -41,14 +46,17 @@ export function InvitationPrompt({ store, acceptMutation, declineMutation }) {
     return () => clearInterval(timer);
   }, [haptics]);
 
+  useEffect(() => {
+    const subscription = backHandler.addEventListener("hardwareBackPress", () => {
+      declineInvitation();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [backHandler, declineInvitation]);
+
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      supportedOrientations={["portrait", "landscape"]}
-      onRequestClose={() => declineMutation.mutate()}
-    >
-      <View style={styles.backdrop}>
+    <Portal>
+      <ScrollView aria-modal bounces={false} style={StyleSheet.absoluteFill} contentContainerStyle={styles.backdrop}>
         <Card role="alert" style={styles.card}>
           <EmptyState
             icon="mic"
@@ -72,14 +80,14 @@ export function InvitationPrompt({ store, acceptMutation, declineMutation }) {
             onPress={declineMutation.mutate}
           />
         </Card>
-      </View>
-    </Modal>
+      </ScrollView>
+    </Portal>
   );
 }
 
 const styles = StyleSheet.create({
   backdrop: {
-    flex: 1,
+    flexGrow: 1,
     alignItems: "center",
     justifyContent: "center",
     padding: spacing.xl,

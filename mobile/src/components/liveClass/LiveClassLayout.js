@@ -3,7 +3,7 @@ import { useStore } from "zustand";
 import { useIsOnline } from "../../hooks/useIsOnline.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { colors, layout, spacing } from "../../theme/index.js";
-import { Pill, Screen } from "../base/index.js";
+import { EmptyState, Pill, Screen, ScrollContent } from "../base/index.js";
 
 /** The frame of a live class. `children` go under the video, or beside it in a landscape window. */
 export function LiveClassLayout({ store, session, video, headerButtons, children }) {
@@ -30,6 +30,17 @@ export function LiveClassLayout({ store, session, video, headerButtons, children
         <View style={layout.fill}>{children}</View>
       </View>
     </Screen>
+  );
+}
+
+export function WaitingRoom({ store, session, title }) {
+  const { t, formatTime } = useTranslation();
+  return (
+    <LiveClassLayout store={store} session={session}>
+      <ScrollContent>
+        <EmptyState icon="hourglass-outline" title={title} message={t("liveClass.waitingMessage", { time: formatTime(session.startAt) })} />
+      </ScrollContent>
+    </LiveClassLayout>
   );
 }
 

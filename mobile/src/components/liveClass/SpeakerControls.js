@@ -1,70 +1,64 @@
+import { useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 import { useLiveClassAction } from "../../hooks/hands/useLiveClass.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { colors, layout, spacing, tones } from "../../theme/index.js";
 import { AppText, Button, IconButton } from "../base/index.js";
+import { PhotoThumbnail } from "../hands/QuestionContent.js";
 
-function SpeakerBar({ store, speaker, nextMutation }) {
-  const { t } = useTranslation();
-  const mutation = useLiveClassAction(store, ({ sendEvent }, type) => sendEvent(type, { handRaiseId: speaker.id }));
-  const isSpeaking = speaker.speakerState === "speaking";
-  const status = speaker.isReconnecting ? "reconnecting" : speaker.speakerState;
-  const name = speaker.studentName;
+const DOUBLE_TAP_INTERVAL_MS = 700;
 
-  return (
-    <View aria-live="polite">
-      <View style={layout.row}>
-        <View style={layout.fill}>
-          <AppText variant="bodyStrong" numberOfLines={1}>
-            {name}
-          </AppText>
-          <AppText variant="captionStrong" tone={status === "speaking" ? "success" : "warning"}>
-            {t(`queue.${status}`)}
-          </AppText>
-        </View>
-        {isSpeaking ? (
-          <IconButton
-            icon="checkmark"
-            label={t("queue.markAnswered", { name })}
-            tone="success"
-            disabled={mutation.isPending}
-            onPress={() => mutation.mutate("hand:answer")}
-          />
-        ) : (
-          <Button
-            label={t("queue.skip")}
-            variant="text"
-            isCompact
-            disabled={nextMutation.isPending}
-            onPress={nextMutation.mutate}
-          />
-        )}
-        <Button
-          label={t(isSpeaking ? "queue.mute" : "common.cancel")}
-          icon={isSpeaking ? "mic-off" : undefined}
-          variant="outlined"
-          tone="error"
-          isCompact
-          disabled={mutation.isPending}
-          onPress={() => mutation.mutate("hand:mute")}
-        />
-      </View>
-      {speaker.questionText !== null && (
-        <AppText variant="secondary" numberOfLines={3}>
-          {speaker.questionText}
-        </AppText>
-      )}
-    </View>
-  );
+function getSpeakerStatus(speaker, isJoined) {
+  if (!isJoined || speaker.isReconnecting) {
+    return "reconnecting";
+  }
+  return speaker.speakerState === "speaking" && !speaker.isAudioConnected ? "connecting" : speaker.speakerState;
 }
 
-function getNextButtonLabel(t, { hands, speaker, nextHandRaiseId }) {
+function getNextLabel(t, { hands, nextHandRaiseId }) {
   const nextHand = hands.find((hand) => hand.id === nextHandRaiseId);
-  if (nextHand) {
-    return t("queue.nextStudent", { name: nextHand.studentName });
-  }
-  return t(speaker && !nextHandRaiseId ? "queue.finish" : "queue.next");
+  return nextHand ? t("queue.nextStudent", { name: nextHand.studentName }) : t("queue.next");
+}
+
+/** It appears where Next was, so it starts disabled: a double tap must skip nobody. */
+function SkipButton({ disabled, ...props }) {
+  const { t } = useTranslation();
+  const [isNew, setIsNew] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsNew(false), DOUBLE_TAP_INTERVAL_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return <Button label={t("queue.skip")} variant="outlined" isCompact disabled={disabled || isNew} {...props} />;
+}
+
+function SpeakerButtons({ store, queue, nextButtonProps }) {
+  const { t } = useTranslation();
+  const { speaker, nextHandRaiseId } = queue;
+  const mutation = useLiveClassAction(store, ({ sendEvent }, type) => sendEvent(type, { handRaiseId: speaker.id }));
+  const getButtonProps = (type) => ({ disabled: mutation.isPending, onPress: () => mutation.mutate(type) });
+  const isInvited = speaker.speakerState === "invited";
+  const advanceLabel = nextHandRaiseId ? getNextLabel(t, queue) : t("queue.finish");
+
+  return (
+    <>
+      <IconButton
+        icon={isInvited ? "close" : "mic-off"}
+        label={t(isInvited ? "common.cancel" : "queue.mute")}
+        tone="error"
+        isTinted
+        {...getButtonProps("hand:mute")}
+      />
+      {speaker.hasSpoken && (
+        <IconButton icon="checkmark" label={t("queue.markAnswered", { name: speaker.studentName })} tone="success" {...getButtonProps("hand:answer")} />
+      )}
+      {speaker.hasSpoken ? (
+        <Button label={t(nextHandRaiseId ? "queue.next" : "queue.finish")} aria-label={advanceLabel} isCompact {...nextButtonProps} />
+      ) : (
+        <SkipButton key={speaker.id} {...nextButtonProps} />
+      )}
+    </>
+  );
 }
 
 /** The speaker and Next are pinned under the queue: within reach of a thumb, and their changes move no row. */
@@ -75,32 +69,46 @@ export function SpeakerControls({ store, queue }) {
   const nextMutation = useLiveClassAction(store, ({ sendEvent }) =>
     sendEvent("hand:next", { speakerHandRaiseId: speaker?.id ?? null }),
   );
-  const isSpeaking = speaker?.speakerState === "speaking";
-  // Next is disabled during an invitation, so that a double tap skips nobody.
-  const canAdvance = speaker ? isSpeaking : nextHandRaiseId !== null;
+  const nextButtonProps = {
+    disabled: !isJoined || (!speaker && !nextHandRaiseId),
+    isLoading: nextMutation.isPending,
+    onPress: nextMutation.mutate,
+  };
 
+  if (!speaker) {
+    return (
+      <View style={[styles.controls, styles.idleControls]}>
+        <Button label={getNextLabel(t, queue)} icon="play-skip-forward" {...nextButtonProps} />
+      </View>
+    );
+  }
+  const status = getSpeakerStatus(speaker, isJoined);
+  const tone = status === "speaking" ? "success" : "warning";
   return (
-    <View style={[styles.controls, isSpeaking && styles.speaking]}>
-      {speaker && <SpeakerBar store={store} speaker={speaker} nextMutation={nextMutation} />}
-      <Button
-        label={getNextButtonLabel(t, queue)}
-        icon="play-skip-forward"
-        disabled={!isJoined || !canAdvance}
-        isLoading={nextMutation.isPending}
-        onPress={nextMutation.mutate}
-      />
+    <View aria-live="polite" style={[styles.controls, { backgroundColor: tones[tone].tint }]}>
+      <View style={styles.speakerLine}>
+        {speaker.imageUrl && <PhotoThumbnail url={speaker.imageUrl} label={t("questions.photoOf", { name: speaker.studentName })} />}
+        <View style={layout.fill}>
+          <AppText variant="bodyStrong" numberOfLines={1}>
+            {speaker.studentName}
+          </AppText>
+          <AppText variant="captionStrong" tone={tone} numberOfLines={1}>
+            {t(`queue.${status}`)}
+          </AppText>
+        </View>
+        <SpeakerButtons store={store} queue={queue} nextButtonProps={nextButtonProps} />
+      </View>
+      {speaker.questionText !== null && (
+        <AppText variant="secondary" numberOfLines={2}>
+          {speaker.questionText}
+        </AppText>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  controls: {
-    gap: spacing.sm,
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
-    borderTopWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-  },
-  speaking: { backgroundColor: tones.success.tint },
+  controls: { paddingHorizontal: spacing.md, paddingVertical: spacing.xs, borderTopWidth: 1, borderColor: colors.border },
+  idleControls: { paddingVertical: spacing.sm, backgroundColor: colors.surface },
+  speakerLine: { ...layout.row, gap: spacing.xs },
 });

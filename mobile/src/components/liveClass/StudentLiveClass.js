@@ -1,33 +1,28 @@
 import { useState } from "react";
+import { StyleSheet } from "react-native";
 import { useStore } from "zustand";
 import { useLeaveConfirmation } from "../../hooks/forms/useLeaveConfirmation.js";
 import { useLiveClass, useLiveClassAction } from "../../hooks/hands/useLiveClass.js";
+import { useOwnHand } from "../../hooks/hands/useOwnHand.js";
 import { useStableCallback } from "../../hooks/useStableCallback.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
-import { EmptyState, ScrollContent } from "../base/index.js";
+import { layout, spacing } from "../../theme/index.js";
+import { ScrollContent } from "../base/index.js";
+import { LiveReplies } from "../hands/OwnQuestions.js";
+import { PollCard } from "../polls/PollCard.js";
 import { StudentVideo } from "../video/StudentVideo.js";
 import { HandControls } from "./HandControls.js";
 import { HandStatus } from "./HandStatus.js";
 import { InvitationPrompt } from "./InvitationPrompt.js";
-import { LiveClassLayout } from "./LiveClassLayout.js";
-
-function WaitingRoom({ session }) {
-  const { t, formatTime } = useTranslation();
-  return (
-    <ScrollContent>
-      <EmptyState
-        icon="hourglass-outline"
-        title={t("liveClass.waitingTitle")}
-        message={t("liveClass.waitingMessage", { time: formatTime(session.startAt) })}
-      />
-    </ScrollContent>
-  );
-}
+import { LiveClassLayout, WaitingRoom } from "./LiveClassLayout.js";
+import { ProblemButtons } from "./ProblemReports.js";
 
 export function StudentLiveClass({ session }) {
   const { t } = useTranslation();
   const store = useLiveClass(session.id);
-  const isRaised = useStore(store, ({ hand }) => hand?.state === "raised");
+  const ownHand = useOwnHand(store, session);
+  const pollId = useStore(store, ({ poll }) => poll?.id);
+  const isVoteAwaited = useStore(store, ({ poll }) => Boolean(poll?.isOpen) && poll.ownOptionIndex === null);
   const isInvited = useStore(store, ({ hand, isJoined }) => isJoined && hand?.speakerState === "invited");
   const isSpeaking = useStore(store, (state) => state.isMicrophoneRequested);
   const [microphoneState, setMicrophoneState] = useState(null);
@@ -51,34 +46,40 @@ export function StudentLiveClass({ session }) {
     }
   });
 
-  useLeaveConfirmation(isRaised, {
+  useLeaveConfirmation(ownHand.handRaiseId !== null, {
     title: t("liveClass.leaveTitle"),
     message: t("liveClass.studentLeaveMessage"),
     confirmLabel: t("liveClass.leave"),
   });
 
   if (session.status !== "live") {
-    return (
-      <LiveClassLayout store={store} session={session}>
-        <WaitingRoom session={session} />
-      </LiveClassLayout>
-    );
+    return <WaitingRoom store={store} session={session} title={t("liveClass.waitingTitle")} />;
   }
   const video = (
     <StudentVideo
       sessionId={session.id}
-      isInvited={isInvited}
+      isInvited={isInvited || isVoteAwaited}
       isSpeaking={isSpeaking}
       onMicrophoneStateChange={handleMicrophoneState}
     />
   );
   return (
     <LiveClassLayout store={store} session={session} video={video}>
-      <HandStatus store={store} microphoneState={microphoneState} acceptMutation={acceptMutation} />
-      <HandControls store={store} />
+      <ProblemButtons store={store} />
+      {/* A new key scrolls back to the top, where a new poll is. */}
+      <ScrollContent key={pollId} contentContainerStyle={styles.content}>
+        <PollCard store={store} />
+        <HandStatus store={store} ownHand={ownHand} microphoneState={microphoneState} acceptMutation={acceptMutation} />
+        <LiveReplies session={session} latestHand={ownHand.hand} />
+      </ScrollContent>
+      <HandControls store={store} session={session} ownHand={ownHand} />
       {isInvited && (
         <InvitationPrompt store={store} acceptMutation={acceptMutation} declineMutation={declineMutation} />
       )}
     </LiveClassLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { ...layout.content, paddingVertical: spacing.md, gap: spacing.sm },
+});

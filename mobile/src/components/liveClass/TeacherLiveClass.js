@@ -1,24 +1,31 @@
+import { MINUTE_MS, SECOND_MS } from "@frontbench/shared/time.js";
 import { router } from "expo-router";
-import { useApiMutation } from "../../hooks/useApiMutation.js";
-import { useConfirmation } from "../../hooks/useConfirmation.js";
+import { useState } from "react";
 import { useLeaveConfirmation } from "../../hooks/forms/useLeaveConfirmation.js";
 import { useLiveClass } from "../../hooks/hands/useLiveClass.js";
 import { useNewHandVibration } from "../../hooks/hands/useNewHandVibration.js";
+import { START_SESSION } from "../../hooks/sessions/sessions.api.js";
+import { useServerMutation } from "../../hooks/useServerMutation.js";
+import { useServerTime } from "../../hooks/useServerTime.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { Banner, Button, IconButton, ScrollContent } from "../base/index.js";
 import { ScreenFooter } from "../base/Screen.js";
 import { SchedulingButtons } from "../schedule/SchedulingButtons.js";
 import { TeacherVideo } from "../video/TeacherVideo.js";
+import { EndClassButton } from "./ClassEndControls.js";
 import { HandQueue } from "./HandQueue.js";
-import { LiveClassLayout } from "./LiveClassLayout.js";
+import { LiveClassLayout, WaitingRoom } from "./LiveClassLayout.js";
 
-function StartClassPanel({ session }) {
+function StartClassPanel({ session, startMutation }) {
   const { t, formatTime } = useTranslation();
-  const startMutation = useApiMutation((httpClient) => httpClient.post(`/sessions/${session.id}/start`));
+  const currentTime = useServerTime(10 * SECOND_MS);
+  const isLate = currentTime - Date.parse(session.startAt) >= MINUTE_MS;
+  const endTime = currentTime + session.durationMin * MINUTE_MS;
   return (
     <>
       <ScrollContent>
         <Banner text={t("liveClass.startHint", { time: formatTime(session.startAt) })} />
+        {isLate && <Banner icon="time-outline" text={t("liveClass.lateStartHint", { time: formatTime(endTime) })} />}
         <SchedulingButtons session={session} />
       </ScrollContent>
       <ScreenFooter>
@@ -26,44 +33,18 @@ function StartClassPanel({ session }) {
           label={t("liveClass.start")}
           icon="videocam"
           isLoading={startMutation.isPending}
-          onPress={startMutation.mutate}
+          onPress={() => startMutation.mutate({ id: session.id })}
         />
       </ScreenFooter>
     </>
   );
 }
 
-function EndClassButton({ session }) {
-  const { t } = useTranslation();
-  const requestConfirmation = useConfirmation();
-  const endMutation = useApiMutation((httpClient) => httpClient.post(`/sessions/${session.id}/end`));
-
-  async function endClass() {
-    const confirmation = {
-      title: t("liveClass.endTitle"),
-      message: t("liveClass.endMessage"),
-      confirmLabel: t("liveClass.endClass"),
-    };
-    if (await requestConfirmation(confirmation)) {
-      endMutation.mutate();
-    }
-  }
-
-  return (
-    <Button
-      label={t("liveClass.end")}
-      variant="tinted"
-      tone="error"
-      isCompact
-      isLoading={endMutation.isPending}
-      onPress={endClass}
-    />
-  );
-}
-
 export function TeacherLiveClass({ session }) {
   const { t } = useTranslation();
   const store = useLiveClass(session.id);
+  const [hasStartedClass, setHasStartedClass] = useState(false);
+  const startMutation = useServerMutation(START_SESSION, { onSuccess: () => setHasStartedClass(true) });
   const isLive = session.status === "live";
 
   useNewHandVibration(store);
@@ -73,6 +54,9 @@ export function TeacherLiveClass({ session }) {
     confirmLabel: t("liveClass.leave"),
   });
 
+  if (!isLive && !session.canEdit) {
+    return <WaitingRoom store={store} session={session} title={t("liveClass.helperWaitingTitle", session)} />;
+  }
   const headerButtons = (
     <>
       <IconButton
@@ -80,17 +64,17 @@ export function TeacherLiveClass({ session }) {
         label={t("attendance.participants")}
         onPress={() => router.push(`/sessions/${session.id}/attendance`)}
       />
-      {isLive && <EndClassButton session={session} />}
+      {isLive && session.canEdit && <EndClassButton session={session} />}
     </>
   );
   return (
     <LiveClassLayout
       store={store}
       session={session}
-      video={<TeacherVideo sessionId={session.id} isLive={isLive} />}
+      video={<TeacherVideo sessionId={session.id} isLive={isLive} hasStartedClass={hasStartedClass} />}
       headerButtons={headerButtons}
     >
-      {isLive ? <HandQueue store={store} /> : <StartClassPanel session={session} />}
+      {isLive ? <HandQueue store={store} session={session} /> : <StartClassPanel session={session} startMutation={startMutation} />}
     </LiveClassLayout>
   );
 }

@@ -2,8 +2,11 @@ import { isValidSeriesRange } from "@frontbench/shared/sessions.js";
 import { DAY_MS, MINUTE_MS, toTimestamp } from "@frontbench/shared/time.js";
 import { useWatch } from "react-hook-form";
 import { useApp } from "../../hooks/useApp.js";
-import { useBatches } from "../../hooks/school/useBatches.js";
-import { useApiForm } from "../../hooks/forms/useRequestForm.js";
+import { useFormChanges } from "../../hooks/forms/useFormChanges.js";
+import { useServerForm } from "../../hooks/forms/useServerForm.js";
+import { useBatches } from "../../hooks/school/batches.api.js";
+import { CREATE_SESSIONS } from "../../hooks/sessions/sessions.api.js";
+import { useClashConfirmation } from "../../hooks/sessions/useClashConfirmation.js";
 import { useToast } from "../../hooks/useToast.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { toIsoDate } from "../../i18n/dates.js";
@@ -21,18 +24,18 @@ function getIsoWeekday(time) {
   return new Date(time).getDay() || 7;
 }
 
-function sendNewSession(httpClient, { batchId, title, startAt, durationMin, isWeekly, weekdays, lastDate }) {
-  const fields = { batchId, title, durationMin: Number(durationMin) };
+function buildVariables({ batchId, subject, title, startAt, durationMin, isWeekly, weekdays, lastDate }) {
+  const fields = { batchId, subject, title, durationMin: Number(durationMin) };
   if (!isWeekly) {
-    return httpClient.post("/sessions", { ...fields, startAt: toTimestamp(startAt) });
+    return { ...fields, startAt: toTimestamp(startAt) };
   }
-  return httpClient.post("/session-series", {
+  return {
     ...fields,
     weekdays,
     startTime: new Date(startAt).toTimeString().slice(0, "HH:MM".length),
     firstDate: toIsoDate(startAt),
     lastDate: toIsoDate(lastDate),
-  });
+  };
 }
 
 function SeriesFields({ form }) {
@@ -44,6 +47,14 @@ function SeriesFields({ form }) {
     form.setValue("isWeekly", value);
     form.setValue("weekdays", [getIsoWeekday(form.getValues("startAt"))]);
   }
+
+  // The weekday follows the date until the user has chosen other days.
+  useFormChanges(form, ({ startAt, weekdays }, previousValues) => {
+    const isDefaultChoice = weekdays.length === 1 && weekdays[0] === getIsoWeekday(previousValues.startAt);
+    if (isDefaultChoice && startAt !== previousValues.startAt) {
+      form.setValue("weekdays", [getIsoWeekday(startAt)]);
+    }
+  });
 
   function validateLastDate(lastDate, { startAt }) {
     return !isValidSeriesRange(toIsoDate(startAt), toIsoDate(lastDate)) && t("schedule.invalidLastDate");
@@ -85,9 +96,11 @@ function NewSessionForm({ batchOptions }) {
   const { serverClock } = useApp();
   const showToast = useToast();
   const defaultStartAt = Math.ceil(serverClock.getTime() / START_TIME_STEP_MS) * START_TIME_STEP_MS;
-  const form = useApiForm({
+  const confirmClashes = useClashConfirmation();
+  const form = useServerForm(CREATE_SESSIONS, {
     defaultValues: {
       batchId: batchOptions.length === 1 ? batchOptions[0].value : null,
+      subject: null,
       title: "",
       startAt: defaultStartAt,
       durationMin: String(DEFAULT_DURATION_MIN),
@@ -95,12 +108,14 @@ function NewSessionForm({ batchOptions }) {
       weekdays: [],
       lastDate: defaultStartAt + DEFAULT_SERIES_DURATION_MS,
     },
-    sendRequest: sendNewSession,
-    onSuccess({ sessionCount = 1 }) {
-      showToast(t("schedule.added", { count: sessionCount }));
+    buildVariables,
+    confirmValues: (values) => confirmClashes(buildVariables(values)),
+    onSuccess({ addedCount = 1 }) {
+      showToast(addedCount === 0 ? t("schedule.alreadyAdded") : t("schedule.added", { count: addedCount }));
       navigateBack();
     },
   });
+  const batchId = useWatch({ control: form.control, name: "batchId" });
 
   function validateStartAt(startAt, { durationMin, isWeekly }) {
     const isOver = startAt + Number(durationMin) * MINUTE_MS < serverClock.getTime();
@@ -110,7 +125,7 @@ function NewSessionForm({ batchOptions }) {
   return (
     <FormScreen form={form} title={t("schedule.newClass")} submitLabel={t("schedule.add")}>
       <ChoiceField form={form} name="batchId" label={t("schedule.batch")} options={batchOptions} isRequired />
-      <SessionFields form={form} validateStartAt={validateStartAt} />
+      <SessionFields form={form} batchId={batchId} validateStartAt={validateStartAt} />
       <SeriesFields form={form} />
     </FormScreen>
   );

@@ -1,20 +1,21 @@
 import { router } from "expo-router";
 import { useState } from "react";
+import { useBatchFilter } from "../../hooks/school/batches.api.js";
+import { useSessions } from "../../hooks/sessions/sessions.api.js";
 import { useUser } from "../../hooks/useAccount.js";
-import { usePagedQuery } from "../../hooks/useApiQuery.js";
 import { useSelectedStudent } from "../../hooks/useSelectedStudent.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
-import { Button, ChipBar, EmptyState, PagedList, Screen, StudentScope } from "../base/index.js";
+import { BatchFilterButton, Button, ChipBar, EmptyState, PagedList, Screen, StudentScope } from "../base/index.js";
 import { SessionCard } from "./SessionCard.js";
+import { SubjectScopeButton } from "./SubjectScopeButton.js";
 
-function SessionList({ period, canSchedule }) {
+function SessionList({ filter, canSchedule = false }) {
   const { t, formatDay } = useTranslation();
-  const { studentId } = useSelectedStudent();
-  const query = usePagedQuery("/sessions", { period, studentId });
+  const { period } = filter;
   const emptyMessageKey = canSchedule && period === "upcoming" ? "staffEmptyMessage" : "emptyMessage";
   return (
     <PagedList
-      query={query}
+      query={useSessions(filter)}
       getSectionTitle={(session) => formatDay(session.startAt)}
       renderItem={(session) => <SessionCard session={session} />}
       empty={
@@ -28,24 +29,57 @@ function SessionList({ period, canSchedule }) {
   );
 }
 
-export function ScheduleScreen() {
+function PeriodLists({ filter, canSchedule }) {
   const { t } = useTranslation();
-  const { role } = useUser();
   const [period, setPeriod] = useState("upcoming");
-  const canSchedule = role === "teacher" || role === "admin";
   const periodOptions = ["upcoming", "past"].map((value) => ({ value, label: t(`schedule.${value}.label`) }));
-
   return (
-    <Screen
-      title={t("tabs.schedule")}
-      footer={
-        canSchedule && <Button label={t("schedule.newClass")} icon="add" onPress={() => router.push("/sessions/new")} />
-      }
-    >
+    <>
+      <ChipBar options={periodOptions} value={period} onChange={setPeriod} />
+      <SessionList key={period} filter={{ ...filter, period }} canSchedule={canSchedule} />
+    </>
+  );
+}
+
+function FamilySchedule() {
+  const { t } = useTranslation();
+  const { studentId } = useSelectedStudent();
+  return (
+    <Screen title={t("tabs.schedule")}>
       <StudentScope>
-        <ChipBar options={periodOptions} value={period} onChange={setPeriod} />
-        <SessionList key={period} period={period} canSchedule={canSchedule} />
+        <PeriodLists filter={{ studentId }} />
       </StudentScope>
     </Screen>
   );
+}
+
+function StaffSchedule() {
+  const { t } = useTranslation();
+  const { options, batchId, setBatchId, batch } = useBatchFilter();
+  const [subjects, setSubjects] = useState();
+  const newClassButton = <Button label={t("schedule.newClass")} icon="add" onPress={() => router.push("/sessions/new")} />;
+  return (
+    <Screen
+      title={t("tabs.schedule")}
+      subtitle={batch?.name}
+      headerRight={
+        <>
+          <SubjectScopeButton value={subjects} onChange={setSubjects} />
+          <BatchFilterButton options={options} value={batchId} onChange={setBatchId} />
+        </>
+      }
+      footer={!batch?.isArchived && newClassButton}
+    >
+      {batch?.isArchived ? (
+        <SessionList filter={{ batchId, subjects, period: "past" }} />
+      ) : (
+        <PeriodLists filter={{ batchId, subjects }} canSchedule />
+      )}
+    </Screen>
+  );
+}
+
+export function ScheduleScreen() {
+  const { role } = useUser();
+  return role === "teacher" || role === "admin" ? <StaffSchedule /> : <FamilySchedule />;
 }

@@ -1,33 +1,25 @@
 import { router } from "expo-router";
-import { useApiMutation } from "../../hooks/useApiMutation.js";
-import { useConfirmation } from "../../hooks/useConfirmation.js";
+import { CANCEL_SESSION } from "../../hooks/sessions/sessions.api.js";
+import { useServerMutation } from "../../hooks/useServerMutation.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { Button } from "../base/index.js";
 
 function CancelButton({ session, scope }) {
   const { t } = useTranslation();
-  const requestConfirmation = useConfirmation();
-  const mutation = useApiMutation((httpClient) => httpClient.post(`/sessions/${session.id}/cancel`, { scope }));
-
-  async function cancelSession() {
-    const confirmation = {
-      title: t(`schedule.cancellation.${scope}.title`),
-      message: t("schedule.cancellation.message"),
-      confirmLabel: t("schedule.cancellation.confirm"),
-      cancelLabel: t("schedule.cancellation.keep"),
-    };
-    if (await requestConfirmation(confirmation)) {
-      mutation.mutate();
-    }
-  }
-
+  const confirmation = {
+    title: t(`schedule.cancellation.${scope}.title`),
+    message: t("schedule.cancellation.message"),
+    confirmLabel: t("schedule.cancellation.confirm"),
+    cancelLabel: t("schedule.cancellation.keep"),
+  };
+  const mutation = useServerMutation(CANCEL_SESSION, { confirmation });
   return (
     <Button
       label={t(`schedule.cancellation.${scope}.action`)}
       variant="tinted"
       tone="error"
       isLoading={mutation.isPending}
-      onPress={cancelSession}
+      onPress={() => mutation.mutate({ id: session.id, scope })}
     />
   );
 }

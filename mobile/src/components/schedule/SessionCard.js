@@ -37,6 +37,8 @@ export function SessionCard({ session, showsDay = false }) {
   const status = getDisplayStatus(session);
   const sessionPath = `/sessions/${session.id}`;
   const hasJoinButton = (role === "student" || role === "teacher") && (status === "scheduled" || status === "live");
+  const hasSummary = role === "teacher" && session.status === "ended" && session.startedAt !== null;
+  const subject = session.title.includes(session.subject) ? null : session.subject;
 
   function openSession() {
     if (canJoin && !isOnline) {
@@ -59,7 +61,7 @@ export function SessionCard({ session, showsDay = false }) {
           {session.title}
         </AppText>
         <AppText variant="secondary" numberOfLines={1}>
-          {`${session.batchName} · ${t("common.minutes", { count: session.durationMin })}`}
+          {[session.batchName, t("common.minutes", { count: session.durationMin }), subject].filter(Boolean).join(" · ")}
         </AppText>
       </Touchable>
       {hasJoinButton && (
@@ -71,9 +73,9 @@ export function SessionCard({ session, showsDay = false }) {
           onPress={openSession}
         />
       )}
-      {role === "teacher" && session.status === "ended" && session.startedAt !== null && (
+      {(hasSummary || status === "recorded") && (
         <Button
-          label={t("classSummary.title")}
+          label={t(hasSummary ? "classSummary.title" : "schedule.details")}
           variant="tinted"
           isCompact
           onPress={() => router.navigate(sessionPath)}

@@ -1,9 +1,11 @@
 import { router } from "expo-router";
 import { useUser } from "../../hooks/useAccount.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
+import { OwnAttendance } from "../attendance/StudentAttendance.js";
 import { Banner, Button, Card, DetailRow, ListRow, Screen, ScrollContent } from "../base/index.js";
-import { ClassSummary } from "../liveClass/ClassSummary.js";
-import { UnansweredQuestions } from "../liveClass/UnansweredQuestions.js";
+import { ClassSummary } from "../hands/ClassSummary.js";
+import { OwnQuestions } from "../hands/OwnQuestions.js";
+import { EndClassButton } from "../liveClass/ClassEndControls.js";
 import { StudentVideo } from "../video/StudentVideo.js";
 import { SchedulingButtons } from "./SchedulingButtons.js";
 import { getDisplayStatus } from "./SessionCard.js";
@@ -14,18 +16,22 @@ function SessionOverview({ query }) {
   const session = query.data;
   const status = getDisplayStatus(session);
   const isStaff = role === "teacher" || role === "admin";
+  const wasHeld = session.status === "ended" && session.startedAt !== null;
+  const messageKey = session.recordingStatus === "preparing" ? "preparing" : status;
 
   return (
     <ScrollContent query={query}>
-      <Banner tone={status === "cancelled" ? "warning" : "primary"} text={t(`schedule.statusMessages.${status}`)} />
-      {role === "student" && session.status === "ended" && <UnansweredQuestions session={session} />}
+      <Banner tone={status === "cancelled" ? "warning" : "primary"} text={t(`schedule.statusMessages.${messageKey}`)} />
+      {role === "student" && wasHeld && <OwnQuestions session={session} />}
       <Card title={session.title}>
+        {!isStaff && wasHeld && <OwnAttendance sessionId={session.id} />}
         <DetailRow label={t("schedule.batch")} value={session.batchName} />
+        {session.subject !== null && <DetailRow label={t("subjects.label")} value={session.subject} />}
         <DetailRow label={t("schedule.start")} value={formatDateTime(session.startAt)} />
         <DetailRow label={t("schedule.duration")} value={t("common.minutes", { count: session.durationMin })} />
         {session.seriesId !== null && <DetailRow label={t("schedule.repeats")} value={t("schedule.weekly")} />}
       </Card>
-      {isStaff && status === "scheduled" && <SchedulingButtons session={session} />}
+      {session.canEdit && status === "scheduled" && <SchedulingButtons session={session} />}
       {isStaff && session.startedAt !== null && (
         <ListRow
           icon="people-outline"
@@ -45,7 +51,7 @@ export function SessionDetails({ query }) {
   const isTeacherAfterClass = role === "teacher" && session.status === "ended";
   const hasSummary = isTeacherAfterClass && session.startedAt !== null;
   const hasRecording = session.status === "ended" && session.recordingStatus !== "none";
-  const recordingButton = (hasRecording || isTeacherAfterClass) && (
+  const recordingButton = (hasRecording || (isTeacherAfterClass && session.canEdit)) && (
     <Button
       label={t(hasRecording ? "schedule.watchRecording" : "schedule.addRecording")}
       icon={hasRecording ? "play" : "add"}
@@ -57,6 +63,7 @@ export function SessionDetails({ query }) {
     <Screen
       title={hasSummary ? session.title : t("schedule.class")}
       subtitle={hasSummary && `${session.batchName} · ${formatDateTime(session.startAt)}`}
+      headerRight={session.status === "live" && session.canEdit && <EndClassButton session={session} />}
       footer={recordingButton}
     >
       {role === "parent" && session.status === "live" && <StudentVideo sessionId={session.id} />}

@@ -1,9 +1,10 @@
 import { LIMITS } from "@frontbench/shared/limits.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { DateTimeField, TextField } from "../forms/index.js";
+import { SubjectField } from "../school/SubjectField.js";
 
-/** The `title`, `startAt` and `durationMin` fields of a new or edited session. */
-export function SessionFields({ form, validateStartAt }) {
+/** The `subject`, `title`, `startAt` and `durationMin` fields of a new or edited session. */
+export function SessionFields({ form, batchId, validateStartAt }) {
   const { t } = useTranslation();
 
   function validateDuration(text) {
@@ -14,6 +15,7 @@ export function SessionFields({ form, validateStartAt }) {
 
   return (
     <>
+      <SubjectField form={form} name="subject" batchId={batchId} />
       <TextField form={form} name="title" label={t("schedule.topic")} isRequired maxLength={LIMITS.titleLength} />
       <DateTimeField form={form} name="startAt" label={t("schedule.start")} validate={validateStartAt} />
       <TextField

@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from "expo-router";
+import { useHandPhotoRecovery } from "../../hooks/hands/useHandPhoto.js";
+import { useSession } from "../../hooks/sessions/sessions.api.js";
 import { useUser } from "../../hooks/useAccount.js";
-import { useApiQuery } from "../../hooks/useApiQuery.js";
 import { useCanJoinSession } from "../../hooks/sessions/useCanJoinSession.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { hasReadableData } from "../../services/queryCache.js";
@@ -11,11 +12,22 @@ import { SessionDetails } from "./SessionDetails.js";
 
 const LIVE_CLASS_COMPONENTS_BY_ROLE = { student: StudentLiveClass, teacher: TeacherLiveClass };
 
+function HandPhotoRecovery({ session }) {
+  useHandPhotoRecovery(session);
+  return null;
+}
+
 function SessionContent({ query }) {
   const session = query.data;
-  const LiveClass = LIVE_CLASS_COMPONENTS_BY_ROLE[useUser().role];
+  const { role } = useUser();
+  const LiveClass = LIVE_CLASS_COMPONENTS_BY_ROLE[role];
   const canJoin = useCanJoinSession(session);
-  return canJoin && LiveClass ? <LiveClass session={session} /> : <SessionDetails query={query} />;
+  return (
+    <>
+      {canJoin && LiveClass ? <LiveClass session={session} /> : <SessionDetails query={query} />}
+      {role === "student" && <HandPhotoRecovery session={session} />}
+    </>
+  );
 }
 
 /** The live class while the user can join it, and the session's details before and after. */
@@ -23,7 +35,7 @@ export function SessionScreen() {
   const { t } = useTranslation();
   const { sessionId } = useLocalSearchParams();
   // Also subscribed under another screen, so that the camera and the microphone stop when the class ends.
-  const query = useApiQuery(`/sessions/${sessionId}`, {}, { subscribed: true });
+  const query = useSession(sessionId, { subscribed: true });
 
   if (hasReadableData(query)) {
     return <SessionContent key={sessionId} query={query} />;

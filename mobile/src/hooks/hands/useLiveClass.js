@@ -13,13 +13,19 @@ export function useLiveClass(sessionId) {
   return store;
 }
 
-/** A mutation that calls `runAction(storeState, variables)` and shows a failure as a toast. */
-export function useLiveClassAction(store, runAction, { onSuccess } = {}) {
+function useSocketMutation(mutationFn) {
   const getErrorText = useErrorText();
   const showToast = useToast();
-  return useMutation({
-    mutationFn: (variables) => runAction(store.getState(), variables),
-    onSuccess,
-    onError: (error) => showToast(getErrorText(error)),
-  });
+  return useMutation({ mutationFn, onError: (error) => showToast(getErrorText(error)) });
+}
+
+/** A mutation that calls `runAction(storeState, variables)` and shows a failure as a toast. */
+export function useLiveClassAction(store, runAction) {
+  return useSocketMutation((variables) => runAction(store.getState(), variables));
+}
+
+/** A mutation that invites the student with the given id, for a screen above the live class. */
+export function useStudentInvitation(sessionId) {
+  const { socketClient } = useAccount();
+  return useSocketMutation((studentId) => socketClient.sendRequest("hand:invite", { sessionId, studentId }));
 }

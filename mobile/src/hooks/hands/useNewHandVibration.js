@@ -10,7 +10,7 @@ export function useNewHandVibration(store) {
 
   useEffect(() => {
     let lastVibrationTime = -Infinity;
-    const getHandCount = ({ queue }) => queue?.handCount ?? 0;
+    const getHandCount = ({ queue }) => (queue ? queue.handCount - (queue.speaker?.isTeacherInitiated ? 1 : 0) : 0);
     return store.subscribe((state, previousState) => {
       const elapsedMs = clock.getMonotonicTime() - lastVibrationTime;
       if (getHandCount(state) > getHandCount(previousState) && elapsedMs >= MIN_VIBRATION_INTERVAL_MS) {

@@ -1,44 +1,73 @@
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { useStore } from "zustand";
 import { useAdapters } from "../useApp.js";
 import { useLiveClassAction } from "./useLiveClass.js";
+import { useRaisedHandStore, useUnsentQuestionsStore } from "./useStoredHands.js";
 
-/** The student's hand in a live class `store`, the question being typed, and the mutations that change them. */
-export function useOwnHand(store) {
-  const { haptics } = useAdapters();
-  const hand = useStore(store, (state) => state.hand);
+/** Returns the hand in the live class `store`, or the stored one until the server has been reached. */
+function useLatestHand(store, session) {
+  const reportedHand = useStore(store, (state) => state.hand);
+  const { raisedHand, storeHand } = useRaisedHandStore();
+
+  useEffect(() => {
+    if (reportedHand !== undefined) {
+      storeHand(session, reportedHand);
+    }
+  }, [storeHand, session, reportedHand]);
+
+  const storedHand = raisedHand?.sessionId === session.id ? raisedHand.hand : null;
+  return reportedHand === undefined ? storedHand : reportedHand;
+}
+
+/** The student's hand in a live class `store`, the question being typed, and the actions that change them. */
+export function useOwnHand(store, session) {
+  const { createUuid } = useAdapters();
+  const hand = useLatestHand(store, session);
+  const { questions, openClass, queueParts, discardQuestion } = useUnsentQuestionsStore();
   const [draftText, setDraftText] = useState(null);
-  // An unanswered question stays in the box, so that it can be raised again without retyping.
-  const savedText = hand?.state === "answered" ? "" : (hand?.questionText ?? "");
+  useEffect(() => openClass(session.id), [openClass, session.id]);
+
+  const isRaised = hand?.state === "raised";
+  const unsentRaise = questions.find(({ sessionId, raise }) => sessionId === session.id && raise);
+  const handRaiseId = unsentRaise?.handRaiseId ?? (isRaised ? hand.id : null);
+  const unsentQuestion = questions.find((question) => question.handRaiseId === handRaiseId);
+  // A question that got no answer stays in the box, so that it can be raised again without retyping.
+  const question = { ...(hand?.state !== "answered" && hand), ...unsentQuestion?.raise, ...unsentQuestion?.changes };
+  const savedText = question.questionText ?? "";
   const questionText = draftText ?? savedText;
 
-  function handleQuestionSaved(_result, sentText) {
-    haptics.notificationAsync("success");
-    setDraftText((text) => (text === sentText ? null : text));
+  /** Returns the id of the new hand. */
+  function raiseHand() {
+    const newHandRaiseId = createUuid();
+    const imageUrl = hand?.isUnanswered && questionText === savedText ? hand.imageUrl : null;
+    queueParts(session, newHandRaiseId, { raise: { questionText: questionText.trim(), imageUrl } });
+    setDraftText(null);
+    return newHandRaiseId;
   }
 
-  const raiseMutation = useLiveClassAction(
-    store,
-    ({ sendEventWithRetry }, text) => sendEventWithRetry("hand:raise", { questionText: text }),
-    { onSuccess: handleQuestionSaved },
-  );
-  const editMutation = useLiveClassAction(
-    store,
-    ({ sendEventWithRetry }, text) => sendEventWithRetry("hand:edit", { handRaiseId: hand.id, questionText: text }),
-    { onSuccess: handleQuestionSaved },
-  );
+  function sendText() {
+    queueParts(session, handRaiseId, { changes: { questionText: questionText.trim() } });
+    setDraftText(null);
+  }
+
   const lowerMutation = useLiveClassAction(store, ({ closeMicrophone, sendEventWithRetry }) => {
     closeMicrophone();
+    discardQuestion(hand.id);
     return sendEventWithRetry("hand:lower", { handRaiseId: hand.id });
   });
 
   return {
     hand,
+    /** The hand that is raised or being raised, or null. */
+    handRaiseId,
+    unsentQuestion,
+    isSending: Boolean(unsentRaise) || lowerMutation.isPending,
     questionText,
     setQuestionText: setDraftText,
-    hasUnsentEdit: hand?.state === "raised" && questionText.trim() !== savedText,
-    raiseMutation,
-    editMutation,
-    lowerMutation,
+    hasUnsentText: handRaiseId !== null && questionText.trim() !== savedText,
+    raiseHand,
+    sendText,
+    removePhoto: () => queueParts(session, handRaiseId, { changes: { imageUrl: null }, photoFileName: null }),
+    lowerHand: () => lowerMutation.mutate(),
   };
 }

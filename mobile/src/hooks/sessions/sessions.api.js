@@ -1,4 +1,5 @@
 import { setCachedData, updateCachedItem } from "../../services/cacheUpdates.js";
+import { prefetchUnansweredHands } from "../hands/hands.api.js";
 import { updateCachedHome } from "../home.api.js";
 import { useAccount } from "../useAccount.js";
 import { prefetchPages, useListedItemQuery, useServerPages } from "../useServerQuery.js";
@@ -14,14 +15,15 @@ export function useSession(id, options) {
   return useListedItemQuery({ ...getSessionQuery(id), ...options }, getListQuery(), id);
 }
 
-/** Caches the upcoming list, which also opens its sessions, and the sessions on Home, some of which have ended. */
-export function prefetchSchedule(account, { studentId, home }) {
-  for (const session of home.todaySessions?.filter(({ status }) => status === "ended") ?? []) {
-    setCachedData(account.queryClient, getSessionQuery(session.id), (cachedSession) =>
-      cachedSession ? undefined : session,
-    );
+/** Caches the lists that Home's sessions and unanswered hands open from. */
+export async function prefetchSchedule(account, { studentId, home }) {
+  await prefetchPages(account, getListQuery({ period: "upcoming", studentId }));
+  if (home.todaySessions?.some(({ status }) => status === "ended")) {
+    await prefetchPages(account, getListQuery({ period: "past" }));
   }
-  return prefetchPages(account, getListQuery({ period: "upcoming", studentId }));
+  if (home.unansweredHandCount > 0) {
+    await prefetchUnansweredHands(account);
+  }
 }
 
 /** Returns a function that resolves with the {clashCount, clashes} of a new session, a new series or an edit. */

@@ -1,0 +1,1 @@
+export { HandReplyScreen as default } from "../../../src/components/hands/HandReplyScreen.js";

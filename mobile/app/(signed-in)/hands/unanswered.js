@@ -1,0 +1,1 @@
+export { UnansweredHandsScreen as default } from "../../../src/components/hands/UnansweredHandsScreen.js";

@@ -1,0 +1,1 @@
+export { InviteStudentScreen as default } from "../../../../src/components/liveClass/InviteStudentScreen.js";

@@ -1,0 +1,65 @@
+import { SECOND_MS } from "@frontbench/shared/time.js";
+import { findCachedItem, removeCachedItem, setCachedData } from "../../services/cacheUpdates.js";
+import { updateCachedHome } from "../home.api.js";
+import { useAccount } from "../useAccount.js";
+import { prefetchPages, useServerPages, useServerQuery } from "../useServerQuery.js";
+
+const resource = "hands";
+const PARTICIPANT_REFRESH_INTERVAL_MS = 5 * SECOND_MS;
+
+const getUnansweredQuery = (params) => ({ resource, path: "/unanswered-hands", params });
+const getQuestionsQuery = (handRaiseIds) => ({ resource, path: "/hands", params: { ids: handRaiseIds.join() } });
+
+export const useUnansweredHands = (subjects) => useServerPages(getUnansweredQuery({ subjects }));
+export const prefetchUnansweredHands = (account) => prefetchPages(account, getUnansweredQuery({}));
+
+export const useClassSummary = (sessionId) => useServerQuery({ resource, path: `/sessions/${sessionId}/summary` });
+
+/** The student's hands in a session. The server reports a closed hand by a frame only, so the list is always stale. */
+export function useOwnHands(sessionId, options) {
+  return useServerQuery({ resource, path: `/sessions/${sessionId}/hands`, params: { state: "all" }, staleTime: 0, ...options });
+}
+
+export function useParticipants(sessionId) {
+  return useServerQuery({
+    resource,
+    path: `/sessions/${sessionId}/participants`,
+    isPersisted: false,
+    gcTime: 0,
+    refetchInterval: PARTICIPANT_REFRESH_INTERVAL_MS,
+  });
+}
+
+/** The hands that a reply is being written to, with any reply that another teacher sends meanwhile. */
+export function useQuestions(handRaiseIds) {
+  return useServerQuery({ ...getQuestionsQuery(handRaiseIds), isPersisted: false });
+}
+
+/** Returns a function that caches hands for useQuestions, so that the reply form opens without a request. */
+export function useQuestionCache() {
+  const { queryClient } = useAccount();
+  return (hands) => setCachedData(queryClient, getQuestionsQuery(hands.map((hand) => hand.id)), { hands });
+}
+
+function removeUnansweredHands(queryClient, _result, { handRaiseIds }) {
+  const listedIds = handRaiseIds.filter((id) => findCachedItem(queryClient, getUnansweredQuery(), id));
+  listedIds.forEach((id) => removeCachedItem(queryClient, getUnansweredQuery(), id));
+  updateCachedHome(queryClient, (home) => ({
+    unansweredHandCount: Math.max(0, home.unansweredHandCount - listedIds.length),
+    oldestUnansweredHands: home.oldestUnansweredHands.filter((hand) => !handRaiseIds.includes(hand.id)),
+  }));
+}
+
+/** With no `text` and no `photo`, the hands were answered aloud. */
+export const REPLY_TO_HANDS = {
+  resources: [resource],
+  sendRequest: async (client, { handRaiseIds, text, photo }) =>
+    client.post("/hand-replies", { handRaiseIds, text, imageUrl: photo && (await client.uploadFile(photo)) }),
+  updateCache: removeUnansweredHands,
+};
+
+export const CLEAR_UNANSWERED_HANDS = {
+  resources: [resource],
+  sendRequest: (client, { handRaiseIds }) => client.post("/unanswered-hands/clear", { handRaiseIds }),
+  updateCache: removeUnansweredHands,
+};

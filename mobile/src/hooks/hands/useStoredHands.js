@@ -1,0 +1,7 @@
+import { useStore } from "zustand";
+import { createRaisedHandStore } from "../../store/raisedHand.store.js";
+import { createUnsentQuestionsStore } from "../../store/unsentQuestions.store.js";
+import { useAccountInstance } from "../useAccount.js";
+
+export const useRaisedHandStore = () => useStore(useAccountInstance(createRaisedHandStore));
+export const useUnsentQuestionsStore = () => useStore(useAccountInstance(createUnsentQuestionsStore));

@@ -1,0 +1,196 @@
+import { MINUTE_MS } from "@frontbench/shared/time.js";
+import { screen, waitFor } from "@testing-library/react-native";
+import { backend, launchApp, pressAlertButton, pressButton, typeText } from "../support/app.js";
+import { startLiveClass } from "../support/liveClass.js";
+
+describe("a teacher", () => {
+  /** Aarav and then Diya raised a hand 3 minutes ago. */
+  async function openQueue(overrides) {
+    const { school, path, joinAs } = await startLiveClass(overrides);
+    const firstClient = await joinAs(school.students[0]);
+    const firstHand = await firstClient.raiseHand("What is inertia?");
+    const secondClient = await joinAs(school.students[1]);
+    await secondClient.raiseHand();
+    school.server.clock.advanceTime(3 * MINUTE_MS);
+    const device = await launchApp(school, { user: school.teacher, path });
+    await screen.findByText("Longest wait 3 min");
+    return { school, device, firstClient, firstHand, secondClient, joinAs };
+  }
+
+  test("invites the following student with Next", async () => {
+    const { firstClient, firstHand, secondClient } = await openQueue();
+    await pressButton("Unmute Aarav Sharma");
+    await screen.findByText("Invited to speak…");
+    await firstClient.sendEvent("hand:accept", firstHand);
+
+    await pressButton("Next: Diya Patel");
+
+    expect(await secondClient.waitForHand((hand) => hand.speakerState)).toMatchObject({
+      speakerState: "invited",
+      queuePosition: 1,
+    });
+  });
+
+  test("dismisses one hand", async () => {
+    const { firstClient } = await openQueue();
+
+    await pressButton("Dismiss Aarav Sharma");
+
+    expect((await firstClient.waitForHand((hand) => hand.closedAt)).dismissalReason).toBe("teacher");
+  });
+
+  test("dismisses all hands after confirming", async () => {
+    const { device } = await openQueue();
+
+    await pressButton("More");
+    await pressButton("Dismiss all");
+    await pressAlertButton(device, "Dismiss all");
+
+    expect(await screen.findByText("No hands raised")).toBeOnTheScreen();
+  });
+
+  test("reads Connecting for a student whose audio has not arrived", async () => {
+    const { firstClient, firstHand } = await openQueue(backend.createMediaOverrides());
+    await pressButton("Unmute Aarav Sharma");
+    await screen.findByText("Invited to speak…");
+
+    await firstClient.sendEvent("hand:accept", firstHand);
+
+    expect(await screen.findByText("Connecting…")).toBeOnTheScreen();
+  });
+
+  test("replies to two hands at once and returns to the queue", async () => {
+    const { secondClient } = await openQueue();
+    await pressButton("Select Aarav Sharma", { role: "checkbox" });
+    await pressButton("Select Diya Patel", { role: "checkbox" });
+
+    await pressButton("Reply to 2");
+    await typeText("Your reply", "See page 4.");
+    await pressButton("Send reply");
+
+    await screen.findByText("No hands raised");
+    expect((await secondClient.waitForHand((hand) => hand.reply)).reply.text).toBe("See page 4.");
+  });
+
+  test("marks all hands as answered aloud", async () => {
+    const { firstClient } = await openQueue();
+    await pressButton("Select Diya Patel", { role: "checkbox" });
+    await pressButton("Select all");
+
+    await pressButton("Answered aloud");
+
+    await screen.findByText("No hands raised");
+    expect((await firstClient.waitForHand((hand) => hand.closedAt)).state).toBe("answered");
+  });
+
+  test("invites a student who raised no hand", async () => {
+    const { school, joinAs } = await openQueue();
+    const thirdClient = await joinAs(school.students[2]);
+
+    await pressButton("Invite");
+    await pressButton("Invite Kabir Khan");
+
+    await screen.findByText("Invited to speak…");
+    expect((await thirdClient.waitForHand((hand) => hand.speakerState)).speakerState).toBe("invited");
+  });
+
+  test("asks Yes or No in two taps, and sees who has not voted", async () => {
+    const { firstClient } = await openQueue();
+    await pressButton("Ask class");
+    await pressButton("Yes / No");
+    await screen.findByText("Aarav Sharma, Diya Patel");
+
+    const { poll } = await firstClient.waitForEvent("poll:state");
+    await firstClient.sendEvent("poll:vote", { pollId: poll.id, optionIndex: 0 });
+
+    await screen.findByText("1 has not voted");
+    expect(screen.getByLabelText("Yes: 1 vote")).toBeOnTheScreen();
+  });
+
+  test("sees how many students cannot hear", async () => {
+    const { firstClient, secondClient } = await openQueue();
+
+    await firstClient.sendEvent("problem:report", { kind: "audio" });
+    await secondClient.sendEvent("problem:report", { kind: "audio" });
+
+    expect(await screen.findByText("2 can't hear")).toBeOnTheScreen();
+  });
+
+  test("is warned before the automatic end, and extends the class", async () => {
+    const { school, path } = await startLiveClass();
+    school.server.clock.advanceTime(71 * MINUTE_MS);
+    await launchApp(school, { user: school.teacher, path });
+    await screen.findByText("The class ends for everyone in 4 min.");
+
+    await pressButton("Add 15 min");
+
+    await waitFor(() => expect(screen.queryByText(/ends for everyone/)).not.toBeOnTheScreen());
+    expect((await school.teacher.api.get(path)).body.plannedEndAt).toBe("2027-01-11T05:30:00.000Z");
+  });
+
+  test("sees who is absent", async () => {
+    await openQueue();
+
+    await pressButton("Participants");
+    await pressButton("Absent (1)", { role: "radio" });
+
+    expect(await screen.findByText("Kabir Khan")).toBeOnTheScreen();
+  });
+
+  test("sees the unanswered questions after ending the class", async () => {
+    const { device } = await openQueue();
+
+    await pressButton("End");
+    await pressAlertButton(device, "End class");
+
+    await screen.findByText("Unanswered questions");
+    expect(screen.getByText("What is inertia?")).toBeOnTheScreen();
+  });
+});
+
+describe("after a class, a teacher", () => {
+  async function openUnansweredHands() {
+    const { school, path, joinAs } = await startLiveClass();
+    const { handRaiseId } = await (await joinAs(school.student)).raiseHand("What is inertia?");
+    await school.teacher.api.post(`${path}/end`).expect(200);
+    const device = await launchApp(school, { user: school.teacher });
+    await pressButton(/1 question from class is waiting/);
+    const getHand = async () => (await school.student.api.get(`${path}/hands?state=all`)).body.hands[0];
+    return { school, device, handRaiseId, getHand };
+  }
+
+  test("replies with a photo from Home, although the response is lost", async () => {
+    const { device, getHand } = await openUnansweredHands();
+    await pressButton("Reply to Aarav Sharma");
+    await pressButton("Camera");
+    await screen.findByLabelText("Photo 1");
+    device.dropNextResponse(/POST \/hand-replies/);
+
+    await pressButton("Send reply");
+
+    await screen.findByText("Every question has an answer");
+    expect((await getHand()).reply.imageUrl).toMatch(/^\/files\//);
+  });
+
+  test("is told of a colleague's reply while typing, and keeps the text", async () => {
+    const { school, handRaiseId } = await openUnansweredHands();
+    const colleague = await backend.enrolSubjectTeacher(school, null);
+    await pressButton("Reply to Aarav Sharma");
+    await typeText("Your reply", "See page 4.");
+
+    await colleague.api.post("/hand-replies", { handRaiseIds: [handRaiseId], text: "See page 5." }).expect(201);
+
+    await screen.findByText("See page 5.");
+    expect(screen.getByDisplayValue("See page 4.")).toBeOnTheScreen();
+  });
+
+  test("clears a question after confirming", async () => {
+    const { device, getHand } = await openUnansweredHands();
+
+    await pressButton("Clear the question of Aarav Sharma");
+    await pressAlertButton(device, "Clear");
+
+    await screen.findByText("Every question has an answer");
+    expect((await getHand()).resolution).toBe("cleared");
+  });
+});
