@@ -162,7 +162,7 @@ describe("after a class, a teacher", () => {
   test("replies with a photo from Home, although the response is lost", async () => {
     const { device, getHand } = await openUnansweredHands();
     await pressButton("Reply to Aarav Sharma");
-    await pressButton("Camera");
+    await pressButton("Take photo");
     await screen.findByLabelText("Photo 1");
     device.dropNextResponse(/POST \/hand-replies/);
 

@@ -19,7 +19,12 @@ const handQuerySchema = z.object({ state: z.enum(["raised", "answered", "dismiss
 const handPathSchema = z.object({ sessionId: z.string(), handRaiseId: z.uuid() });
 const handIdsSchema = z.array(idSchema).min(1).max(LIMITS.handsPerReply);
 const handListSchema = z.object({ handRaiseIds: handIdsSchema });
-const questionQuerySchema = z.object({ ids: z.string().transform((text) => text.split(",")).pipe(handIdsSchema) });
+const questionQuerySchema = z.object({
+  ids: z
+    .string()
+    .transform((text) => text.split(","))
+    .pipe(handIdsSchema),
+});
 const replySchema = handListSchema.extend({
   text: createOptionalTextSchema(LIMITS.handReplyLength),
   imageUrl: fileUrlSchema.nullish(),

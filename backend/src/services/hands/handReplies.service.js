@@ -48,7 +48,11 @@ export function listQuestions(context, teacher, { ids }) {
   const hands = ids.map((handRaiseId) => {
     const { hand } = getVisibleHand(context, teacher, handRaiseId);
     const studentName = findUser(context.database, hand.studentId).name;
-    return { ...serializeQuestion(context, { ...hand, studentName }), state: hand.state, reply: describeReply(context, hand) };
+    return {
+      ...serializeQuestion(context, { ...hand, studentName }),
+      state: hand.state,
+      reply: describeReply(context, hand),
+    };
   });
   return { hands };
 }

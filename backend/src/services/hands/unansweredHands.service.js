@@ -35,7 +35,9 @@ export function summarizeUnansweredHands(context, teacher) {
 
 /** Ignores a hand that is raised, answered or already resolved. */
 export function clearUnansweredHands(context, teacher, { handRaiseIds }) {
-  const unansweredHands = getEditableHands(context, teacher, handRaiseIds).filter(({ hand }) => isLeftWithoutAnswer(hand));
+  const unansweredHands = getEditableHands(context, teacher, handRaiseIds).filter(({ hand }) =>
+    isLeftWithoutAnswer(hand),
+  );
   context.database.runInTransaction(() => {
     for (const { session, hand } of unansweredHands) {
       markHandCleared(context.database, hand.id);

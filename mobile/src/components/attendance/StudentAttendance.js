@@ -34,7 +34,12 @@ function AttendanceTotals({ totals }) {
 
 function PresencePill({ attendance: { presence, attendedMin, heldMin } }) {
   const { t } = useTranslation();
-  return <Pill label={t(`attendance.outcomes.${presence}`, { attendedMin, heldMin })} {...PILL_PROPS_BY_PRESENCE[presence]} />;
+  return (
+    <Pill
+      label={t(`attendance.outcomes.${presence}`, { attendedMin, heldMin })}
+      {...PILL_PROPS_BY_PRESENCE[presence]}
+    />
+  );
 }
 
 function AttendanceRow({ session }) {

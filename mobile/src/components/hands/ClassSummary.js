@@ -1,14 +1,22 @@
 import { router } from "expo-router";
-import { useApiQuery } from "../../hooks/useApiQuery.js";
+import { useClassSummary } from "../../hooks/hands/hands.api.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
-import { AppText, Card, DetailRow, FigureCard, PagedList, Pill, StatisticRow } from "../base/index.js";
+import { AppText, Banner, Card, DetailRow, FigureCard, StatisticRow } from "../base/index.js";
+import { PollBars } from "../polls/PollBars.js";
+import { UnansweredHandList } from "./UnansweredHandList.js";
 
 function SummaryFigures({ session, summary }) {
-  const { t, formatDuration } = useTranslation();
-  const { presentCount, studentCount, handCount, answeredCount, medianWaitMs } = summary;
+  const { t, formatDuration, formatTime } = useTranslation();
+  const { presentCount, partialCount, studentCount, handCount, answeredCount, medianWaitMs, unansweredHands, polls } =
+    summary;
   const statistics = [
     { label: t("classSummary.raised"), value: handCount },
     { label: t("classSummary.answered"), value: answeredCount, tone: "success" },
+    {
+      label: t("classSummary.waiting"),
+      value: unansweredHands.length,
+      tone: unansweredHands.length > 0 ? "warning" : undefined,
+    },
   ];
   return (
     <>
@@ -17,7 +25,7 @@ function SummaryFigures({ session, summary }) {
         icon="people-outline"
         tone="attendance"
         figure={t("attendance.fraction", { presentCount, totalCount: studentCount })}
-        sentence={t("classSummary.attended")}
+        sentence={t(partialCount > 0 ? "classSummary.attendedWithPartial" : "classSummary.attended", { partialCount })}
         onPress={() => router.push(`/sessions/${session.id}/attendance`)}
       />
       <Card title={t("classSummary.hands")} icon="hand-left-outline">
@@ -25,35 +33,32 @@ function SummaryFigures({ session, summary }) {
         {medianWaitMs !== null && (
           <DetailRow label={t("classSummary.medianWait")} value={formatDuration(medianWaitMs)} />
         )}
+        {unansweredHands.length === 0 && <Banner tone="success" text={t("classSummary.noneUnanswered")} />}
       </Card>
+      {polls.map((poll) => (
+        <Card
+          key={poll.id}
+          title={poll.questionText ?? t("poll.title")}
+          icon="stats-chart-outline"
+          trailing={<AppText variant="caption">{formatTime(poll.startedAt)}</AppText>}
+        >
+          <PollBars options={poll.options} voteCounts={poll.voteCounts} />
+        </Card>
+      ))}
     </>
-  );
-}
-
-function UnansweredHand({ hand }) {
-  const { t } = useTranslation();
-  return (
-    <Card title={hand.studentName} trailing={<Pill label={t(`classSummary.reasons.${hand.dismissalReason}`)} />}>
-      {hand.questionText !== null && <AppText selectable>{hand.questionText}</AppText>}
-    </Card>
   );
 }
 
 export function ClassSummary({ session }) {
   const { t } = useTranslation();
-  const query = useApiQuery(`/sessions/${session.id}/summary`);
+  const query = useClassSummary(session.id);
   return (
-    <PagedList
+    <UnansweredHandList
       query={query}
-      items={query.data?.unansweredHands}
+      hands={query.data?.unansweredHands ?? []}
       header={query.data && <SummaryFigures session={session} summary={query.data} />}
       getSectionTitle={() => t("classSummary.unanswered")}
-      renderItem={(hand) => <UnansweredHand hand={hand} />}
-      empty={
-        <AppText variant="secondary" align="center">
-          {t("classSummary.noneUnanswered")}
-        </AppText>
-      }
+      getCaption={(hand) => t(`classSummary.reasons.${hand.dismissalReason}`)}
     />
   );
 }

@@ -13,10 +13,16 @@ import { QuestionContent, ReplyContent } from "./QuestionContent.js";
 
 function QuestionCard({ hand }) {
   const { t } = useTranslation();
-  const answeredPill = hand.state === "answered" && <Pill tone="success" icon="checkmark" label={t("classSummary.answered")} />;
+  const answeredPill = hand.state === "answered" && (
+    <Pill tone="success" icon="checkmark" label={t("classSummary.answered")} />
+  );
   return (
     <Card title={hand.studentName} trailing={answeredPill}>
-      <QuestionContent questionText={hand.questionText} imageUrl={hand.imageUrl} photoLabel={t("questions.photoOf", { name: hand.studentName })} />
+      <QuestionContent
+        questionText={hand.questionText}
+        imageUrl={hand.imageUrl}
+        photoLabel={t("questions.photoOf", { name: hand.studentName })}
+      />
       {hand.reply && <ReplyContent reply={hand.reply} />}
     </Card>
   );
@@ -35,7 +41,9 @@ function HandReplyForm({ hands }) {
       navigateBack();
     },
   });
-  useRecoveredPhotos(`/hands/reply?ids=${handRaiseIds.join()}`, (files) => form.setValue("files", files, { shouldDirty: true }));
+  useRecoveredPhotos(`/hands/reply?ids=${handRaiseIds.join()}`, (files) =>
+    form.setValue("files", files, { shouldDirty: true }),
+  );
 
   const validateText = (text, { files }) => text.trim() === "" && files.length === 0 && t("replies.contentRequired");
   const isSingleHand = hands.length === 1;

@@ -32,7 +32,9 @@ export function ReplyContent({ reply }) {
         </AppText>
       </View>
       {Boolean(text || !imageUrl) && <AppText selectable>{text ?? t("questions.answeredAloud")}</AppText>}
-      {imageUrl && <ZoomableImage url={imageUrl} label={t("questions.photoOf", { name: teacherName })} style={styles.replyPhoto} />}
+      {imageUrl && (
+        <ZoomableImage url={imageUrl} label={t("questions.photoOf", { name: teacherName })} style={styles.replyPhoto} />
+      )}
     </View>
   );
 }

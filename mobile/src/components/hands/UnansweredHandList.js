@@ -20,7 +20,11 @@ function UnansweredHandCard({ hand, caption, selection }) {
           <AppText variant="caption">{caption}</AppText>
         </View>
       </View>
-      <QuestionContent questionText={hand.questionText} imageUrl={hand.imageUrl} photoLabel={t("questions.photoOf", { name })} />
+      <QuestionContent
+        questionText={hand.questionText}
+        imageUrl={hand.imageUrl}
+        photoLabel={t("questions.photoOf", { name })}
+      />
       <View style={styles.actions}>
         <ClearButton handRaiseIds={[hand.id]} aria-label={t("replies.clearStudent", { name })} />
         <Button

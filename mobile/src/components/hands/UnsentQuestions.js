@@ -33,7 +33,11 @@ function UnsentQuestionCard({ question, isRefused }) {
   const { files } = useAdapters();
   const { questionText, imageUrl } = { ...question.raise, ...question.changes };
   return (
-    <Card title={question.sessionTitle} icon="hand-left-outline" trailing={!isRefused && <Pill tone="warning" label={t("hand.waitingForNetwork")} />}>
+    <Card
+      title={question.sessionTitle}
+      icon="hand-left-outline"
+      trailing={!isRefused && <Pill tone="warning" label={t("hand.waitingForNetwork")} />}
+    >
       <QuestionContent
         questionText={questionText}
         imageUrl={question.photoFileName ? files.getStoredFileUri(question.photoFileName) : imageUrl}
@@ -50,6 +54,10 @@ export function UnsentQuestions({ sessionId }) {
   return questions
     .filter((question) => sessionId === undefined || question.sessionId === sessionId)
     .map((question) => (
-      <UnsentQuestionCard key={question.handRaiseId} question={question} isRefused={Boolean(refusalsById[question.handRaiseId])} />
+      <UnsentQuestionCard
+        key={question.handRaiseId}
+        question={question}
+        isRefused={Boolean(refusalsById[question.handRaiseId])}
+      />
     ));
 }

@@ -33,7 +33,12 @@ export function HandControls({ store, session, ownHand }) {
       return { label: t(isJoined ? "hand.sending" : "hand.waitingForNetwork"), isLoading: true };
     }
     if (hand?.speakerState === "speaking" && hand.spokeAt) {
-      return { label: t("common.done"), icon: "checkmark", tone: "success", onPress: createPressHandler(ownHand.lowerHand) };
+      return {
+        label: t("common.done"),
+        icon: "checkmark",
+        tone: "success",
+        onPress: createPressHandler(ownHand.lowerHand),
+      };
     }
     if (hand?.state === "raised") {
       return { label: t("hand.lower"), variant: "outlined", onPress: createPressHandler(ownHand.lowerHand) };
@@ -48,7 +53,12 @@ export function HandControls({ store, session, ownHand }) {
     <KeyboardStickyView offset={{ opened: insets.bottom }}>
       <ScreenFooter>
         {isCameraDenied && (
-          <Banner tone="warning" text={t("photo.cameraDenied")} actionLabel={t("common.settings")} onAction={openSettings} />
+          <Banner
+            tone="warning"
+            text={t("photo.cameraDenied")}
+            actionLabel={t("common.settings")}
+            onAction={openSettings}
+          />
         )}
         <View style={layout.row}>
           <TextBox

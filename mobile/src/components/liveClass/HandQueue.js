@@ -29,10 +29,19 @@ function HandList({ store, currentQueue, selection }) {
       aria-label={t("queue.label")}
       data={listWaitingHands(queue)}
       renderItem={({ item }) => (
-        <HandQueueRow store={store} hand={item} isSelected={selection.selectedIds.includes(item.id)} onToggle={selection.toggleHand} />
+        <HandQueueRow
+          store={store}
+          hand={item}
+          isSelected={selection.selectedIds.includes(item.id)}
+          onToggle={selection.toggleHand}
+        />
       )}
       ListEmptyComponent={
-        <EmptyState icon="hand-left-outline" title={t(queue.speaker ? "queue.noOtherHands" : "queue.emptyTitle")} message={t("queue.emptyMessage")} />
+        <EmptyState
+          icon="hand-left-outline"
+          title={t(queue.speaker ? "queue.noOtherHands" : "queue.emptyTitle")}
+          message={t("queue.emptyMessage")}
+        />
       }
       ListFooterComponent={unlistedCount > 0 ? unlistedNote : null}
       windowSize={5}

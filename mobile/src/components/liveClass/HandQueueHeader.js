@@ -36,9 +36,19 @@ function QueueMenu({ store, queue, isPaused, disabled }) {
 
   return (
     <>
-      <ToolButton icon="ellipsis-horizontal" caption={t("queue.more")} disabled={disabled} onPress={() => setIsOpen(true)} />
+      <ToolButton
+        icon="ellipsis-horizontal"
+        caption={t("queue.more")}
+        disabled={disabled}
+        onPress={() => setIsOpen(true)}
+      />
       <Sheet isOpen={isOpen} title={t("queue.label")} onClose={() => setIsOpen(false)}>
-        <Button label={t(isPaused ? "queue.resume" : "queue.pause")} icon={isPaused ? "play" : "pause"} variant="tinted" onPress={togglePause} />
+        <Button
+          label={t(isPaused ? "queue.resume" : "queue.pause")}
+          icon={isPaused ? "play" : "pause"}
+          variant="tinted"
+          onPress={togglePause}
+        />
         <Button
           label={t("queue.dismissAll")}
           icon="close"

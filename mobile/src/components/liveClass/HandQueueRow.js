@@ -90,13 +90,21 @@ export const HandQueueRow = memo(function HandQueueRow({ store, hand, isSelected
         )}
       </Touchable>
       <HandActions store={store} hand={hand} isWaiting={isWaiting} />
-      {imageUrl && <PhotoThumbnail url={imageUrl} label={t("questions.photoOf", { name: studentName })} style={styles.photo} />}
+      {imageUrl && (
+        <PhotoThumbnail url={imageUrl} label={t("questions.photoOf", { name: studentName })} style={styles.photo} />
+      )}
     </View>
   );
 });
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", paddingVertical: 2, borderBottomWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },
+  row: {
+    flexDirection: "row",
+    paddingVertical: 2,
+    borderBottomWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
   selectedRow: { backgroundColor: colors.primaryTint },
   mainLine: { justifyContent: "center", minHeight: TOUCH_TARGET_SIZE, marginRight: ACTIONS_WIDTH + spacing.xs },
   actions: { position: "absolute", top: 2, right: spacing.xs, flexDirection: "row" },

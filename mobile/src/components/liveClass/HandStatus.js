@@ -36,7 +36,14 @@ function MicrophoneProblem({ microphoneState }) {
   const { t } = useTranslation();
   const { openSettings } = useAdapters();
   if (microphoneState === "denied") {
-    return <Banner tone="warning" text={t("hand.microphoneDenied")} actionLabel={t("common.settings")} onAction={openSettings} />;
+    return (
+      <Banner
+        tone="warning"
+        text={t("hand.microphoneDenied")}
+        actionLabel={t("common.settings")}
+        onAction={openSettings}
+      />
+    );
   }
   return microphoneState === "failed" && <Banner tone="warning" text={t("hand.microphoneFailed")} />;
 }
@@ -54,7 +61,9 @@ export function HandStatus({ store, ownHand, microphoneState, acceptMutation }) 
 
   return (
     <>
-      {(hand?.state === "raised" || hand?.isTeacherInitiated) && <MicrophoneProblem microphoneState={microphoneState} />}
+      {(status === "waiting" || (status === "idle" && hand?.isTeacherInitiated)) && (
+        <MicrophoneProblem microphoneState={microphoneState} />
+      )}
       <Card aria-live="polite" style={[styles.card, tone !== "neutral" && { backgroundColor: tones[tone].tint }]}>
         <View style={styles.row}>
           <IconSquare name={icon} tone={tone} isSolid={tone !== "neutral"} />
@@ -64,7 +73,12 @@ export function HandStatus({ store, ownHand, microphoneState, acceptMutation }) 
           </View>
         </View>
         {status === "microphoneOff" && (
-          <Button label={t("hand.speak")} icon="mic" isLoading={acceptMutation.isPending} onPress={acceptMutation.mutate} />
+          <Button
+            label={t("hand.speak")}
+            icon="mic"
+            isLoading={acceptMutation.isPending}
+            onPress={acceptMutation.mutate}
+          />
         )}
         <HandPhoto ownHand={ownHand} />
         {unsentQuestion && <UnsentQuestionProblem handRaiseId={unsentQuestion.handRaiseId} />}

@@ -5,6 +5,7 @@ import { useEffect } from "react";
 import { Keyboard, ScrollView, StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 import { useAdapters } from "../../hooks/useApp.js";
+import { useHardwareBack } from "../../hooks/useHardwareBack.js";
 import { useServerTime } from "../../hooks/useServerTime.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { colors, spacing } from "../../theme/index.js";
@@ -35,8 +36,8 @@ function RemainingTime({ store }) {
  */
 export function InvitationPrompt({ store, acceptMutation, declineMutation }) {
   const { t } = useTranslation();
-  const { haptics, backHandler } = useAdapters();
-  const declineInvitation = declineMutation.mutate;
+  const { haptics } = useAdapters();
+  useHardwareBack(() => declineMutation.mutate());
 
   useEffect(() => {
     const triggerVibration = () => haptics.notificationAsync("warning");
@@ -45,14 +46,6 @@ export function InvitationPrompt({ store, acceptMutation, declineMutation }) {
     const timer = setInterval(triggerVibration, VIBRATION_INTERVAL_MS);
     return () => clearInterval(timer);
   }, [haptics]);
-
-  useEffect(() => {
-    const subscription = backHandler.addEventListener("hardwareBackPress", () => {
-      declineInvitation();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [backHandler, declineInvitation]);
 
   return (
     <Portal>

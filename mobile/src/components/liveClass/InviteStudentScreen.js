@@ -20,7 +20,14 @@ export function InviteStudentScreen() {
       <PagedList
         query={query}
         items={query.data?.students.filter(isMatch)}
-        header={<TextBox label={t("invite.search")} placeholder={t("invite.search")} value={searchText} onChangeText={setSearchText} />}
+        header={
+          <TextBox
+            label={t("invite.search")}
+            placeholder={t("invite.search")}
+            value={searchText}
+            onChangeText={setSearchText}
+          />
+        }
         getSectionTitle={(student) => t(student.hasTurnInSession ? "invite.hadTurn" : "invite.noTurn")}
         renderItem={(student) => (
           <ListRow
@@ -34,7 +41,9 @@ export function InviteStudentScreen() {
             onPress={() => invitation.mutate(student.id, { onSuccess: navigateBack })}
           />
         )}
-        empty={<EmptyState icon="people-outline" title={t(searchText ? "invite.noMatch" : "attendance.nobody.present")} />}
+        empty={
+          <EmptyState icon="people-outline" title={t(searchText ? "invite.noMatch" : "attendance.nobody.present")} />
+        }
       />
     </Screen>
   );

@@ -38,7 +38,11 @@ export function WaitingRoom({ store, session, title }) {
   return (
     <LiveClassLayout store={store} session={session}>
       <ScrollContent>
-        <EmptyState icon="hourglass-outline" title={title} message={t("liveClass.waitingMessage", { time: formatTime(session.startAt) })} />
+        <EmptyState
+          icon="hourglass-outline"
+          title={title}
+          message={t("liveClass.waitingMessage", { time: formatTime(session.startAt) })}
+        />
       </ScrollContent>
     </LiveClassLayout>
   );

@@ -15,7 +15,9 @@ function ProblemButton({ store, kind }) {
   const { t } = useTranslation();
   const isJoined = useStore(store, (state) => state.isJoined);
   const isReported = useStore(store, (state) => state.reportedProblemKinds.includes(kind));
-  const mutation = useLiveClassAction(store, ({ sendEvent }) => sendEvent("problem:report", { kind, isActive: !isReported }));
+  const mutation = useLiveClassAction(store, ({ sendEvent }) =>
+    sendEvent("problem:report", { kind, isActive: !isReported }),
+  );
   const tone = isReported ? "warning" : "neutral";
   const label = t(`problems.${kind}.action`);
   return (

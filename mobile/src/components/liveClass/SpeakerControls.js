@@ -50,10 +50,20 @@ function SpeakerButtons({ store, queue, nextButtonProps }) {
         {...getButtonProps("hand:mute")}
       />
       {speaker.hasSpoken && (
-        <IconButton icon="checkmark" label={t("queue.markAnswered", { name: speaker.studentName })} tone="success" {...getButtonProps("hand:answer")} />
+        <IconButton
+          icon="checkmark"
+          label={t("queue.markAnswered", { name: speaker.studentName })}
+          tone="success"
+          {...getButtonProps("hand:answer")}
+        />
       )}
       {speaker.hasSpoken ? (
-        <Button label={t(nextHandRaiseId ? "queue.next" : "queue.finish")} aria-label={advanceLabel} isCompact {...nextButtonProps} />
+        <Button
+          label={t(nextHandRaiseId ? "queue.next" : "queue.finish")}
+          aria-label={advanceLabel}
+          isCompact
+          {...nextButtonProps}
+        />
       ) : (
         <SkipButton key={speaker.id} {...nextButtonProps} />
       )}
@@ -87,7 +97,9 @@ export function SpeakerControls({ store, queue }) {
   return (
     <View aria-live="polite" style={[styles.controls, { backgroundColor: tones[tone].tint }]}>
       <View style={styles.speakerLine}>
-        {speaker.imageUrl && <PhotoThumbnail url={speaker.imageUrl} label={t("questions.photoOf", { name: speaker.studentName })} />}
+        {speaker.imageUrl && (
+          <PhotoThumbnail url={speaker.imageUrl} label={t("questions.photoOf", { name: speaker.studentName })} />
+        )}
         <View style={layout.fill}>
           <AppText variant="bodyStrong" numberOfLines={1}>
             {speaker.studentName}
@@ -108,7 +120,12 @@ export function SpeakerControls({ store, queue }) {
 }
 
 const styles = StyleSheet.create({
-  controls: { paddingHorizontal: spacing.md, paddingVertical: spacing.xs, borderTopWidth: 1, borderColor: colors.border },
+  controls: {
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+  },
   idleControls: { paddingVertical: spacing.sm, backgroundColor: colors.surface },
   speakerLine: { ...layout.row, gap: spacing.xs },
 });

@@ -74,7 +74,11 @@ export function TeacherLiveClass({ session }) {
       video={<TeacherVideo sessionId={session.id} isLive={isLive} hasStartedClass={hasStartedClass} />}
       headerButtons={headerButtons}
     >
-      {isLive ? <HandQueue store={store} session={session} /> : <StartClassPanel session={session} startMutation={startMutation} />}
+      {isLive ? (
+        <HandQueue store={store} session={session} />
+      ) : (
+        <StartClassPanel session={session} startMutation={startMutation} />
+      )}
     </LiveClassLayout>
   );
 }

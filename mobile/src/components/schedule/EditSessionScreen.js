@@ -14,7 +14,13 @@ function getFormValues({ title, subject, startAt, durationMin }) {
 }
 
 function buildChanges({ title, subject, startAt, durationMin }, { scope }) {
-  return { title, subject, startAt: startAt && toTimestamp(startAt), durationMin: durationMin && Number(durationMin), scope };
+  return {
+    title,
+    subject,
+    startAt: startAt && toTimestamp(startAt),
+    durationMin: durationMin && Number(durationMin),
+    scope,
+  };
 }
 
 function EditSessionForm({ session }) {

@@ -5,9 +5,17 @@ import { useSessions } from "../../hooks/sessions/sessions.api.js";
 import { useUser } from "../../hooks/useAccount.js";
 import { useSelectedStudent } from "../../hooks/useSelectedStudent.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
-import { BatchFilterButton, Button, ChipBar, EmptyState, PagedList, Screen, StudentScope } from "../base/index.js";
+import {
+  BatchFilterButton,
+  Button,
+  ChipBar,
+  EmptyState,
+  PagedList,
+  Screen,
+  StudentScope,
+  SubjectScopeBar,
+} from "../base/index.js";
 import { SessionCard } from "./SessionCard.js";
-import { SubjectScopeButton } from "./SubjectScopeButton.js";
 
 function SessionList({ filter, canSchedule = false }) {
   const { t, formatDay } = useTranslation();
@@ -56,20 +64,18 @@ function FamilySchedule() {
 function StaffSchedule() {
   const { t } = useTranslation();
   const { options, batchId, setBatchId, batch } = useBatchFilter();
-  const [subjects, setSubjects] = useState();
-  const newClassButton = <Button label={t("schedule.newClass")} icon="add" onPress={() => router.push("/sessions/new")} />;
+  const [subjects, setSubjects] = useState("own");
+  const newClassButton = (
+    <Button label={t("schedule.newClass")} icon="add" onPress={() => router.push("/sessions/new")} />
+  );
   return (
     <Screen
       title={t("tabs.schedule")}
       subtitle={batch?.name}
-      headerRight={
-        <>
-          <SubjectScopeButton value={subjects} onChange={setSubjects} />
-          <BatchFilterButton options={options} value={batchId} onChange={setBatchId} />
-        </>
-      }
+      headerRight={<BatchFilterButton options={options} value={batchId} onChange={setBatchId} />}
       footer={!batch?.isArchived && newClassButton}
     >
+      <SubjectScopeBar value={subjects} onChange={setSubjects} />
       {batch?.isArchived ? (
         <SessionList filter={{ batchId, subjects, period: "past" }} />
       ) : (

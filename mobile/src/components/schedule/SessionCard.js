@@ -61,7 +61,9 @@ export function SessionCard({ session, showsDay = false }) {
           {session.title}
         </AppText>
         <AppText variant="secondary" numberOfLines={1}>
-          {[session.batchName, t("common.minutes", { count: session.durationMin }), subject].filter(Boolean).join(" · ")}
+          {[session.batchName, t("common.minutes", { count: session.durationMin }), subject]
+            .filter(Boolean)
+            .join(" · ")}
         </AppText>
       </Touchable>
       {hasJoinButton && (

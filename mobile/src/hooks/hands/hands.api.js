@@ -1,3 +1,4 @@
+import { LIMITS } from "@frontbench/shared/limits.js";
 import { SECOND_MS } from "@frontbench/shared/time.js";
 import { findCachedItem, removeCachedItem, setCachedData } from "../../services/cacheUpdates.js";
 import { updateCachedHome } from "../home.api.js";
@@ -8,16 +9,24 @@ const resource = "hands";
 const PARTICIPANT_REFRESH_INTERVAL_MS = 5 * SECOND_MS;
 
 const getUnansweredQuery = (params) => ({ resource, path: "/unanswered-hands", params });
+// One page holds as many hands as one reply can answer, so that "Select all" misses none.
+const getScopedQuery = (subjects) => getUnansweredQuery({ subjects, limit: LIMITS.handsPerReply });
 const getQuestionsQuery = (handRaiseIds) => ({ resource, path: "/hands", params: { ids: handRaiseIds.join() } });
 
-export const useUnansweredHands = (subjects) => useServerPages(getUnansweredQuery({ subjects }));
-export const prefetchUnansweredHands = (account) => prefetchPages(account, getUnansweredQuery({}));
+export const useUnansweredHands = (subjects) => useServerPages(getScopedQuery(subjects));
+export const prefetchUnansweredHands = (account) => prefetchPages(account, getScopedQuery("own"));
 
 export const useClassSummary = (sessionId) => useServerQuery({ resource, path: `/sessions/${sessionId}/summary` });
 
 /** The student's hands in a session. The server reports a closed hand by a frame only, so the list is always stale. */
 export function useOwnHands(sessionId, options) {
-  return useServerQuery({ resource, path: `/sessions/${sessionId}/hands`, params: { state: "all" }, staleTime: 0, ...options });
+  return useServerQuery({
+    resource,
+    path: `/sessions/${sessionId}/hands`,
+    params: { state: "all" },
+    staleTime: 0,
+    ...options,
+  });
 }
 
 export function useParticipants(sessionId) {

@@ -14,7 +14,8 @@ function usePhotoSender(session) {
   const { t } = useTranslation();
   const showToast = useToast();
   const { queuePhoto } = useUnsentQuestionsStore();
-  return (handRaiseId, photo) => queuePhoto(session, handRaiseId, photo).catch(() => showToast(t("hand.photo.notStored")));
+  return (handRaiseId, photo) =>
+    queuePhoto(session, handRaiseId, photo).catch(() => showToast(t("hand.photo.notStored")));
 }
 
 /** Opens the camera for `ownHand`, the result of useOwnHand. A hand that is not up yet is raised first. */
@@ -30,7 +31,10 @@ export function useHandPhoto(store, session, ownHand) {
     }
     // A hold ends by itself with the hand or on the next join, so a failed event needs no retry.
     const sendHold = (isHeld) =>
-      store.getState().sendEvent("hand:hold", { handRaiseId: joinedHandId, isHeld }).catch(() => {});
+      store
+        .getState()
+        .sendEvent("hand:hold", { handRaiseId: joinedHandId, isHeld })
+        .catch(() => {});
     sendHold(true);
     return () => void sendHold(false);
   }, [store, isCameraOpen, joinedHandId]);

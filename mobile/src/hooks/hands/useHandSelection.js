@@ -14,7 +14,9 @@ export function useHandSelection(hands) {
     selectedHands,
     selectedIds: listedIds,
     toggleHand: useStableCallback((handRaiseId) =>
-      selectIds(listedIds.includes(handRaiseId) ? listedIds.filter((id) => id !== handRaiseId) : [...listedIds, handRaiseId]),
+      selectIds(
+        listedIds.includes(handRaiseId) ? listedIds.filter((id) => id !== handRaiseId) : [...listedIds, handRaiseId],
+      ),
     ),
     selectAllHands: () => selectIds(hands.map((hand) => hand.id)),
     clearSelection: () => selectIds([]),

@@ -6,10 +6,11 @@ import { prefetchPages, useListedItemQuery, useServerPages } from "../useServerQ
 
 const resource = "sessions";
 const getListQuery = (params) => ({ resource, path: "/sessions", params });
+const getFilteredQuery = (filter) => getListQuery({ subjects: "own", ...filter });
 const getSessionQuery = (id) => ({ resource, path: `/sessions/${id}` });
 
 /** `filter` is {period, studentId, batchId, subjects}. */
-export const useSessions = (filter) => useServerPages(getListQuery(filter));
+export const useSessions = (filter) => useServerPages(getFilteredQuery(filter));
 
 export function useSession(id, options) {
   return useListedItemQuery({ ...getSessionQuery(id), ...options }, getListQuery(), id);
@@ -17,9 +18,9 @@ export function useSession(id, options) {
 
 /** Caches the lists that Home's sessions and unanswered hands open from. */
 export async function prefetchSchedule(account, { studentId, home }) {
-  await prefetchPages(account, getListQuery({ period: "upcoming", studentId }));
+  await prefetchPages(account, getFilteredQuery({ period: "upcoming", studentId }));
   if (home.todaySessions?.some(({ status }) => status === "ended")) {
-    await prefetchPages(account, getListQuery({ period: "past" }));
+    await prefetchPages(account, getFilteredQuery({ period: "past" }));
   }
   if (home.unansweredHandCount > 0) {
     await prefetchUnansweredHands(account);
