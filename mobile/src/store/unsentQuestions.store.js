@@ -38,7 +38,8 @@ export function createUnsentQuestionsStore(account) {
 
   function restoreQuestions() {
     return record.readValue().then(
-      (storedQuestions) => store.setState(({ questions }) => ({ questions: [...(storedQuestions ?? []), ...questions] })),
+      (storedQuestions) =>
+        store.setState(({ questions }) => ({ questions: [...(storedQuestions ?? []), ...questions] })),
       () => store.setState({ hasStorageFailed: true }),
     );
   }
@@ -116,7 +117,9 @@ export function createUnsentQuestionsStore(account) {
   async function sendQuestions() {
     await store.getState().restoration;
     const { questions, refusalsById } = store.getState();
-    questions.filter(({ handRaiseId }) => !refusalsById[handRaiseId]).forEach(({ handRaiseId }) => sendQuestion(handRaiseId));
+    questions
+      .filter(({ handRaiseId }) => !refusalsById[handRaiseId])
+      .forEach(({ handRaiseId }) => sendQuestion(handRaiseId));
   }
 
   /** Lets raises for the session go out. Returns a function to call when the class's screen closes. */

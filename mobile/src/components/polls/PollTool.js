@@ -40,7 +40,9 @@ function NonVoters({ tally: { nonVoterCount, nonVoterNames } }) {
   return (
     <View>
       <AppText variant="bodyStrong">{t("poll.nonVoterCount", { count: nonVoterCount })}</AppText>
-      <AppText variant="secondary">{unlistedCount > 0 ? t("poll.moreNames", { names, count: unlistedCount }) : names}</AppText>
+      <AppText variant="secondary">
+        {unlistedCount > 0 ? t("poll.moreNames", { names, count: unlistedCount }) : names}
+      </AppText>
     </View>
   );
 }
@@ -56,7 +58,10 @@ function PollPanel({ store, tally }) {
       {tally && (
         <>
           <AppText variant="captionStrong">
-            {[tally.questionText ?? t(`poll.${pollStatus}`), t("poll.voteCount", { count: countVotes(tally.voteCounts) })].join(" · ")}
+            {[
+              tally.questionText ?? t(`poll.${pollStatus}`),
+              t("poll.voteCount", { count: countVotes(tally.voteCounts) }),
+            ].join(" · ")}
           </AppText>
           <PollBars options={tally.options} voteCounts={tally.voteCounts} />
         </>
@@ -64,7 +69,12 @@ function PollPanel({ store, tally }) {
       {tally?.isOpen ? (
         <>
           <NonVoters tally={tally} />
-          <Button label={t("poll.close")} variant="tinted" isLoading={closeMutation.isPending} onPress={closeMutation.mutate} />
+          <Button
+            label={t("poll.close")}
+            variant="tinted"
+            isLoading={closeMutation.isPending}
+            onPress={closeMutation.mutate}
+          />
         </>
       ) : (
         <NewPollButtons store={store} />
@@ -85,7 +95,12 @@ export function PollTool({ store }) {
   };
   return (
     <>
-      <ToolButton icon="stats-chart-outline" caption={t("poll.ask")} onPress={() => setIsSheetOpen(true)} {...openPollProps} />
+      <ToolButton
+        icon="stats-chart-outline"
+        caption={t("poll.ask")}
+        onPress={() => setIsSheetOpen(true)}
+        {...openPollProps}
+      />
       <Sheet isOpen={isSheetOpen} title={t("poll.title")} onClose={() => setIsSheetOpen(false)}>
         <PollPanel store={store} tally={tally} />
       </Sheet>
