@@ -37,7 +37,7 @@ test("dismissing the hand resets the student's button", async () => {
 
   await pressButton(teacherPage, "Dismiss Aarav Sharma");
 
-  await waitForText(studentPage, "Your teacher lowered your hand");
+  await waitForText(studentPage, "Your hand was lowered");
   await waitForText(studentPage, "Raise hand");
 });
 

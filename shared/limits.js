@@ -34,7 +34,7 @@ export const LIMITS = Object.freeze({
   passwordResetCodeLength: 8,
   handTextLength: 200,
   handReplyLength: 2000,
-  handsPerReply: 200,
+  handsPerReply: 100,
   pollOptionLength: 100,
   doubtTextLength: 1000,
   chatMessageLength: 4000,

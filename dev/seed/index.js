@@ -1,4 +1,5 @@
 import { createContext } from "../../backend/src/createContext.js";
+import { prepareUploadDirectories } from "../../backend/src/storage/uploadedFiles.js";
 import { createFakeClock } from "../fakes/fakeClock.js";
 import { seedAdministration } from "./admin.seed.js";
 import { seedAttempts } from "./attempts.seed.js";
@@ -29,6 +30,7 @@ const SEED_STEPS = [
 export async function seedSchool({ config, database, logger, clock }) {
   const school = { currentTime: clock.getTime() };
   const context = createContext({ config, database, logger, clock: createFakeClock(school.currentTime) });
+  await prepareUploadDirectories(config);
   for (const seedStep of SEED_STEPS) {
     context.clock.setTime(school.currentTime);
     await seedStep(context, school);

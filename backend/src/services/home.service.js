@@ -9,7 +9,7 @@ import { countUnreadChats } from "./messaging/chatThreads.service.js";
 import { countOpenDoubts } from "./coursework/doubts.service.js";
 import { countUnreadNotifications } from "./messaging/inbox.service.js";
 import { getLatestResult } from "./results/results.service.js";
-import { countUnansweredHands } from "./hands/unansweredHands.service.js";
+import { summarizeUnansweredHands } from "./hands/unansweredHands.service.js";
 import { getNextSession, listTodaySessions } from "./sessions/sessions.service.js";
 import { countUngradedSubmissions } from "./coursework/submissions.service.js";
 import { listPendingTests } from "./tests/tests.service.js";
@@ -40,7 +40,7 @@ function getTeacherHome(context, teacher) {
   return {
     todaySessions: listTodaySessions(context, teacher),
     nextSession: getNextSession(context, teacher),
-    unansweredHandCount: countUnansweredHands(context, teacher),
+    ...summarizeUnansweredHands(context, teacher),
     ungradedSubmissionCount: countUngradedSubmissions(context, teacher),
     openDoubtCount: countOpenDoubts(context, teacher),
     unreadChatCount: countUnreadChats(context, teacher),

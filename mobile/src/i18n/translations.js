@@ -14,6 +14,7 @@ import downloads from "./locales/video/downloads.json";
 import fees from "./locales/fees/fees.json";
 import home from "./locales/home.json";
 import lateAnswers from "./locales/attempts/lateAnswers.json";
+import handReplies from "./locales/hands/handReplies.json";
 import liveClass from "./locales/hands/liveClass.json";
 import materials from "./locales/coursework/materials.json";
 import notifications from "./locales/messaging/notifications.json";
@@ -44,6 +45,7 @@ const AREA_TRANSLATIONS = [
   fees,
   home,
   lateAnswers,
+  handReplies,
   liveClass,
   materials,
   notifications,

@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import { useUser } from "../../hooks/useAccount.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { FigureCard, Pill, SectionTitle } from "../base/index.js";
+import { OwnHandCards } from "../hands/HomeHandCards.js";
 import { formatPercent } from "../results/resultText.js";
 import { SessionCard } from "../schedule/SessionCard.js";
 import { PendingTests } from "../tests/PendingTests.js";
@@ -30,6 +31,7 @@ export function StudentHome({ home }) {
   const { nextSession, pendingTests, latestResult, unpaidFees } = home;
   return (
     <>
+      {isStudent && <OwnHandCards />}
       <SectionTitle>{t("home.nextClass")}</SectionTitle>
       {nextSession ? <SessionCard session={nextSession} showsDay /> : <NoSessionsRow />}
       <PendingTests tests={pendingTests} />

@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { SectionTitle } from "../base/index.js";
+import { UnansweredHandsCard } from "../hands/HomeHandCards.js";
 import { SessionCard } from "../schedule/SessionCard.js";
 import { NoSessionsRow } from "./NoSessionsRow.js";
 import { CountTile, Tile, TileGrid } from "./Tiles.js";
@@ -30,6 +31,7 @@ export function TeacherHome({ home }) {
       {!nextSession && (
         <NoSessionsRow subtitle={t("home.scheduleClass")} onPress={() => router.push("/sessions/new")} />
       )}
+      <UnansweredHandsCard home={home} />
       <TileGrid>
         <Tile area="batchPerformance" />
         <Tile area="attendance" />

@@ -4,6 +4,7 @@ import { AccountContext, UserContext } from "../../hooks/useAccount.js";
 import { useAnswerSynchronization } from "../../hooks/attempts/useAnswerSynchronization.js";
 import { useApp } from "../../hooks/useApp.js";
 import { useDraftRecovery } from "../../hooks/forms/useDraft.js";
+import { useHandSynchronization } from "../../hooks/hands/useHandSynchronization.js";
 import { useChatEvents } from "../../hooks/messaging/chat.api.js";
 import { useOpenedItemReceipts } from "../../hooks/messaging/useOpenedItemReceipts.js";
 import { useOutboxProcessing } from "../../hooks/outbox/useOutboxProcessing.js";
@@ -20,6 +21,7 @@ function BackgroundTasks() {
   useProfileSynchronization();
   useAnswerSynchronization();
   useOutboxProcessing();
+  useHandSynchronization();
   useDraftRecovery();
   useChatEvents();
   usePushNotifications();
