@@ -1,3 +1,4 @@
+import { LIMITS } from "@frontbench/shared/limits.js";
 import { HOUR_MS } from "@frontbench/shared/time.js";
 import { findInstallationTime } from "../db/queries/health.queries.js";
 import { readBackupOutcome } from "../storage/backupStatus.js";
@@ -13,12 +14,13 @@ const LOW_SPACE_RESERVE_MULTIPLE = 2;
 export function listServerWarnings(context) {
   const { config, clock, database, gatewayHealth } = context;
   const { freeBytes, reserveBytes } = readDiskSpace(config);
+  const isDiskFull = freeBytes < reserveBytes + LIMITS.uploadBytes;
   const backup = readBackupOutcome(config);
   const hasBackupFailed = backup?.isSuccess === false;
   const backupAgeMs = clock.getTime() - (backup?.time ?? findInstallationTime(database) ?? clock.getTime());
   const conditions = {
-    DISK_FULL: freeBytes < reserveBytes,
-    DISK_SPACE_LOW: freeBytes >= reserveBytes && freeBytes < reserveBytes * LOW_SPACE_RESERVE_MULTIPLE,
+    DISK_FULL: isDiskFull,
+    DISK_SPACE_LOW: !isDiskFull && freeBytes < reserveBytes * LOW_SPACE_RESERVE_MULTIPLE,
     BACKUP_FAILED: hasBackupFailed,
     BACKUP_MISSING: !hasBackupFailed && backupAgeMs > MAX_BACKUP_AGE_MS,
     SMS_FAILING: gatewayHealth.isFailing("sms"),
