@@ -1,6 +1,6 @@
 // Reads a roster's phone cell, which may hold several numbers with notes. Only a mobile can receive a sign-in code.
 
-import { parsePhoneNumberFromString } from "libphonenumber-js/mobile";
+import { PhoneNumber } from "libphonenumber-js/mobile";
 import { normalizePhoneNumber } from "../../phoneNumbers.js";
 import { createCellError, isEmptyContact } from "./rosterCells.js";
 
@@ -19,7 +19,7 @@ function parseNumbers(text) {
 
 /** The "mobile" metadata has no pattern for landlines. */
 function isMobile(phone) {
-  return parsePhoneNumberFromString(phone).isValid();
+  return new PhoneNumber(phone).isValid();
 }
 
 /**

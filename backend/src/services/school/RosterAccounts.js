@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
-import { insertParentLink, insertUser } from "../../db/queries/accounts/users.queries.js";
 import {
+  insertAccounts,
+  insertParentLinks,
   selectParentLinks,
   selectRosterAccounts,
   updateUserIdentifiers,
@@ -13,7 +14,7 @@ const IDENTIFIER_FIELDS = ["admissionNumber", "phone", "email"];
 
 /**
  * The school's accounts in memory, with the changes that a roster makes. Nothing is written until saveChanges.
- * An account is a user's row with `nameKeys`, `isNew` and `relatives`, its linked parents or children.
+ * An account is a user's row with `names` (enrolled and self-chosen), `isNew` and `relatives`, its linked parents or children.
  */
 export class RosterAccounts {
   #indexes = { admissionNumber: new Map(), phone: new Map(), email: new Map(), nameKey: new Map() };
@@ -37,10 +38,12 @@ export class RosterAccounts {
   }
 
   #addAccount({ id, role, name, preferredName, admissionNumber = null, phone, email = null, deactivatedAt }, isNew) {
-    const nameKeys = [name, preferredName].filter(Boolean).map(createNameKey);
-    const account = { id, role, name, nameKeys, admissionNumber, phone, email, deactivatedAt, isNew, relatives: [] };
+    const names = preferredName ? [name, preferredName] : [name];
+    const account = { id, role, name, names, admissionNumber, phone, email, deactivatedAt, isNew, relatives: [] };
     IDENTIFIER_FIELDS.forEach((field) => this.#addToIndex(field, account[field], account));
-    nameKeys.forEach((nameKey) => this.#addToIndex("nameKey", nameKey, account));
+    if (role === "student") {
+      names.forEach((text) => this.#addToIndex("nameKey", createNameKey(text), account));
+    }
     return account;
   }
 
@@ -86,17 +89,15 @@ export class RosterAccounts {
   /** Call it in the transaction in which the accounts were read. */
   saveChanges(context, editor) {
     const { database, clock } = context;
-    const createdAt = clock.getTime();
-    for (const { id, role, name, admissionNumber, phone, email } of this.#newAccounts) {
-      insertUser(database, { id, role, name, admissionNumber, phone, email, passwordHash: null, createdAt });
-    }
+    insertAccounts(database, this.#newAccounts, clock.getTime());
     for (const { account, fieldNames } of this.#edits) {
       updateUserIdentifiers(database, account);
       recordEdit(context, editor, { tableName: "users", entityId: account.id, fieldNames });
     }
-    for (const [parent, student] of this.#newLinks) {
-      insertParentLink(database, { parentId: parent.id, studentId: student.id });
-    }
+    insertParentLinks(
+      database,
+      this.#newLinks.map(([parent, student]) => [parent.id, student.id]),
+    );
     const changedAccounts = [...this.#newLinks.flat(), ...this.#edits.map((edit) => edit.account)];
     const storedUserIds = changedAccounts.filter((account) => !account.isNew).map((account) => account.id);
     publishChange(context, storedUserIds, ["profile", "home"]);

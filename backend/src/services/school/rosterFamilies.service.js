@@ -8,7 +8,7 @@ const PEN_PATTERN = /^\d{11}$/;
 
 /** An account matches its enrolled name, and the name that its user has chosen. */
 function hasSameName(account, person) {
-  return account.nameKeys.includes(createNameKey(person.name));
+  return account.names.some((name) => name === person.name || createNameKey(name) === createNameKey(person.name));
 }
 
 /** One student may have a PEN in the UDISE+ list and an admission number in the school's own. */

@@ -30,6 +30,7 @@ function createPlan(context, { batchId, otherBatchAction }) {
     defaultBatch: getDefaultBatch(context, batches, batchId),
     otherBatchAction,
     accounts: new RosterAccounts(context.database),
+    batchesByRowText: new Map(),
     locationsByStudent: new Map(),
   };
 }
@@ -61,8 +62,16 @@ function assertFirstOccurrence({ locationsByStudent }, student) {
   }
 }
 
+function getRowBatch({ batches, batchesByRowText }, row) {
+  const rowText = [row.batchName, row.className, row.courseTitle].join("\n");
+  if (!batchesByRowText.has(rowText)) {
+    batchesByRowText.set(rowText, resolveBatch(batches, row));
+  }
+  return batchesByRowText.get(rowText);
+}
+
 function planRow(plan, row) {
-  const batch = row.batchName === null ? plan.defaultBatch : resolveBatch(plan.batches, row);
+  const batch = row.batchName === null ? plan.defaultBatch : getRowBatch(plan, row);
   const storedStudent = findStudent(plan.accounts, row, batch);
   assertFirstOccurrence(plan, storedStudent);
   if (storedStudent?.deactivatedAt) {

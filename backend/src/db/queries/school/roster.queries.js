@@ -1,4 +1,4 @@
-// A roster import compares every row with the whole school, so it reads each table once.
+// A roster import compares every row with the whole school, so it reads and writes each table in one statement.
 
 export function selectRosterAccounts(database) {
   return database.getRows(
@@ -21,6 +21,31 @@ export function selectCurrentBatches(database) {
 
 export function selectCourseTitles(database) {
   return database.getRows("SELECT id, title FROM courses ORDER BY title, id");
+}
+
+export function insertAccounts(database, accounts, createdAt) {
+  const rows = accounts.map(({ id, role, name, phone, email, admissionNumber }) => [
+    id,
+    role,
+    name,
+    phone,
+    email,
+    admissionNumber,
+  ]);
+  database.runStatement(
+    `INSERT INTO users (id, role, name, phone, email, admission_number, created_at)
+     SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5, ? FROM json_each(?)`,
+    createdAt,
+    JSON.stringify(rows),
+  );
+}
+
+/** Each of `links` is [parentId, studentId]. */
+export function insertParentLinks(database, links) {
+  database.runStatement(
+    "INSERT INTO parent_links (parent_id, student_id) SELECT value ->> 0, value ->> 1 FROM json_each(?)",
+    JSON.stringify(links),
+  );
 }
 
 export function updateUserIdentifiers(database, { id, admissionNumber, phone, email }) {
