@@ -63,6 +63,12 @@ function isColumnNumberRow({ cells }) {
   return cells.length > 2 && cells.every((cell, columnIndex) => normalizeHeading(cell) === String(columnIndex + 1));
 }
 
+/** Matches a row of totals, and the code fence around a table that was copied from a chat. */
+function isClosingRow(row) {
+  const [firstCell = "", ...otherCells] = listFilledCells(row);
+  return /^(?:(?:grand |sub ?)?total:?|```)$/i.test(firstCell) && otherCells.every((cell) => /^[\d.,]+$/.test(cell));
+}
+
 function resemblesHeader(row, header) {
   const headings = new Set(header.cells.map((cell) => cell.toLowerCase()));
   const cells = listFilledCells(row);
@@ -90,7 +96,7 @@ function splitTables(rows, countKnownColumns) {
       const titleRows =
         tables.length === 0 ? rows.slice(0, headerIndex) : takeTitleRows(tables.at(-1).rows, headerIndex);
       tables.push({ titleRows, header, headerValueCount: row.valueCount, rows: [] });
-    } else if (tables.at(-1).rows.length > 0 || !isColumnNumberRow(row)) {
+    } else if (!isClosingRow(row) && !(tables.at(-1).rows.length === 0 && isColumnNumberRow(row))) {
       tables.at(-1).rows.push(row);
     }
     rowIndex += header?.rowCount ?? 1;

@@ -27,6 +27,8 @@ for (const [description, text] of [
   ["empty rows", "\nName,Value\n,\n\nमान,1\n\n"],
   ["a title row", "Unit test; Class 10, 2027\nName,Value\nमान,1\n"],
   ["a repeated header", "Name,Value\nमान,1\nName,Value\n"],
+  ["a row of totals", "Name,Value\nमान,1\nTotal,1\n"],
+  ["a code fence around it", "```csv\nName,Value\nमान,1\n```\n"],
   ["spaces around cells", "Name , Value\n मान , 1 \n"],
 ]) {
   test(`a CSV with ${description} is read like a clean one`, async () => {

@@ -24,8 +24,17 @@ const ACCENTS = {
   "\u20D7": "\\vec",
 };
 // "." is TeX's invisible delimiter, and 〖〗 are Word's.
-const DELIMITERS = { "": ".", "〖": ".", "〗": ".", "{": "\\{", "}": "\\}", "‖": "\\|" };
-const NAMED_DELIMITERS = { "⟨": "langle", "⟩": "rangle", "⌊": "lfloor", "⌋": "rfloor", "⌈": "lceil", "⌉": "rceil" };
+const DELIMITERS = { "": ".", "〖": ".", "〗": ".", "{": "\\{", "}": "\\}", "∣": "|", "‖": "\\|", "∥": "\\|" };
+const NAMED_DELIMITERS = {
+  "⟨": "langle",
+  "⟩": "rangle",
+  "\u2329": "langle",
+  "\u232A": "rangle",
+  "⌊": "lfloor",
+  "⌋": "rfloor",
+  "⌈": "lceil",
+  "⌉": "rceil",
+};
 
 function convertRun(run) {
   const text = listChildren(run, "t")

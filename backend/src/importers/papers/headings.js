@@ -1,8 +1,16 @@
 // Recognizes the lines of a paper that belong to no question: titles, instructions, section headings and directions.
 
 const PART_LABEL_SOURCE = `[\\s:.–—-]*["'“‘(]?(?:[a-f]|[ivx]+|\\d+|[कखगघअबसद])(?![\\p{L}\\p{M}])`;
+const TASK_SOURCE =
+  "(?:(?:choose|select|tick) the (?:correct|best|right|most appropriate) (?:answers?|options?|alternatives?)|(?:answer|attempt) (?:the following|all|any \\w+)" +
+  "|multiple[ -]choice|objective|numerical|integer|single correct|(?:very )?(?:short|long) answer|true or false|fill in the blanks|mcqs?|सही (?:विकल्प|उत्तर) चुन\\S+(?: लिखिए)?)" +
+  "(?: (?:value|answer|type|questions?))*[^\\p{L}(]*(?:\\(.*\\))?$";
 const SECTION_PATTERN = new RegExp(
-  `^[([]?(?:(?:section|खंड|खण्ड)\\b${PART_LABEL_SOURCE}(?! (?:of|deals|states)\\b)|(?:खंड|खण्ड)${PART_LABEL_SOURCE}|(?:part|level|chapter|unit|exercise|set|session|भाग|अध्याय)${PART_LABEL_SOURCE}\\W*$)`,
+  [
+    `^[([]?(?:section\\b|खंड|खण्ड)${PART_LABEL_SOURCE}(?! (?:of|deals|states)\\b)`,
+    `^[([]?(?:part|level|chapter|unit|exercise|set|session|भाग|अध्याय)${PART_LABEL_SOURCE}[^\\p{L}\\p{N}]*$`,
+    `^[ivx]+[.)]\\s*${TASK_SOURCE}`,
+  ].join("|"),
   "iu",
 );
 const HEADING_PATTERN = new RegExp(
@@ -11,8 +19,7 @@ const HEADING_PATTERN = new RegExp(
     "^(?:general )?instructions?\\b|^(?:सामान्य )?निर्देश",
     "^(?:subject|topic|class|time(?: allowed)?|duration|date|name|roll no|(?:max(?:imum)?\\.?|total|full) marks|m\\.? ?m|विषय|कक्षा|समय|पूर्णांक)\\.? ?[:–-]",
     "^(?:physics|chemistry|biology|botany|zoology|math(?:s|ematics)?|(?:social |computer )?science|english|hindi|history|geography|civics|economics|reasoning|गणित|विज्ञान):?$",
-    "^(?:multiple[ -]choice|objective|numerical|integer|single correct|(?:very )?(?:short|long) answer|true or false|fill in the blanks|mcqs?)(?: (?:value|answer|type|questions?))*\\W*(?:\\(.*\\))?$",
-    "^(?:choose|select|tick|answer|attempt) (?:the (?:correct|following|best|right)|all|any) \\w+\\W*$",
+    `^${TASK_SOURCE}`,
     "^\\W*(?:all the best|best of luck|good luck|(?:the )?end(?: of (?:the )?(?:paper|test))?)\\W*$|^# ",
   ].join("|"),
   "iu",

@@ -15,7 +15,7 @@ const EMPHASIS_PATTERN =
   /(?<=^|\s)(\*{1,3}|_(?=[\p{L}\p{N}*(]))(?![\s*])((?:(?!\s\1\S).)*?[^\s*_]|\*[^*]+\*)\1(?=$|[\s.,:;?!)।]|(?<=:\1))/gu;
 const WHOLE_LINE_EMPHASIS_PATTERN = /^(\*{1,2})(?![\s*])([^*]*\S)\1$/;
 const IGNORED_LINE_PATTERN =
-  /^\s*(?:[-=*~━─|:+ ]{3,}|_{10,}|```\w*|page \d+(?: of \d+)?|p\.? ?t\.? ?o\.?|(?:view|show) answer|(?:options|विकल्प) ?:?)$/i;
+  /^\s*(?:[-=*~━─|:+ ]{3,}|_{10,}|```\w*|page \d+(?: of \d+)?|p\.? ?t\.? ?o\.?|(?:view|show) answer|difficulty(?: level)?: \w+|(?:options|विकल्प) ?:?)$/i;
 
 function removeEmphasis(text) {
   return text.replaceAll(EMPHASIS_PATTERN, "$2").replace(WHOLE_LINE_EMPHASIS_PATTERN, "$2");
@@ -30,6 +30,7 @@ export function removeMarkup(line) {
     .replace("<This message was edited>", "")
     .replaceAll(OMITTED_PICTURE_PATTERN, FAULT_MARKERS.OBJECT_UNREADABLE)
     .replace(/^#{2,6} /, "")
+    .replace(/^(\d)\uFE0F?\u20E3[.)]?/, "$1. ")
     .trimEnd();
   if (IGNORED_LINE_PATTERN.test(text)) {
     return "";

@@ -18,14 +18,15 @@ const PREFIXED_NUMBER_PATTERN = new RegExp(
   "i",
 );
 const UNNUMBERED_PREFIX_PATTERN = new RegExp(`^(?:question|ques|प्रश्न) ?[.:\\t]-?|^q ?[.:)]-?(?=\\s)`, "i");
-const BARE_NUMBER_PATTERN = /^(\(?)([\d०-९]{1,5})( ?\.?\)\.?| ?\.(?![\d०-९.])|\t| ?[-–:](?=\s|\p{L})|(?= \p{L}))/u;
+const BARE_NUMBER_PATTERN =
+  /^(\(?)([\d०-९]{1,5})( ?\.?\)\.?| ?\.(?![\d०-९.])|\t| ?(?::-|[-–:])(?=\s|\p{L})|(?= \p{L}))/u;
 const EXPLANATION_PATTERN =
   /^(?:\w+ ?[/&] ?)?(?:explanation|solution|soln?|expl?|hint|व्याख्या|हल|स्पष्टीकरण)(?:\s*[:.]+(?:-(?!\d))?|\s*[–-](?=\s|$)|\t|$|(?= ?\(\w\)))(.*)$/i;
 const FIELD_PATTERN = /^(?:(negative)(?: mark(?:s|ing)?)?|marks?|अंक)\s*[:=\t]\s*([-+−]?[\d.]+)$/i;
 const DECORATION_PATTERN = /^(?:[\p{Extended_Pictographic}\uFE0F►▸➢➤→⇒✓•●○▪·]|[-*>](?= ))+\s*/u;
 // A key may follow the last option on its line, and a solution may follow the key.
 const INLINE_KEY_PATTERN = new RegExp(
-  `(?<=\\S)\\s+(?=[([]?(?:Correct Answer|(?<!(?:[Cc]orrect|CORRECT|Right|Final|सही) )(?:Ans(?:wer)?|ANS(?:WER)?|उत्तर)) ?[:.–-]+ ?\\(?(?:${LABEL_SOURCE}|[A-E])[.)\\]]*$)`,
+  `(?<=\\S)\\s+(?=[([]?(?:Correct Answer|(?<!(?:[Cc]orrect|CORRECT|Right|Final|सही) )(?:Ans(?:wer)?|ANS(?:WER)?|उत्तर)) ?[:.–-]+ ?\\(?(?:${LABEL_SOURCE}|[A-E])(?:[.)\\]]*$|\\) ))`,
 );
 const INLINE_EXPLANATION_PATTERN = /\s+(?=(?:Explanation|Solution|Hint|व्याख्या|हल) ?:|Sol[.:])/;
 

@@ -3,12 +3,13 @@
 import { removeMarkers } from "../files/markers.js";
 import { splitKeyList } from "../questions/answerKey.js";
 import { findOptionSets } from "../questions/optionSets.js";
-import { announcesPassage, findQuestionRange, isInstruction } from "./headings.js";
+import { announcesPassage, findQuestionRange, isDirections, isHeading } from "./headings.js";
 import { splitKeyLists } from "./keyLists.js";
 import { createPaperDraft } from "./paperDraft.js";
 import { parsePaperLines } from "./paperLines.js";
 import { readBlock } from "./readBlock.js";
 import { splitBlocks } from "./splitBlocks.js";
+import { markSubQuestions } from "./subQuestions.js";
 
 const ASSERTION_PATTERN = /assertion|statement[ -]*(?:i|1)\b|अभिकथन/i;
 const MAX_INSTRUCTION_LENGTH = 160;
@@ -24,44 +25,54 @@ function holdsQuestions({ number, lines }, isPaperNumbered) {
   return optionSet !== undefined && (!isPaperNumbered || lines[optionSet.startLineIndex - 1]?.text.endsWith("?"));
 }
 
+/** The line that announces a passage, and one such as "Answer any four questions", are not part of it. */
+function listPassageLines(lines) {
+  const { text, introduction } = lines[0];
+  if (introduction === undefined && !announcesPassage(text)) {
+    return [];
+  }
+  const firstLine = introduction === undefined ? lines[0] : { ...lines[0], text: introduction };
+  const isPassageLine = (line) =>
+    line.text.length > MAX_INSTRUCTION_LENGTH ||
+    !(isDirections(line.text) || isHeading(line.text) || /questions|प्रश्न/i.test(line.text));
+  return [firstLine, ...lines.slice(1)].filter(isPassageLine);
+}
+
 /** Returns what the lines between two questions give to the questions after them: a passage, or common options. */
 function readDirections(lines) {
-  const { text } = lines[0];
-  const isPassageLine = (line, index) =>
-    line.text.length > MAX_INSTRUCTION_LENGTH ||
-    (index > 0 && !(isInstruction(line.text) && /question|प्रश्न/i.test(line.text)));
   const optionSet = lines.some((line) => ASSERTION_PATTERN.test(line.text)) ? findOptionSets(lines).at(-1) : undefined;
+  const [firstValue, lastValue] = findQuestionRange(lines[0].text) ?? [0, Infinity];
+  const isInRange = (number) => !(number?.value < firstValue || number?.value > lastValue);
   return {
-    range: findQuestionRange(text) ?? [0, Infinity],
+    appliesTo: (number) => (lines[0].introduction === undefined ? isInRange(number) : number?.isSubQuestion),
     optionSet,
-    passageLines: announcesPassage(text) && !optionSet ? lines.filter(isPassageLine) : [],
+    passageLines: optionSet ? [] : listPassageLines(lines),
   };
 }
 
 /** Questions are shown one at a time, and may be shuffled, so each gets its own copy. */
-function applyDirections(section, { range: [firstNumber, lastNumber], optionSet, passageLines }) {
-  if (section.questionNumber < firstNumber || section.questionNumber > lastNumber) {
-    return section;
-  }
-  const takesOptions =
-    optionSet && section.options.length === 0 && section.textLines.some((line) => ASSERTION_PATTERN.test(line.text));
-  return takesOptions
+function applyDirections(section, { optionSet, passageLines }) {
+  const isAssertion = section.textLines.some((line) => ASSERTION_PATTERN.test(line.text));
+  return optionSet && isAssertion && section.options.length === 0
     ? { ...section, options: optionSet.options, alphabet: optionSet.alphabet }
     : { ...section, passageLines };
 }
 
 function readPart(lines) {
+  markSubQuestions(lines);
   const blocks = splitBlocks(lines);
   const isPaperNumbered = blocks.some((block) => block.number);
   let directions = null;
   const results = blocks.map((block) => {
     if (!holdsQuestions(block, isPaperNumbered)) {
       directions = readDirections(block.lines);
-      return { sections: [], skippedLines: block.lines.filter((line) => !directions.passageLines.includes(line)) };
+      const passageRowNumbers = new Set(directions.passageLines.map((line) => line.rowNumber));
+      return { sections: [], skippedLines: block.lines.filter((line) => !passageRowNumbers.has(line.rowNumber)) };
     }
     const { sections, skippedLines } = readBlock(block);
+    const isDirected = directions?.appliesTo(block.number);
     return {
-      sections: sections.map((section) => (directions ? applyDirections(section, directions) : section)),
+      sections: sections.map((section) => (isDirected ? applyDirections(section, directions) : section)),
       skippedLines,
     };
   });

@@ -10,7 +10,11 @@ const USUAL_OPTION_COUNT = 4;
 const MAX_NUMBER_GAP = 5;
 const MAX_QUESTION_LINE_COUNT = 100;
 
+/** A number that a label follows directly, as in "1. (a)-(ii), (b)-(i)", is itself an option. */
 function startsOptions(line) {
+  if (/^\(?\w\)/.test(line.number?.text ?? "")) {
+    return false;
+  }
   const ownLabels = line.labels.filter(
     ({ label, form, startOffset }) => !/\d/.test(label) && (startOffset === 0 || form !== "."),
   );
@@ -110,61 +114,65 @@ function findInnerItems(lines, lineIndex, block) {
   return lastValue < 2 || isNewSection ? [] : excludeNextQuestion(lines, items, block);
 }
 
+/** "1 - Which…", "Q3 Which…" and "Q. Which…" start questions. "1 kg of iron…" and the item "Q." of a list do not. */
+function isQuestionNumber(weakNumber, block, previousNumber) {
+  const { value, style, text } = weakNumber;
+  if (value === undefined) {
+    return !block.number || previousNumber.value === undefined;
+  }
+  const isNext = value === (previousNumber?.value ?? 0) + 1;
+  const startsSentence = /^[A-Z\p{Script=Devanagari}]/u.test(text);
+  return style === "Q" ? isNext || startsSentence : isNext && (style !== "" || startsSentence);
+}
+
+/** Whether options, which may be numbered, or a key follow the line. */
+function hasOwnBody(lines, lineIndex) {
+  const { hasBody, nextNumber } = scanAhead(lines.slice(lineIndex, lineIndex + MAX_QUESTION_LINE_COUNT), 0);
+  return hasBody || (nextNumber?.value === 1 && nextNumber.style !== "Q");
+}
+
 function startsQuestion(lines, lineIndex, block, previousNumber) {
   const { number, text } = lines[lineIndex];
   if (!number || isSectionHeading(text)) {
     return false;
   }
-  const isNext = number.value === (previousNumber?.value ?? 0) + 1;
-  const hasSameStyle = number.style === previousNumber?.style;
-  if (!number.isWeak && (number.style === "Q" || (isNext && hasSameStyle))) {
-    return true;
-  }
-  const { hasBody, nextNumber } = scanAhead(lines.slice(lineIndex, lineIndex + MAX_QUESTION_LINE_COUNT), 0);
-  const hasOwnBody = hasBody || (nextNumber?.value === 1 && nextNumber.style !== "Q");
   const isBlockComplete = !block.number || block.hasOptions || block.isAnswered;
   if (number.isWeak) {
-    // "1 kg of iron…" is not the first question, but "1 - Which…" and "Q1 Which…" are.
-    const isPlausible =
-      number.value === undefined
-        ? hasSameStyle || !block.number
-        : isNext && (number.style !== "" || /^[^a-z]/.test(number.text));
-    return (
-      isPlausible &&
-      isBlockComplete &&
-      hasOwnBody &&
-      (block.isAnswered || number.value !== undefined || previousNumber?.value === undefined)
-    );
+    return isBlockComplete && isQuestionNumber(number, block, previousNumber) && hasOwnBody(lines, lineIndex);
   }
-  const isNear =
-    hasSameStyle &&
-    number.value > 1 &&
-    number.value >= previousNumber.value &&
-    number.value <= previousNumber.value + MAX_NUMBER_GAP;
-  // In another style than the questions', "(5)" may be an option and "5" before a tab a row of a table.
-  const mayBeInner = !hasSameStyle && /^\(|\t/.test(number.style);
-  return (
-    !block.number || isNear || (isBlockComplete && (mayBeInner ? hasOwnBody && block.isAnswered : hasOwnBody || isNext))
-  );
+  if (number.style === "Q" || !block.number) {
+    return true;
+  }
+  const gap = number.value - previousNumber.value;
+  if (number.style === previousNumber.style) {
+    return (number.value > 1 && gap >= 0 && gap <= MAX_NUMBER_GAP) || (isBlockComplete && hasOwnBody(lines, lineIndex));
+  }
+  // In another style than the questions', "(5)" may be an option, and "5" before a tab a row of a table.
+  if (/^\(|\t/.test(number.style)) {
+    return block.isAnswered && hasOwnBody(lines, lineIndex);
+  }
+  return isBlockComplete && (gap === 1 || hasOwnBody(lines, lineIndex));
+}
+
+/** A line in capitals is no heading when more options or the key come after it. */
+function isFollowedByBody(lines, lineIndex) {
+  const nextLine = lines[lineIndex + 1];
+  return nextLine && !nextLine.number && (startsWithLabel(nextLine) || scanAhead(lines, lineIndex).hasBody);
 }
 
 function endsBlock(lines, lineIndex, block) {
   const line = lines[lineIndex];
+  if (isSectionHeading(line.text) || line.introduction !== undefined) {
+    return true;
+  }
   if (startsWithLabel(line) || isAnswerLine(line)) {
     return false;
-  }
-  if (isSectionHeading(line.text)) {
-    return true;
   }
   if (!block.number) {
     return isDirections(line.text);
   }
-  const isLastInBlock = () =>
-    !scanAhead(lines, lineIndex).hasBody &&
-    !startsWithLabel(lines[lineIndex + 1]?.number ? line : (lines[lineIndex + 1] ?? line));
-  return (
-    (block.hasOptions || block.isAnswered) && (isDirections(line.text) || (isHeading(line.text) && isLastInBlock()))
-  );
+  const isComplete = block.hasOptions || block.isAnswered;
+  return isComplete && (isDirections(line.text) || (isHeading(line.text) && !isFollowedByBody(lines, lineIndex)));
 }
 
 export function splitBlocks(lines) {

@@ -5,7 +5,7 @@ import { TEST_LIMITS } from "@frontbench/shared/tests.js";
 import { ALPHABETS, LABEL_SOURCE, parseOptionLabel, parseOptionName } from "./optionLabels.js";
 
 const KEY_WORD_SOURCE =
-  "(?:the )?(?:(?:correct|right|final) (?:answers?|ans|options?|choice)|answer key|answers?|ans|(?:key|correct)(?= ?[:=–-]))|(?:सही )?उत्तर|सही विकल्प";
+  "(?:the )?(?:official ans\\. by NTA|(?:correct|right|final) (?:answers?|ans|options?|choice)|answer key|answers?|ans|(?:key|correct)(?= ?[:=–-]))|(?:सही )?उत्तर|सही विकल्प";
 // A dash before a digit stays in the key, because it may be a minus sign.
 const KEY_LINE_PATTERN = new RegExp(
   `^[([]?(${KEY_WORD_SOURCE})(?![\\p{L}\\p{M}])((?: (?:is|are)\\b)?\\s*[:.=]*(?:\\s*[-–—>→]+(?![\\d.]))?\\s*)(.*)$`,

@@ -4,9 +4,9 @@ import { splitFormulas } from "@frontbench/shared/formulas.js";
 import { ALPHABETS, getLabelIndex, LABEL_SOURCE } from "./optionLabels.js";
 
 // The more that separates a label from the text before it, the likelier it is to start an option.
-const POSITIONS = { inText: 0, afterGap: 1, lineStart: 2 };
+const POSITIONS = { inWord: 0, inText: 1, afterGap: 2, lineStart: 3 };
 const LABEL_PATTERN = new RegExp(
-  `(?<=^|[\\s?:])(?:(?:option|विकल्प) ?)?(?:([([]) ?(${LABEL_SOURCE}) ?[)\\]]\\.?(?![,;/])` +
+  `(?:(?<=^|[\\s?:])|(?=\\([b-d]\\) ?[^\\s=+−-]))(?:(?:option|विकल्प) ?)?(?:([([]) ?(${LABEL_SOURCE}) ?[)\\]]\\.?(?![,;/])` +
     `|(${LABEL_SOURCE})( ?\\)\\.?|\\.\\)|\\.(?![a-z]\\.)|:(?=\\s)| ?[-–](?=\\s)|(?=\\t)))`,
   "gi",
 );
@@ -22,7 +22,10 @@ function getPosition(text, offset) {
   if (offset === 0) {
     return POSITIONS.lineStart;
   }
-  return /\t| {2}/.test(text.slice(Math.max(offset - 2, 0), offset)) ? POSITIONS.afterGap : POSITIONS.inText;
+  if (/\t ?$| {2}/.test(text.slice(Math.max(offset - 2, 0), offset))) {
+    return POSITIONS.afterGap;
+  }
+  return /[\s?:]/.test(text[offset - 1]) ? POSITIONS.inText : POSITIONS.inWord;
 }
 
 /** Returns each text in one line that may be a label, as {label, form, position, startOffset, endOffset}. */
@@ -80,7 +83,7 @@ function chooseLabels(first, candidates) {
   const chosen = [{ ...first, index: 0 }];
   // "D. Vitamin E." has no fifth option, unless the options share lines from the start.
   const isPlausible = (label) =>
-    label.position !== POSITIONS.inText ||
+    label.position > POSITIONS.inText ||
     [...chosen.slice(1), label].some(({ lineIndex }) => lineIndex === first.lineIndex) ||
     (label.index < USUAL_OPTION_COUNT && label.form !== "." && getStyle(label) === getStyle(first));
   for (;;) {
@@ -101,7 +104,7 @@ function compareOffsets(left, right) {
 /** Returns a label that is repeated or follows a skipped one. Its option would otherwise join another's text. */
 function findStrayLabel(orderedLabels, candidates) {
   return candidates.find((label) => {
-    if (orderedLabels.includes(label)) {
+    if (orderedLabels.includes(label) || label.position === POSITIONS.inWord) {
       return false;
     }
     const previous = orderedLabels.findLast((other) => compareOffsets(other, label) < 0);

@@ -13,7 +13,7 @@ const HEADING_SOURCES_BY_FIELD = {
   text: [
     "questiontext",
     "question(?:statement|title|name|body|english|en)",
-    "questions?",
+    "(?:mcq|quiz)?questions?",
     "ques|stem|prompt|text|प्रश्न|सवाल",
   ],
   answerKey: [

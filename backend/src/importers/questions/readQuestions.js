@@ -20,7 +20,7 @@ function isQuestionTable({ header, titleRows }) {
 function readPaperFile({ text, sheets }) {
   const paperText = text ?? joinSheetRows(sheets.flatMap((sheet) => sheet.rows));
   const paper = readPaper(paperText);
-  if (paper.drafts.some((draft) => draft.options.length > 0 || draft.keys.length > 0)) {
+  if (paper.drafts.some((draft) => draft.options.some(Boolean) || draft.keys.length > 0)) {
     return paper;
   }
   if (paperText.includes(FAULT_MARKERS.FONT_UNREADABLE)) {

@@ -21,3 +21,8 @@ export async function readQuestionContents(content) {
   const { questions } = await readQuestionFile(content);
   return questions.map(({ text, options, correct, correctRange }) => [text, options, correctRange ?? correct]);
 }
+
+/** Returns a [questionNumber, code] pair for each error. */
+export async function readQuestionErrors(lines) {
+  return (await readQuestionFile(lines)).errors.map((error) => [error.questionNumber, error.code]);
+}

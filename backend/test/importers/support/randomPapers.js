@@ -80,8 +80,13 @@ const questionArbitrary = fc.record({
   solution: fc.constantFrom(...SOLUTIONS),
 });
 
+// Each section has a key, because a lone list after two sections that both start from 1 could be for either.
+const sectionArbitrary = fc
+  .array(questionArbitrary, { minLength: 3, maxLength: 7 })
+  .map((questions) => questions.with(-1, { ...questions.at(-1), hasKey: true }));
+
 export const paperArbitrary = fc.record({
-  sections: fc.array(fc.array(questionArbitrary, { minLength: 3, maxLength: 7 }), { minLength: 1, maxLength: 2 }),
+  sections: fc.array(sectionArbitrary, { minLength: 1, maxLength: 2 }),
   numberFormat: fc.constantFrom(...NUMBER_FORMATS),
   labelStyle: fc.constantFrom(...LABEL_STYLES),
   arrangement: fc.constantFrom(...Object.keys(ARRANGEMENTS)),
