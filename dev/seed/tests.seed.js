@@ -4,11 +4,9 @@ import fs from "node:fs/promises";
 import path from "node:path";
 import { DAY_MS, HOUR_MS } from "@frontbench/shared/time.js";
 import { DateTime } from "luxon";
-import sharp from "sharp";
 import { readQuestions } from "../../backend/src/importers/questions/readQuestions.js";
 import { createTest } from "../../backend/src/services/tests/testAuthoring.service.js";
-import { createUpload } from "../../backend/src/services/uploads.service.js";
-import { getTemporaryDirectory, prepareUploadDirectories } from "../../backend/src/storage/uploadedFiles.js";
+import { readDiagram, uploadDiagram } from "./diagrams.js";
 
 const QUESTIONS_DIRECTORY = path.join(import.meta.dirname, "questions");
 const QUESTIONS_PER_TEST = 10;
@@ -30,12 +28,9 @@ function selectBankQuestions(bank, subject, { offset = 0, count = QUESTIONS_PER_
 }
 
 async function createCircuitQuestion(context, teacher) {
-  await prepareUploadDirectories(context.config);
-  const temporaryPath = path.join(getTemporaryDirectory(context.config), "circuit.png");
-  await sharp(path.join(QUESTIONS_DIRECTORY, "circuit.svg")).toFile(temporaryPath);
   return {
     text: "What current does the battery supply in this circuit?",
-    imageUrl: (await createUpload(context, teacher, temporaryPath)).url,
+    imageUrl: await uploadDiagram(context, teacher, await readDiagram("circuit.svg")),
     options: ["1.33 A", "2 A", "6 A", "4 A"],
     correct: [2],
     marks: 4,

@@ -70,7 +70,7 @@ export const SCREENS = [
       await openAttempt(tools);
       await tools.page.reload();
     },
-    ["attempt.zoomImage"],
+    ["question.zoomImage"],
   ),
   createAttemptScreen("palette", answerOnline, ["attempt.palette"]),
   createAttemptScreen("offline", answerOffline),

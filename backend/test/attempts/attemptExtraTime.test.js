@@ -4,8 +4,8 @@ import { HOUR_MS, MINUTE_MS } from "@frontbench/shared/time.js";
 import { fetchAttempt, saveSelections, startSchoolWithAttempt, startTestAttempt } from "../support/attempts.js";
 
 // The default test lasts 30 minutes, starts at 04:30 UTC and closes at 06:30 UTC.
-function grantExtraTime({ teacher, student, schoolTest }, durationMin) {
-  return teacher.api.post(`/tests/${schoolTest.id}/extra-time`, { studentId: student.id, durationMin });
+function grantExtraTime({ teacher, student, schoolTest }, durationMin, fields) {
+  return teacher.api.post(`/tests/${schoolTest.id}/extra-time`, { studentId: student.id, durationMin, ...fields });
 }
 
 async function fetchDeadline({ student, attempt }) {
@@ -113,4 +113,37 @@ test("a student of another batch cannot receive extra time", async (testContext)
   const school = await startSchoolWithAttempt(testContext);
 
   assert.equal((await grantExtraTime({ ...school, student: school.otherStudent }, 5)).status, 404);
+});
+
+test("ten minutes granted an hour after the deadline count as ten", async (testContext) => {
+  const school = await startSchoolWithAttempt(testContext);
+  school.server.clock.advanceTime(90 * MINUTE_MS);
+
+  assert.equal((await grantExtraTime(school, 10)).body.extraTimeMin, 10);
+});
+
+test("the time before a reopening is not time taken", async (testContext) => {
+  const school = await startSchoolWithAttempt(testContext);
+  const { server, student, attempt } = school;
+  server.clock.advanceTime(90 * MINUTE_MS);
+  await grantExtraTime(school, 10).expect(200);
+
+  server.clock.advanceTime(10 * MINUTE_MS);
+
+  assert.equal((await student.api.get(`/attempts/${attempt.id}/result`)).body.durationMs, 40 * MINUTE_MS);
+});
+
+test("a grant before the start that closesAt leaves no room for gets 409", async (testContext) => {
+  const school = await startSchoolWithAttempt(testContext, { durationMin: 120 });
+
+  assert.equal((await grantExtraTime({ ...school, student: school.students[1] }, 10)).status, 409);
+});
+
+test("movesClose moves closesAt to the end of the extra time", async (testContext) => {
+  const school = await startSchoolWithAttempt(testContext, { durationMin: 120 });
+
+  await grantExtraTime(school, 10, { movesClose: true }).expect(200);
+
+  const { deadlineAt, closesAt } = await fetchAttempt(school.student, school.attempt);
+  assert.deepEqual([deadlineAt, closesAt], ["2027-01-11T06:40:00.000Z", "2027-01-11T06:40:00.000Z"]);
 });

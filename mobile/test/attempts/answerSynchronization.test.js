@@ -1,6 +1,6 @@
 // The attempt store and its actions against the real backend, with no screen.
 
-import { HOUR_MS, MINUTE_MS, SECOND_MS } from "@frontbench/shared/time.js";
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from "@frontbench/shared/time.js";
 import fc from "fast-check";
 import { createAccount } from "../../src/services/account.js";
 import { countAnswers, getAnswer } from "../../src/services/attempts/localAttempt.js";
@@ -172,6 +172,28 @@ test("a phone clock set past the deadline does not end the attempt", async () =>
   await client.selectOptions(0, [1]);
 
   expect(await fetchSelections()).toEqual([[1], [], []]);
+});
+
+test("a restart with the phone's date a year ahead deletes no unsent answer", async () => {
+  const { client, fetchSelections } = await startClientAttempt();
+  await selectOffline(client, 0, [1]);
+  client.device.setClockOffset(365 * DAY_MS);
+
+  await (await client.restartClient()).synchronizeAttempts();
+
+  expect(await fetchSelections()).toEqual([[1], [], []]);
+});
+
+test("a report of late answers whose response is lost ends as pending", async () => {
+  const { server, client } = await startClientAttempt();
+  await selectOffline(client, 0, [1]);
+  server.clock.advanceTime(31 * MINUTE_MS);
+  client.device.dropNextResponse(/late-answers$/);
+  await client.synchronizeAttempts();
+
+  await client.synchronizeAttempts();
+
+  expect(client.getAttempt().lateAnswers).toMatchObject({ state: "pending", answerCount: 1 });
 });
 
 test("a submission removes the questions from the phone", async () => {

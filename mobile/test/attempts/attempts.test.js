@@ -247,32 +247,3 @@ describe("at the end of the attempt", () => {
     expect(await backend.fetchSelections(student, attempt)).toEqual([[0], [0], []]);
   });
 });
-
-describe("the teacher's monitor", () => {
-  async function launchMonitor() {
-    const school = await startSchool();
-    const schoolTest = await backend.createOpenTest(school, { durationMin: 30 });
-    await backend.startTestAttempt(school.student, schoolTest);
-    await launchApp(school, { user: school.teacher, path: `/tests/${schoolTest.id}` });
-    await screen.findByText("Aarav Sharma");
-  }
-
-  test("the Not started filter omits a student who is writing", async () => {
-    await launchMonitor();
-
-    await pressButton("Not started", { role: "radio" });
-
-    await screen.findByText("Diya Patel");
-    expect(screen.queryByText("Aarav Sharma")).toBeNull();
-  });
-
-  test("extra time moves the student's end time", async () => {
-    await launchMonitor();
-
-    await pressButton(/Aarav Sharma/);
-    await pressButton("15 min", { role: "radio" });
-    await pressButton("Give 15 extra minutes");
-
-    expect(await screen.findByText("0/3 answered · Ends 10:45 am")).toBeOnTheScreen();
-  });
-});

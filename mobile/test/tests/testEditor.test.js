@@ -10,28 +10,9 @@ import {
   startSchool,
   typeText,
 } from "../support/app.js";
+import { editFirstQuestion, fetchTests, openEditor, saveDraft } from "../support/testEditor.js";
 
 const AIKEN_TEXT = "Unit of work?\nA. joule\nB. newton\nANSWER: A\n\nUnit of power?\nA. joule\nB. watt\nANSWER: B";
-
-/** Opens the editor on a saved draft with the questions "First?" and "Second?", unless `fields` says otherwise. */
-async function openEditor(fields, school) {
-  const testSchool = school ?? (await startSchool());
-  const questions = ["First?", "Second?"].map((text) => backend.buildQuestion({ text }));
-  const schoolTest = await backend.createOpenTest(testSchool, { published: false, questions, ...fields });
-  const device = await launchApp(testSchool, { user: testSchool.teacher, path: `/tests/${schoolTest.id}/edit` });
-  const fetchTest = async () => (await testSchool.teacher.api.get(`/tests/${schoolTest.id}`)).body;
-  return { ...testSchool, schoolTest, device, fetchTest };
-}
-
-async function saveDraft() {
-  await pressButton("Save draft");
-  await screen.findByText("Test saved");
-}
-
-async function editFirstQuestion(text) {
-  await pressButton(/First\?/);
-  await typeText("Question", text);
-}
 
 async function pickTime(label, time) {
   await pressButton(new RegExp(`^${label}: \\d`));
@@ -42,10 +23,6 @@ async function checkPastedQuestions() {
   await pressButton("Import");
   await typeText("Or paste questions", AIKEN_TEXT);
   await pressButton("Check pasted questions");
-}
-
-async function fetchTests(user) {
-  return (await user.api.get("/tests")).body.items;
 }
 
 describe("editing", () => {
@@ -227,6 +204,8 @@ describe("unsaved changes", () => {
     await pressButton("Done");
     await screen.findByText("Changes kept on this phone");
     await admin.api.put(`/tests/${schoolTest.id}`, { title: "Renamed" }).expect(200);
+    await pressButton("Save draft");
+    await screen.findByText(/Lata Menon changed: Title/);
 
     await saveDraft();
 

@@ -1,4 +1,3 @@
-import { setImmediate } from "node:timers/promises";
 import { hasDeadlinePassed } from "@frontbench/shared/attempts.js";
 import { calculateScoreHundredths } from "@frontbench/shared/scoring.js";
 import { findSelections } from "../../db/queries/attempts/answers.queries.js";
@@ -9,8 +8,9 @@ import {
   updateScore,
 } from "../../db/queries/attempts/attempts.queries.js";
 import { selectQuestions } from "../../db/queries/tests/questions.queries.js";
+import { runInSteps } from "../../steps.js";
 
-const ATTEMPTS_PER_TRANSACTION = 100;
+const ATTEMPTS_PER_STEP = 50;
 
 /** A submission at or after the deadline is automatic and is dated at the deadline, however late it runs. */
 function storeSubmission({ database, clock }, attempt, questions) {
@@ -55,8 +55,6 @@ export function submitOverdueAttempts(context, { testId = null, limit = -1 } = {
 }
 
 /** A whole school can run out of time together, so other requests run between the transactions. */
-export async function submitAllOverdueAttempts(context, { testId } = {}) {
-  while (submitOverdueAttempts(context, { testId, limit: ATTEMPTS_PER_TRANSACTION }) === ATTEMPTS_PER_TRANSACTION) {
-    await setImmediate();
-  }
+export function submitAllOverdueAttempts(context, { testId } = {}) {
+  return runInSteps(() => submitOverdueAttempts(context, { testId, limit: ATTEMPTS_PER_STEP }) < ATTEMPTS_PER_STEP);
 }

@@ -4,9 +4,11 @@
 import { randomUUID } from "node:crypto";
 import { calculatePercent, fromHundredths } from "@frontbench/shared/scoring.js";
 import { toTimestamp } from "@frontbench/shared/time.js";
+import { selectBatchTeacherIds } from "../../db/queries/access.queries.js";
 import { findAnswerMaps, findHighestRevision } from "../../db/queries/attempts/answers.queries.js";
 import { findAttempt, findStudentAttempt, insertAttempt } from "../../db/queries/attempts/attempts.queries.js";
-import { findStudentBatchId, findTest } from "../../db/queries/tests/tests.queries.js";
+import { findStudentBatchId, findTest, hasTestAttempts } from "../../db/queries/tests/tests.queries.js";
+import { publishChange } from "../changes.service.js";
 import { storeAnswers } from "./answers.service.js";
 import {
   assertAttemptInProgress,
@@ -65,6 +67,11 @@ function assertCanAnswer(context, attempt) {
 
 function createAttempt(context, test, studentId) {
   assertTestStatus(context, test, ["open"]);
+  // The first attempt locks the questions, which an open editor must show.
+  if (!hasTestAttempts(context.database, test.id)) {
+    const teacherIds = test.batchIds.flatMap((batchId) => selectBatchTeacherIds(context.database, batchId));
+    publishChange(context, teacherIds, ["tests"]);
+  }
   const attempt = { id: randomUUID(), testId: test.id, studentId, startedAt: context.clock.getTime() };
   insertAttempt(context.database, {
     ...attempt,

@@ -53,12 +53,19 @@ function ScrollingWord({ children }) {
   const { t } = useTranslation();
   return (
     <View style={styles.scrollingWord}>
-      <ScrollView horizontal persistentScrollbar keyboardShouldPersistTaps="handled">
+      <ScrollView
+        horizontal
+        persistentScrollbar
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.scrollContent}
+      >
         {children}
       </ScrollView>
       <View style={styles.scrollHint}>
-        <Icon name="swap-horizontal" size={14} />
-        <AppText variant="caption">{t("question.scrollHint")}</AppText>
+        <Icon name="swap-horizontal" tone="primary" size={14} />
+        <AppText variant="captionStrong" tone="primary">
+          {t("question.scrollHint")}
+        </AppText>
       </View>
     </View>
   );
@@ -118,6 +125,7 @@ export const FormulaText = memo(function FormulaText({ text, formulas, variant =
 const styles = StyleSheet.create({
   line: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", rowGap: 2, minHeight: spacing.md },
   word: { flexDirection: "row", alignItems: "baseline" },
-  scrollingWord: { width: "100%", paddingVertical: spacing.xs },
-  scrollHint: { ...layout.row, gap: spacing.xs },
+  scrollingWord: { width: "100%" },
+  scrollContent: { paddingVertical: spacing.md },
+  scrollHint: { ...layout.row, gap: spacing.xs, alignSelf: "flex-end" },
 });

@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 import { useState } from "react";
-import { useBatchFilter, useHasAllSubjects } from "../../hooks/school/batches.api.js";
+import { useBatchFilter } from "../../hooks/school/batches.api.js";
 import { useTests } from "../../hooks/tests/tests.api.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import {
@@ -8,12 +8,12 @@ import {
   BatchFilterButton,
   Button,
   ChipBar,
-  ChipGroup,
   EmptyState,
   ListRow,
   PagedList,
   Pill,
   Screen,
+  SubjectScopeBar,
 } from "../base/index.js";
 import { formatTestBatches, formatTestSubjects } from "../questions/questionText.js";
 import { TestStatusPill } from "./TestStatusPill.js";
@@ -42,8 +42,7 @@ function TestRow({ test }) {
       onPress={() => router.push(isDraft ? `/tests/${test.id}/edit` : `/tests/${test.id}`)}
     >
       <TestStatusPill status={test.status} />
-      <AppText variant="caption">{statusText}</AppText>
-      <AppText variant="caption">{countText}</AppText>
+      <AppText variant="caption">{`${statusText} · ${countText}`}</AppText>
       {test.pendingLateReportCount > 0 && (
         <Pill
           tone="warning"
@@ -60,9 +59,7 @@ export function TeacherTestsScreen() {
   const [period, setPeriod] = useState("all");
   const [subjects, setSubjects] = useState("own");
   const { options: batchOptions, batch, batchId, setBatchId } = useBatchFilter();
-  const hasAllSubjects = useHasAllSubjects();
   const query = useTests({ period, batchId, subjects });
-  const subjectOptions = ["own", "all"].map((value) => ({ value, label: t(`testEditor.subjectScopes.${value}`) }));
 
   return (
     <Screen
@@ -80,10 +77,10 @@ export function TeacherTestsScreen() {
         value={period}
         onChange={setPeriod}
       />
+      <SubjectScopeBar value={subjects} onChange={setSubjects} />
       <UnsavedTestsBanner />
       <PagedList
         query={query}
-        header={!hasAllSubjects && <ChipGroup options={subjectOptions} value={subjects} onChange={setSubjects} />}
         renderItem={(test) => <TestRow test={test} />}
         empty={
           <EmptyState

@@ -2,6 +2,8 @@ import { Fragment } from "react";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { AppText, Card, StatisticRow } from "../base/index.js";
 
+const hasSameMarks = (left, right) => left.marks === right.marks && left.negative === right.negative;
+
 function getGroupTextKey({ kind, isMultiSelect }) {
   if (kind === "numeric") {
     return "tests.numericGroup";
@@ -11,6 +13,12 @@ function getGroupTextKey({ kind, isMultiSelect }) {
 
 export function MarkingSchemeCard({ markingScheme }) {
   const { t, formatNumber } = useTranslation();
+  const markings = markingScheme.filter((group) => markingScheme.find((other) => hasSameMarks(group, other)) === group);
+
+  function describeQuestions(marking) {
+    const groups = markingScheme.filter((group) => hasSameMarks(group, marking));
+    return groups.map((group) => t(getGroupTextKey(group), { count: group.questionCount })).join("\n");
+  }
 
   function getStatistics({ marks, negative }) {
     return [
@@ -24,10 +32,10 @@ export function MarkingSchemeCard({ markingScheme }) {
 
   return (
     <Card title={t("tests.markingScheme")} icon="ribbon-outline" tone="tests">
-      {markingScheme.map((group, groupIndex) => (
-        <Fragment key={groupIndex}>
-          <AppText variant="secondary">{t(getGroupTextKey(group), { count: group.questionCount })}</AppText>
-          <StatisticRow statistics={getStatistics(group)} />
+      {markings.map((marking, markingIndex) => (
+        <Fragment key={markingIndex}>
+          <AppText variant="secondary">{describeQuestions(marking)}</AppText>
+          <StatisticRow statistics={getStatistics(marking)} />
         </Fragment>
       ))}
     </Card>

@@ -33,14 +33,15 @@ export function StudentTestRow({ test, currentTime }) {
   }
 
   const details = [
-    formatTestSubjects(test),
     t("tests.questionCount", { count: test.questionCount }),
     formatDuration(test.durationMin * MINUTE_MS),
   ];
+  const subjects = formatTestSubjects(test);
+  const separator = test.subjects.length > 1 ? "\n" : " · ";
   return (
     <ListRow
       title={test.title}
-      subtitle={attempt?.isSubmitted ? formatTestSubjects(test) : details.join(" · ")}
+      subtitle={attempt?.isSubmitted ? subjects : subjects + separator + details.join(" · ")}
       trailing={attempt?.isSubmitted && <ScoreFigure {...test.attempt} totalMarks={test.totalMarks} />}
       onPress={() => router.push(getTestPath(test, attempt))}
     >

@@ -1,0 +1,84 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { insertGlyphs } from "@frontbench/shared/formulas.js";
+import { startSchoolWithAttempt } from "../support/attempts.js";
+import { startSchool } from "../support/school.js";
+import { buildQuestion, buildTest } from "../support/tests.js";
+
+const tex = String.raw;
+
+async function previewFormula(testContext, source) {
+  const { teacher } = await startSchool(testContext);
+  const { formulas, errors } = (await teacher.api.post("/formula-previews", { texList: [source] }).expect(200)).body;
+  return { formula: formulas.items[0], error: errors[0] };
+}
+
+async function postQuestions(testContext, questions) {
+  const school = await startSchool(testContext);
+  return school.teacher.api.post("/tests", buildTest(school, { questions }));
+}
+
+test("an attempt holds the formulae of its questions and options, and none of an explanation", async (testContext) => {
+  const questions = [buildQuestion({ text: tex`\(a\)`, options: [tex`\(b\)`, "c"], explanation: tex`\(d\)` })];
+
+  const { attempt } = await startSchoolWithAttempt(testContext, { questions });
+
+  assert.deepEqual(
+    attempt.formulas.items.map((formula) => formula.tex),
+    ["a", "b"],
+  );
+});
+
+test("an attempt holds the path of every glyph of a formula", async (testContext) => {
+  const questions = [buildQuestion({ text: tex`\(\frac{\pi}{4}\)` })];
+
+  const { items, glyphs } = (await startSchoolWithAttempt(testContext, { questions })).attempt.formulas;
+
+  assert.deepEqual(insertGlyphs(items[0].markup, glyphs).match(/ d="./g), [' d="M', ' d="M']);
+});
+
+test("TeX that does not parse gets 400 with its field", async (testContext) => {
+  const { status, body } = await postQuestions(testContext, [buildQuestion({ options: ["1", tex`\(\frac{1}{\)`] })]);
+
+  assert.deepEqual([status, body.details[0].path], [400, "questions.0.options.1"]);
+});
+
+test("a test of more than 1,000 formulae is refused", async (testContext) => {
+  const question = buildQuestion({ text: tex`\(x\)`.repeat(501) });
+
+  assert.equal((await postQuestions(testContext, [question, question])).body.code, "TOO_MANY_FORMULAS");
+});
+
+for (const [source, expectedCode] of [
+  [tex`\frac{1}{2`, "FORMULA_BRACKETS_UNBALANCED"],
+  ["x^2^3", "FORMULA_INVALID"],
+  [tex`\fraq{1}{2}`, "FORMULA_COMMAND_UNKNOWN"],
+  [tex`\href{a}{b}`, "FORMULA_COMMAND_UNKNOWN"],
+  [tex`\def\a{\a}\a`, "FORMULA_COMMAND_UNKNOWN"],
+  [tex`\DeclareMathOperator{\sin}{cos}`, "FORMULA_COMMAND_UNKNOWN"],
+  [tex`\rule{99999em}{99999em}`, "FORMULA_TOO_LARGE"],
+  ["x".repeat(1001), "FORMULA_TOO_LARGE"],
+  [tex`\text{किलो}`, "FORMULA_SCRIPT_UNSUPPORTED"],
+]) {
+  test(`${source.slice(0, 40)} is refused with ${expectedCode}`, async (testContext) => {
+    assert.equal((await previewFormula(testContext, source)).error.code, expectedCode);
+  });
+}
+
+for (const [source, expectedLabel] of [
+  [tex`\frac{\pi}{4}`, "π over 4"],
+  [tex`\frac{a+b}{2}`, "fraction a + b, over 2, end fraction"],
+  [tex`\sqrt{x^2}`, "square root of x squared"],
+  [tex`\ce{C + O2 -> CO2}`, "C + O 2 gives CO 2"],
+  ["50% x", "50 % x"],
+]) {
+  test(`${source} is labelled "${expectedLabel}"`, async (testContext) => {
+    assert.equal((await previewFormula(testContext, source)).formula.label, expectedLabel);
+  });
+}
+
+test("a stretched line is cropped by a clip path, not by a nested svg element", async (testContext) => {
+  const { markup } = (await previewFormula(testContext, tex`\overline{ABC}`)).formula;
+
+  assert.deepEqual(markup.match(/<(svg|clipPath)/g), ["<clipPath"]);
+});

@@ -1,0 +1,89 @@
+// The sample mock, taken offline across a restart. Each test continues from the screen that the last one left.
+
+import assert from "node:assert/strict";
+import { after, test } from "node:test";
+import { waitForText } from "./support/journeys.js";
+import { pressButton, startPreview } from "./support/preview.js";
+
+let clockOffsetMs = 0;
+const { school, openPage, pageErrors, stopPreview } = await startPreview({
+  clock: { getTime: () => Date.now() + clockOffsetMs },
+});
+after(stopPreview);
+const { mock } = school.tests;
+const page = await openPage({
+  user: school.users.student,
+  path: `/tests/${mock.id}`,
+  viewport: { width: 360, height: 640 },
+});
+
+// The app's own files still load, as they do on a phone with no network.
+const appOrigin = new URL(page.url()).origin;
+const isServerUrl = (url) => url.origin !== appOrigin;
+
+async function pressButtons(names) {
+  for (const name of names) {
+    await page.getByRole("button", { name, exact: true }).click();
+  }
+}
+
+test("the student starts the mock, and its pictures are stored", async () => {
+  await pressButton(page, "Start test");
+
+  await waitForText(page, "Question 1 of 12");
+  await page.getByText(/still needs? the internet/).waitFor({ state: "hidden" });
+});
+
+test("answers given offline wait on the phone", async () => {
+  await page.route(isServerUrl, (route) => route.abort());
+
+  await pressButton(page, "B. g over 4", { role: "radio" });
+  await pressButtons(["Next", "Next", "Minus sign", "Decimal point", "5"]);
+
+  await waitForText(page, "2 answers waiting for network");
+});
+
+test("a restart offline returns to the typed answer", async () => {
+  await page.goto("/");
+
+  await waitForText(page, "Question 3 of 12");
+  await waitForText(page, "−0.5");
+});
+
+test("a section that was never opened draws its formulae offline", async () => {
+  await pressButton(page, "Mathematics", { role: "tab" });
+
+  const glyphs = page.getByRole("radio", { name: "C. π over 4" }).locator("svg path");
+  await glyphs.first().waitFor();
+  assert.equal(await glyphs.count(), 2);
+});
+
+test("a diagram that was never opened shows offline", async () => {
+  await pressButton(page, "C. π over 4", { role: "radio" });
+
+  await pressButtons(["Next", "Next"]);
+
+  await page.locator('img[src^="blob:"]').waitFor();
+});
+
+test("a submission made offline is scored after the reconnect", async () => {
+  await pressButtons(["Finish", "Submit"]);
+  await waitForText(page, "Checking your submission");
+
+  await page.unroute(isServerUrl);
+
+  await waitForText(page, "12 / 48");
+});
+
+test("after the close, the result has a rank in the batch and across both batches", async () => {
+  clockOffsetMs = Date.parse(mock.closesAt) - Date.now();
+
+  await page.reload();
+
+  await waitForText(page, /Rank \d+ of \d+/);
+  console.log(await page.locator("body").innerText());
+});
+
+test("no screen threw an uncaught error", () => {
+  assert.deepEqual(pageErrors, []);
+});
