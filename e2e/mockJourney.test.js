@@ -53,9 +53,9 @@ test("a restart offline returns to the typed answer", async () => {
 test("a section that was never opened draws its formulae offline", async () => {
   await pressButton(page, "Mathematics", { role: "tab" });
 
-  const glyphs = page.getByRole("radio", { name: "C. π over 4" }).locator("svg path");
-  await glyphs.first().waitFor();
-  assert.equal(await glyphs.count(), 2);
+  const shapes = page.getByRole("radio", { name: "C. π over 4" }).locator("svg path");
+  await shapes.first().waitFor();
+  assert.equal(await shapes.count(), 3);
 });
 
 test("a diagram that was never opened shows offline", async () => {

@@ -37,14 +37,3 @@ export function listFormulas(text) {
 export function listQuestionFormulas({ text, options = [], explanation }) {
   return [text, ...options, explanation ?? ""].flatMap(listFormulas);
 }
-
-const GLYPH_REFERENCE_PATTERN = / d="([^"]+)"/g;
-
-export function listGlyphIds(markup) {
-  return Array.from(markup.matchAll(GLYPH_REFERENCE_PATTERN), (match) => match[1]);
-}
-
-/** Formulae share their glyphs in transit. This returns `markup` with each glyph's path data in place of its id. */
-export function insertGlyphs(markup, pathDataByGlyphId) {
-  return markup.replace(GLYPH_REFERENCE_PATTERN, (_attribute, glyphId) => ` d="${pathDataByGlyphId[glyphId]}"`);
-}

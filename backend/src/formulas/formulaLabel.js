@@ -20,7 +20,10 @@ function describeExponent(exponent) {
   return WORDS_BY_EXPONENT.get(exponent) ?? (isCharge ? exponent : `to the power ${exponent},`);
 }
 
-const describeLimits = ([base, lowerLimit, upperLimit]) => `${base} from ${lowerLimit} to ${upperLimit},`;
+/** Returns null unless `base` is an integral, a sum or a product. */
+function describeLimits(base, lowerLimit, upperLimit) {
+  return /[∫∮∑∏]/.test(base) ? `${base} from ${lowerLimit} to ${upperLimit},` : null;
+}
 
 const DESCRIBERS_BY_KIND = {
   mfrac: ([numerator, denominator]) =>
@@ -31,10 +34,8 @@ const DESCRIBERS_BY_KIND = {
   mroot: ([radicand, degree]) => `root ${degree} of ${radicand},`,
   msup: ([base, exponent]) => `${base} ${describeExponent(exponent)}`,
   msubsup: ([base, subscript, exponent]) =>
-    /[∫∮∑∏]/.test(base)
-      ? describeLimits([base, subscript, exponent])
-      : `${base} ${subscript} ${describeExponent(exponent)}`,
-  munderover: describeLimits,
+    describeLimits(base, subscript, exponent) ?? `${base} ${subscript} ${describeExponent(exponent)}`,
+  munderover: (childLabels) => describeLimits(...childLabels),
   mtr: (cells) => `row ${cells.join(", ")};`,
   mphantom: () => "",
 };

@@ -11,17 +11,21 @@ import "@mathjax/src/js/input/tex/mhchem/MhchemConfiguration.js";
 import { mathjax } from "@mathjax/src/js/mathjax.js";
 import { SVG } from "@mathjax/src/js/output/svg.js";
 import { buildFormulaLabel } from "./formulaLabel.js";
-import { buildFormulaMarkup } from "./formulaMarkup.js";
+import { buildFormulaShapes } from "./formulaShapes.js";
 
 // Lengths are thousandths of an em.
 const MAX_WIDTH = 120_000;
 const MAX_HEIGHT = 30_000;
-const MAX_MARKUP_LENGTH = 50_000;
+const MAX_SHAPE_COUNT = 1000;
 
 // These would change how later formulae render, need a page width, or set arbitrary attributes.
 const REFUSED_COMMAND_PATTERN = /\\(DeclareMathOperator|newcolumntype|label|ref|eqref|tag|mmlToken)(?![a-zA-Z])/;
 // MathJax places glyphs side by side without shaping, which breaks the vowel signs and conjuncts of Indic scripts.
 const INDIC_SCRIPT_PATTERN = /[\u0900-\u0DFF]/;
+const UNSUPPORTED_SCRIPT_ERROR = {
+  code: "FORMULA_SCRIPT_UNSUPPORTED",
+  message: "Indic text, and any character that the formula font lacks, must be outside the delimiters",
+};
 
 mathjax.asyncLoad = (moduleName) => import(moduleName);
 const adaptor = liteAdaptor();
@@ -42,7 +46,7 @@ function findSourceError(tex) {
     return { code: "FORMULA_TOO_LARGE", message: `must have at most ${LIMITS.formulaLength} characters` };
   }
   if (INDIC_SCRIPT_PATTERN.test(tex)) {
-    return { code: "FORMULA_SCRIPT_UNSUPPORTED", message: "text in an Indic script must be outside the delimiters" };
+    return UNSUPPORTED_SCRIPT_ERROR;
   }
   const command = REFUSED_COMMAND_PATTERN.exec(tex)?.[0];
   return command && { code: "FORMULA_COMMAND_UNKNOWN", message: `${command} is not supported`, command };
@@ -56,34 +60,42 @@ function describeTexError({ id = "", message = "is not valid TeX" }) {
   return { code: isUnbalanced ? "FORMULA_BRACKETS_UNBALANCED" : "FORMULA_INVALID", message };
 }
 
+function findSizeError({ shapes, width, ascent, descent }) {
+  const isWithinLimits =
+    width <= MAX_WIDTH && Math.abs(ascent) + Math.abs(descent) <= MAX_HEIGHT && shapes.length <= MAX_SHAPE_COUNT;
+  const message = `must render within ${MAX_WIDTH / 1000} by ${MAX_HEIGHT / 1000} em and ${MAX_SHAPE_COUNT} shapes`;
+  return isWithinLimits ? undefined : { code: "FORMULA_TOO_LARGE", message };
+}
+
 async function convertTex(tex) {
   // In TeX, "%" starts a comment and would silently drop the rest of "50% x".
   const source = tex.replace(/(?<!\\)%/g, "\\%");
   // Display style keeps the digits of a fraction readable on a phone.
   const svgNode = adaptor.firstChild(await mathDocument.convertPromise(source, { display: true }));
-  const mathNode = mathDocument.convert(source, { display: true, end: STATE.CONVERT });
+  // MathJax leaves a character that its font lacks as text, with a guessed width.
+  if (adaptor.tags(svgNode, "text").length > 0) {
+    return { error: UNSUPPORTED_SCRIPT_ERROR };
+  }
   const [, top, width, height] = adaptor.getAttribute(svgNode, "viewBox").split(" ").map(Math.round);
-  const label = buildFormulaLabel(mathNode).replace(/,$/, "");
-  return { ...buildFormulaMarkup(svgNode), width: Math.max(1, width), ascent: -top, descent: height + top, label };
+  const formula = {
+    ...buildFormulaShapes(svgNode),
+    width: Math.max(1, width),
+    ascent: -top,
+    descent: height + top,
+    label: buildFormulaLabel(mathDocument.convert(source, { display: true, end: STATE.CONVERT })).replace(/,$/, ""),
+  };
+  const error = findSizeError(formula);
+  return error ? { error } : formula;
 }
 
-function findSizeError({ markup, width, ascent, descent }) {
-  const isWithinLimits =
-    width <= MAX_WIDTH && Math.abs(ascent) + Math.abs(descent) <= MAX_HEIGHT && markup.length <= MAX_MARKUP_LENGTH;
-  const message = `must render within ${MAX_WIDTH / 1000} by ${MAX_HEIGHT / 1000} em and ${MAX_MARKUP_LENGTH} bytes`;
-  return isWithinLimits ? undefined : { code: "FORMULA_TOO_LARGE", message };
-}
-
-/** Resolves with {tex, markup, glyphs, width, ascent, descent, label}, or with {tex, error: {code, message}}. */
+/** Resolves with {tex, shapes, glyphs, width, ascent, descent, label}, or with {tex, error: {code, message}}. */
 export async function renderFormula(tex) {
   const sourceError = findSourceError(tex);
   if (sourceError) {
     return { tex, error: sourceError };
   }
   try {
-    const formula = await convertTex(tex);
-    const error = findSizeError(formula);
-    return error ? { tex, error } : { tex, ...formula };
+    return { tex, ...(await convertTex(tex)) };
   } catch (error) {
     return { tex, error: describeTexError(error) };
   }

@@ -1,6 +1,5 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { insertGlyphs } from "@frontbench/shared/formulas.js";
 import { startSchoolWithAttempt } from "../support/attempts.js";
 import { startSchool } from "../support/school.js";
 import { buildQuestion, buildTest } from "../support/tests.js";
@@ -34,7 +33,10 @@ test("an attempt holds the path of every glyph of a formula", async (testContext
 
   const { items, glyphs } = (await startSchoolWithAttempt(testContext, { questions })).attempt.formulas;
 
-  assert.deepEqual(insertGlyphs(items[0].markup, glyphs).match(/ d="./g), [' d="M', ' d="M']);
+  assert.deepEqual(
+    items[0].shapes.map(([glyphId]) => glyphId in glyphs),
+    [true, true, true],
+  );
 });
 
 test("TeX that does not parse gets 400 with its field", async (testContext) => {
@@ -59,6 +61,7 @@ for (const [source, expectedCode] of [
   [tex`\rule{99999em}{99999em}`, "FORMULA_TOO_LARGE"],
   ["x".repeat(1001), "FORMULA_TOO_LARGE"],
   [tex`\text{किलो}`, "FORMULA_SCRIPT_UNSUPPORTED"],
+  ["₹5", "FORMULA_SCRIPT_UNSUPPORTED"],
 ]) {
   test(`${source.slice(0, 40)} is refused with ${expectedCode}`, async (testContext) => {
     assert.equal((await previewFormula(testContext, source)).error.code, expectedCode);
@@ -77,8 +80,10 @@ for (const [source, expectedLabel] of [
   });
 }
 
-test("a stretched line is cropped by a clip path, not by a nested svg element", async (testContext) => {
-  const { markup } = (await previewFormula(testContext, tex`\overline{ABC}`)).formula;
+test("a stretched overline is clipped to the width of its letters", async (testContext) => {
+  const { shapes, width } = (await previewFormula(testContext, tex`\overline{ABC}`)).formula;
 
-  assert.deepEqual(markup.match(/<(svg|clipPath)/g), ["<clipPath"]);
+  const [clipX, , clipWidth] = shapes.at(-1).at(-1);
+
+  assert.deepEqual([clipX, clipWidth], [0, width]);
 });

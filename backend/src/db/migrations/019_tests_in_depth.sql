@@ -33,7 +33,7 @@ CREATE INDEX question_option_images_by_file ON question_option_images (file_name
 -- Each distinct formula is rendered once, when a question that holds it is saved. Lengths are thousandths of an em.
 CREATE TABLE formulas (
   tex TEXT PRIMARY KEY,
-  markup TEXT NOT NULL, -- SVG elements. The d attribute of a path is an id in formula_glyphs
+  shapes TEXT NOT NULL, -- JSON; see formulaShapes.js. Each starts with an id in formula_glyphs
   width INTEGER NOT NULL,
   ascent INTEGER NOT NULL,
   descent INTEGER NOT NULL,

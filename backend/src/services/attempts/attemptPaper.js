@@ -3,6 +3,21 @@ import { selectQuestions } from "../../db/queries/tests/questions.queries.js";
 import { getFormulas } from "../tests/formulas.service.js";
 import { serializeQuestion } from "../tests/questionSerializers.js";
 
+// A whole batch starts within seconds, and reading a paper's formulae costs more than the rest of a start.
+const MAX_CACHED_TEST_COUNT = 16;
+const formulasByTestVersion = new Map();
+
+function getCachedFormulas(context, test, questions) {
+  const key = `${test.id}:${test.version}`;
+  if (!formulasByTestVersion.has(key)) {
+    if (formulasByTestVersion.size === MAX_CACHED_TEST_COUNT) {
+      formulasByTestVersion.clear();
+    }
+    formulasByTestVersion.set(key, getFormulas(context, questions));
+  }
+  return formulasByTestVersion.get(key);
+}
+
 /** Each section keeps its positions. The order depends only on the ids, so every device and restart gets the same. */
 function shuffleWithinSections(questions, attemptId) {
   const sortKeysById = new Map(questions.map(({ id }) => [id, hash("sha256", attemptId + id)]));
@@ -23,6 +38,6 @@ export function getAttemptPaper(context, test, attemptId) {
   }));
   return {
     questions: test.isShuffled ? shuffleWithinSections(questions, attemptId) : questions,
-    formulas: getFormulas(context, questions),
+    formulas: getCachedFormulas(context, test, questions),
   };
 }

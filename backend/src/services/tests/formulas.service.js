@@ -1,17 +1,17 @@
 // A response's `formulas` is {items, glyphs}: all that a phone needs to draw its formulae offline.
 
-import { listFormulas, listGlyphIds, listQuestionFormulas } from "@frontbench/shared/formulas.js";
+import { listFormulas, listQuestionFormulas } from "@frontbench/shared/formulas.js";
 import { LIMITS } from "@frontbench/shared/limits.js";
-import { insertFormula, selectFormulas, selectGlyphs } from "../../db/queries/tests/formulas.queries.js";
+import { insertFormulas, selectFormulas, selectGlyphs } from "../../db/queries/tests/formulas.queries.js";
 import { createFieldError } from "../../errors.js";
 import { renderFormulas } from "../../formulas/formulaRenderer.js";
 
 // The phone stores a paper's formulae as one value, and Android cannot read one above about 2 MB.
-const MAX_MARKUP_LENGTH_PER_TEST = 1_200_000;
+const MAX_SHAPES_PER_TEST = 30_000;
 
 function readFormulas(database, texList) {
   const items = selectFormulas(database, texList);
-  const glyphIds = new Set(items.flatMap((formula) => listGlyphIds(formula.markup)));
+  const glyphIds = new Set(items.flatMap((formula) => formula.shapes.map(([glyphId]) => glyphId)));
   return { items, glyphs: selectGlyphs(database, [...glyphIds]) };
 }
 
@@ -64,9 +64,9 @@ export async function storeFormulas({ database }, textsByFieldPath) {
     const message = `formula ${JSON.stringify(failure.tex.slice(0, 80))}: ${failure.error.message}`;
     throw createFieldError(fieldPath, message, { code: failure.error.code });
   }
-  const markupLength = [...storedFormulas, ...newFormulas].reduce((sum, { markup }) => sum + markup.length, 0);
-  assertWithinTestLimit(markupLength, MAX_MARKUP_LENGTH_PER_TEST, "bytes of rendered formulae");
-  database.runInTransaction(() => newFormulas.forEach((formula) => insertFormula(database, formula)));
+  const shapeCount = [...storedFormulas, ...newFormulas].reduce((sum, { shapes }) => sum + shapes.length, 0);
+  assertWithinTestLimit(shapeCount, MAX_SHAPES_PER_TEST, "shapes in their formulae");
+  database.runInTransaction(() => insertFormulas(database, newFormulas));
 }
 
 /** storeFormulas for the `questions` of a request. */

@@ -1,7 +1,6 @@
-import { insertGlyphs } from "@frontbench/shared/formulas.js";
-import { useMemo } from "react";
+import { useId } from "react";
 import { StyleSheet, View } from "react-native";
-import { SvgXml } from "react-native-svg";
+import { ClipPath, Defs, G, Path, Rect, Svg } from "react-native-svg";
 import { colors } from "../../theme/index.js";
 
 // A formula's lengths are thousandths of an em.
@@ -22,22 +21,45 @@ export function measureFormula({ width, ascent, descent }, fontSize) {
   };
 }
 
-function buildSvgXml({ markup, width, ascent, descent }, glyphs) {
-  const viewBox = [-PADDING, -ascent - PADDING, width + 2 * PADDING, ascent + descent + 2 * PADDING].join(" ");
-  const paint = `fill="${colors.text}" stroke="${colors.text}" stroke-width="${STROKE_WIDTH}"`;
-  return `<svg viewBox="${viewBox}"><g ${paint}>${insertGlyphs(markup, glyphs)}</g></svg>`;
+function ClippedGroup({ rectangle: [x, y, width, height], children }) {
+  const id = useId().replace(/\W/g, "");
+  return (
+    <>
+      <Defs>
+        <ClipPath id={id}>
+          <Rect x={x} y={y} width={width} height={height} />
+        </ClipPath>
+      </Defs>
+      <G clipPath={`url(#${id})`}>{children}</G>
+    </>
+  );
+}
+
+function Shape({ shape: [glyphId, x, y, scaleX = 1, scaleY = scaleX, clipRectangle], glyphs }) {
+  // A glyph's y axis points up.
+  const path = <Path d={glyphs[glyphId]} transform={`matrix(${scaleX} 0 0 ${-scaleY} ${x} ${y})`} />;
+  return clipRectangle ? <ClippedGroup rectangle={clipRectangle}>{path}</ClippedGroup> : path;
+}
+
+function getViewBox({ width, ascent, descent }) {
+  return [-PADDING, -ascent - PADDING, width + 2 * PADDING, ascent + descent + 2 * PADDING].join(" ");
 }
 
 /** Draws one item of a response's `formulas`. In a row with `alignItems: "baseline"` it sits on the text's baseline. */
 export function Formula({ formula, glyphs, fontSize }) {
-  const xml = useMemo(() => buildSvgXml(formula, glyphs), [formula, glyphs]);
   const { width, ascent, height } = measureFormula(formula, fontSize);
   return (
     <View style={{ width, height }}>
       {/* A view's baseline is the bottom of its first child. */}
       <View style={{ height: ascent }} />
       <View style={styles.drawing}>
-        <SvgXml xml={xml} width={width} height={height} />
+        <Svg width={width} height={height} viewBox={getViewBox(formula)}>
+          <G fill={colors.text} stroke={colors.text} strokeWidth={STROKE_WIDTH}>
+            {formula.shapes.map((shape, shapeIndex) => (
+              <Shape key={shapeIndex} shape={shape} glyphs={glyphs} />
+            ))}
+          </G>
+        </Svg>
       </View>
     </View>
   );

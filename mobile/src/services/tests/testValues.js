@@ -167,13 +167,6 @@ export function findIdenticalOptions(question) {
   return repeatIndex === -1 ? null : [contents.indexOf(contents[repeatIndex]), repeatIndex];
 }
 
-/** Returns the `importedQuestions` whose text and options match none of the editor's `questions`. */
-export function selectNewQuestions(importedQuestions, questions) {
-  const serializeContent = ({ text, options }) => JSON.stringify([text, options]);
-  const existingContents = new Set(questions.map(toQuestionInput).map(serializeContent));
-  return importedQuestions.filter((question) => !existingContents.has(serializeContent(question)));
-}
-
 /** Returns the subject of each section, in order. */
 export function listSections({ subject, questions }) {
   return questions.length > 0 ? [...new Set(questions.map((question) => question.subject ?? subject))] : [subject];

@@ -1,8 +1,9 @@
 export function selectFormulas(database, texList) {
-  return database.getRows(
-    "SELECT tex, markup, width, ascent, descent, label FROM formulas WHERE tex IN (SELECT value FROM json_each(?))",
+  const rows = database.getRows(
+    "SELECT tex, shapes, width, ascent, descent, label FROM formulas WHERE tex IN (SELECT value FROM json_each(?))",
     JSON.stringify(texList),
   );
+  return rows.map((row) => ({ ...row, shapes: JSON.parse(row.shapes) }));
 }
 
 /** Returns an object that maps each glyph id to its path data. */
@@ -14,13 +15,16 @@ export function selectGlyphs(database, glyphIds) {
   return Object.fromEntries(rows.map(({ id, pathData }) => [id, pathData]));
 }
 
-export function insertFormula(database, { glyphs, ...formula }) {
-  database.runStatement(
-    `INSERT OR IGNORE INTO formulas (tex, markup, width, ascent, descent, label)
-     VALUES (:tex, :markup, :width, :ascent, :descent, :label)`,
-    formula,
-  );
-  for (const [glyphId, pathData] of Object.entries(glyphs)) {
-    database.runStatement("INSERT OR IGNORE INTO formula_glyphs (id, path_data) VALUES (?, ?)", glyphId, pathData);
+export function insertFormulas(database, formulas) {
+  for (const formula of formulas) {
+    database.runStatement(
+      `INSERT OR IGNORE INTO formulas (tex, shapes, width, ascent, descent, label)
+       VALUES (:tex, :shapes, :width, :ascent, :descent, :label)`,
+      { ...formula, shapes: JSON.stringify(formula.shapes) },
+    );
   }
+  database.runStatement(
+    "INSERT OR IGNORE INTO formula_glyphs (id, path_data) SELECT key, value FROM json_each(?)",
+    JSON.stringify(Object.assign({}, ...formulas.map((formula) => formula.glyphs))),
+  );
 }
