@@ -6,6 +6,7 @@ import { seedAttempts } from "./attempts.seed.js";
 import { seedCoursework } from "./coursework.seed.js";
 import { seedFees } from "./fees.seed.js";
 import { seedMessaging } from "./messaging.seed.js";
+import { seedMock } from "./mock.seed.js";
 import { seedPeople } from "./people.seed.js";
 import { seedResults } from "./results.seed.js";
 import { seedSessions } from "./sessions.seed.js";
@@ -17,6 +18,7 @@ const SEED_STEPS = [
   seedTests,
   seedResults,
   seedAttempts,
+  seedMock,
   seedCoursework,
   seedFees,
   seedAdministration,

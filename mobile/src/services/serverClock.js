@@ -3,6 +3,8 @@ import { SECOND_MS } from "@frontbench/shared/time.js";
 const OFFSET_STORAGE_KEY = "serverClockOffsetMs";
 const CHECKPOINT_STORAGE_KEY = "serverClockCheckpoint";
 const CHECKPOINT_INTERVAL_MS = 10 * SECOND_MS;
+// How far a correct phone clock may be from the server's.
+const DATE_TOLERANCE_MS = 30 * SECOND_MS;
 
 /** Tracks the server's time, so that a wrong or changed phone clock moves no join window or countdown. */
 export function createServerClock({ clock, storage }) {
@@ -14,19 +16,24 @@ export function createServerClock({ clock, storage }) {
     reference = { serverTime, wallTime: clock.getTime(), monotonicTime: clock.getMonotonicTime() };
   }
 
-  function getTime() {
-    // The wall clock can be set back, and the monotonic clock stops while the phone sleeps.
-    const elapsedMs = Math.max(
-      clock.getTime() - reference.wallTime,
-      clock.getMonotonicTime() - reference.monotonicTime,
-    );
-    return reference.serverTime + Math.round(elapsedMs);
+  /** The monotonic clock cannot be set, but stops while the phone sleeps. */
+  function getEarliestTime() {
+    return reference.serverTime + Math.round(clock.getMonotonicTime() - reference.monotonicTime);
   }
 
-  /** Records the current time as the earliest that the next launch can have. */
+  function getTime() {
+    const wasDateWrong = Math.abs(reference.serverTime - reference.wallTime) > 2 * DATE_TOLERANCE_MS;
+    // A wrong date that has corrected itself is not time that passed.
+    if (wasDateWrong && Math.abs(clock.getTime() - getEarliestTime()) < DATE_TOLERANCE_MS) {
+      setReference(getEarliestTime());
+    }
+    return Math.max(getEarliestTime(), reference.serverTime + clock.getTime() - reference.wallTime);
+  }
+
+  /** Records the earliest time that the next launch can have. */
   function storeCheckpoint() {
-    if (Math.abs(getTime() - checkpointTime) >= CHECKPOINT_INTERVAL_MS) {
-      checkpointTime = getTime();
+    if (Math.abs(getEarliestTime() - checkpointTime) >= CHECKPOINT_INTERVAL_MS) {
+      checkpointTime = getEarliestTime();
       storage.setItem(CHECKPOINT_STORAGE_KEY, String(checkpointTime)).catch(console.warn);
     }
   }
@@ -49,7 +56,9 @@ export function createServerClock({ clock, storage }) {
   async function restoreOffset() {
     const offsetMs = Number(await storage.getItem(OFFSET_STORAGE_KEY));
     checkpointTime = Number(await storage.getItem(CHECKPOINT_STORAGE_KEY));
-    const possibleTimes = [clock.getTime() + offsetMs, clock.getTime()].filter((time) => time >= checkpointTime);
+    const possibleTimes = [clock.getTime() + offsetMs, clock.getTime()].filter(
+      (time) => time >= checkpointTime - DATE_TOLERANCE_MS,
+    );
     setReference(possibleTimes.length > 0 ? Math.min(...possibleTimes) : checkpointTime);
   }
 
