@@ -4,6 +4,7 @@ import { test } from "node:test";
 import { SECOND_MS } from "@frontbench/shared/time.js";
 import { startLiveClass } from "../support/liveClass.js";
 import { enrolSubjectTeacher } from "../support/school.js";
+import { moveToSecondSection, setUserActive } from "../support/schoolChanges.js";
 
 const getTexts = (hands) => hands.map((hand) => hand.questionText);
 
@@ -108,6 +109,15 @@ test("a teacher gets the unanswered hands of another subject only on request", a
   const lists = [await getUnansweredTexts(colleague), await getUnansweredTexts(colleague, "?subjects=all")];
 
   assert.deepEqual(lists, [[], ["First", "Second"]]);
+});
+
+test("the question of a student who changed batch stays, and that of a deactivated one goes", async (testContext) => {
+  const liveClass = await endWithQuestions(testContext);
+
+  await moveToSecondSection(liveClass);
+  await setUserActive(liveClass, liveClass.students[1], false);
+
+  assert.deepEqual(await getUnansweredTexts(liveClass.teacher), ["First"]);
 });
 
 test("a question that arrives after the class has ended is kept for the teacher", async (testContext) => {

@@ -1,8 +1,9 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { MINUTE_MS } from "@frontbench/shared/time.js";
+import { DAY_MS, MINUTE_MS } from "@frontbench/shared/time.js";
 import { startLiveClass } from "../support/liveClass.js";
 import { startLiveSession } from "../support/school.js";
+import { startNewYear } from "../support/schoolChanges.js";
 
 /** All three students attended a class of 10 A, in which Aarav asked a question. Then Aarav moved to 8 B. */
 async function moveAfterClass(testContext) {
@@ -85,4 +86,22 @@ test("a former member cannot read a later class", async (testContext) => {
   const session = await holdLaterClass(school);
 
   assert.equal((await school.student.api.get(`/sessions/${session.id}`)).status, 404);
+});
+
+test("an archived batch keeps the attendance of its last 30 days", async (testContext) => {
+  const school = await moveAfterClass(testContext);
+  await startNewYear(school).expect(201);
+  school.server.clock.advanceTime(40 * DAY_MS);
+
+  const [student] = (await school.teacher.api.get(`/batches/${school.batch.id}/attendance`)).body.items;
+
+  assert.deepEqual([student.name, student.presentCount], ["Diya Patel", 1]);
+});
+
+test("an archived batch refuses a new class", async (testContext) => {
+  const school = await moveAfterClass(testContext);
+
+  await startNewYear(school).expect(201);
+
+  assert.equal((await school.teacher.api.post("/sessions", school.session)).body.code, "BATCH_ARCHIVED");
 });

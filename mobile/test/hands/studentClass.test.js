@@ -239,6 +239,27 @@ describe("a student", () => {
     expect(await screen.findByText("See page 4.")).toBeOnTheScreen();
   });
 
+  test("who is moved to another batch leaves the class at once", async () => {
+    const { school } = await raiseHand();
+    const move = { fromBatchId: school.batch.id, toBatchId: school.otherBatch.id };
+
+    await school.admin.api.post(`/students/${school.student.id}/move`, move).expect(204);
+
+    expect(await screen.findByText(/no longer available/)).toBeOnTheScreen();
+  });
+
+  test("whose photo is refused is told why, and can send it again", async () => {
+    const { device } = await raiseHand();
+    const refusal = { status: 413, body: JSON.stringify({ code: "FILE_TOO_LARGE" }) };
+    jest.spyOn(device.adapters.files, "uploadFile").mockResolvedValueOnce(refusal);
+    await pressButton("Add photo");
+    await screen.findByText(/^Not sent/);
+
+    await pressButton("Retry");
+
+    expect(await screen.findByText("Photo sent")).toBeOnTheScreen();
+  });
+
   test("who votes offline is counted when the network returns", async () => {
     const { device, teacherClient } = await openClass();
     await teacherClient.sendEvent("poll:start", { options: ["Yes", "No"] });

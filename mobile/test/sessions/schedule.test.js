@@ -1,6 +1,7 @@
 import { MINUTE_MS } from "@frontbench/shared/time.js";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { backend, launchApp, pressAlertButton, pressButton, startSchool, typeText } from "../support/app.js";
+import { findPlayer, startStreamingSchool } from "../support/video.js";
 
 async function getSessionValues({ teacher }, fieldName) {
   return (await teacher.api.get("/sessions")).body.items.map((session) => session[fieldName]);
@@ -116,6 +117,20 @@ test("a student reaches the questions and attendance of a recorded class from Sc
 
   await screen.findByText("What is inertia?");
   expect(await screen.findByText("Present for 45 of 45 min")).toBeOnTheScreen();
+});
+
+test("a student opens the recording at the moment of a question", async () => {
+  const school = await startStreamingSchool();
+  const { server, session, teacher, student } = school;
+  const { handRaiseId } = await (await backend.joinSession(server, student, session)).raiseHand("Why?");
+  await school.endClass();
+  await teacher.api.post("/hand-replies", { handRaiseIds: [handRaiseId], text: "See page 4." }).expect(201);
+  await server.runJobs();
+  const device = await launchApp(school, { user: student, path: school.path });
+
+  await pressButton("Watch from 3 s");
+
+  expect((await findPlayer(device)).currentTime).toBe(3);
 });
 
 test("an admin moves a session and the later ones", async () => {

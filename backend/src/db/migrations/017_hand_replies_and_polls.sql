@@ -44,7 +44,7 @@ WHERE dismissal_reason IN ('teacher', 'left', 'session_ended') AND EXISTS (
 CREATE INDEX hand_raises_by_image ON hand_raises (image_file_name) WHERE image_file_name IS NOT NULL;
 CREATE INDEX hand_raises_by_reply ON hand_raises (reply_id) WHERE reply_id IS NOT NULL;
 CREATE INDEX hand_raises_held ON hand_raises (held_until) WHERE held_until IS NOT NULL;
-CREATE INDEX hand_raises_unanswered ON hand_raises (raised_at)
+CREATE INDEX hand_raises_unanswered ON hand_raises (session_id, raised_at, student_id)
 WHERE dismissal_reason IN ('teacher', 'left', 'session_ended') AND resolution IS NULL
   AND coalesce(question_text, image_file_name) IS NOT NULL;
 

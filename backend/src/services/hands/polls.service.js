@@ -13,6 +13,7 @@ import {
   selectNonVoterNames,
   selectSessionPolls,
   selectVoteCounts,
+  selectVotedOptionIndexes,
   upsertVote,
 } from "../../db/queries/hands/polls.queries.js";
 import { findSession } from "../../db/queries/sessions/sessions.queries.js";
@@ -23,8 +24,7 @@ import { broadcastToTeachers } from "./liveClassBroadcasts.service.js";
 
 const TALLY_NAME_COUNT = 100;
 
-function describePollState({ database }, { id, sessionId, options, questionText, isOpen }, studentId) {
-  const ownOptionIndex = findVotedOptionIndex(database, id, studentId) ?? null;
+function describePollState({ id, sessionId, options, questionText, isOpen }, ownOptionIndex = null) {
   return { sessionId, poll: { id, options, questionText, isOpen, ownOptionIndex } };
 }
 
@@ -50,8 +50,9 @@ function broadcastTally(context, sessionId) {
 function broadcastPoll(context, sessionId) {
   context.database.runAfterCommit(() => {
     const poll = findLatestPoll(context.database, sessionId);
+    const optionIndexesByStudentId = selectVotedOptionIndexes(context.database, poll.id);
     for (const connection of context.liveClasses.getConnections(sessionId, ["student"])) {
-      connection.sendFrame("poll:state", describePollState(context, poll, connection.user.id));
+      connection.sendFrame("poll:state", describePollState(poll, optionIndexesByStudentId.get(connection.user.id)));
     }
   });
   broadcastTally(context, sessionId);
@@ -86,9 +87,7 @@ export function castVote(context, { user }, { pollId, optionIndex }) {
     throw createFieldError("optionIndex", `must be below ${poll.options.length}, got ${optionIndex}`);
   }
   upsertVote(database, { pollId, studentId: user.id, optionIndex });
-  database.runAfterCommit(() =>
-    connections.sendToUsers([user.id], "poll:state", describePollState(context, poll, user.id)),
-  );
+  database.runAfterCommit(() => connections.sendToUsers([user.id], "poll:state", describePollState(poll, optionIndex)));
   broadcastTally(context, poll.sessionId);
 }
 
@@ -119,7 +118,8 @@ export function sendPollSnapshot(context, connection, sessionId) {
   if (poll && connection.user.role === "teacher") {
     connection.sendFrame("poll:tally", describeTally(context, poll));
   } else if (poll) {
-    connection.sendFrame("poll:state", describePollState(context, poll, connection.user.id));
+    const ownOptionIndex = findVotedOptionIndex(context.database, poll.id, connection.user.id);
+    connection.sendFrame("poll:state", describePollState(poll, ownOptionIndex));
   }
 }
 

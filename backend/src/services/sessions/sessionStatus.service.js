@@ -6,8 +6,8 @@ import { MINUTE_MS } from "@frontbench/shared/time.js";
 import { selectBatchTeacherIds } from "../../db/queries/access.queries.js";
 import {
   clearSessionReminder,
+  selectScheduledBatchSessions,
   selectSessionsToRemind,
-  selectUnfinishedBatchSessions,
   selectUnfinishedSessions,
   updatePlannedEnd,
   updateSessionStatus,
@@ -79,16 +79,12 @@ export function endOverdueSessions(context) {
   }
 }
 
-/** For a batch that is being archived: ends a live session, and cancels the scheduled ones without a notification. */
+/** For a batch that is being archived, and has no live session: cancels the scheduled ones without a notification. */
 export function closeBatchSessions(context, batchId) {
   const changedAt = context.clock.getTime();
-  for (const session of selectUnfinishedBatchSessions(context.database, batchId)) {
-    if (session.status === "live") {
-      markSessionEnded(context, session, changedAt);
-    } else {
-      removeAllParticipants(context, session, changedAt);
-      updateSessionStatus(context.database, { sessionId: session.id, status: "cancelled", changedAt });
-    }
+  for (const session of selectScheduledBatchSessions(context.database, batchId)) {
+    removeAllParticipants(context, session, changedAt);
+    updateSessionStatus(context.database, { sessionId: session.id, status: "cancelled", changedAt });
   }
 }
 

@@ -11,7 +11,7 @@ import { Card, navigateBack, Pill, QueryBoundary, Screen } from "../base/index.j
 import { FormScreen, TextField } from "../forms/index.js";
 import { QuestionContent, ReplyContent } from "./QuestionContent.js";
 
-function QuestionCard({ hand }) {
+function QuestionCard({ hand, hasLargePhoto }) {
   const { t } = useTranslation();
   const answeredPill = hand.state === "answered" && (
     <Pill tone="success" icon="checkmark" label={t("classSummary.answered")} />
@@ -21,6 +21,7 @@ function QuestionCard({ hand }) {
       <QuestionContent
         questionText={hand.questionText}
         imageUrl={hand.imageUrl}
+        hasLargePhoto={hasLargePhoto}
         photoLabel={t("questions.photoOf", { name: hand.studentName })}
       />
       {hand.reply && <ReplyContent reply={hand.reply} />}
@@ -47,7 +48,7 @@ function HandReplyForm({ hands }) {
 
   const validateText = (text, { files }) => text.trim() === "" && files.length === 0 && t("replies.contentRequired");
   const isSingleHand = hands.length === 1;
-  const questionCards = hands.map((hand) => <QuestionCard key={hand.id} hand={hand} />);
+  const questionCards = hands.map((hand) => <QuestionCard key={hand.id} hand={hand} hasLargePhoto={isSingleHand} />);
   return (
     <FormScreen form={form} title={t("replies.title", { count: hands.length })} submitLabel={t("replies.send")}>
       {isSingleHand && questionCards}

@@ -7,15 +7,16 @@ export function PhotoThumbnail({ style, ...props }) {
   return <ZoomableImage contentFit="cover" showsZoomHint={false} style={[styles.thumbnail, style]} {...props} />;
 }
 
-/** The text of a hand beside its photo. `photoLabel` is read by screen readers. */
-export function QuestionContent({ questionText, imageUrl, photoLabel }) {
+/** The text and photo of a hand. `photoLabel` is read by screen readers. */
+export function QuestionContent({ questionText, imageUrl, photoLabel, hasLargePhoto = false }) {
   const { t } = useTranslation();
   return (
-    <View style={styles.question}>
-      <AppText selectable variant={questionText ? "body" : "secondary"} style={layout.fill}>
+    <View style={hasLargePhoto ? layout.stack : styles.question}>
+      <AppText selectable variant={questionText ? "body" : "secondary"} style={!hasLargePhoto && layout.fill}>
         {questionText || t(imageUrl ? "questions.photoOnly" : "questions.nothingTyped")}
       </AppText>
-      {Boolean(imageUrl) && <PhotoThumbnail url={imageUrl} label={photoLabel} style={styles.questionPhoto} />}
+      {imageUrl && hasLargePhoto && <ZoomableImage url={imageUrl} label={photoLabel} style={styles.largePhoto} />}
+      {imageUrl && !hasLargePhoto && <PhotoThumbnail url={imageUrl} label={photoLabel} style={styles.questionPhoto} />}
     </View>
   );
 }
@@ -33,7 +34,7 @@ export function ReplyContent({ reply }) {
       </View>
       {Boolean(text || !imageUrl) && <AppText selectable>{text ?? t("questions.answeredAloud")}</AppText>}
       {imageUrl && (
-        <ZoomableImage url={imageUrl} label={t("questions.photoOf", { name: teacherName })} style={styles.replyPhoto} />
+        <ZoomableImage url={imageUrl} label={t("questions.photoOf", { name: teacherName })} style={styles.largePhoto} />
       )}
     </View>
   );
@@ -44,5 +45,5 @@ const styles = StyleSheet.create({
   question: { ...layout.row, gap: spacing.md },
   questionPhoto: { width: 72, height: 72 },
   reply: { gap: spacing.xs, padding: spacing.md, borderRadius: radii.control, backgroundColor: tones.success.tint },
-  replyPhoto: { height: 160 },
+  largePhoto: { height: 160 },
 });

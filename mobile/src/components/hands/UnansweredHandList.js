@@ -56,7 +56,7 @@ export function UnansweredHandList({ hands, getCaption, ...listProps }) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.xs, padding: spacing.md, paddingTop: spacing.sm },
+  card: { gap: spacing.sm, padding: spacing.md, paddingTop: spacing.sm },
   selectedCard: { borderColor: colors.primary },
   header: { flexDirection: "row", alignItems: "center", marginLeft: -spacing.md },
   actions: { ...layout.row, justifyContent: "flex-end" },

@@ -68,8 +68,10 @@ export function StudentLiveClass({ session }) {
       <ProblemButtons store={store} />
       {/* A new key scrolls back to the top, where a new poll is. */}
       <ScrollContent key={pollId} contentContainerStyle={styles.content}>
-        <PollCard store={store} />
+        {/* Nothing may push the notice of an open microphone out of view. */}
+        {!isSpeaking && <PollCard store={store} />}
         <HandStatus store={store} ownHand={ownHand} microphoneState={microphoneState} acceptMutation={acceptMutation} />
+        {isSpeaking && <PollCard store={store} />}
         <LiveReplies session={session} latestHand={ownHand.hand} />
       </ScrollContent>
       <HandControls store={store} session={session} ownHand={ownHand} />

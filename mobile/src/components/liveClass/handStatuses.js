@@ -29,7 +29,7 @@ function getMicrophoneStatus({ hand, isJoined, microphoneState }) {
   return microphoneState === "on" && hand.isAudioConnected ? "microphoneOn" : "microphoneOpening";
 }
 
-function getRaisedStatus({ hand, isJoined, teacherCount }) {
+function getRaisedStatus({ hand, isJoined, teacherCount, microphoneState }) {
   if (!isJoined) {
     return "reconnecting";
   }
@@ -43,7 +43,8 @@ function getRaisedStatus({ hand, isJoined, teacherCount }) {
   if (hand.hasMissedInvitation) {
     return "missed";
   }
-  return hand.spokeAt ? "muted" : "waiting";
+  const hasMicrophoneProblem = microphoneState === "failed" || microphoneState === "denied";
+  return hand.spokeAt && !hasMicrophoneProblem ? "muted" : "waiting";
 }
 
 /** Returns undefined for a hand whose end needs no mention. */

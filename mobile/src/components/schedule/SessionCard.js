@@ -16,6 +16,8 @@ const PILL_PROPS_BY_STATUS = {
   recorded: { tone: "primary", icon: "play" },
 };
 
+export const wasSessionHeld = ({ status, startedAt }) => status === "ended" && startedAt !== null;
+
 /** Splits "ended" into "notHeld", "recorded" and "ended". */
 export function getDisplayStatus({ status, startedAt, recordingUrl }) {
   if (status !== "ended") {
@@ -37,7 +39,7 @@ export function SessionCard({ session, showsDay = false }) {
   const status = getDisplayStatus(session);
   const sessionPath = `/sessions/${session.id}`;
   const hasJoinButton = (role === "student" || role === "teacher") && (status === "scheduled" || status === "live");
-  const hasSummary = role === "teacher" && session.status === "ended" && session.startedAt !== null;
+  const hasSummary = role === "teacher" && wasSessionHeld(session);
   const subject = session.title.includes(session.subject) ? null : session.subject;
 
   function openSession() {

@@ -8,7 +8,7 @@ import { OwnQuestions } from "../hands/OwnQuestions.js";
 import { EndClassButton } from "../liveClass/ClassEndControls.js";
 import { StudentVideo } from "../video/StudentVideo.js";
 import { SchedulingButtons } from "./SchedulingButtons.js";
-import { getDisplayStatus } from "./SessionCard.js";
+import { getDisplayStatus, wasSessionHeld } from "./SessionCard.js";
 
 function SessionOverview({ query }) {
   const { t, formatDateTime } = useTranslation();
@@ -16,15 +16,20 @@ function SessionOverview({ query }) {
   const session = query.data;
   const status = getDisplayStatus(session);
   const isStaff = role === "teacher" || role === "admin";
-  const wasHeld = session.status === "ended" && session.startedAt !== null;
+  const wasHeld = wasSessionHeld(session);
   const messageKey = session.recordingStatus === "preparing" ? "preparing" : status;
 
   return (
     <ScrollContent query={query}>
-      <Banner tone={status === "cancelled" ? "warning" : "primary"} text={t(`schedule.statusMessages.${messageKey}`)} />
+      {status !== "recorded" && (
+        <Banner
+          tone={status === "cancelled" ? "warning" : "primary"}
+          text={t(`schedule.statusMessages.${messageKey}`)}
+        />
+      )}
+      {!isStaff && wasHeld && <OwnAttendance sessionId={session.id} />}
       {role === "student" && wasHeld && <OwnQuestions session={session} />}
       <Card title={session.title}>
-        {!isStaff && wasHeld && <OwnAttendance sessionId={session.id} />}
         <DetailRow label={t("schedule.batch")} value={session.batchName} />
         {session.subject !== null && <DetailRow label={t("subjects.label")} value={session.subject} />}
         <DetailRow label={t("schedule.start")} value={formatDateTime(session.startAt)} />
@@ -49,7 +54,7 @@ export function SessionDetails({ query }) {
   const { role } = useUser();
   const session = query.data;
   const isTeacherAfterClass = role === "teacher" && session.status === "ended";
-  const hasSummary = isTeacherAfterClass && session.startedAt !== null;
+  const hasSummary = role === "teacher" && wasSessionHeld(session);
   const hasRecording = session.status === "ended" && session.recordingStatus !== "none";
   const recordingButton = (hasRecording || (isTeacherAfterClass && session.canEdit)) && (
     <Button
@@ -61,8 +66,8 @@ export function SessionDetails({ query }) {
 
   return (
     <Screen
-      title={hasSummary ? session.title : t("schedule.class")}
-      subtitle={hasSummary && `${session.batchName} · ${formatDateTime(session.startAt)}`}
+      title={wasSessionHeld(session) ? session.title : t("schedule.class")}
+      subtitle={wasSessionHeld(session) && `${session.batchName} · ${formatDateTime(session.startAt)}`}
       headerRight={session.status === "live" && session.canEdit && <EndClassButton session={session} />}
       footer={recordingButton}
     >

@@ -157,17 +157,3 @@ export function markHandClosed(database, change) {
     change,
   );
 }
-
-/** Keeps the rows, so that no count changes. A reply that other students also got stays theirs. */
-export function erasePersonalHandData(database, studentId) {
-  database.runStatement(
-    `UPDATE hand_replies SET text = NULL, image_file_name = NULL
-     WHERE id IN (SELECT reply_id FROM hand_raises WHERE student_id = :studentId)
-       AND NOT EXISTS (SELECT 1 FROM hand_raises WHERE reply_id = hand_replies.id AND student_id != :studentId)`,
-    { studentId },
-  );
-  database.runStatement(
-    "UPDATE hand_raises SET question_text = NULL, image_file_name = NULL WHERE student_id = ?",
-    studentId,
-  );
-}

@@ -57,6 +57,12 @@ export function findVotedOptionIndex(database, pollId, studentId) {
   );
 }
 
+/** Returns a Map by student id. */
+export function selectVotedOptionIndexes(database, pollId) {
+  const sql = "SELECT student_id AS studentId, option_index AS optionIndex FROM poll_votes WHERE poll_id = ?";
+  return new Map(database.getRows(sql, pollId).map((vote) => [vote.studentId, vote.optionIndex]));
+}
+
 /** Returns one count for each of `poll.options`. */
 export function selectVoteCounts(database, poll) {
   const rows = database.getRows(

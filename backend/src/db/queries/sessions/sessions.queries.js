@@ -102,8 +102,11 @@ export function selectUnfinishedSessions(database, plannedEndCutoff) {
   );
 }
 
-export function selectUnfinishedBatchSessions(database, batchId) {
-  return database.getRows(`${SELECT_SESSIONS} WHERE batch_id = ? AND +status IN ('scheduled', 'live')`, batchId);
+export function selectScheduledBatchSessions(database, batchId) {
+  return database.getRows(
+    `${SELECT_SESSIONS} INDEXED BY sessions_by_batch WHERE batch_id = ? AND status = 'scheduled'`,
+    batchId,
+  );
 }
 
 /** Returns the school's unfinished sessions that overlap [startAt, endAt) and start at or after `minStartAt`. */

@@ -1,0 +1,57 @@
+// Hands, attendance and notifications as release 0.1.0 stored them.
+
+import assert from "node:assert/strict";
+import fs from "node:fs";
+import path from "node:path";
+import { test } from "node:test";
+import { gunzipSync } from "node:zlib";
+import SqliteConnection from "better-sqlite3";
+import { initializeDatabase } from "../../src/db/openDatabase.js";
+import { findHand } from "../../src/db/queries/hands/hands.queries.js";
+import { renderNotification } from "../../src/services/messaging/notificationText.js";
+import { storeMissingAttendanceTotals } from "../../src/services/sessions/classFigures.service.js";
+import { createTemporaryDirectory } from "../support/temporaryDirectory.js";
+
+const FIXTURE_PATH = path.join(import.meta.dirname, "../fixtures/schema-13.sqlite.gz");
+
+// A class that only one student attended. "Why?" was dismissed and then answered; "How?" was only dismissed.
+const CLASS_SQL = `
+  CREATE TEMP TABLE member AS SELECT batch_id, student_id, joined_at AS start_at FROM batch_students LIMIT 1;
+  INSERT INTO sessions (id, batch_id, title, start_at, duration_min, status, started_at, ended_at)
+  SELECT 'class', batch_id, 'Optics', start_at, 1, 'ended', start_at, start_at + 60000 FROM member;
+  INSERT INTO attendance_records SELECT 'class', student_id, start_at, start_at + 60000 FROM member;
+  INSERT INTO hand_raises (session_id, student_id, raised_at, id, question_text, state, dismissal_reason)
+  SELECT 'class', student_id, start_at, hands.* FROM member CROSS JOIN (VALUES
+    ('why', 'Why?', 'dismissed', 'teacher'), ('how', 'How?', 'dismissed', 'teacher'), ('again', 'Why?', 'answered', NULL)
+  ) AS hands;`;
+
+function upgradeDatabase(testContext) {
+  const filePath = path.join(createTemporaryDirectory(testContext), "released.sqlite");
+  fs.writeFileSync(filePath, gunzipSync(fs.readFileSync(FIXTURE_PATH)));
+  return initializeDatabase(new SqliteConnection(filePath).exec(CLASS_SQL), console);
+}
+
+test("a dismissed question is unanswered after the upgrade, unless it was answered later", (testContext) => {
+  const database = upgradeDatabase(testContext);
+
+  assert.deepEqual([findHand(database, "how").isUnanswered, findHand(database, "why").isUnanswered], [true, false]);
+});
+
+test("a job stores the attendance totals of a class from before the upgrade", (testContext) => {
+  const database = upgradeDatabase(testContext);
+
+  storeMissingAttendanceTotals({ database, clock: { getTime: () => 0 } });
+
+  assert.equal(database.getValue("SELECT present_count FROM attendance_totals WHERE session_id = 'class'"), 1);
+});
+
+test("a stored move notification, which lacks the old time, still reads well", () => {
+  const parameters = JSON.stringify({ title: "Optics", startAt: "2027-01-11T11:00:00.000Z" });
+
+  const { body } = renderNotification(
+    { config: { schoolTimeZone: "Asia/Kolkata" } },
+    { type: "session_moved", language: "en", parameters },
+  );
+
+  assert.match(body, /^Optics is now on Mon, 11 Jan, 4:30\spm\.$/);
+});
