@@ -1,3 +1,5 @@
+import { MINUTE_MS } from "@frontbench/shared/time.js";
+import { updatePlannedEnd } from "../../backend/src/db/queries/sessions/sessions.queries.js";
 import { issueToken } from "../../backend/src/services/accounts/tokens.service.js";
 import { createHandReply } from "../../backend/src/services/hands/handReplies.service.js";
 import { createImage } from "../../backend/test/support/files.js";
@@ -138,6 +140,17 @@ export const SCREENS = [
       await page.getByText(t("hand.photo.sent")).waitFor();
     },
   },
+  {
+    name: "live-student-home",
+    login: "student",
+    getPath: getLivePath,
+    async preparePage({ page, t, preview }) {
+      await sendEvent(preview, preview.school.users.student, "hand:raise", { questionText: "Is force a vector?" });
+      await page.getByText(t("hand.lower")).waitFor();
+      await page.goto("/");
+      await page.getByText(t("questions.raisedTitle")).waitFor();
+    },
+  },
   { name: "live-student-reply", login: "student", getPath: getLivePath, preparePage: replyToStudent },
   { name: "live-student-invited", login: "student", getPath: getLivePath, preparePage: inviteStudent },
   {
@@ -166,6 +179,18 @@ export const SCREENS = [
     },
   },
   { name: "live-teacher-problem", login: "teacher", getPath: getLivePath },
+  {
+    name: "live-teacher-ending",
+    login: "secondTeacher",
+    getPath: getLivePath,
+    async preparePage({ page, preview: { backend, school } }) {
+      const { database, clock } = backend.context;
+      const plannedEndAt = clock.getTime() - 26 * MINUTE_MS;
+      updatePlannedEnd(database, { sessionId: school.sessions.live.id, plannedEndAt, remindAt: null });
+      await page.reload();
+      await page.getByRole("heading").first().waitFor();
+    },
+  },
   { name: "live-participants", login: "teacher", getPath: (school) => `${getLivePath(school)}/attendance` },
   { name: "ended-summary", login: "teacher", getPath: getEndedPath },
   { name: "ended-student", login: "student", getPath: getEndedPath },

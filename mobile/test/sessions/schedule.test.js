@@ -48,6 +48,18 @@ test("a teacher creates a weekly series with a subject", async () => {
   expect(await getSessionValues(school, "subject")).toEqual(Array(13).fill("Physics"));
 });
 
+test("a new class is in the list although the list cannot be fetched again", async () => {
+  const { device } = await openSchedule();
+  await screen.findByText("Add one class, or one that repeats every week.");
+  await pressButton("New class");
+  await typeText("Topic", "Optics");
+  device.holdNextRequest(/^GET \/sessions$/);
+
+  await pressButton("Add to schedule");
+
+  expect(await screen.findByText("Optics")).toBeOnTheScreen();
+});
+
 test("adding a series again says that nothing was added", async () => {
   const { device } = await openSchedule();
   await fillSeriesForm();

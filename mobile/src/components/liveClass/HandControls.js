@@ -72,7 +72,9 @@ export function HandControls({ store, session, ownHand }) {
             returnKeyType="done"
             style={styles.questionBox}
           />
-          {ownHand.hasUnsentText && <Button label={t("hand.send")} onPress={createPressHandler(ownHand.sendText)} />}
+          {handRaiseId !== null && ownHand.hasUnsentText && (
+            <Button label={t("hand.send")} onPress={createPressHandler(ownHand.sendText)} />
+          )}
         </View>
         <View style={layout.row}>
           <Button style={styles.mainButton} {...getMainButtonProps()} />

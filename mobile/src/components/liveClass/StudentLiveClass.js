@@ -46,9 +46,10 @@ export function StudentLiveClass({ session }) {
     }
   });
 
-  useLeaveConfirmation(ownHand.handRaiseId !== null, {
+  const isRaised = ownHand.handRaiseId !== null;
+  useLeaveConfirmation(isRaised || (ownHand.hasUnsentText && ownHand.questionText !== ""), {
     title: t("liveClass.leaveTitle"),
-    message: t("liveClass.studentLeaveMessage"),
+    message: t(isRaised ? "liveClass.studentLeaveMessage" : "liveClass.unsentTextMessage"),
     confirmLabel: t("liveClass.leave"),
   });
 

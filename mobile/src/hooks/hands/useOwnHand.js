@@ -64,7 +64,7 @@ export function useOwnHand(store, session) {
     isSending: Boolean(unsentRaise) || lowerMutation.isPending,
     questionText,
     setQuestionText: setDraftText,
-    hasUnsentText: handRaiseId !== null && questionText.trim() !== savedText,
+    hasUnsentText: questionText.trim() !== savedText,
     raiseHand,
     sendText,
     removePhoto: () => queueParts(session, handRaiseId, { changes: { imageUrl: null }, photoFileName: null }),

@@ -1,4 +1,4 @@
-import { setCachedData, updateCachedItem } from "../../services/cacheUpdates.js";
+import { setCachedData, updateCachedData, updateCachedItem } from "../../services/cacheUpdates.js";
 import { prefetchUnansweredHands } from "../hands/hands.api.js";
 import { updateCachedHome } from "../home.api.js";
 import { useAccount } from "../useAccount.js";
@@ -43,6 +43,20 @@ function cacheSession(queryClient, session) {
   }));
 }
 
+/** Adds `session` to the cached page of each upcoming list that its start falls in. */
+function insertCachedSession(queryClient, session) {
+  const compareStarts = (first, second) => Date.parse(first.startAt) - Date.parse(second.startAt);
+  updateCachedData(queryClient, getListQuery({ period: "upcoming" }), (data, { batchId = session.batchId }) => {
+    const isListed = data.pages.some(({ items }) => items.some(({ id }) => id === session.id));
+    if (isListed || batchId !== session.batchId) {
+      return data;
+    }
+    const targetPage = data.pages.find((page) => !page.nextCursor || compareStarts(session, page.items.at(-1)) < 0);
+    const addSession = (page) => ({ ...page, items: [...page.items, session].sort(compareStarts) });
+    return { ...data, pages: data.pages.map((page) => (page === targetPage ? addSession(page) : page)) };
+  });
+}
+
 function defineSessionAction(action) {
   return {
     resources: [resource],
@@ -55,6 +69,12 @@ function defineSessionAction(action) {
 export const CREATE_SESSIONS = {
   resources: [resource],
   sendRequest: (client, fields) => client.post(fields.weekdays ? "/session-series" : "/sessions", fields),
+  updateCache(queryClient, result, { weekdays }) {
+    // The response for a series lists no sessions.
+    if (!weekdays) {
+      insertCachedSession(queryClient, result);
+    }
+  },
 };
 
 export const UPDATE_SESSION = {
