@@ -1,47 +1,49 @@
-// Totals of one attempt. An answer here is {subject, topic, marks, outcome, score}, with marks as decimal numbers.
+// Totals of one attempt. An answer here is {subject, topic, marks, outcome, score, isAwardedToAll}, in decimal marks.
 
+import { getNameKey, listDistinctNames } from "./performance.js";
 import { fromHundredths, toHundredths } from "./scoring.js";
 
 function sumMarks(answers, field) {
   return fromHundredths(answers.reduce((sum, answer) => sum + toHundredths(answer[field]), 0));
 }
 
-function filterAnswers(answers, field, value) {
-  return answers.filter((answer) => answer[field] === value);
+function filterByOutcome(answers, outcome) {
+  return answers.filter((answer) => answer.outcome === outcome);
 }
 
-function listDistinctValues(answers, field) {
-  return [...new Set(answers.map((answer) => answer[field]))].filter((value) => value !== null);
+/** Returns [name, answers] for each subject or topic, in order of first appearance. */
+function groupAnswers(answers, field) {
+  return listDistinctNames(answers.map((answer) => answer[field])).map((name) => [
+    name,
+    answers.filter((answer) => getNameKey(answer[field]) === getNameKey(name)),
+  ]);
 }
 
 /** Only a whole attempt has a minimum score of 0, so the score of a subject or topic can be negative. */
 function calculateTotals(answers) {
   return {
     questionCount: answers.length,
-    rightCount: filterAnswers(answers, "outcome", "right").length,
+    rightCount: filterByOutcome(answers, "right").length,
     score: sumMarks(answers, "score"),
     totalMarks: sumMarks(answers, "marks"),
   };
 }
 
-function summarizeSubject(subject, answers) {
-  const topics = listDistinctValues(answers, "topic").map((topic) => ({
-    topic,
-    ...calculateTotals(filterAnswers(answers, "topic", topic)),
-  }));
+/** A question that is awarded to everyone says nothing about its topic. */
+function summarizeSubject([subject, answers]) {
+  const topicAnswers = answers.filter((answer) => answer.topic !== null && !answer.isAwardedToAll);
+  const topics = groupAnswers(topicAnswers, "topic").map(([topic, group]) => ({ topic, ...calculateTotals(group) }));
   return { subject, ...calculateTotals(answers), topics };
 }
 
-/** Subjects and topics are in order of first appearance. */
 export function summarizeAnswers(answers) {
-  const wrongAnswers = filterAnswers(answers, "outcome", "wrong");
+  const wrongAnswers = filterByOutcome(answers, "wrong");
   return {
-    rightCount: filterAnswers(answers, "outcome", "right").length,
+    rightCount: filterByOutcome(answers, "right").length,
     wrongCount: wrongAnswers.length,
-    skippedCount: filterAnswers(answers, "outcome", "skipped").length,
+    skippedCount: filterByOutcome(answers, "skipped").length,
     negativeMarks: Math.abs(sumMarks(wrongAnswers, "score")),
-    subjects: listDistinctValues(answers, "subject").map((subject) =>
-      summarizeSubject(subject, filterAnswers(answers, "subject", subject)),
-    ),
+    answerScoreSum: sumMarks(answers, "score"),
+    subjects: groupAnswers(answers, "subject").map(summarizeSubject),
   };
 }

@@ -1,7 +1,11 @@
+import { LIMITS } from "@frontbench/shared/limits.js";
 import { DAY_MS, MINUTE_MS, SECOND_MS } from "@frontbench/shared/time.js";
 import { startAttempt, submitAttempt } from "../../backend/src/services/attempts/attempts.service.js";
-import { rankClosedTests } from "../../backend/src/services/results/ranking.service.js";
+import { answerPracticeQuestion, listMissedQuestions } from "../../backend/src/services/results/practice.service.js";
+import { rankTestNow } from "../../backend/src/services/results/ranking.service.js";
 import { regradeTest } from "../../backend/src/services/results/regrades.service.js";
+import { updateRemark } from "../../backend/src/services/results/reports.service.js";
+import { seedPaperExams } from "./paperExams.seed.js";
 import { createRandom } from "./random.js";
 
 const SKIP_PROBABILITY = 0.3;
@@ -66,6 +70,19 @@ function seedBatchAttempts(context, school, batch, misleadingQuestion) {
   );
 }
 
+/** The `student` login has corrected most mistakes older than two weeks, and has one right try at some others. */
+function seedPractice(context, { users: { student }, currentTime }) {
+  const { items } = listMissedQuestions(context, student, student.id, { limit: LIMITS.maxPageSize });
+  const oldMistakes = items.filter((mistake) => Date.parse(mistake.closesAt) < currentTime - 14 * DAY_MS);
+  oldMistakes.forEach(({ id, correct, correctRange }, index) => {
+    const tryDayOffsets = [[-12, -8], [-12, -8], [-2], [-12, -8], [-4], [-12, -8], []][index % 7];
+    for (const dayOffset of tryDayOffsets) {
+      context.clock.setTime(currentTime + dayOffset * DAY_MS);
+      answerPracticeQuestion(context, student, id, correctRange ? [correctRange.min] : correct);
+    }
+  });
+}
+
 /** Adds `attempts` to `school`: those of the `student` login, oldest first. The last but one is regraded. */
 export function seedResults(context, school) {
   const [regradedTest, latestTest] = school.tests.closed.slice(-2);
@@ -74,9 +91,9 @@ export function seedResults(context, school) {
       .flatMap((batch) => seedBatchAttempts(context, school, batch, latestTest.questions[6]))
       .filter((attempt) => attempt.studentId === school.users.student.id);
 
-    for (const closesAt of school.tests.closed.map((test) => test.closesAt).sort()) {
-      context.clock.setTime(Date.parse(closesAt));
-      rankClosedTests(context);
+    for (const test of school.tests.closed.toSorted((first, second) => first.closesAt.localeCompare(second.closesAt))) {
+      context.clock.setTime(Date.parse(test.closesAt));
+      rankTestNow(context, test.id);
     }
 
     const { answers } = school.attempts.at(-2);
@@ -86,6 +103,14 @@ export function seedResults(context, school) {
       questionId: (missedQuestion ?? regradedTest.questions[0]).id,
       awardFullMarks: true,
       reason: "We had not covered this in class before the test.",
+    });
+    rankTestNow(context, regradedTest.id);
+
+    seedPaperExams(context, school);
+    seedPractice(context, school);
+    context.clock.setTime(school.currentTime - DAY_MS);
+    updateRemark(context, school.users.teacher, school.users.student.id, {
+      text: "Has improved steadily this term and asks good questions in class. Should practise numerical problems daily.",
     });
   });
 }

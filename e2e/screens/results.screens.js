@@ -1,13 +1,19 @@
+import { PRACTICE_ROUND_SIZE } from "@frontbench/shared/practice.js";
 import { startAttempt, submitAttempt } from "../../backend/src/services/attempts/attempts.service.js";
 import { pressButton } from "../support/preview.js";
 
 const getLatestTest = (school) => school.tests.closed.at(-1);
+const getStudentPath = (school) => `/students/${school.users.student.id}`;
 
 const RESULT = { login: "student", getPath: (school) => `/attempts/${school.attempts.at(-1).id}/result` };
 const REVIEW = { login: "student", getPath: (school) => `/attempts/${school.attempts.at(-1).id}/review` };
 const PERFORMANCE = { login: "student", getPath: () => "/student/performance" };
 const ANALYSIS = { login: "teacher", getPath: (school) => `/tests/${getLatestTest(school).id}/analysis` };
 const BATCH = { login: "teacher", getPath: () => "/batch-performance" };
+const PRACTICE = { login: "student", getPath: () => "/practice" };
+const MARKS = { login: "teacher", getPath: (school) => `/paper-exams/${school.paperExams.draft.id}` };
+const STUDENTS = { login: "teacher", getPath: () => "/students" };
+const REPORT = { login: "teacher", getPath: (school) => `${getStudentPath(school)}/report` };
 
 function selectChip(page, name) {
   return page.getByRole("radio", { name }).click();
@@ -35,12 +41,36 @@ async function submitBlankTest({ page, preview: { backend, school }, t }) {
   submitAttempt(backend.context, student, attempt.id, { answers: {} });
   await page.reload();
   await page.getByRole("button", { name: `${school.tests.open.title}:` }).waitFor();
-  await scrollToText(page, t("performance.revise"));
+  await scrollToText(page, t("performance.trend"));
 }
 
 async function previewRegrade({ page, t }) {
   await page.getByRole("radio", { checked: false }).first().click();
   await scrollToText(page, t("regrade.answerKey"));
+}
+
+async function answerPracticeQuestion({ page, t }) {
+  const digitKey = page.getByRole("button", { name: "1", exact: true });
+  await page.getByRole("radio").or(page.getByRole("checkbox")).or(digitKey).first().click();
+  await pressButton(page, t("practice.check"));
+}
+
+async function finishPracticeRound({ page, t }) {
+  for (let questionNumber = 1; questionNumber <= PRACTICE_ROUND_SIZE; questionNumber += 1) {
+    await answerPracticeQuestion({ page, t });
+    await pressButton(page, t(questionNumber < PRACTICE_ROUND_SIZE ? "practice.next" : "practice.finish"));
+  }
+}
+
+async function pressKeys(page, names) {
+  for (const name of names) {
+    await page.getByRole("button", { name, exact: true }).click();
+  }
+}
+
+async function correctMarks({ page, preview: { school }, t }) {
+  await page.getByText(school.paperExams.corrected.students[1].name).click();
+  await pressKeys(page, ["7", "9", t("paperExams.hideKeypad"), t("paperExams.reviewCorrections", { count: 1 })]);
 }
 
 export const SCREENS = [
@@ -49,7 +79,7 @@ export const SCREENS = [
     name: "result-regraded",
     login: "parent",
     getPath: (school) => `/attempts/${school.attempts.at(-2).id}/result`,
-    preparePage: ({ page, t }) => scrollToText(page, t("result.tieRule")),
+    preparePage: ({ page, t }) => scrollToText(page, t("tieRules.online")),
   },
   { name: "result-before-close", ...PERFORMANCE, login: "classmate", preparePage: submitOpenTest },
   { name: "review", ...REVIEW, preparePage: ({ page, t }) => selectChip(page, t("outcomes.wrong")) },
@@ -62,7 +92,7 @@ export const SCREENS = [
     async preparePage({ page, t }) {
       await selectChip(page, t("performance.rank"));
       await pressButton(page, t("chart.showTable"));
-      await scrollToText(page, t("performance.revise"));
+      await scrollToText(page, t("performance.trend"));
     },
   },
   {
@@ -93,7 +123,7 @@ export const SCREENS = [
   {
     name: "missed-questions",
     ...PERFORMANCE,
-    preparePage: ({ page, t }) => pressButton(page, t("performance.revise")),
+    preparePage: ({ page, t }) => pressButton(page, t("practice.openMistakes")),
   },
   { name: "teacher-analysis", ...ANALYSIS },
   { name: "teacher-histogram", ...ANALYSIS, preparePage: ({ page, t }) => scrollToText(page, t("analysis.histogram")) },
@@ -117,5 +147,60 @@ export const SCREENS = [
     ...BATCH,
     preparePage: ({ page, t }) => scrollToText(page, t("batchPerformance.attention")),
   },
+  {
+    name: "result-paper",
+    login: "parent",
+    getPath: (school) => `${getStudentPath(school)}/results/${school.paperExams.corrected.id}`,
+  },
+  {
+    name: "result-missed",
+    login: "student",
+    getPath: (school) => `${getStudentPath(school)}/results/${school.tests.closed.at(-5).id}`,
+  },
+  {
+    name: "performance-practice",
+    ...PERFORMANCE,
+    preparePage: ({ page, t }) => scrollToText(page, t("practice.rule")),
+  },
+  { name: "practice", ...PRACTICE },
+  { name: "practice-answered", ...PRACTICE, preparePage: answerPracticeQuestion },
+  { name: "practice-finished", ...PRACTICE, login: "classmate", preparePage: finishPracticeRound },
+  { name: "practice-empty", ...PRACTICE, login: "newStudent" },
+  { name: "paper-exams", login: "teacher", getPath: () => "/paper-exams" },
+  {
+    name: "paper-new",
+    login: "teacher",
+    getPath: (school) => `/paper-exams/new?batchId=${school.batches.class10A.id}`,
+  },
+  { name: "paper-marks", ...MARKS },
+  {
+    name: "paper-keypad",
+    ...MARKS,
+    preparePage: ({ page, t }) =>
+      pressKeys(page, [t("paperExams.enterMarks"), "2", "8", t("paperExams.next"), t("analysis.absent"), "1", "9"]),
+  },
+  { name: "paper-actions", ...MARKS, preparePage: ({ page, t }) => pressButton(page, t("paperExams.actions")) },
+  {
+    name: "paper-correction",
+    login: "teacher",
+    getPath: (school) => `/paper-exams/${school.paperExams.corrected.id}`,
+    preparePage: correctMarks,
+  },
+  {
+    name: "paper-analysis",
+    login: "teacher",
+    getPath: (school) => `/tests/${school.paperExams.corrected.id}/analysis`,
+  },
+  { name: "students", ...STUDENTS },
+  {
+    name: "students-reports",
+    ...STUDENTS,
+    preparePage: ({ page, t }) => pressButton(page, t("students.batchReports")),
+  },
+  { name: "teacher-student", login: "teacher", getPath: (school) => `${getStudentPath(school)}/performance` },
+  { name: "report", ...REPORT },
+  { name: "report-figures", ...REPORT, preparePage: ({ page, t }) => scrollToText(page, t("report.schoolLife")) },
+  { name: "report-remark", login: "teacher", getPath: (school) => `${getStudentPath(school)}/remark` },
+  { name: "school-overview", login: "admin", getPath: () => "/school-overview" },
   { name: "performance-zero-score", ...PERFORMANCE, preparePage: submitBlankTest },
 ];

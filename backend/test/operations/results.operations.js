@@ -14,13 +14,13 @@ async function createRankedTest(school) {
   clock.setTime(currentTime - HOUR_MS);
   const schoolTest = await createClosedTest(school, ["B", "A"], { questions: [buildQuestion({ topic: "Optics" })] });
   clock.setTime(currentTime);
-  rankClosedTests(context);
+  await rankClosedTests(context);
   return schoolTest;
 }
 
-/** `buildFields(schoolTest)` returns the request's query or body. */
+/** `buildFields(schoolTest, school)` returns the request's query or body. */
 function createOperation(name, allowedUsers, buildFields = () => ({})) {
-  const parameterName = /:(\w+)/.exec(name)[1];
+  const parameterNames = Array.from(name.matchAll(/:(\w+)/g), (match) => match[1]);
   async function buildRequest(school) {
     const schoolTest = await createRankedTest(school);
     const ids = {
@@ -28,8 +28,10 @@ function createOperation(name, allowedUsers, buildFields = () => ({})) {
       attemptId: schoolTest.attempts[0].id,
       studentId: school.student.id,
       batchId: school.batch.id,
+      questionId: schoolTest.questions[0].id,
     };
-    return { parameters: { [parameterName]: ids[parameterName] }, ...buildFields(schoolTest) };
+    const parameters = Object.fromEntries(parameterNames.map((parameterName) => [parameterName, ids[parameterName]]));
+    return { parameters, ...buildFields(schoolTest, school) };
   }
   return { name, allowedUsers, buildRequest };
 }
@@ -53,6 +55,20 @@ export const OPERATIONS = [
     body: buildKeyChange(schoolTest),
   })),
   createOperation("POST /tests/:testId/regrade", STAFF_KEYS, (schoolTest) => ({
-    body: { ...buildKeyChange(schoolTest), reason: "The key was wrong." },
+    body: { ...buildKeyChange(schoolTest), reason: "The key was wrong.", explanation: "A joule is a unit of energy." },
   })),
+  createOperation("GET /students/:studentId/results/:testId", BATCH_USER_KEYS),
+  createOperation("GET /students/:studentId/report", BATCH_USER_KEYS, () => ({ query: { period: "year" } })),
+  createOperation("PUT /students/:studentId/remark", STAFF_KEYS, () => ({ body: { text: "Works steadily." } })),
+  createOperation("GET /batches/:batchId/reports", STAFF_KEYS, () => ({ query: { period: "year", limit: 3 } })),
+  createOperation("GET /school-overview", ["admin"], () => ({ query: { period: "month" } })),
+  createOperation("GET /students", [...STAFF_KEYS, "otherTeacher"], (_schoolTest, { student }) => ({
+    query: { search: student.name, limit: 50 },
+    privateText: student.id,
+  })),
+  createOperation("GET /practice-questions", ["student", "otherStudent"], (schoolTest) => ({
+    query: { ...FILTER, topic: "Optics", testId: schoolTest.id, limit: 10 },
+    privateText: schoolTest.questions[0].id,
+  })),
+  createOperation("POST /practice-questions/:questionId/answers", ["student"], () => ({ body: { answer: [0] } })),
 ];

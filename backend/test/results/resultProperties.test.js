@@ -1,145 +1,165 @@
-// Compares the API with a naive model that imports no production code. Marks are multiples of 0.25, which floats
-// represent exactly.
+// Compares the API with naiveModel.js over random terms of online, mixed, shared, paper, missed and regraded tests.
 
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { DAY_MS } from "@frontbench/shared/time.js";
 import fc from "fast-check";
-import { saveAnswers, startAttempt, submitAttempt } from "../../src/services/attempts/attempts.service.js";
-import { buildAnswers } from "../support/attempts.js";
 import {
-  advanceToClosesAt,
   assertFields,
-  enrolBatchStudents,
+  downloadWorkbook,
   fetchAnalysis,
+  fetchBatchPerformance,
   fetchPerformance,
   fetchRankedList,
-  regradeQuestion,
+  fetchReport,
+  fetchStudentResult,
 } from "../support/results.js";
-import { startSchool } from "../support/school.js";
-import { buildQuestion, createOpenTest } from "../support/tests.js";
+import { createTestBatch, enrolUser, startSchool } from "../support/school.js";
+import { readWorkbookCells } from "../support/workbooks.js";
+import * as model from "./naiveModel.js";
+import { holdExams, SUBJECTS, termArbitrary } from "./randomExams.js";
 
-const STUDENT_COUNT = 8;
-const QUESTION_COUNT = 4;
-const DEADLINE_SECOND = 60;
+const SEED = Number(process.env.FUZZ_SEED ?? 6);
+const RUN_COUNT = Number(process.env.FUZZ_RUN_COUNT ?? 12);
+const SUBJECT_FILTERS = [undefined, ...SUBJECTS];
 
-const createArrayArbitrary = (arbitrary, length) => fc.array(arbitrary, { minLength: length, maxLength: length });
-const keyArbitrary = fc.shuffledSubarray([0, 1], { minLength: 1 });
-const questionArbitrary = fc.record({
-  correct: keyArbitrary,
-  marks: fc.constantFrom(1, 2.5, 4),
-  negative: fc.constantFrom(0, 0.25, 1, 4),
-});
-const attemptArbitrary = fc.record({
-  selections: createArrayArbitrary(fc.shuffledSubarray([0, 1]), QUESTION_COUNT),
-  submissionSecond: fc.constantFrom(1, 2, DEADLINE_SECOND),
-});
-// A null attempt is an absent student, and a regrade with a null key awards full marks.
-const scenarioArbitrary = fc.record({
-  questions: createArrayArbitrary(questionArbitrary, QUESTION_COUNT),
-  attempts: createArrayArbitrary(fc.option(attemptArbitrary), STUDENT_COUNT).filter((attempts) => attempts[0] !== null),
-  regrades: fc.array(
-    fc.record({ questionIndex: fc.nat(QUESTION_COUNT - 1), correct: fc.option(keyArbitrary, { freq: 3 }) }),
-    { maxLength: 3 },
-  ),
-});
-
-function isRight(question, selection) {
-  return Boolean(question.isAwarded) || String(selection.toSorted()) === String(question.correct.toSorted());
-}
-
-function calculateExpectedScore(questions, selections) {
-  let score = 0;
-  questions.forEach((question, index) => {
-    if (isRight(question, selections[index])) {
-      score += question.marks;
-    } else if (selections[index].length > 0) {
-      score -= question.negative;
-    }
-  });
-  return Math.max(0, score);
-}
-
-function calculateExpectedRank(attempts, { score, submissionSecond }) {
-  const betterAttempts = attempts.filter(
-    (other) => other.score > score || (other.score === score && other.submissionSecond < submissionSecond),
+/** Gives one run its own teacher, students and batches. The first student is the one whose screens are compared. */
+async function createRunSchool(school, runNumber) {
+  const { server, course } = school;
+  const teacher = await enrolUser(server, { role: "teacher" });
+  const students = [];
+  for (let index = 0; index < model.STUDENT_COUNT; index += 1) {
+    students.push(await enrolUser(server, { role: "student", name: `Student ${"ABCDEFG"[index]}` }));
+  }
+  const [batch, secondBatch] = [students.slice(0, model.FIRST_BATCH_SIZE), students.slice(model.FIRST_BATCH_SIZE)].map(
+    (members, index) =>
+      createTestBatch(server, { name: `Batch ${runNumber}.${index}`, course, teachers: [teacher], students: members }),
   );
-  return new Set(betterAttempts.map((other) => `${other.score}:${other.submissionSecond}`)).size + 1;
+  return { server, teacher, students, student: students[0], batch, secondBatch };
 }
 
-function runAttempt({ server }, student, schoolTest, { selections, submissionSecond }) {
-  server.clock.setTime(Date.parse(schoolTest.opensAt));
-  const attempt = startAttempt(server.context, student, schoolTest.id);
-  saveAnswers(server.context, student, attempt.id, { answers: buildAnswers(attempt, selections), revision: 1 });
-  if (submissionSecond < DEADLINE_SECOND) {
-    server.clock.advanceTime(submissionSecond * 1000);
-    submitAttempt(server.context, student, attempt.id);
+function describeTopic(subject, { topic, rightCount, questionCount }) {
+  return `${subject}/${topic.toLowerCase()} ${rightCount}/${questionCount}`;
+}
+
+/** The student corrects every second mistake. Returns their ids. */
+async function correctMistakes({ server, student }, exams) {
+  const mistakes = model.listMistakes(exams, 0).filter((_mistake, index) => index % 2 === 0);
+  for (let tryNumber = 1; tryNumber <= 2; tryNumber += 1) {
+    for (const { id, correct, correctRange } of mistakes) {
+      const answer = correctRange ? [correctRange.max] : correct;
+      await student.api.post(`/practice-questions/${id}/answers`, { answer }).expect(200);
+    }
+    server.clock.advanceTime(3 * DAY_MS);
+  }
+  return mistakes.map(({ id }) => id);
+}
+
+async function assertResult({ student }, exams, exam) {
+  const result = await fetchStudentResult(student, student, exam);
+  assertFields(result, {
+    ...model.calculateResult(exam, 0),
+    percentChange: model.calculatePercentChange(exams, exam, 0),
+  });
+  if (exam.attempts?.[0]) {
+    const { subjects } = result.review;
+    const topicTexts = subjects.flatMap(({ subject, topics }) => topics.map((topic) => describeTopic(subject, topic)));
+    assert.deepEqual(topicTexts.sort(), model.describeTopics([exam], 0, { minQuestionCount: 1 }));
+    assert.deepEqual(
+      subjects.map(({ score }) => score),
+      model.calculateSubjectScores(exam, 0),
+    );
   }
 }
 
-async function assertMatchesModel(school, schoolTest, questions, attempts) {
-  const scoredAttempts = attempts.map(
-    (attempt) => attempt && { ...attempt, score: calculateExpectedScore(questions, attempt.selections) },
-  );
-  const presentAttempts = scoredAttempts.filter(Boolean);
-  const totalMarks = questions.reduce((sum, { marks }) => sum + marks, 0);
-  const expectedResults = scoredAttempts.map((attempt) => ({
-    score: attempt && attempt.score,
-    percent: attempt && Math.round((attempt.score * 1000) / totalMarks) / 10,
-    rank: attempt && calculateExpectedRank(presentAttempts, attempt),
-  }));
-  const scores = presentAttempts.map(({ score }) => score).sort((left, right) => left - right);
-  const expectedSummary = {
-    attemptCount: scores.length,
-    batchAverage: Math.round((scores.reduce((sum, score) => sum + score) * 100) / scores.length) / 100,
-    topScore: scores.at(-1),
-  };
-  const middleIndex = (scores.length - 1) / 2;
-  const medianScore = Math.round((scores[Math.floor(middleIndex)] + scores[Math.ceil(middleIndex)]) * 50) / 100;
-  const topicOutcomes = questions.flatMap((question, index) =>
-    question.isAwarded ? [] : [isRight(question, attempts[0].selections[index])],
-  );
+async function assertRankedList(school, exam) {
+  const { items } = await fetchRankedList(school, exam);
+  assert.equal(items.length, exam.studentIndexes.length);
+  for (const index of exam.studentIndexes) {
+    const { rank, combinedRank, score, percent } = model.calculateResult(exam, index);
+    const item = items.find(({ studentId }) => studentId === school.students[index].id);
+    assertFields(item, { rank, combinedRank, score, percent });
+  }
+  assertFields(await fetchAnalysis(school, exam), { medianScore: model.calculateMedianScore(exam) });
+}
 
-  const { items } = await fetchRankedList(school, schoolTest);
-  school.students.forEach(({ id }, index) =>
-    assertFields(
-      items.find(({ studentId }) => studentId === id),
-      expectedResults[index],
-    ),
-  );
-  assertFields(await fetchAnalysis(school, schoolTest), { ...expectedSummary, medianScore });
-  const performance = await fetchPerformance(school.student, school.student, { subject: schoolTest.subject });
-  assertFields(performance.results[0], { ...expectedResults[0], ...expectedSummary });
+/** `performance` is the response of Performance or of the report. */
+function assertPerformance(performance, { exams, correctedIds, subject }) {
+  const mistakes = model.listMistakes(exams, 0, subject);
+  const correctedCount = mistakes.filter(({ id }) => correctedIds.includes(id)).length;
+  assertFields(performance, {
+    ...model.calculatePerformance(exams, 0, subject),
+    subjectSummaries: model.calculateSubjectSummaries(exams, 0).filter((row) => !subject || row.subject === subject),
+    practice: { mistakeCount: mistakes.length, correctedCount },
+    duePracticeCount: mistakes.length - correctedCount,
+  });
+  model.listResults(exams, 0, subject).forEach((result, index) => assertFields(performance.results[index], result));
+  const topics = [...performance.strongestTopics, ...performance.weakestTopics];
   assert.deepEqual(
-    [...performance.strongestTopics, ...performance.weakestTopics].map(({ rightCount }) => rightCount),
-    topicOutcomes.length < 3 ? [] : [topicOutcomes.filter(Boolean).length],
+    topics.map((topic) => describeTopic(topic.subject, topic)).sort(),
+    model.describeTopics(exams, 0, { subject, minQuestionCount: 3 }),
   );
 }
 
-test("scores, ranks and averages equal a naive calculation, with ties, absentees and regrades", async (testContext) => {
-  const school = await startSchool(testContext);
-  await enrolBatchStudents(school, Array(STUDENT_COUNT - school.students.length).fill("Dev Das"));
-  let runCount = 0;
+async function assertBatchPerformance(school, exams, subject) {
+  const { averagePercent, studentsNeedingAttention } = await fetchBatchPerformance(school, { subject });
+  const expectedStudents = school.students
+    .slice(0, model.FIRST_BATCH_SIZE)
+    .filter((_student, index) => model.needsAttention(exams, index, subject));
+  assert.equal(averagePercent, model.calculateBatchAverage(exams, subject));
+  assert.deepEqual(
+    studentsNeedingAttention.map(({ studentName }) => studentName).sort(),
+    expectedStudents.map(({ name }) => name),
+  );
+}
 
-  const property = fc.asyncProperty(scenarioArbitrary, async ({ questions, attempts, regrades }) => {
-    runCount += 1;
-    const schoolTest = await createOpenTest(school, {
-      subject: `Subject ${runCount}`,
-      durationMin: DEADLINE_SECOND / 60,
-      questions: questions.map((question) => buildQuestion({ ...question, isMultiSelect: true, topic: "Optics" })),
-    });
-    attempts.forEach((attempt, index) => attempt && runAttempt(school, school.students[index], schoolTest, attempt));
-    advanceToClosesAt(school, schoolTest);
-    await assertMatchesModel(school, schoolTest, questions, attempts);
+async function assertBatchWorkbook(school, exams, subject) {
+  const path = `/batches/${school.batch.id}/performance/export${subject ? `?subject=${subject}` : ""}`;
+  const { Students, Tests } = await readWorkbookCells((await downloadWorkbook(school, path)).body);
+  const expectedStudentRows = school.students.slice(0, model.FIRST_BATCH_SIZE).map(({ name }, index) => {
+    const scores = model.listResults(exams, index, subject).map(({ score }) => score ?? "Absent");
+    return [name, null, model.calculatePerformance(exams, index, subject).averagePercent, ...scores];
+  });
+  const testFields = ["totalMarks", "attemptCount", "batchAverage", "batchAveragePercent", "topScore"];
+  assert.deepEqual(Students.slice(1), expectedStudentRows);
+  assert.deepEqual(
+    Tests.slice(1).map((row) => row.slice(-testFields.length)),
+    model.listResults(exams, 0, subject).map((result) => testFields.map((field) => result[field])),
+  );
+}
 
-    const regradedQuestions = [...questions];
-    for (const { questionIndex, correct } of regrades) {
-      await regradeQuestion(school, schoolTest, questionIndex, correct ? { correct } : { awardFullMarks: true }).expect(
-        200,
-      );
-      regradedQuestions[questionIndex] = { ...questions[questionIndex], correct, isAwarded: correct === null };
-      await assertMatchesModel(school, schoolTest, regradedQuestions, attempts);
+async function assertTestWorkbook(school, exam) {
+  const { Ranks } = await readWorkbookCells((await downloadWorkbook(school, `/tests/${exam.id}/results/export`)).body);
+  for (const index of exam.studentIndexes) {
+    const { name } = school.students[index];
+    const { rank, score, percent } = model.calculateResult(exam, index);
+    assert.deepEqual(Ranks.find((row) => row[1] === name).slice(0, 4), [rank ?? "Absent", name, score, percent]);
+  }
+}
+
+test("every figure of Result, Performance, the report and the exports equals a naive calculation", async (testContext) => {
+  const baseSchool = await startSchool(testContext);
+  let runNumber = 0;
+
+  const property = fc.asyncProperty(termArbitrary, async (plans) => {
+    runNumber += 1;
+    const school = await createRunSchool(baseSchool, runNumber);
+    const exams = await holdExams(school, plans);
+    const correctedIds = await correctMistakes(school, exams);
+
+    for (const exam of exams) {
+      await assertResult(school, exams, exam);
+      await assertRankedList(school, exam);
+      await assertTestWorkbook(school, exam);
     }
+    for (const subject of SUBJECT_FILTERS) {
+      const performance = await fetchPerformance(school.student, school.student, { subject });
+      assertPerformance(performance, { exams, correctedIds, subject });
+      await assertBatchPerformance(school, exams, subject);
+      await assertBatchWorkbook(school, exams, subject);
+    }
+    assertPerformance(await fetchReport(school.teacher, school.student), { exams, correctedIds });
   });
 
-  await fc.assert(property, { seed: 6, numRuns: 40 });
+  await fc.assert(property, { seed: SEED, numRuns: RUN_COUNT, endOnFailure: true });
 });

@@ -1,7 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { removeBatchMember } from "../../src/services/school/batches.service.js";
-import { getLatestResult } from "../../src/services/results/results.service.js";
 import { completeAttempt, saveSelections, startSchoolWithAttempt } from "../support/attempts.js";
 import { getInboxItems } from "../support/messaging.js";
 import {
@@ -144,13 +143,13 @@ test("percentChange skips other subjects and missed tests", async (testContext) 
   assertFields(await fetchResult(school.student, attempts[0]), { percent: 66.7, percentChange: 41.7 });
 });
 
-test("getLatestResult returns the last submitted attempt, or null", async (testContext) => {
+test("Home has the last submitted attempt, or null", async (testContext) => {
   const school = await startSchool(testContext);
   await createClosedTest(school, ["AAA"]);
   await createClosedTest(school, ["AB-"], { title: "Optics" });
 
-  assertFields(getLatestResult(school.server.context, school.student.id), { title: "Optics", percentChange: -75 });
-  assert.equal(getLatestResult(school.server.context, school.students[1].id), null);
+  assertFields((await school.student.api.get("/home")).body.latestResult, { title: "Optics", percentChange: -75 });
+  assert.equal((await school.students[1].api.get("/home")).body.latestResult, null);
 });
 
 test("closing a test notifies the parent once", async (testContext) => {

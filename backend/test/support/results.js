@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { MINUTE_MS, SECOND_MS } from "@frontbench/shared/time.js";
+import { DateTime } from "luxon";
 import { startAttempt, submitAttempt } from "../../src/services/attempts/attempts.service.js";
 import { addBatchMembers } from "../../src/services/school/batches.service.js";
 import { buildAnswers } from "./attempts.js";
@@ -33,6 +34,27 @@ export async function createClosedTest(school, answerLettersByStudent, testField
   return { ...schoolTest, attempts };
 }
 
+/** Creates a Physics exam out of 100, dated today. */
+export async function createPaperExam({ server, teacher, batch }, fields) {
+  const examDate = DateTime.fromMillis(server.clock.getTime(), { zone: server.config.schoolTimeZone }).toISODate();
+  const exam = { batchId: batch.id, title: "Half-yearly", subject: "Physics", examDate, totalMarks: 100, ...fields };
+  return (await teacher.api.post("/paper-exams", exam).expect(201)).body;
+}
+
+/** `entries` is in the order of `school.students`. Returns the supertest request. */
+export function savePaperEntries({ teacher, students }, exam, entries, fields) {
+  const marksByStudentId = Object.fromEntries(entries.map((entry, index) => [students[index].id, entry]));
+  return teacher.api.put(`/paper-exams/${exam.id}/marks`, { marksByStudentId, ...fields });
+}
+
+/** Advances the clock by a second, so that exams of one day are in the order of their creation. */
+export async function createPublishedExam(school, entries, fields) {
+  const exam = await createPaperExam(school, fields);
+  await savePaperEntries(school, exam, entries).expect(200);
+  school.server.clock.advanceTime(SECOND_MS);
+  return (await school.teacher.api.post(`/paper-exams/${exam.id}/publish`).expect(200)).body;
+}
+
 /** Enrols students in `school.batch` and appends them to `school.students`. */
 export async function enrolBatchStudents({ server, batch, students }, names) {
   for (const name of names) {
@@ -46,12 +68,29 @@ export async function fetchResult(user, attempt) {
   return (await user.api.get(`/attempts/${attempt.id}/result`).expect(200)).body;
 }
 
+export async function fetchStudentResult(user, student, schoolTest) {
+  return (await user.api.get(`/students/${student.id}/results/${schoolTest.id}`).expect(200)).body;
+}
+
+export async function fetchBatchPerformance({ teacher, batch }, query = {}) {
+  return (await teacher.api.get(`/batches/${batch.id}/performance`).query(query).expect(200)).body;
+}
+
+export async function fetchReport(user, student) {
+  return (await user.api.get(`/students/${student.id}/report`).expect(200)).body;
+}
+
+/** Resolves with the supertest response, whose body is a Buffer. */
+export function downloadWorkbook({ teacher }, path) {
+  return teacher.api.get(path).responseType("blob").expect(200);
+}
+
 export async function fetchPerformance(user, student, query = {}) {
   return (await user.api.get(`/students/${student.id}/performance`).query(query).expect(200)).body;
 }
 
-export async function fetchAnalysis({ teacher }, schoolTest) {
-  return (await teacher.api.get(`/tests/${schoolTest.id}/analysis`).expect(200)).body;
+export async function fetchAnalysis({ teacher }, schoolTest, query = {}) {
+  return (await teacher.api.get(`/tests/${schoolTest.id}/analysis`).query(query).expect(200)).body;
 }
 
 export async function fetchRankedList({ teacher }, schoolTest, query = {}) {

@@ -1,42 +1,40 @@
-import { DAY_COUNTS_BY_PERIOD } from "@frontbench/shared/performance.js";
-import { TEST_LIMITS } from "@frontbench/shared/tests.js";
+import { LIMITS } from "@frontbench/shared/limits.js";
 import { z } from "zod";
 import { requireRole } from "../../middleware/authentication.js";
-import { createTextSchema, pageQuerySchema, subjectSchema } from "../../schemas.js";
-import {
-  getBatchPerformance,
-  getStudentPerformance,
-  listMissedQuestions,
-} from "../../services/results/performance.service.js";
+import { waitForRanks } from "../../middleware/currentRanks.js";
+import { idSchema, pageQuerySchema } from "../../schemas.js";
+import { getBatchPerformance } from "../../services/results/batchPerformance.service.js";
+import { getStudentPerformance, searchStudents } from "../../services/results/performance.service.js";
 import { exportBatchPerformance } from "../../services/results/resultExports.service.js";
+import { getSchoolOverview } from "../../services/results/schoolOverview.service.js";
+import { filterSchema, periodSchema, requireStaff, sendExport } from "./resultRouteHelpers.js";
 
-const filterSchema = z.object({
-  subject: subjectSchema.optional(),
-  period: z.enum(Object.keys(DAY_COUNTS_BY_PERIOD)).default("all"),
+const studentQuerySchema = pageQuerySchema.extend({
+  search: z.string().max(LIMITS.nameLength).default(""),
+  batchId: idSchema.optional(),
 });
-const missedQuestionQuerySchema = pageQuerySchema.extend({
-  ...filterSchema.shape,
-  topicSubject: subjectSchema,
-  topic: createTextSchema(TEST_LIMITS.topicLength),
-});
+const overviewQuerySchema = z.object({ period: periodSchema.default("month") });
 
 export function registerPerformanceRoutes(router, context) {
-  const requireStaff = requireRole("teacher", "admin");
+  const staffAccess = [requireStaff, waitForRanks(context)];
 
-  router.get("/students/:studentId/performance", ({ user, params, query }, response) => {
+  router.get("/students", requireStaff, ({ user, query }, response) => {
+    response.json(searchStudents(context, user, studentQuerySchema.parse(query)));
+  });
+
+  router.get("/students/:studentId/performance", waitForRanks(context), ({ user, params, query }, response) => {
     response.json(getStudentPerformance(context, user, params.studentId, filterSchema.parse(query)));
   });
 
-  router.get("/students/:studentId/missed-questions", ({ user, params, query }, response) => {
-    response.json(listMissedQuestions(context, user, params.studentId, missedQuestionQuerySchema.parse(query)));
-  });
-
-  router.get("/batches/:batchId/performance", requireStaff, ({ user, params, query }, response) => {
+  router.get("/batches/:batchId/performance", staffAccess, ({ user, params, query }, response) => {
     response.json(getBatchPerformance(context, user, params.batchId, filterSchema.parse(query)));
   });
 
-  router.get("/batches/:batchId/performance/export", requireStaff, async ({ user, params, query }, response) => {
-    const workbook = await exportBatchPerformance(context, user, params.batchId, filterSchema.parse(query));
-    response.attachment("batch-performance.xlsx").send(workbook);
+  router.get("/batches/:batchId/performance/export", staffAccess, async ({ user, params, query }, response) => {
+    sendExport(response, await exportBatchPerformance(context, user, params.batchId, filterSchema.parse(query)));
+  });
+
+  router.get("/school-overview", requireRole("admin"), waitForRanks(context), ({ query }, response) => {
+    response.json(getSchoolOverview(context, overviewQuerySchema.parse(query)));
   });
 }

@@ -1,125 +1,69 @@
-// Results over time, for one student and for one batch.
+// One student's results over time.
 
-import {
-  ATTENTION_TEST_COUNT,
-  DAY_COUNTS_BY_PERIOD,
-  listAttentionReasons,
-  rankTopics,
-  summarizePercents,
-} from "@frontbench/shared/performance.js";
-import { DAY_MS, toTimestamp } from "@frontbench/shared/time.js";
-import {
-  selectBatchStudentScores,
-  selectBatchTestSummaries,
-  selectBatchTopicTotals,
-  selectMissedQuestionPage,
-  selectStudentResults,
-  selectStudentTopicTotals,
-} from "../../db/queries/results/performance.queries.js";
-import { findUser } from "../../db/queries/accounts/users.queries.js";
+import { calculateAveragePercent, rankTopics, summarizePercents } from "@frontbench/shared/performance.js";
+import { selectStudentSubjectParts, selectStudentTopicTotals } from "../../db/queries/results/performance.queries.js";
+import { selectStudentResults } from "../../db/queries/results/results.queries.js";
+import { findStudent, selectStudentPage } from "../../db/queries/results/students.queries.js";
 import { buildPage } from "../../pagination.js";
-import { assertCanManageBatch, resolveStudentId } from "../access.service.js";
-import { rankClosedTests } from "./ranking.service.js";
-import { listResultBatchIds } from "./results.service.js";
+import { listVisibleBatchIds, resolveStudentId } from "../access.service.js";
+import { buildFilter, filterBySubject, listSubjects } from "./performanceFilter.js";
+import { summarizePractice } from "./practice.service.js";
 import {
+  calculateBatchAveragePercent,
   calculateScorePercent,
-  serializeAnswer,
-  serializeGradedQuestion,
   serializeResult,
-  serializeTestSummary,
+  serializeStudent,
 } from "./resultSerializers.js";
 
-function buildFilter({ clock }, { subject = null, period }) {
-  const dayCount = DAY_COUNTS_BY_PERIOD[period];
-  return { subject, minClosesAt: dayCount ? clock.getTime() - dayCount * DAY_MS : 0 };
+/** The batch's average covers only the tests that the student took. */
+function summarizeSubject(subject, rows) {
+  const percents = rows.map((row) => calculateScorePercent(row.scoreHundredths, row.totalMarksHundredths));
+  const { averagePercent, takenCount, missedCount } = summarizePercents(percents);
+  const batchPercents = rows.filter((row) => row.rank !== null).map(calculateBatchAveragePercent);
+  const batchAveragePercent = calculateAveragePercent(batchPercents);
+  return { subject, averagePercent, batchAveragePercent, takenCount, missedCount };
 }
 
-/** Throws 404 unless `user` may view the student. */
-function buildStudentFilter(context, user, studentId, query) {
+function summarizeTopics(context, studentId, filter) {
+  const topicTotals = selectStudentTopicTotals(context.database, studentId, filter);
+  const { practice, getTopicPractice } = summarizePractice(context, studentId, filter, topicTotals);
+  const { strongestTopics, weakestTopics } = rankTopics(
+    topicTotals.map((totals) => ({ ...totals, answerCount: totals.questionCount })),
+  );
   return {
-    ...buildFilter(context, query),
-    studentId: resolveStudentId(context, user, studentId),
-    batchIds: listResultBatchIds(context, user),
+    strongestTopics,
+    weakestTopics: weakestTopics.map((topic) => ({ ...topic, ...getTopicPractice(topic) })),
+    practice: { mistakeCount: practice.mistakeCount, correctedCount: practice.correctedCount },
+    duePracticeCount: practice.dueCount,
   };
-}
-
-function filterTests(rows, { subject, minClosesAt }) {
-  return rows.filter((row) => row.closesAt >= minClosesAt && (subject === null || row.subject === subject));
-}
-
-function listSubjects(rows) {
-  return [...new Set(rows.map((row) => row.subject))].sort();
 }
 
 export function getStudentPerformance(context, user, studentId, query) {
   const { database } = context;
-  const filter = buildStudentFilter(context, user, studentId, query);
-  rankClosedTests(context);
-  const rows = selectStudentResults(database, filter);
-  const results = filterTests(rows, filter).map(serializeResult);
+  resolveStudentId(context, user, studentId);
+  const filter = buildFilter(context, query);
+  const allRows = selectStudentResults(database, studentId);
+  const periodRows = allRows.filter((row) => row.takenAt >= filter.minTakenAt);
+  const subjectParts = selectStudentSubjectParts(database, studentId);
+  const results = filterBySubject(periodRows, subjectParts, filter.subject).map(serializeResult);
   const ranks = results.map((result) => result.rank).filter((rank) => rank !== null);
+  const subjectSummaries = (filter.subject === null ? listSubjects(periodRows) : [filter.subject])
+    .map((subject) => summarizeSubject(subject, filterBySubject(periodRows, subjectParts, subject)))
+    .filter(({ takenCount, missedCount }) => takenCount + missedCount > 0);
   return {
-    studentId,
-    studentName: findUser(database, studentId).name,
-    subjects: listSubjects(rows),
+    ...serializeStudent(findStudent(database, studentId)),
+    subjects: listSubjects(allRows),
     ...summarizePercents(results.map((result) => result.percent)),
     bestRank: ranks.length > 0 ? Math.min(...ranks) : null,
-    ...rankTopics(selectStudentTopicTotals(database, filter)),
+    subjectSummaries,
+    ...summarizeTopics(context, studentId, filter),
     results,
   };
 }
 
-function serializeMissedQuestion(context, { questionIndex, testSubject, testTitle, closesAt, ...question }) {
-  return {
-    ...serializeGradedQuestion(context, question, { questionIndex, testSubject }),
-    ...serializeAnswer(question, question.selected, question.timeSpentMs),
-    testTitle,
-    closesAt: toTimestamp(closesAt),
-  };
-}
-
-export function listMissedQuestions(context, user, studentId, query) {
-  const filter = buildStudentFilter(context, user, studentId, query);
-  rankClosedTests(context);
-  const rows = selectMissedQuestionPage(context.database, filter, query);
-  return buildPage(rows, { limit: query.limit, sortField: "closesAt" }, (row) => serializeMissedQuestion(context, row));
-}
-
-/** Judges each current student on the last tests of `tests`. The lowest average comes first. */
-function listStudentsNeedingAttention({ database }, batchId, tests) {
-  const testIds = tests.slice(-ATTENTION_TEST_COUNT).map((test) => test.testId);
-  const studentsById = new Map();
-  for (const { studentId, studentName, ...row } of selectBatchStudentScores(database, batchId, testIds)) {
-    const student = studentsById.get(studentId) ?? { studentId, studentName, percents: [] };
-    student.percents.push(calculateScorePercent(row.scoreHundredths, row.totalMarksHundredths));
-    studentsById.set(studentId, student);
-  }
-  return [...studentsById.values()]
-    .map(({ studentId, studentName, percents }) => ({
-      studentId,
-      studentName,
-      averagePercent: summarizePercents(percents).averagePercent,
-      reasons: listAttentionReasons(percents),
-    }))
-    .filter(({ reasons }) => reasons.length > 0)
-    .sort((first, second) => (first.averagePercent ?? 0) - (second.averagePercent ?? 0));
-}
-
-export function getBatchPerformance(context, user, batchId, query) {
-  const { database } = context;
-  assertCanManageBatch(context, user, batchId);
-  rankClosedTests(context);
-  const filter = { ...buildFilter(context, query), batchId };
-  const rows = selectBatchTestSummaries(database, batchId);
-  const tests = filterTests(rows, filter).map(serializeTestSummary);
-  const { averagePercent, trend } = summarizePercents(tests.map((test) => test.batchAveragePercent));
-  return {
-    batchId,
-    subjects: listSubjects(rows),
-    averagePercent,
-    trend,
-    ...rankTopics(selectBatchTopicTotals(database, filter)),
-    studentsNeedingAttention: listStudentsNeedingAttention(context, batchId, tests),
-    tests,
-  };
+export function searchStudents(context, user, { search, batchId, cursor, limit }) {
+  const batchIds = listVisibleBatchIds(context, user, { batchId });
+  const words = search.split(/\s+/).filter(Boolean);
+  const rows = selectStudentPage(context.database, { batchIds, words, cursor, limit });
+  return buildPage(rows, { limit, sortField: "name" }, serializeStudent);
 }

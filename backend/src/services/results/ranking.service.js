@@ -1,77 +1,73 @@
-// Ranks and statistics are stored once, when a test closes, and again on a regrade. Reads never recompute them.
+// Ranks and statistics are stored when a test closes, and again when its key or answers change. Reads never compute
+// them. The steps run in short transactions; each can be repeated, so after a crash the ranking simply starts again.
 
-import { selectBatchUserIds } from "../../db/queries/access.queries.js";
 import {
-  insertAbsentees,
-  markTestRanked,
-  replaceSelectionCounts,
-  replaceTestSummary,
-  replaceTopicResults,
-  selectTestAttempts,
-  selectUnrankedClosedTestIds,
-  upsertRanks,
+  findRankingRevision,
+  selectDueTestIds,
+  upsertRankingRequest,
 } from "../../db/queries/results/ranking.queries.js";
-import { findTestSummary } from "../../db/queries/results/results.queries.js";
-import { findTest, selectQuestions } from "../../db/queries/tests/tests.queries.js";
-import { ApiError } from "../../errors.js";
-import { submitOverdueAttempts } from "../attempts/attemptSubmission.service.js";
-import { notifyAttemptOwners } from "../notifications.service.js";
-import { getManagedTest } from "../tests/testAccess.service.js";
+import { findTest } from "../../db/queries/tests/tests.queries.js";
+import { runInSteps } from "../../steps.js";
+import { listHistoryBatchIds } from "../access.service.js";
+import { generateRankingSteps } from "./rankingSteps.js";
 
-/** Returns the number of attempts in the top third of a ranking, and in the bottom third. */
-export function calculateComparisonGroupSize(attemptCount) {
-  return Math.floor(attemptCount / 3);
+const TRANSACTION_DURATION_MS = 10;
+
+/** Call it in the transaction that changes a test's key, answers or scores. Does nothing before the test closes. */
+export function requestRanking({ database, clock }, testId) {
+  upsertRankingRequest(database, testId, clock.getTime());
 }
 
-/** Rewrites everything that depends on the scores or on `changedQuestions`. Call it in a transaction. */
-export function storeTestResults({ database, connections }, test, changedQuestions) {
-  upsertRanks(database, test);
-  replaceTestSummary(database, test.id);
-  const { attemptCount } = findTestSummary(database, test.id);
-  replaceSelectionCounts(database, test.id, calculateComparisonGroupSize(attemptCount));
-  const topics = changedQuestions.map((question) => question.topic);
-  replaceTopicResults(database, test, topics);
-  database.runAfterCommit(() =>
-    connections.sendToUsers(selectBatchUserIds(database, test.batchId), "test:results", { testId: test.id }),
-  );
+/** Runs `steps` for about `durationMs` in one transaction, and returns whether they are done. */
+function commitSteps({ database }, steps, durationMs) {
+  const endTime = performance.now() + durationMs;
+  return database.runInTransaction(() => {
+    let step;
+    do {
+      step = steps.next();
+    } while (!step.done && performance.now() < endTime);
+    return step.done;
+  });
 }
 
-function rankTest(context, test) {
-  const { database, clock } = context;
-  submitOverdueAttempts(context, { testId: test.id });
-  insertAbsentees(database, test);
-  storeTestResults(context, test, selectQuestions(database, test.id));
-  markTestRanked(database, test.id, clock.getTime());
-  notifyAttemptOwners(context, test, selectTestAttempts(database, test.id), "rank_available");
-}
-
-/** Ranks each test whose closesAt has passed. Readers call it too, so that none depends on the job's interval. */
-export function rankClosedTests(context) {
-  const { database, clock } = context;
-  for (const testId of selectUnrankedClosedTestIds(database, clock.getTime())) {
-    database.runInTransaction(() => rankTest(context, findTest(database, testId)));
-  }
-}
-
-/** Like getManagedTest, but throws 409 unless the test has closed. */
-export function getRankedTest(context, user, testId) {
-  rankClosedTests(context);
-  const test = getManagedTest(context, user, testId);
-  if (test.rankedAt === null) {
-    throw new ApiError(409, "TEST_NOT_CLOSED", `test ${testId} must be published and past its closesAt`);
-  }
-  return test;
-}
-
-/** Call it in the transaction that changes an attempt's answers. Does nothing for a test that is not ranked yet. */
-export function requestRanking(context, testId) {
-  const test = findTest(context.database, testId);
-  if (test.rankedAt !== null) {
-    storeTestResults(context, test, selectQuestions(context.database, testId));
-  }
-}
-
-/** Ranks one closed test in a single transaction. */
+/** Ranks one closed test in a single transaction, for a process that serves no requests. */
 export function rankTestNow(context, testId) {
-  context.database.runInTransaction(() => rankTest(context, findTest(context.database, testId)));
+  commitSteps(context, generateRankingSteps(context, testId), Infinity);
+}
+
+function runRanking(context, testId) {
+  let run = null;
+  return runInSteps(async () => {
+    await context.rankings.waitForTurn();
+    const revision = findRankingRevision(context.database, testId);
+    if (revision === undefined) {
+      return true;
+    }
+    if (revision !== run?.revision) {
+      run = { revision, steps: generateRankingSteps(context, testId) };
+    }
+    return commitSteps(context, run.steps, TRANSACTION_DURATION_MS);
+  });
+}
+
+/** Never rejects: a test that fails to rank stays due, and its readers get what is stored. */
+export function rankTest(context, testId) {
+  const logFailure = (error) => context.logger.error({ err: error, testId }, "ranking failed");
+  return context.rankings.joinRun(testId, () => runRanking(context, testId).catch(logFailure));
+}
+
+export async function rankClosedTests(context) {
+  const testIds = selectDueTestIds(context.database, context.clock.getTime());
+  await Promise.all(testIds.map((testId) => rankTest(context, testId)));
+}
+
+/** Like rankClosedTests, but only for the batches of `user`, so that nobody waits for another batch's large test. */
+export async function rankUserTests(context, user) {
+  const { database, clock } = context;
+  const testIds = selectDueTestIds(database, clock.getTime());
+  if (testIds.length > 0) {
+    const batchIds = listHistoryBatchIds(context, user);
+    const isUserTest = (testId) => findTest(database, testId).batchIds.some((batchId) => batchIds.includes(batchId));
+    await Promise.all(testIds.filter(isUserTest).map((testId) => rankTest(context, testId)));
+  }
 }

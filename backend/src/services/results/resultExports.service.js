@@ -1,27 +1,39 @@
 // Each workbook is built from the response that the screens show, so the two cannot disagree.
+// An export resolves to {fileName, bytes}.
 
+import { buildFileName } from "@frontbench/shared/fileNames.js";
 import { getOptionLetter } from "@frontbench/shared/tests.js";
 import { SECOND_MS } from "@frontbench/shared/time.js";
 import { DateTime } from "luxon";
 import { writeWorkbook } from "../../importers/writeWorkbook.js";
-import { getBatchPerformance } from "./performance.service.js";
-import { getTestAnalysis, listAllRankedStudents } from "./testAnalysis.service.js";
+import { getBatchPerformance, listRosterResults } from "./batchPerformance.service.js";
+import { getPaperExam } from "./paperExams.service.js";
+import { getTestAnalysis, listRankedStudents } from "./testAnalysis.service.js";
 
 /** `columns` maps each heading to a function that returns an item's cell. */
 function buildSheet(name, items, columns) {
-  const rows = items.map((item) => Object.values(columns).map((getCell) => getCell(item) ?? null));
+  const cellGetters = Object.values(columns);
+  const rows = items.map((item) => cellGetters.map((getCell) => getCell(item) ?? null));
   return { name, header: Object.keys(columns), rows };
+}
+
+async function buildExport(nameParts, sheets) {
+  return { fileName: buildFileName(nameParts, "xlsx"), bytes: await writeWorkbook(sheets) };
 }
 
 function toSeconds(durationMs) {
   return durationMs === null ? null : Math.floor(durationMs / SECOND_MS);
 }
 
-function buildTestColumns({ config }) {
+function formatTestDate({ config }, test) {
+  return DateTime.fromISO(test.takenAt, { zone: config.schoolTimeZone }).toISODate();
+}
+
+function buildTestColumns(context) {
   return {
     Test: (test) => test.title,
-    Subject: (test) => test.subject,
-    Date: (test) => DateTime.fromISO(test.closesAt, { zone: config.schoolTimeZone }).toISODate(),
+    Subject: (test) => (test.isSubjectPart ? test.subject : test.subjects.join(", ")),
+    Date: (test) => formatTestDate(context, test),
     "Total marks": (test) => test.totalMarks,
     Attempts: (test) => test.attemptCount,
     Average: (test) => test.batchAverage,
@@ -30,50 +42,80 @@ function buildTestColumns({ config }) {
   };
 }
 
-function buildOptionColumns(questions) {
-  const optionCount = Math.max(...questions.map((question) => question.options.length));
-  return Object.fromEntries(
-    Array.from({ length: optionCount }, (_value, optionIndex) => [
-      `Chose ${getOptionLetter(optionIndex)}`,
-      (question) => question.optionCounts[optionIndex],
-    ]),
-  );
+function formatAnswerKey({ isAwardedToAll, correct, correctRange }) {
+  if (isAwardedToAll) {
+    return "Awarded to all";
+  }
+  if (correctRange) {
+    return correctRange.min === correctRange.max ? correctRange.min : `${correctRange.min} to ${correctRange.max}`;
+  }
+  return correct.map(getOptionLetter).join(", ");
 }
 
-export function exportTestResults(context, user, testId) {
-  const analysis = getTestAnalysis(context, user, testId);
-  return writeWorkbook([
-    buildSheet("Ranks", listAllRankedStudents(context, user, testId), {
+function formatCommonNumbers({ kind, commonAnswers }) {
+  const texts = commonAnswers.map(({ answer, attemptCount }) => `${answer[0]} (${attemptCount})`);
+  return kind === "numeric" ? texts.join(", ") : null;
+}
+
+function buildQuestionSheet(questions) {
+  const optionCount = Math.max(...questions.map((question) => question.options.length));
+  const optionColumns = Array.from({ length: optionCount }, (_value, optionIndex) => [
+    `Chose ${getOptionLetter(optionIndex)}`,
+    (question) => question.optionCounts[optionIndex],
+  ]);
+  return buildSheet("Questions", questions, {
+    Number: (question) => question.number,
+    Question: (question) => question.text,
+    Topic: (question) => question.topic,
+    Answer: formatAnswerKey,
+    "Correct %": (question) => question.rightPercent,
+    ...Object.fromEntries(optionColumns),
+    Skipped: (question) => question.skippedCount,
+    "Average time (seconds)": (question) => toSeconds(question.averageTimeMs),
+    "Check the answer key": (question) => (question.isFlagged ? "Yes" : null),
+    ...(questions.some(({ kind }) => kind === "numeric") && { "Common answers (students)": formatCommonNumbers }),
+  });
+}
+
+export function exportTestResults(context, user, testId, query) {
+  const analysis = getTestAnalysis(context, user, testId, query);
+  const batchColumns = { Batch: (student) => student.batchName, "Combined rank": (student) => student.combinedRank };
+  const sheets = [
+    buildSheet("Ranks", listRankedStudents(context, user, testId, query).items, {
       Rank: (student) => student.rank ?? "Absent",
       Student: (student) => student.studentName,
       Score: (student) => student.score,
       Percent: (student) => student.percent,
-      "Time (seconds)": (student) => toSeconds(student.durationMs),
+      ...(analysis.examMode === "online" && { "Time (seconds)": (student) => toSeconds(student.durationMs) }),
+      ...(analysis.batches.length > 1 && batchColumns),
     }),
     buildSheet("Summary", [analysis], {
       ...buildTestColumns(context),
       Median: (test) => test.medianScore,
       Absent: (test) => test.absentCount,
     }),
-    buildSheet("Questions", analysis.questions, {
-      Number: (question) => question.number,
-      Question: (question) => question.text,
-      Topic: (question) => question.topic,
-      Answer: (question) =>
-        question.isAwardedToAll ? "Awarded to all" : question.correct.map(getOptionLetter).join(", "),
-      "Correct %": (question) => question.rightPercent,
-      ...buildOptionColumns(analysis.questions),
-      Skipped: (question) => question.skippedCount,
-      "Average time (seconds)": (question) => toSeconds(question.averageTimeMs),
-      "Check the answer key": (question) => (question.isFlagged ? "Yes" : null),
-    }),
-  ]);
+    ...(analysis.examMode === "online" ? [buildQuestionSheet(analysis.questions)] : []),
+  ];
+  return buildExport([analysis.batchName, analysis.title], sheets);
+}
+
+/** One row for each student and one column for each test. A cell is empty when the student was not in the batch. */
+function buildStudentSheet(context, { batchId, tests }, subject) {
+  const testHeadings = tests.map(
+    (test) => `${test.title} (${formatTestDate(context, test)}, out of ${test.totalMarks})`,
+  );
+  const rows = listRosterResults(context, batchId, tests, subject).map((student) => {
+    const cellsByTestId = new Map(student.results.map(({ testId, score }) => [testId, score ?? "Absent"]));
+    const testCells = tests.map((test) => cellsByTestId.get(test.testId) ?? null);
+    return [student.studentName, student.admissionNumber, student.averagePercent, ...testCells];
+  });
+  return { name: "Students", header: ["Student", "Admission no.", "Average %", ...testHeadings], rows };
 }
 
 export function exportBatchPerformance(context, user, batchId, query) {
   const performance = getBatchPerformance(context, user, batchId, query);
   const findReason = (student, type) => student.reasons.find((reason) => reason.type === type);
-  return writeWorkbook([
+  const sheets = [
     buildSheet("Tests", performance.tests, buildTestColumns(context)),
     buildSheet("Weakest topics", performance.weakestTopics, {
       Topic: (topic) => topic.topic,
@@ -87,5 +129,20 @@ export function exportBatchPerformance(context, user, batchId, query) {
       "Missed tests": (student) => findReason(student, "missed")?.missedCount,
       "Low average %": (student) => findReason(student, "low")?.averagePercent,
     }),
-  ]);
+    buildStudentSheet(context, performance, query.subject),
+  ];
+  return buildExport([performance.batchName, query.subject ?? "", "performance"], sheets);
+}
+
+/** The sheet that a teacher fills in, and that readMarksSheet reads back. */
+export function exportMarksSheet(context, user, examId) {
+  const exam = getPaperExam(context, user, examId);
+  const sheet = buildSheet("Marks", exam.students, {
+    Student: (student) => student.name,
+    [`Marks (out of ${exam.totalMarks}, or AB if absent)`]: (student) => student.marks,
+    "Admission no.": (student) => student.admissionNumber,
+    Parent: (student) => student.parentName,
+    "Frontbench ID": (student) => student.id,
+  });
+  return buildExport([exam.batchName, exam.title, "marks"], [sheet]);
 }

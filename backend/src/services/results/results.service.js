@@ -1,82 +1,108 @@
+// One student's result in one test or paper exam.
+
 import { summarizeAnswers } from "@frontbench/shared/answerSummary.js";
 import { subtractPercents } from "@frontbench/shared/performance.js";
 import { calculatePercent, fromHundredths } from "@frontbench/shared/scoring.js";
-import { findAnswerMaps } from "../../db/queries/attempts/answers.queries.js";
-import { selectRegrades } from "../../db/queries/results/regrades.queries.js";
-import {
-  findLastSubmittedTestId,
-  findPreviousScore,
-  findStudentResult,
-} from "../../db/queries/results/results.queries.js";
-import { selectQuestions } from "../../db/queries/tests/tests.queries.js";
 import { findUser } from "../../db/queries/accounts/users.queries.js";
-import { ApiError } from "../../errors.js";
-import { isStaff, listVisibleBatchIds } from "../access.service.js";
+import { findAnswerMaps } from "../../db/queries/attempts/answers.queries.js";
+import { findAttempt } from "../../db/queries/attempts/attempts.queries.js";
+import { selectMarkCorrections } from "../../db/queries/results/paperExams.queries.js";
+import { selectRegrades } from "../../db/queries/results/regrades.queries.js";
+import { findLatestResult, findPreviousResult, findStudentResult } from "../../db/queries/results/results.queries.js";
+import { selectQuestions } from "../../db/queries/tests/questions.queries.js";
+import { findTest } from "../../db/queries/tests/tests.queries.js";
+import { ApiError, createNotFoundError } from "../../errors.js";
+import { canManageBatch, canViewStudent, isStaff } from "../access.service.js";
 import { getVisibleAttempt } from "../attempts/attemptAccess.service.js";
-import { rankClosedTests } from "./ranking.service.js";
-import { serializeAnswer, serializeGradedQuestion, serializeRegrade, serializeResult } from "./resultSerializers.js";
+import { getLateAnswerSummary } from "../attempts/lateAnswerSummary.js";
+import { getFormulas } from "../tests/formulas.service.js";
+import { canReadAnswerKey } from "../tests/testAccess.service.js";
+import { countDuePractice } from "./practice.service.js";
+import {
+  serializeAnswer,
+  serializeGradedQuestion,
+  serializeMarkCorrection,
+  serializeRegrade,
+  serializeResult,
+} from "./resultSerializers.js";
 
-/**
- * A teacher sees a student's results in the teacher's batches only. Other roles get null, meaning every batch,
- * so a student keeps the results of a batch after leaving it.
- */
-export function listResultBatchIds(context, user) {
-  return user.role === "teacher" ? listVisibleBatchIds(context, user) : null;
-}
-
-/** Returns the result with its change since the student's previous test in the same subject. */
-function getResultWithChange({ database }, { studentId, testId, batchIds }) {
-  const row = findStudentResult(database, studentId, testId);
+/** Adds the change since the student's previous comparable test. */
+function serializeResultWithChange({ database }, studentId, row) {
   const result = serializeResult(row);
-  const previousRow = findPreviousScore(database, {
-    studentId,
-    subject: row.subject,
-    closesAt: row.closesAt,
-    batchIds,
-  });
+  const previousRow = result.percent === null ? undefined : findPreviousResult(database, studentId, row);
   if (!previousRow) {
-    return { ...result, percentChange: null };
+    return { ...result, studentId, previousPercent: null, percentChange: null };
   }
   const previousPercent = calculatePercent(previousRow.scoreHundredths, previousRow.totalMarksHundredths);
-  return { ...result, percentChange: subtractPercents(result.percent, previousPercent) };
+  return { ...result, studentId, previousPercent, percentChange: subtractPercents(result.percent, previousPercent) };
 }
 
-function getReview(context, attempt, testSubject) {
+/** For a missed test, it has only the questions with their solutions. */
+function getReview(context, { testId, attemptId, studentId, subject }) {
   const { database } = context;
-  const { answers, timeSpentMs } = findAnswerMaps(database, attempt.id);
-  const questions = selectQuestions(database, attempt.testId).map((question, questionIndex) => ({
-    ...serializeGradedQuestion(context, question, { questionIndex, testSubject }),
-    ...serializeAnswer(question, answers[question.id], timeSpentMs[question.id]),
-  }));
-  const regrades = selectRegrades(database, attempt.testId, attempt.id).map((regrade) => ({
+  const questionRows = selectQuestions(database, testId);
+  const questions = questionRows.map((question) => serializeGradedQuestion(context, question, subject));
+  const formulas = getFormulas(context, questions);
+  if (attemptId === null) {
+    return { questions, formulas, regrades: [] };
+  }
+  const { answers, timeSpentMs } = findAnswerMaps(database, attemptId);
+  questionRows.forEach((row, index) =>
+    Object.assign(questions[index], serializeAnswer(row, answers[row.id], timeSpentMs[row.id])),
+  );
+  const regrades = selectRegrades(database, testId, { attemptId, studentId }).map((regrade) => ({
     ...serializeRegrade(regrade),
     scoreChange: fromHundredths(regrade.changeHundredths),
+    previousRank: regrade.previousRank,
+    rank: regrade.rank,
   }));
-  return { ...summarizeAnswers(questions), questions, regrades };
+  return { ...summarizeAnswers(questions), questions, formulas, regrades };
 }
 
-export function getAttemptResult(context, user, attemptId) {
-  rankClosedTests(context);
-  const attempt = getVisibleAttempt(context, user, attemptId);
-  if (attempt.submittedAt === null) {
-    throw new ApiError(409, "ATTEMPT_IN_PROGRESS", `attempt ${attemptId} has no result until it is submitted`);
+function canViewReview(context, user, { testId, examMode, attemptCount }) {
+  if (examMode === "paper") {
+    return false;
   }
-  const { studentId, testId } = attempt;
-  const result = getResultWithChange(context, { studentId, testId, batchIds: listResultBatchIds(context, user) });
-  const canViewAnswerKey = result.rank !== null || isStaff(user);
+  const isRanked = attemptCount !== null;
+  return isRanked || (isStaff(user) && canReadAnswerKey(context, user, findTest(context.database, testId)));
+}
+
+function getResultDetails(context, user, studentId, row) {
+  const { database } = context;
+  const result = serializeResultWithChange(context, studentId, row);
+  const attempt = row.attemptId && findAttempt(database, row.attemptId);
   return {
     ...result,
-    studentId,
-    studentName: findUser(context.database, studentId).name,
-    durationMs: attempt.submittedAt - attempt.startedAt,
-    isAutoSubmitted: attempt.isAutoSubmitted,
-    review: canViewAnswerKey ? getReview(context, attempt, result.subject) : null,
+    studentName: findUser(database, studentId).name,
+    canViewPerformance: canViewStudent(context, user, studentId),
+    durationMs: attempt && attempt.submittedAt - attempt.startedAt - attempt.pausedMs,
+    isAutoSubmitted: attempt?.isAutoSubmitted ?? false,
+    lateAnswers: attempt && getLateAnswerSummary(context, attempt),
+    corrections: selectMarkCorrections(database, row.testId, studentId).map(serializeMarkCorrection),
+    duePracticeCount: countDuePractice(context, studentId, row.testId),
+    review: canViewReview(context, user, result) ? getReview(context, result) : null,
   };
 }
 
-/** Returns the result of the student's last submitted attempt, or null. The caller authorizes `studentId`. */
+export function getAttemptResult(context, user, attemptId) {
+  const { studentId, testId, submittedAt } = getVisibleAttempt(context, user, attemptId);
+  if (submittedAt === null) {
+    throw new ApiError(409, "ATTEMPT_IN_PROGRESS", `attempt ${attemptId} has no result until it is submitted`);
+  }
+  return getResultDetails(context, user, studentId, findStudentResult(context.database, studentId, testId));
+}
+
+/** Also serves a paper exam and a missed test, which have no attempt. The batch's teachers keep it after a move. */
+export function getStudentResult(context, user, studentId, testId) {
+  const row = findStudentResult(context.database, studentId, testId);
+  if (!row || !(canViewStudent(context, user, studentId) || canManageBatch(context, user, row.batchId))) {
+    throw createNotFoundError("result", testId);
+  }
+  return getResultDetails(context, user, studentId, row);
+}
+
+/** Returns the result of the last test or paper exam that the student took, or null. The caller authorizes `studentId`. */
 export function getLatestResult(context, studentId) {
-  rankClosedTests(context);
-  const testId = findLastSubmittedTestId(context.database, studentId);
-  return testId ? getResultWithChange(context, { studentId, testId, batchIds: null }) : null;
+  const row = findLatestResult(context.database, studentId);
+  return row ? serializeResultWithChange(context, studentId, row) : null;
 }

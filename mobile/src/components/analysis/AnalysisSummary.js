@@ -1,8 +1,10 @@
 import { isStrongPercent } from "@frontbench/shared/performance.js";
 import { useState } from "react";
 import { useTranslation } from "../../hooks/useTranslation.js";
-import { EmptyState, FigureCard, ListRow, SectionTitle, Sheet, StatisticRow } from "../base/index.js";
-import { RegradeCard } from "../results/RegradeCard.js";
+import { Card, EmptyState, FigureCard, SectionTitle, Sheet, StatisticRow } from "../base/index.js";
+import { FormulaText } from "../questions/FormulaText.js";
+import { BarRow } from "../results/BarRow.js";
+import { CorrectionCard, RegradeCard } from "../results/RegradeCard.js";
 import { formatPercent, formatScore } from "../results/resultText.js";
 import { HistogramCard } from "./HistogramCard.js";
 import { QuestionStatistics, RightPercentPill } from "./QuestionStatistics.js";
@@ -16,24 +18,41 @@ function listHardestQuestions(questions) {
     .slice(0, MAX_HARDEST_QUESTION_COUNT);
 }
 
-function QuestionSection({ title, icon, questions, onQuestionPress }) {
+function QuestionSection({ title, icon, questions, formulas, onQuestionPress }) {
   const { t } = useTranslation();
   return (
     <>
       {questions.length > 0 && <SectionTitle>{title}</SectionTitle>}
       {questions.map((question) => (
-        <ListRow
+        <Card
           key={question.id}
           icon={icon}
           tone="tests"
           title={[t("review.question", { number: question.number }), question.topic].filter(Boolean).join(" · ")}
-          subtitle={question.text}
           onPress={() => onQuestionPress(question.id)}
         >
+          {question.text !== "" && <FormulaText text={question.text} formulas={formulas} variant="secondary" />}
           <RightPercentPill question={question} />
-        </ListRow>
+        </Card>
       ))}
     </>
+  );
+}
+
+function BatchAveragesCard({ batches }) {
+  const { t } = useTranslation();
+  return (
+    <Card icon="people-outline" tone="tests" title={t("analysis.byBatch")}>
+      {batches.map(({ id, name, averagePercent, attemptCount }) => (
+        <BarRow
+          key={id}
+          label={name}
+          value={formatPercent(averagePercent)}
+          caption={t("analysis.studentCount", { count: attemptCount })}
+          fraction={averagePercent / 100}
+        />
+      ))}
+    </Card>
   );
 }
 
@@ -58,7 +77,7 @@ export function AnalysisSummary({ analysis }) {
     <>
       <FigureCard
         figure={formatScore(translator, { score: analysis.batchAverage, totalMarks: analysis.totalMarks })}
-        sentence={`${t("result.batchAverage")} · ${formatPercent(analysis.batchAveragePercent)}`}
+        sentence={`${t("performance.average")} · ${formatPercent(analysis.batchAveragePercent)}`}
       >
         <StatisticRow
           statistics={[
@@ -72,13 +91,16 @@ export function AnalysisSummary({ analysis }) {
         title={t("analysis.flaggedQuestions")}
         icon="flag"
         questions={questions.filter((question) => question.isFlagged)}
+        formulas={analysis.formulas}
         onQuestionPress={setOpenQuestionId}
       />
+      {analysis.batches.length > 1 && <BatchAveragesCard batches={analysis.batches} />}
       <HistogramCard histogram={analysis.histogram} />
       <QuestionSection
         title={t("analysis.hardestQuestions")}
         icon="school-outline"
         questions={listHardestQuestions(questions)}
+        formulas={analysis.formulas}
         onQuestionPress={setOpenQuestionId}
       />
       {analysis.regrades.map((regrade) => (
@@ -87,6 +109,9 @@ export function AnalysisSummary({ analysis }) {
           regrade={regrade}
           detail={`${regrade.authorName} · ${t("regrade.done", { count: regrade.changedAttemptCount })}`}
         />
+      ))}
+      {analysis.corrections.map((correction) => (
+        <CorrectionCard key={correction.id} correction={correction} />
       ))}
       {openQuestion && (
         <Sheet

@@ -1,11 +1,11 @@
 import { router } from "expo-router";
-import { useState } from "react";
-import { useBatches } from "../../hooks/school/useBatches.js";
-import { usePerformance } from "../../hooks/results/usePerformance.js";
+import { useBatchExport, useBatchPerformance } from "../../hooks/results/performance.api.js";
+import { useBatchFilter } from "../../hooks/school/batches.api.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import {
   Avatar,
   Banner,
+  Button,
   ChipBar,
   FigureCard,
   ListRow,
@@ -20,7 +20,7 @@ import { FilterButton, NoResultsState } from "../performance/PerformanceFilter.j
 import { TopicsCard } from "../performance/TopicsCard.js";
 import { PERCENT_AXIS, TrendChart } from "../performance/TrendChart.js";
 import { ChangeSentence } from "../results/ChangeSentence.js";
-import { describeFilter, describeTrend, formatPercent } from "../results/resultText.js";
+import { describeFilter, describeStudent, describeTrend, formatPercent, getResultDate } from "../results/resultText.js";
 import { ExportButton } from "./ExportButton.js";
 
 function ReasonPill({ reason }) {
@@ -47,12 +47,14 @@ function ReasonPill({ reason }) {
   }
 }
 
-function AttentionRow({ student }) {
+function AttentionRow({ student, onPress }) {
+  const translator = useTranslation();
   return (
     <ListRow
       title={student.studentName}
+      subtitle={describeStudent(translator, student)}
       leading={<Avatar name={student.studentName} />}
-      onPress={() => router.push(`/students/${student.studentId}/performance`)}
+      onPress={onPress}
     >
       {student.reasons.map((reason) => (
         <ReasonPill key={reason.type} reason={reason} />
@@ -67,7 +69,7 @@ function BatchSummary({ summary }) {
   const points = summary.tests.map((test) => ({
     key: test.testId,
     title: test.title,
-    date: test.closesAt,
+    date: getResultDate(test),
     value: test.batchAveragePercent,
     valueTexts: [formatPercent(test.batchAveragePercent)],
     onPress: () => router.push(`/tests/${test.testId}/analysis`),
@@ -90,16 +92,21 @@ function BatchSummary({ summary }) {
   );
 }
 
-function AttentionList({ performance }) {
+/** The students of an archived batch now have other teachers, so its rows do not open. */
+function AttentionList({ performance, isArchived }) {
   const { t } = useTranslation();
-  const summary = performance.query.data;
+  const { summary, filter } = performance;
+  const openStudent = ({ studentId }) =>
+    router.push({ pathname: `/students/${studentId}/performance`, params: filter });
   const hasTests = summary?.tests.length > 0;
   return (
     <PagedList
       query={performance.query}
       items={summary?.studentsNeedingAttention}
       getKey={(student) => student.studentId}
-      renderItem={(student) => <AttentionRow student={student} />}
+      renderItem={(student) => (
+        <AttentionRow student={student} onPress={isArchived ? undefined : () => openStudent(student)} />
+      )}
       header={hasTests && <BatchSummary summary={summary} />}
       empty={
         hasTests ? (
@@ -112,36 +119,48 @@ function AttentionList({ performance }) {
   );
 }
 
-function buildExportPath(batchId, { subject, period }) {
-  const subjectParameter = subject === undefined ? "" : `&subject=${encodeURIComponent(subject)}`;
-  return `/batches/${batchId}/performance/export?period=${period}${subjectParameter}`;
+function BatchExportButton({ performance: { summary, filter } }) {
+  return <ExportButton sharing={useBatchExport(summary, filter)} />;
 }
 
 export function BatchPerformanceScreen() {
   const translator = useTranslation();
   const { t } = translator;
-  const batches = useBatches();
-  const [selectedBatchId, setSelectedBatchId] = useState();
-  const batchId = selectedBatchId ?? batches.items[0]?.id;
-  const performance = usePerformance(`/batches/${batchId}/performance`, { enabled: batchId !== undefined });
-  const headerActions = performance.subjects.length > 0 && (
+  const batches = useBatchFilter();
+  const batchId = batches.batchId ?? batches.items[0]?.id;
+  const isArchived = batches.batch?.isArchived;
+  const performance = useBatchPerformance(batchId);
+  const headerActions = (
     <>
       <FilterButton performance={performance} />
-      <ExportButton path={buildExportPath(batchId, performance.filter)} fileName="batch-performance.xlsx" />
+      {performance.summary?.tests.length > 0 && <BatchExportButton performance={performance} />}
     </>
+  );
+  const studentsButton = (
+    <Button
+      variant="tinted"
+      icon="people-outline"
+      label={t("students.title")}
+      onPress={() => router.push(`/students?batchId=${batchId}`)}
+    />
   );
   return (
     <Screen
-      title={t("batchPerformance.title")}
+      title={performance.summary?.batchName ?? t("batchPerformance.title")}
       subtitle={describeFilter(translator, performance.filter)}
       headerRight={headerActions}
+      footer={batchId !== undefined && !isArchived && studentsButton}
     >
       {batchId === undefined ? (
         <QueryBoundary query={batches}>{() => <NoBatchesState />}</QueryBoundary>
       ) : (
         <>
-          <ChipBar options={batches.options} value={batchId} onChange={setSelectedBatchId} />
-          <AttentionList key={JSON.stringify([batchId, performance.filter])} performance={performance} />
+          <ChipBar options={batches.options} value={batchId} onChange={batches.setBatchId} />
+          <AttentionList
+            key={JSON.stringify([batchId, performance.filter])}
+            performance={performance}
+            isArchived={isArchived}
+          />
         </>
       )}
     </Screen>

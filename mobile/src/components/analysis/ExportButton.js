@@ -1,16 +1,18 @@
-import { useSpreadsheetSharing } from "../../hooks/files/useSpreadsheetSharing.js";
+import { ActivityIndicator, StyleSheet } from "react-native";
 import { useTranslation } from "../../hooks/useTranslation.js";
+import { colors, TOUCH_TARGET_SIZE } from "../../theme/index.js";
 import { IconButton } from "../base/index.js";
 
-export function ExportButton({ path, fileName }) {
+/** `sharing` is the result of useSpreadsheetSharing. */
+export function ExportButton({ sharing }) {
   const { t } = useTranslation();
-  const sharing = useSpreadsheetSharing(path, fileName);
-  return (
-    <IconButton
-      icon="download-outline"
-      label={t("analysis.export")}
-      disabled={sharing.isPending}
-      onPress={sharing.mutate}
-    />
+  return sharing.isPending ? (
+    <ActivityIndicator aria-label={t("analysis.exporting")} color={colors.primary} style={styles.indicator} />
+  ) : (
+    <IconButton icon="download-outline" label={t("analysis.export")} onPress={sharing.mutate} />
   );
 }
+
+const styles = StyleSheet.create({
+  indicator: { width: TOUCH_TARGET_SIZE, height: TOUCH_TARGET_SIZE },
+});

@@ -1,10 +1,11 @@
 import { router } from "expo-router";
 import { StyleSheet, View } from "react-native";
-import { usePagedQuery } from "../../hooks/useApiQuery.js";
+import { useRankedStudents } from "../../hooks/results/analysis.api.js";
+import { getResultPath } from "../../hooks/results/results.api.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { radii, spacing, tones } from "../../theme/index.js";
 import { AppText, EmptyState, ListRow, PagedList, Pill } from "../base/index.js";
-import { NO_VALUE } from "../results/resultText.js";
+import { describeStudent, NO_VALUE } from "../results/resultText.js";
 import { ScoreFigure } from "../results/ScoreFigure.js";
 
 const MAX_HIGHLIGHTED_RANK = 3;
@@ -20,43 +21,48 @@ function RankBadge({ rank }) {
   );
 }
 
-function StudentRow({ student, totalMarks }) {
-  const { t } = useTranslation();
-  const rowProps = { title: student.studentName, leading: <RankBadge rank={student.rank} /> };
-  if (student.attemptId === null) {
-    return (
-      <ListRow
-        {...rowProps}
-        trailing={<Pill tone="error" label={t("analysis.absent")} />}
-        onPress={() => router.push(`/students/${student.studentId}/performance`)}
-      />
-    );
-  }
+function StudentRow({ analysis: { testId, totalMarks }, student, isCombined }) {
+  const translator = useTranslation();
+  const { t } = translator;
+  const { rank, batchName } = student;
+  const batchText = rank === null ? batchName : t("analysis.rankInBatch", { rank, batchName });
   return (
     <ListRow
-      {...rowProps}
-      trailing={<ScoreFigure {...student} totalMarks={totalMarks} />}
-      onPress={() => router.push(`/attempts/${student.attemptId}/result`)}
+      title={student.studentName}
+      subtitle={isCombined ? batchText : describeStudent(translator, student)}
+      leading={<RankBadge rank={isCombined ? student.combinedRank : rank} />}
+      trailing={
+        rank === null ? (
+          <Pill tone="error" label={t("analysis.absent")} />
+        ) : (
+          <ScoreFigure {...student} totalMarks={totalMarks} />
+        )
+      }
+      onPress={() => router.push(getResultPath({ ...student, testId }))}
     />
   );
 }
 
-/** `status` is "all" or "absent". */
-export function RankedList({ analysis, status }) {
+/** `status` is "all" or "absent". Without a `batchId`, a test of several batches shows the combined ranks. */
+export function RankedList({ analysis, batchId, status }) {
   const { t } = useTranslation();
-  const query = usePagedQuery(`/tests/${analysis.testId}/results`, { status });
+  const query = useRankedStudents(analysis.testId, { batchId, status });
+  const batches = analysis.batches.filter(({ id }) => batchId === undefined || id === batchId);
+  const notes = [
+    status === "all" && t(`tieRules.${analysis.examMode}`),
+    batches.some((batch) => !batch.isOwn) && t("analysis.ownBatchesOnly"),
+  ].filter(Boolean);
+  const emptyTitle = t(status === "all" ? "analysis.noAttempts" : "analysis.noAbsentees");
   return (
     <PagedList
       query={query}
       getKey={(student) => student.studentId}
-      renderItem={(student) => <StudentRow student={student} totalMarks={analysis.totalMarks} />}
-      header={status === "all" && <AppText variant="caption">{t("result.tieRule")}</AppText>}
+      renderItem={(student) => <StudentRow analysis={analysis} student={student} isCombined={batches.length > 1} />}
+      header={notes.length > 0 && <AppText variant="caption">{notes.join(" ")}</AppText>}
       empty={
-        <EmptyState
-          icon="people-outline"
-          tone="tests"
-          title={t(status === "all" ? "analysis.noAttempts" : "analysis.noAbsentees")}
-        />
+        batches.some((batch) => batch.isOwn) ? (
+          <EmptyState icon="people-outline" tone="tests" title={emptyTitle} />
+        ) : null
       }
     />
   );

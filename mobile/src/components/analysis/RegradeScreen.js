@@ -1,28 +1,21 @@
+import { listFormulas } from "@frontbench/shared/formulas.js";
+import { isValidAnswerRange } from "@frontbench/shared/numericAnswers.js";
 import { REGRADE_REASON_LENGTH } from "@frontbench/shared/performance.js";
-import { classifyAnswer } from "@frontbench/shared/scoring.js";
-import { getOptionLetter } from "@frontbench/shared/tests.js";
+import { getOptionLetter, TEST_LIMITS } from "@frontbench/shared/tests.js";
 import { useLocalSearchParams } from "expo-router";
+import { useState } from "react";
 import { useWatch } from "react-hook-form";
-import { useApiQuery } from "../../hooks/useApiQuery.js";
+import { REGRADE_TEST, useRegradePreview, useTestAnalysis } from "../../hooks/results/analysis.api.js";
+import { useServerForm } from "../../hooks/forms/useServerForm.js";
+import { useFormulaPreview } from "../../hooks/tests/formulas.api.js";
 import { useErrorText } from "../../hooks/useErrorText.js";
-import { useRegradePreview } from "../../hooks/results/useRegradePreview.js";
-import { useApiForm } from "../../hooks/forms/useRequestForm.js";
 import { useToast } from "../../hooks/useToast.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { Banner, Card, EmptyState, navigateBack, QueryBoundary, Screen } from "../base/index.js";
 import { ChoiceField, FormScreen, SwitchField, TextField } from "../forms/index.js";
-import { QuestionText } from "../results/GradedQuestion.js";
-import { OptionCounts } from "./QuestionStatistics.js";
-
-/** Returns the request's fields, or null while the form describes the question as it already is. */
-function buildChange(question, { awardFullMarks, answerKey }) {
-  if (awardFullMarks) {
-    return question.isAwardedToAll ? null : { questionId: question.id, awardFullMarks };
-  }
-  const correct = question.isMultiSelect ? answerKey : [answerKey];
-  const isCurrentKey = !question.isAwardedToAll && classifyAnswer(question, correct) === "right";
-  return correct.length === 0 || isCurrentKey ? null : { questionId: question.id, correct };
-}
+import { FormulaText } from "../questions/FormulaText.js";
+import { AnsweredQuestion } from "./QuestionStatistics.js";
+import { buildExplanationChange, buildKeyChange, getRegradeValues, parseAnswerRange } from "./regradeValues.js";
 
 function PreviewBanner({ change, preview }) {
   const { t } = useTranslation();
@@ -52,68 +45,107 @@ function PreviewBanner({ change, preview }) {
   return <Banner tone="neutral" text={t(preview.isPaused ? "common.offline" : "regrade.counting")} />;
 }
 
+function AnswerKeyFields({ form, question }) {
+  const { t } = useTranslation();
+  if (question.kind === "numeric") {
+    const validateRange = (_text, values) => !isValidAnswerRange(parseAnswerRange(values)) && t("regrade.invalidRange");
+    const fieldProps = { form, keyboardType: "numbers-and-punctuation" };
+    return (
+      <>
+        <TextField {...fieldProps} name="minText" label={t("regrade.answerKey")} validate={validateRange} />
+        <TextField {...fieldProps} name="maxText" label={t("regrade.rangeEnd")} />
+      </>
+    );
+  }
+  return (
+    <ChoiceField
+      form={form}
+      name="answerKey"
+      label={t("regrade.answerKey")}
+      options={question.options.map((_text, index) => ({ value: index, label: getOptionLetter(index) }))}
+      isMultiple={question.isMultiSelect}
+      isRequired
+    />
+  );
+}
+
+function ExplanationFields({ form, question, text, hasKeyChange }) {
+  const { t } = useTranslation();
+  const texList = listFormulas(text);
+  const { formulas } = useFormulaPreview(texList);
+  return (
+    <>
+      <TextField
+        form={form}
+        name="explanation"
+        label={t("regrade.explanation")}
+        hint={hasKeyChange && text === question.explanation && t("regrade.explanationHint")}
+        multiline
+        maxLength={TEST_LIMITS.explanationLength}
+      />
+      {texList.length > 0 && <FormulaText text={text} formulas={formulas} />}
+      {Boolean(question.explanationImageUrl) && (
+        <SwitchField form={form} name="keepsExplanationImage" label={t("regrade.keepExplanationImage")} />
+      )}
+    </>
+  );
+}
+
 function RegradeForm({ analysis, question }) {
   const { t } = useTranslation();
   const showToast = useToast();
-  const form = useApiForm({
-    defaultValues: {
-      awardFullMarks: question.isAwardedToAll,
-      answerKey: question.isMultiSelect ? question.correct : question.correct[0],
-      reason: "",
+  const [initialValues] = useState(() => getRegradeValues(question));
+  const form = useServerForm(REGRADE_TEST, {
+    defaultValues: initialValues,
+    buildVariables(submittedValues) {
+      const keyFields = buildKeyChange(question, submittedValues);
+      return {
+        testId: analysis.testId,
+        questionId: question.id,
+        ...(keyFields && { ...keyFields, reason: submittedValues.reason }),
+        ...buildExplanationChange(initialValues, submittedValues),
+      };
     },
-    sendRequest: (httpClient, values) =>
-      httpClient.post(`/tests/${analysis.testId}/regrade`, { ...buildChange(question, values), reason: values.reason }),
     onSuccess({ changedAttemptCount }) {
-      showToast(t("regrade.done", { count: changedAttemptCount }));
+      showToast(t("regrade.saved", { count: changedAttemptCount }));
       navigateBack();
     },
   });
-  const [awardFullMarks, answerKey] = useWatch({ control: form.control, name: ["awardFullMarks", "answerKey"] });
-  const change = buildChange(question, { awardFullMarks, answerKey });
-  const preview = useRegradePreview(analysis.testId, change);
-  const keyOptions = question.options.map((_text, optionIndex) => ({
-    value: optionIndex,
-    label: getOptionLetter(optionIndex),
-  }));
+  const values = useWatch({ control: form.control });
+  const keyChange = buildKeyChange(question, values);
+  const preview = useRegradePreview(analysis.testId, keyChange);
+  const changedCount = keyChange && preview.data?.changedAttemptCount;
   return (
     <FormScreen
       form={form}
       title={t("regrade.title", { number: question.number })}
       subtitle={analysis.title}
-      submitLabel={
-        preview.data ? t("regrade.submitWithCount", { count: preview.data.changedAttemptCount }) : t("regrade.submit")
-      }
-      isSubmitDisabled={!preview.data}
+      submitLabel={changedCount ? t("regrade.submitWithCount", { count: changedCount }) : t("common.save")}
+      isSubmitDisabled={keyChange ? !preview.data : !buildExplanationChange(initialValues, values)}
     >
       <Card>
-        <QuestionText question={question} />
-        <OptionCounts question={question} attemptCount={analysis.attemptCount} />
+        <AnsweredQuestion analysis={analysis} question={{ ...question, explanation: null }} />
       </Card>
-      {!awardFullMarks && (
-        <ChoiceField
-          form={form}
-          name="answerKey"
-          label={t("regrade.answerKey")}
-          options={keyOptions}
-          isMultiple={question.isMultiSelect}
-        />
-      )}
+      {!values.awardFullMarks && <AnswerKeyFields form={form} question={question} />}
       <SwitchField
         form={form}
         name="awardFullMarks"
         label={t("regrade.awardFullMarks")}
         hint={t("regrade.awardHint")}
       />
-      <PreviewBanner change={change} preview={preview} />
-      <TextField
-        form={form}
-        name="reason"
-        label={t("regrade.reason")}
-        hint={t("regrade.reasonHint")}
-        isRequired
-        multiline
-        maxLength={REGRADE_REASON_LENGTH}
-      />
+      <PreviewBanner change={keyChange} preview={preview} />
+      {keyChange && (
+        <TextField
+          form={form}
+          name="reason"
+          label={t("regrade.reason")}
+          hint={t("regrade.reasonHint")}
+          isRequired
+          multiline
+          maxLength={REGRADE_REASON_LENGTH}
+        />
+      )}
+      <ExplanationFields form={form} question={question} text={values.explanation} hasKeyChange={keyChange !== null} />
     </FormScreen>
   );
 }
@@ -121,7 +153,7 @@ function RegradeForm({ analysis, question }) {
 export function RegradeScreen() {
   const { t } = useTranslation();
   const { testId, questionId } = useLocalSearchParams();
-  const query = useApiQuery(`/tests/${testId}/analysis`);
+  const query = useTestAnalysis(testId);
   const question = query.data?.questions.find(({ id }) => id === questionId);
   if (question) {
     return <RegradeForm analysis={query.data} question={question} />;

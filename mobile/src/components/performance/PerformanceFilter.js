@@ -1,10 +1,14 @@
-// `performance` is the result of usePerformance.
+// `performance` is the result of useStudentPerformance or useBatchPerformance.
 
 import { DAY_COUNTS_BY_PERIOD } from "@frontbench/shared/performance.js";
 import { useState } from "react";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { Button, ChipGroup, EmptyState, IconButton, Sheet } from "../base/index.js";
 import { Field } from "../forms/index.js";
+
+export function listPeriodOptions(t) {
+  return Object.keys(DAY_COUNTS_BY_PERIOD).map((value) => ({ value, label: t(`periods.${value}`) }));
+}
 
 export function FilterButton({ performance: { filter, isFiltered, subjects, setFilter, clearFilter } }) {
   const { t } = useTranslation();
@@ -13,7 +17,9 @@ export function FilterButton({ performance: { filter, isFiltered, subjects, setF
     { value: undefined, label: t("performance.allSubjects") },
     ...subjects.map((subject) => ({ value: subject, label: subject })),
   ];
-  const periodOptions = Object.keys(DAY_COUNTS_BY_PERIOD).map((value) => ({ value, label: t(`periods.${value}`) }));
+  if (subjects.length === 0) {
+    return null;
+  }
   return (
     <>
       <IconButton
@@ -33,7 +39,7 @@ export function FilterButton({ performance: { filter, isFiltered, subjects, setF
         </Field>
         <Field label={t("performance.period")}>
           <ChipGroup
-            options={periodOptions}
+            options={listPeriodOptions(t)}
             value={filter.period}
             onChange={(period) => setFilter({ ...filter, period })}
           />

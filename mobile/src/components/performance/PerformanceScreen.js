@@ -1,78 +1,57 @@
-import { useMutation } from "@tanstack/react-query";
-import { useLocalSearchParams } from "expo-router";
-import { useApp } from "../../hooks/useApp.js";
-import { usePerformance } from "../../hooks/results/usePerformance.js";
+import { formatFullName } from "@frontbench/shared/accounts.js";
+import { router, useLocalSearchParams } from "expo-router";
+import { View } from "react-native";
+import { useStudentPerformance } from "../../hooks/results/performance.api.js";
+import { useUser } from "../../hooks/useAccount.js";
 import { useSelectedStudent } from "../../hooks/useSelectedStudent.js";
-import { useToast } from "../../hooks/useToast.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
-import { IconButton, PagedList, Screen, StudentScope } from "../base/index.js";
-import { describeFilter } from "../results/resultText.js";
-import { buildProgressReport } from "./buildProgressReport.js";
+import { layout } from "../../theme/index.js";
+import { Button, IconButton, PagedList, Screen, StudentScope } from "../base/index.js";
+import { NewChatButton } from "../chat/NewChatButton.js";
+import { describeFilter, describeStudent } from "../results/resultText.js";
 import { FilterButton, NoResultsState } from "./PerformanceFilter.js";
 import { PerformanceSummary } from "./PerformanceSummary.js";
 import { ResultRow } from "./ResultRow.js";
 
-/** The report is built on the phone from the data on screen, so it needs no network. */
-function ShareReportButton({ summary, filter }) {
-  const translator = useTranslation();
-  const { adapters, serverClock } = useApp();
-  const showToast = useToast();
-  const sharing = useMutation({
-    mutationFn() {
-      const html = buildProgressReport(translator, { summary, filter, currentTime: serverClock.getTime() });
-      return adapters.files.shareHtmlAsPdf(html, "progress-report.pdf");
-    },
-    onError: () => showToast(translator.t("report.failed")),
-  });
-  return (
-    <IconButton
-      icon="share-social-outline"
-      label={translator.t("report.share")}
-      disabled={sharing.isPending}
-      onPress={sharing.mutate}
-    />
-  );
-}
-
-function HeaderActions({ performance }) {
-  const summary = performance.query.data;
-  return (
-    <>
-      {performance.subjects.length > 0 && <FilterButton performance={performance} />}
-      {summary?.results.length > 0 && <ShareReportButton summary={summary} filter={performance.filter} />}
-    </>
-  );
+function openReport({ summary, filter }) {
+  router.push(`/students/${summary.studentId}/report?period=${filter.period}`);
 }
 
 function ResultList({ performance }) {
   const { t } = useTranslation();
-  const { query, filter } = performance;
-  const latestResults = [...(query.data?.results ?? [])].reverse();
+  const { query, summary, filter } = performance;
+  const latestResults = [...(summary?.results ?? [])].reverse();
   return (
     <PagedList
+      key={JSON.stringify(filter)}
       query={query}
       items={latestResults}
       getKey={(result) => result.testId}
-      renderItem={(result) => <ResultRow result={result} />}
-      header={latestResults.length > 0 && <PerformanceSummary summary={query.data} filter={filter} />}
+      renderItem={(result) => <ResultRow studentId={summary.studentId} result={result} />}
+      header={latestResults.length > 0 && <PerformanceSummary performance={performance} />}
       empty={<NoResultsState performance={performance} message={t("performance.emptyMessage")} />}
     />
   );
 }
 
-function useStudentPerformance(studentId) {
-  return usePerformance(`/students/${studentId}/performance`, { enabled: studentId !== undefined });
-}
-
 /** The tab of a student or a parent. */
 export function PerformanceScreen() {
   const translator = useTranslation();
+  const { t } = translator;
   const performance = useStudentPerformance(useSelectedStudent().studentId);
+  const headerActions = (
+    <>
+      <FilterButton performance={performance} />
+      {performance.summary && (
+        <IconButton icon="document-text-outline" label={t("report.title")} onPress={() => openReport(performance)} />
+      )}
+    </>
+  );
   return (
     <Screen
-      title={translator.t("tabs.performance")}
+      title={t("tabs.performance")}
       subtitle={performance.isFiltered && describeFilter(translator, performance.filter)}
-      headerRight={<HeaderActions performance={performance} />}
+      headerRight={headerActions}
     >
       <StudentScope>
         <ResultList performance={performance} />
@@ -84,12 +63,23 @@ export function PerformanceScreen() {
 /** The student named in the route, as a teacher opens it. */
 export function StudentPerformanceScreen() {
   const translator = useTranslation();
-  const performance = useStudentPerformance(useLocalSearchParams().studentId);
+  const { t } = translator;
+  const { studentId } = useLocalSearchParams();
+  const isTeacher = useUser().role === "teacher";
+  const performance = useStudentPerformance(studentId);
+  const { summary, isFiltered, filter } = performance;
+  const footer = (
+    <View style={layout.row}>
+      {isTeacher && <NewChatButton studentId={studentId} variant="tinted" style={layout.shrink} />}
+      <Button label={t("report.open")} onPress={() => openReport(performance)} style={{ flexGrow: 1 }} />
+    </View>
+  );
   return (
     <Screen
-      title={performance.query.data?.studentName ?? translator.t("tabs.performance")}
-      subtitle={describeFilter(translator, performance.filter)}
-      headerRight={<HeaderActions performance={performance} />}
+      title={summary ? formatFullName({ ...summary, name: summary.studentName }) : t("tabs.performance")}
+      subtitle={isFiltered ? describeFilter(translator, filter) : summary && describeStudent(translator, summary)}
+      headerRight={<FilterButton performance={performance} />}
+      footer={summary && footer}
     >
       <ResultList performance={performance} />
     </Screen>

@@ -1,18 +1,26 @@
 import { MIN_TOPIC_QUESTION_COUNT } from "@frontbench/shared/performance.js";
 import { router } from "expo-router";
 import { StyleSheet, View } from "react-native";
+import { useUser } from "../../hooks/useAccount.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { layout, spacing } from "../../theme/index.js";
 import { AppText, Banner, Card, SectionTitle, StatisticRow } from "../base/index.js";
+import { PracticeCard } from "../practice/PracticeCard.js";
 import { ChangeSentence } from "../results/ChangeSentence.js";
-import { describeTrend, formatPercent, formatTakenCount, NO_VALUE } from "../results/resultText.js";
+import {
+  describeCorrectedMistakes,
+  describeTrend,
+  formatPercent,
+  formatTakenCount,
+  NO_VALUE,
+} from "../results/resultText.js";
+import { SubjectsCard } from "./SubjectsCard.js";
 import { TopicsCard } from "./TopicsCard.js";
 import { TrendCard } from "./TrendCard.js";
 
-function AverageCard({ summary, onTopicPress }) {
+function AverageCard({ summary, children }) {
   const translator = useTranslation();
   const { t } = translator;
-  const [weakestTopic] = summary.weakestTopics;
   return (
     <Card>
       <View style={styles.figures}>
@@ -30,44 +38,54 @@ function AverageCard({ summary, onTopicPress }) {
         </View>
       </View>
       <ChangeSentence direction={summary.trend?.direction} text={describeTrend(translator, summary.trend)} />
-      {weakestTopic && (
-        <Banner
-          tone="tests"
-          icon="bulb-outline"
-          text={t("performance.reviseFirst", { topic: weakestTopic.topic })}
-          actionLabel={t("performance.revise")}
-          onAction={() => onTopicPress(weakestTopic)}
-        />
-      )}
+      {children}
     </Card>
   );
 }
 
-/** Everything above the list of results. */
-export function PerformanceSummary({ summary, filter }) {
-  const { t } = useTranslation();
-  const { studentId, results, weakestTopics, strongestTopics } = summary;
+/** Everything above the list of results. `performance` is the result of useStudentPerformance. */
+export function PerformanceSummary({ performance: { summary, filter, setFilter } }) {
+  const translator = useTranslation();
+  const { t } = translator;
+  const isStudent = useUser().role === "student";
+  const { studentId, results, subjectSummaries, weakestTopics, strongestTopics } = summary;
+  const [weakestTopic] = weakestTopics;
+  const canPractise = (topic) => isStudent && topic.dueCount > 0;
   const describeTopic = ({ rightCount, questionCount }) =>
     t("result.rightOfTotal", { rightCount, count: questionCount });
 
-  function openMissedQuestions({ subject, topic }) {
+  function openTopic(topic) {
     router.push({
-      pathname: `/students/${studentId}/missed-questions`,
-      params: { ...filter, topicSubject: subject, topic },
+      pathname: canPractise(topic) ? "/practice" : `/students/${studentId}/missed-questions`,
+      params: { period: filter.period, topicSubject: topic.subject, topic: topic.topic },
     });
   }
 
   return (
     <>
-      <AverageCard summary={summary} onTopicPress={openMissedQuestions} />
-      <TrendCard key={JSON.stringify(filter)} results={results} />
+      <AverageCard summary={summary}>
+        {weakestTopic && (
+          <Banner
+            tone="tests"
+            icon="bulb-outline"
+            text={t("performance.reviseFirst", { topic: weakestTopic.topic })}
+            actionLabel={t(canPractise(weakestTopic) ? "practice.start" : "performance.revise")}
+            onAction={() => openTopic(weakestTopic)}
+          />
+        )}
+      </AverageCard>
+      <TrendCard studentId={studentId} results={results} />
+      {subjectSummaries.length > 1 && (
+        <SubjectsCard subjects={subjectSummaries} onSubjectPress={(subject) => setFilter({ ...filter, subject })} />
+      )}
+      <PracticeCard summary={summary} filter={filter} />
       <TopicsCard
         title={t("performance.weakestTopics")}
         icon="bulb-outline"
         tone="tests"
         topics={weakestTopics}
-        describeTopic={describeTopic}
-        onTopicPress={openMissedQuestions}
+        describeTopic={(topic) => `${describeTopic(topic)}\n${describeCorrectedMistakes(translator, topic)}`}
+        onTopicPress={openTopic}
       />
       <TopicsCard
         title={t("performance.strongestTopics")}

@@ -1,19 +1,21 @@
 import { router } from "expo-router";
 import { StyleSheet, View } from "react-native";
+import { getResultPath } from "../../hooks/results/results.api.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { layout, spacing } from "../../theme/index.js";
 import { AppText, Card, Icon, Pill } from "../base/index.js";
-import { formatPercent } from "../results/resultText.js";
+import { describeRank, describeSubjects, formatPercent, getResultDate } from "../results/resultText.js";
 import { ScoreFigure } from "../results/ScoreFigure.js";
 
-/** An open test's closesAt is in the future, so its result is dated at the submission. */
-export function getResultDate(result) {
-  return result.attemptCount === null ? result.submittedAt : result.closesAt;
+export function openResult(studentId, result) {
+  router.push(getResultPath({ ...result, studentId }));
 }
 
-/** Returns undefined for a missed test, which has no result to open. */
-export function createResultPressHandler({ attemptId }) {
-  return attemptId === null ? undefined : () => router.push(`/attempts/${attemptId}/result`);
+function RankPill({ result }) {
+  const translator = useTranslation();
+  const rankText = describeRank(translator, result);
+  const label = result.isSubjectPart ? translator.t("performance.wholeTestRank", { rankText }) : rankText;
+  return <Pill tone="tests" label={label} />;
 }
 
 function PeerComparison({ result }) {
@@ -25,7 +27,7 @@ function PeerComparison({ result }) {
         <Pill icon="hourglass-outline" label={t("performance.rankAt", { time: formatDateTime(result.closesAt) })} />
       )}
       {result.score === null && <Pill tone="error" label={t("performance.missed")} />}
-      {rank !== null && <Pill tone="tests" label={t("result.rank", { rank, total: attemptCount })} />}
+      {rank !== null && <RankPill result={result} />}
       {batchAveragePercent !== null && (
         <AppText variant="caption">
           {t("performance.peerScores", { average: formatPercent(batchAveragePercent), top: formatPercent(topPercent) })}
@@ -35,23 +37,21 @@ function PeerComparison({ result }) {
   );
 }
 
-export function ResultRow({ result }) {
-  const { formatDay } = useTranslation();
+export function ResultRow({ studentId, result }) {
+  const translator = useTranslation();
   return (
-    <Card onPress={createResultPressHandler(result)} style={styles.row}>
+    <Card onPress={() => openResult(studentId, result)} style={styles.row}>
       <View style={layout.row}>
         <View style={layout.fill}>
           <AppText variant="bodyStrong" numberOfLines={2}>
             {result.title}
           </AppText>
-          <AppText variant="caption">{`${result.subject} · ${formatDay(getResultDate(result))}`}</AppText>
+          <AppText variant="caption">
+            {`${describeSubjects(translator, result)} · ${translator.formatDay(getResultDate(result))}`}
+          </AppText>
         </View>
-        {result.score !== null && (
-          <>
-            <ScoreFigure {...result} />
-            <Icon name="chevron-forward" size={18} />
-          </>
-        )}
+        {result.score !== null && <ScoreFigure {...result} />}
+        <Icon name="chevron-forward" size={18} />
       </View>
       <PeerComparison result={result} />
     </Card>

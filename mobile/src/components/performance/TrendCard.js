@@ -1,27 +1,27 @@
 import { useState } from "react";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { Card, ChipGroup } from "../base/index.js";
-import { formatPercent, formatRank, formatResultPercent } from "../results/resultText.js";
-import { createResultPressHandler, getResultDate } from "./ResultRow.js";
+import { formatPercent, formatRank, formatResultPercent, getResultDate } from "../results/resultText.js";
+import { openResult } from "./ResultRow.js";
 import { PERCENT_AXIS, TrendChart } from "./TrendChart.js";
 
 const RANK_SECTION_COUNT = 4;
 
-function buildPoint(result) {
+function buildPoint(studentId, result) {
   return {
     key: result.testId,
     title: result.title,
     date: getResultDate(result),
     isMissed: result.score === null,
-    onPress: createResultPressHandler(result),
+    onPress: () => openResult(studentId, result),
   };
 }
 
-function PercentTrend({ results }) {
+function PercentTrend({ studentId, results }) {
   const translator = useTranslation();
   const { t } = translator;
   const points = results.map((result) => ({
-    ...buildPoint(result),
+    ...buildPoint(studentId, result),
     value: result.percent,
     comparisonValue: result.batchAveragePercent,
     valueTexts: [formatResultPercent(translator, result), formatPercent(result.batchAveragePercent)],
@@ -36,7 +36,7 @@ function PercentTrend({ results }) {
 }
 
 /** The axis is inverted, so that rank 1 is at the top and a rising line means improvement. */
-function RankTrend({ results }) {
+function RankTrend({ studentId, results }) {
   const { t } = useTranslation();
   const worstRank = Math.max(2, ...results.map((result) => result.rank ?? 0));
   const rankStep = Math.ceil((worstRank - 1) / RANK_SECTION_COUNT);
@@ -45,7 +45,7 @@ function RankTrend({ results }) {
     String(bottomRank - index * rankStep),
   );
   const points = results.map((result) => ({
-    ...buildPoint(result),
+    ...buildPoint(studentId, result),
     value: result.rank === null ? null : bottomRank - result.rank,
     valueTexts: [result.score === null ? t("performance.missed") : formatRank(result)],
   }));
@@ -58,10 +58,11 @@ function RankTrend({ results }) {
   );
 }
 
-export function TrendCard({ results }) {
+export function TrendCard({ studentId, results }) {
   const { t } = useTranslation();
   const [metric, setMetric] = useState("percent");
   const hasRanks = results.some((result) => result.rank !== null);
+  const Trend = hasRanks && metric === "rank" ? RankTrend : PercentTrend;
   const options = [
     { value: "percent", label: t("result.score") },
     { value: "rank", label: t("performance.rank") },
@@ -73,7 +74,7 @@ export function TrendCard({ results }) {
       title={t("performance.trend")}
       trailing={hasRanks && <ChipGroup options={options} value={metric} onChange={setMetric} />}
     >
-      {hasRanks && metric === "rank" ? <RankTrend results={results} /> : <PercentTrend results={results} />}
+      <Trend studentId={studentId} results={results} />
     </Card>
   );
 }

@@ -5,7 +5,10 @@ import { useTranslation } from "../../hooks/useTranslation.js";
 import { layout, spacing, TOUCH_TARGET_SIZE } from "../../theme/index.js";
 import { AppText, Icon, IconButton } from "../base/index.js";
 import { ChartTable } from "./ChartTable.js";
+import { TrendOverview } from "./TrendOverview.js";
 import { MISSED_ICON, TrendPlot, Y_AXIS_WIDTH } from "./TrendPlot.js";
+
+const MAX_PAGE_COUNT_WITHOUT_OVERVIEW = 2;
 
 export const PERCENT_AXIS = { maxValue: 100, labels: ["0", "25", "50", "75", "100"] };
 
@@ -28,9 +31,11 @@ function LegendItem({ icon, tone, label }) {
 export function TrendChart({ points, axis, seriesLabels }) {
   const { t, formatDate } = useTranslation();
   const { width, updateWidth } = useChartWidth();
-  const [pageIndex, setPageIndex] = useState(0);
+  const [laterPointCount, setLaterPointCount] = useState(0);
   const pageSize = Math.floor((width - Y_AXIS_WIDTH) / TOUCH_TARGET_SIZE);
-  const startIndex = Math.max(0, points.length - (pageIndex + 1) * pageSize);
+  const lastStartIndex = points.length - pageSize;
+  const startIndex = Math.max(0, lastStartIndex - laterPointCount);
+  const setStartIndex = (index) => setLaterPointCount(Math.max(0, lastStartIndex - index));
   const visiblePoints = points.slice(startIndex, startIndex + pageSize).map((point) => ({
     ...point,
     label: `${point.title}: ${point.valueTexts[0]}`,
@@ -49,6 +54,16 @@ export function TrendChart({ points, axis, seriesLabels }) {
         )}
       </View>
       <TrendPlot key={startIndex} points={visiblePoints} axis={axis} width={width} />
+      {points.length > MAX_PAGE_COUNT_WITHOUT_OVERVIEW * pageSize && (
+        <TrendOverview
+          points={points}
+          maxValue={axis.maxValue}
+          width={width}
+          startIndex={startIndex}
+          pageSize={pageSize}
+          onStartIndexChange={setStartIndex}
+        />
+      )}
       <View style={layout.row}>
         {hasPages && (
           <IconButton
@@ -56,7 +71,7 @@ export function TrendChart({ points, axis, seriesLabels }) {
             tone="primary"
             label={t("chart.earlier")}
             disabled={startIndex === 0}
-            onPress={() => setPageIndex(pageIndex + 1)}
+            onPress={() => setStartIndex(startIndex - pageSize)}
           />
         )}
         <View style={layout.fill}>
@@ -74,8 +89,8 @@ export function TrendChart({ points, axis, seriesLabels }) {
             icon="chevron-forward"
             tone="primary"
             label={t("chart.later")}
-            disabled={pageIndex === 0}
-            onPress={() => setPageIndex(pageIndex - 1)}
+            disabled={laterPointCount === 0}
+            onPress={() => setStartIndex(startIndex + pageSize)}
           />
         )}
       </View>

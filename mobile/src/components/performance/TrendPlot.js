@@ -60,21 +60,17 @@ export function TrendPlot({ points, axis, width }) {
         />
       </View>
       <View style={styles.columns}>
-        {points.map(({ key, label, isMissed, onPress }) =>
-          onPress ? (
-            <Pressable
-              key={key}
-              role="button"
-              aria-label={label}
-              onPress={onPress}
-              style={({ pressed }) => [styles.column, pressed && styles.pressedColumn]}
-            />
-          ) : (
-            <View key={key} accessible role="img" aria-label={label} style={styles.column}>
-              {isMissed && <Icon name={MISSED_ICON} tone="error" size={18} />}
-            </View>
-          ),
-        )}
+        {points.map(({ key, label, isMissed, onPress }) => (
+          <Pressable
+            key={key}
+            role="button"
+            aria-label={label}
+            onPress={onPress}
+            style={({ pressed }) => [styles.column, pressed && styles.pressedColumn]}
+          >
+            {isMissed && <Icon name={MISSED_ICON} tone="error" size={18} />}
+          </Pressable>
+        ))}
       </View>
     </View>
   );

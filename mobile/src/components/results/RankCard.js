@@ -2,24 +2,56 @@ import { SECOND_MS } from "@frontbench/shared/time.js";
 import { useEffect } from "react";
 import { useServerTime } from "../../hooks/useServerTime.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
-import { AppText, Card, FigureCard } from "../base/index.js";
+import { AppText, Card, FigureCard, Pill } from "../base/index.js";
 import { BarRow } from "./BarRow.js";
+import { describeRank, getResultDate } from "./resultText.js";
 
 const RANK_RETRY_INTERVAL_MS = 5 * SECOND_MS;
 
-export function RankCard({ result, ownLabel }) {
+function ComparisonBars({ result, ownLabel }) {
   const { t, formatNumber } = useTranslation();
   const bars = [
     { label: ownLabel, marks: result.score, tone: "primary", isEmphasized: true },
     { label: t("result.batchAverage"), marks: result.batchAverage, tone: "neutral" },
     { label: t("result.topScore"), marks: result.topScore, tone: "tests" },
   ];
+  return bars
+    .filter(({ marks }) => marks !== null)
+    .map(({ marks, ...bar }) => (
+      <BarRow key={bar.tone} value={formatNumber(marks)} fraction={marks / result.totalMarks} {...bar} />
+    ));
+}
+
+export function RankCard({ result, ownLabel }) {
+  const translator = useTranslation();
+  const { t } = translator;
+  const { attemptCount, distinctRankCount, combinedRank, combinedRankCount } = result;
   return (
-    <FigureCard figure={t("result.rank", { rank: result.rank, total: result.attemptCount })}>
-      {bars.map(({ marks, ...bar }) => (
-        <BarRow key={bar.tone} value={formatNumber(marks)} fraction={marks / result.totalMarks} {...bar} />
-      ))}
-      <AppText variant="caption">{t("result.tieRule")}</AppText>
+    <FigureCard
+      figure={describeRank(translator, result)}
+      sentence={distinctRankCount < attemptCount && t("result.sharedRanks", { studentCount: attemptCount })}
+    >
+      {combinedRank !== null && (
+        <Pill
+          tone="tests"
+          icon="people-outline"
+          label={t("result.combinedRank", { rank: combinedRank, total: combinedRankCount })}
+        />
+      )}
+      <ComparisonBars result={result} ownLabel={ownLabel} />
+      <AppText variant="caption">{t(`tieRules.${result.examMode}`)}</AppText>
+    </FigureCard>
+  );
+}
+
+export function MissedTestCard({ result }) {
+  const { t, formatDay, formatNumber } = useTranslation();
+  return (
+    <FigureCard figure={t("performance.missed")} sentence={t("result.missedMessage")}>
+      <ComparisonBars result={result} />
+      <AppText variant="caption">
+        {`${formatDay(getResultDate(result))} · ${t("paperExams.outOf", { total: formatNumber(result.totalMarks) })}`}
+      </AppText>
     </FigureCard>
   );
 }

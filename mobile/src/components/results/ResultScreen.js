@@ -1,53 +1,78 @@
 import { router, useLocalSearchParams } from "expo-router";
+import { View } from "react-native";
+import { useResult } from "../../hooks/results/results.api.js";
 import { useUser } from "../../hooks/useAccount.js";
-import { useAttemptResult } from "../../hooks/results/useAttemptResult.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
+import { hasReadableData } from "../../services/queryCache.js";
+import { layout } from "../../theme/index.js";
 import { LateAnswersBanner } from "../attempts/LateAnswersBanner.js";
 import { Banner, Button, EmptyState, IconButton, QueryContent, Screen, Skeleton } from "../base/index.js";
-import { BreakdownCard } from "./BreakdownCard.js";
-import { PendingRankCard, RankCard } from "./RankCard.js";
-import { RegradeCard } from "./RegradeCard.js";
-import { formatSignedMarks } from "./resultText.js";
+import { SubjectTotalsCard, TopicTotalsCards } from "./BreakdownCards.js";
+import { MissedTestCard, PendingRankCard, RankCard } from "./RankCard.js";
+import { CorrectionCard, RegradeCard } from "./RegradeCard.js";
+import { describeSubjects, formatSignedMarks } from "./resultText.js";
 import { AnswerCountsCard, ScoreCard } from "./ScoreCard.js";
 
-function ReviewCards({ review }) {
-  const { regrades, subjects } = review;
-  const translator = useTranslation();
+function describeRegradeEffect(translator, { scoreChange, previousRank, rank }) {
   const { t } = translator;
-  const describeEffect = (scoreChange) =>
+  const scoreText =
     scoreChange === 0
       ? t("result.scoreUnchanged")
       : t("result.scoreChanged", { marks: formatSignedMarks(translator, scoreChange) });
-  // One subject with no topics would only repeat the score.
-  const hasBreakdown = subjects.length > 1 || subjects[0].topics.length > 0;
+  return rank === null ? scoreText : `${scoreText} · ${t("result.rankChanged", { previousRank, rank })}`;
+}
+
+function ReviewCards({ review }) {
+  const translator = useTranslation();
   return (
     <>
       <AnswerCountsCard review={review} />
-      {regrades.map((regrade) => (
-        <RegradeCard key={regrade.id} regrade={regrade} detail={describeEffect(regrade.scoreChange)} />
+      {review.regrades.map((regrade) => (
+        <RegradeCard key={regrade.id} regrade={regrade} detail={describeRegradeEffect(translator, regrade)} />
       ))}
-      {hasBreakdown && subjects.map((totals) => <BreakdownCard key={totals.subject} totals={totals} />)}
+      <TopicTotalsCards subjects={review.subjects} />
     </>
   );
 }
 
-function ResultCards({ result, refetchResult }) {
+function TakenTestCards({ result, refetchResult }) {
   const { t } = useTranslation();
   const ownLabel = useUser().role === "student" ? t("result.you") : (result.studentName ?? t("result.score"));
-  const isRegraded = result.review?.regrades.some((regrade) => regrade.scoreChange !== 0);
+  const { review } = result;
   return (
     <>
-      {result.isAutoSubmitted && <Banner icon="timer-outline" text={t("result.autoSubmitted")} />}
-      <LateAnswersBanner attemptId={result.attemptId} />
-      {isRegraded && <Banner icon="create-outline" text={t("result.regraded")} />}
       <ScoreCard result={result} />
       {result.rank === null ? (
         <PendingRankCard closesAt={result.closesAt} refetchResult={refetchResult} />
       ) : (
         <RankCard result={result} ownLabel={ownLabel} />
       )}
-      {result.review && <ReviewCards review={result.review} />}
-      {result.rank !== null && !result.review && <Banner tone="neutral" text={t("result.reviewNeedsNetwork")} />}
+      {review && <SubjectTotalsCard subjects={review.subjects} />}
+      {review && <ReviewCards review={review} />}
+    </>
+  );
+}
+
+function ResultCards({ result, refetchResult }) {
+  const { t } = useTranslation();
+  const { attemptId, review, corrections = [] } = result;
+  const hasChanged =
+    corrections.length > 0 || review?.regrades.some((regrade) => regrade.scoreChange !== 0 || regrade.rank !== null);
+  const lacksReview = review === undefined && result.examMode === "online" && result.attemptCount !== null;
+  return (
+    <>
+      {result.isAutoSubmitted && <Banner icon="timer-outline" text={t("result.autoSubmitted")} />}
+      {attemptId !== null && <LateAnswersBanner attemptId={attemptId} lateAnswers={result.lateAnswers} />}
+      {hasChanged && <Banner icon="create-outline" text={t("result.regraded")} />}
+      {result.score === null ? (
+        <MissedTestCard result={result} />
+      ) : (
+        <TakenTestCards result={result} refetchResult={refetchResult} />
+      )}
+      {corrections.map((correction) => (
+        <CorrectionCard key={correction.id} correction={correction} />
+      ))}
+      {lacksReview && <Banner tone="neutral" text={t("result.reviewNeedsNetwork")} />}
     </>
   );
 }
@@ -79,24 +104,48 @@ function ResultContent({ attemptId, query }) {
   );
 }
 
-export function ResultScreen() {
+function ReviewActions({ result: { attemptId, studentId, testId, duePracticeCount } }) {
   const { t } = useTranslation();
-  const { attemptId } = useLocalSearchParams();
-  const user = useUser();
-  const query = useAttemptResult(attemptId);
-  const { title, subject, studentId, studentName, review } = query.data ?? {};
-  const performanceAction = {
+  const canPractise = useUser().role === "student" && duePracticeCount > 0;
+  const reviewPath = attemptId ? `/attempts/${attemptId}/review` : `/students/${studentId}/results/${testId}/review`;
+  return (
+    <View style={layout.row}>
+      {canPractise && (
+        <Button
+          variant="tinted"
+          label={t("practice.start")}
+          onPress={() => router.push(`/practice?testId=${testId}`)}
+        />
+      )}
+      <Button
+        label={t(attemptId ? "result.openReview" : "result.openSolutions")}
+        onPress={() => router.push(reviewPath)}
+        style={layout.fill}
+      />
+    </View>
+  );
+}
+
+export function ResultScreen() {
+  const translator = useTranslation();
+  const { t } = translator;
+  const { attemptId, studentId, testId } = useLocalSearchParams();
+  const isStudent = useUser().role === "student";
+  const query = useResult({ attemptId, studentId, testId });
+  const result = hasReadableData(query) ? query.data : undefined;
+  const performanceAction = result?.canViewPerformance && {
     icon: "trending-up",
     label: t("result.openPerformance"),
-    onPress: () => router.push(`/students/${studentId}/performance`),
+    onPress: () => router.push(`/students/${result.studentId}/performance`),
   };
-  const reviewAction = { label: t("result.openReview"), onPress: () => router.push(`/attempts/${attemptId}/review`) };
   return (
     <Screen
-      title={title ?? t("result.title")}
-      subtitle={user.role === "student" ? subject : studentName}
-      headerRight={review && <IconButton {...performanceAction} />}
-      footer={studentId && <Button {...(review ? reviewAction : performanceAction)} />}
+      title={result?.title ?? t("result.title")}
+      subtitle={result && (isStudent ? describeSubjects(translator, result) : result.studentName)}
+      headerRight={result?.review && performanceAction && <IconButton {...performanceAction} />}
+      footer={
+        result?.review ? <ReviewActions result={result} /> : performanceAction && <Button {...performanceAction} />
+      }
     >
       <ResultContent attemptId={attemptId} query={query} />
     </Screen>

@@ -1,66 +1,41 @@
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { useUser } from "../../hooks/useAccount.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
-import { colors, layout, radii, spacing } from "../../theme/index.js";
-import { AppText, Card, Pill } from "../base/index.js";
-import { GradedOption, QuestionText } from "./GradedQuestion.js";
+import { layout } from "../../theme/index.js";
+import { Card, Pill } from "../base/index.js";
+import { QuestionView } from "../questions/QuestionView.js";
 import { formatSignedMarks } from "./resultText.js";
 
 const TONES_BY_OUTCOME = { right: "success", wrong: "error", skipped: "neutral" };
 
-function ReviewedOption({ question, optionIndex }) {
-  const { t } = useTranslation();
-  const selectionLabel = t(useUser().role === "student" ? "review.yourAnswer" : "review.studentAnswer");
-  const isCorrect = question.correct.includes(optionIndex);
-  const isSelected = question.selected.includes(optionIndex);
-  const notes = [isSelected && selectionLabel, isCorrect && t("review.correctAnswer")];
-  const wrongOptionTone = isSelected && !question.isAwardedToAll ? "error" : undefined;
-  return (
-    <GradedOption
-      optionIndex={optionIndex}
-      text={question.options[optionIndex]}
-      tone={isCorrect ? "success" : wrongOptionTone}
-      note={notes.filter(Boolean).join(" · ")}
-    />
-  );
+function OutcomePill({ question: { outcome, score } }) {
+  const translator = useTranslation();
+  const label = `${translator.t(`outcomes.${outcome}`)} · ${formatSignedMarks(translator, score)}`;
+  return <Pill tone={TONES_BY_OUTCOME[outcome]} label={label} />;
 }
 
-export function ReviewCard({ question }) {
-  const translator = useTranslation();
-  const { t, formatDuration } = translator;
-  const outcomeLabel = `${t(`outcomes.${question.outcome}`)} · ${formatSignedMarks(translator, question.score)}`;
+/** With `wasAbsent`, it shows only the solution. */
+export function ReviewCard({ question, formulas, wasAbsent }) {
+  const { t, formatDuration } = useTranslation();
+  const answerLabel = t(useUser().role === "student" ? "review.yourAnswer" : "review.studentAnswer");
   return (
     <Card
       title={t("review.question", { number: question.number })}
-      trailing={<Pill tone={TONES_BY_OUTCOME[question.outcome]} label={outcomeLabel} />}
+      trailing={!wasAbsent && <OutcomePill question={question} />}
     >
-      <QuestionText question={question} />
-      <View style={styles.options}>
-        {question.options.map((_text, optionIndex) => (
-          <ReviewedOption key={optionIndex} question={question} optionIndex={optionIndex} />
-        ))}
-      </View>
-      {question.isMultiSelect && question.outcome === "wrong" && (
-        <AppText variant="caption">{t("review.multiSelectRule")}</AppText>
-      )}
-      {Boolean(question.explanation) && (
-        <View style={styles.explanation}>
-          <AppText variant="captionStrong" tone="primary">
-            {t("review.explanation")}
-          </AppText>
-          <AppText>{question.explanation}</AppText>
-        </View>
-      )}
+      <QuestionView
+        question={question}
+        formulas={formulas}
+        answer={wasAbsent ? [] : question.selected}
+        answerLabel={answerLabel}
+        isKeyShown
+      />
       <View style={layout.wrappingRow}>
-        <Pill icon="time-outline" label={formatDuration(question.timeSpentMs)} />
-        {Boolean(question.topic) && <Pill icon="pricetag-outline" label={question.topic} />}
+        {!wasAbsent && <Pill icon="time-outline" label={formatDuration(question.timeSpentMs)} />}
+        <Pill icon="pricetag-outline" label={question.topic ?? question.subject} />
         {question.isAwardedToAll && <Pill tone="tests" icon="create-outline" label={t("result.awardedToAll")} />}
+        {question.isCorrected && <Pill tone="success" icon="checkmark-done" label={t("practice.correctedPill")} />}
       </View>
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  options: { gap: spacing.sm },
-  explanation: { padding: spacing.md, borderRadius: radii.control, backgroundColor: colors.primaryTint },
-});

@@ -1,50 +1,72 @@
 import { useLocalSearchParams } from "expo-router";
 import { useState } from "react";
+import { useResult } from "../../hooks/results/results.api.js";
 import { useUser } from "../../hooks/useAccount.js";
-import { useApiQuery } from "../../hooks/useApiQuery.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
-import { ChipBar, EmptyState, PagedList, Screen } from "../base/index.js";
+import { LateAnswersGate } from "../attempts/LateAnswersGate.js";
+import { Banner, ChipBar, EmptyState, PagedList, QueryContent, Screen } from "../base/index.js";
 import { PendingRankCard } from "./RankCard.js";
 import { ReviewCard } from "./ReviewCard.js";
 
 const OUTCOME_FILTERS = ["all", "wrong", "skipped"];
 
-export function ReviewScreen() {
+function ReviewList({ query }) {
   const { t } = useTranslation();
-  const { attemptId } = useLocalSearchParams();
-  const user = useUser();
-  const query = useApiQuery(`/attempts/${attemptId}/result`);
   const [outcomeFilter, setOutcomeFilter] = useState("all");
-  const { title, studentName, closesAt, review } = query.data ?? {};
-
-  function filterQuestions(outcome) {
-    return review?.questions.filter((question) => outcome === "all" || question.outcome === outcome) ?? [];
-  }
-
+  const { review, attemptId, subjects } = query.data;
+  const wasAbsent = attemptId === null;
+  const filterQuestions = (outcome) =>
+    review.questions.filter((question) => outcome === "all" || question.outcome === outcome);
   const options = OUTCOME_FILTERS.map((value) => ({
     value,
     label: `${t(`outcomes.${value}`)} (${filterQuestions(value).length})`,
   }));
-  const emptyContent = review ? (
-    <EmptyState
-      icon="checkmark-circle-outline"
-      tone="success"
-      title={t(outcomeFilter === "wrong" ? "review.noWrongAnswers" : "review.noSkippedQuestions")}
-    />
-  ) : (
-    <PendingRankCard closesAt={closesAt} refetchResult={query.refetch} />
-  );
   return (
-    <Screen title={t("review.title")} subtitle={user.role === "student" ? title : studentName}>
-      {review && <ChipBar options={options} value={outcomeFilter} onChange={setOutcomeFilter} />}
+    <>
+      {!wasAbsent && <ChipBar options={options} value={outcomeFilter} onChange={setOutcomeFilter} />}
       <PagedList
         key={outcomeFilter}
         query={query}
         items={filterQuestions(outcomeFilter)}
-        renderItem={(question) => <ReviewCard question={question} />}
-        empty={emptyContent}
+        getSectionTitle={(question) => subjects.length > 1 && question.subject}
+        renderItem={(question) => <ReviewCard question={question} formulas={review.formulas} wasAbsent={wasAbsent} />}
+        empty={
+          <EmptyState
+            icon="checkmark-circle-outline"
+            tone="success"
+            title={t(outcomeFilter === "wrong" ? "review.noWrongAnswers" : "review.noSkippedQuestions")}
+          />
+        }
         initialNumToRender={3}
       />
+    </>
+  );
+}
+
+function NoReviewContent({ query }) {
+  const { t } = useTranslation();
+  return (
+    <QueryContent query={query}>
+      {({ attemptCount, closesAt }) =>
+        attemptCount === null ? (
+          <PendingRankCard closesAt={closesAt} refetchResult={query.refetch} />
+        ) : (
+          <Banner tone="neutral" text={t("result.reviewNeedsNetwork")} />
+        )
+      }
+    </QueryContent>
+  );
+}
+
+export function ReviewScreen() {
+  const { t } = useTranslation();
+  const { attemptId, studentId, testId } = useLocalSearchParams();
+  const isStudent = useUser().role === "student";
+  const query = useResult({ attemptId, studentId, testId });
+  const { title, studentName, review } = query.data ?? {};
+  return (
+    <Screen title={t("review.title")} subtitle={isStudent ? title : studentName}>
+      <LateAnswersGate>{review ? <ReviewList query={query} /> : <NoReviewContent query={query} />}</LateAnswersGate>
     </Screen>
   );
 }

@@ -5,7 +5,7 @@ import { layout } from "../../theme/index.js";
 import { AppText, Card, StatisticRow } from "../base/index.js";
 import { ChangeSentence } from "./ChangeSentence.js";
 import { PercentRing } from "./PercentRing.js";
-import { formatScore } from "./resultText.js";
+import { formatMarks, formatPercent, formatScore } from "./resultText.js";
 
 function getDirection(change) {
   if (change === 0) {
@@ -14,11 +14,12 @@ function getDirection(change) {
   return change > 0 ? "up" : "down";
 }
 
-function SubjectChange({ result: { percentChange, subject } }) {
-  const { t, formatNumber } = useTranslation();
+function ResultChange({ result: { percentChange, previousPercent, subjects } }) {
+  const { t } = useTranslation();
   const direction = getDirection(percentChange);
-  const points = formatNumber(Math.abs(percentChange));
-  return <ChangeSentence direction={direction} text={t(`resultChanges.${direction}`, { points, subject })} />;
+  const subject = subjects.length > 1 ? t("result.mixedSubjects") : subjects[0];
+  const text = t(`resultChanges.${direction}`, { previous: formatPercent(previousPercent), subject });
+  return <ChangeSentence direction={direction} text={text} />;
 }
 
 export function AnswerCountsCard({ review }) {
@@ -41,21 +42,28 @@ export function AnswerCountsCard({ review }) {
 
 export function ScoreCard({ result }) {
   const translator = useTranslation();
-  const { t, formatDateTime, formatDuration } = translator;
+  const { t, formatDay, formatDateTime, formatDuration } = translator;
   return (
     <Card>
       <View style={layout.row}>
         <View style={layout.fill}>
           <AppText variant="captionStrong">{t("result.score")}</AppText>
           <AppText variant="figure">{formatScore(translator, result)}</AppText>
-          <AppText variant="caption">{formatDateTime(result.submittedAt)}</AppText>
+          <AppText variant="caption">
+            {result.examDate ? formatDay(result.examDate) : formatDateTime(result.submittedAt)}
+          </AppText>
           {result.durationMs >= SECOND_MS && (
             <AppText variant="caption">{t("result.duration", { duration: formatDuration(result.durationMs) })}</AppText>
           )}
         </View>
         <PercentRing percent={result.percent} />
       </View>
-      {typeof result.percentChange === "number" && <SubjectChange result={result} />}
+      {result.review?.answerScoreSum < 0 && (
+        <AppText variant="secondary">
+          {t("result.minimumScore", { marks: formatMarks(translator, result.review.answerScoreSum) })}
+        </AppText>
+      )}
+      {typeof result.percentChange === "number" && <ResultChange result={result} />}
     </Card>
   );
 }

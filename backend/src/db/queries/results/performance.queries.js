@@ -1,110 +1,92 @@
-// A `filter` is {subject, minClosesAt}, with a null `subject` for all subjects. A student's filter adds `studentId`
-// and `batchIds`, which is null for all batches; a batch's filter adds `batchId`.
+// A `filter` is {subject, minTakenAt}, with a null `subject` for all subjects.
 
-import { IS_IN_BATCHES, SELECT_STUDENT_RESULTS, SUMMARY_COLUMNS, TEST_COLUMNS } from "./results.queries.js";
+import { ROSTER_CONDITION } from "../enrolments.queries.js";
+import { PUBLISHED_SCORES } from "./results.queries.js";
 
-const QUESTION_SUBJECT = "coalesce(questions.subject, tests.subject)";
+const SUBJECT_PART_COLUMNS = `
+  test_id AS testId, subject, total_marks_hundredths AS totalMarksHundredths,
+  subject_summaries.score_sum_hundredths AS scoreSumHundredths,
+  subject_summaries.top_score_hundredths AS topScoreHundredths`;
+const JOIN_SUBJECT_PARTS = `
+  CROSS JOIN test_subjects USING (test_id) LEFT JOIN subject_summaries USING (test_id, batch_id, subject_index)`;
+const IS_MIXED_TEST = `
+  EXISTS (SELECT 1 FROM test_subjects WHERE test_id = test_summaries.test_id AND subject_index > 0)`;
 
-/** A subject also matches its questions in a test of mixed subjects. */
-function buildTopicCondition(subjectExpression) {
-  return `tests.closes_at >= :minClosesAt AND (:subject IS NULL OR :subject IN (tests.subject, ${subjectExpression}))`;
-}
+export const QUESTION_SUBJECT = "coalesce(questions.subject, tests.subject)";
 
-function buildStudentParameters(filter) {
-  return { ...filter, batchIds: filter.batchIds && JSON.stringify(filter.batchIds) };
-}
-
-/** Returns every submitted or missed test, oldest first. */
-export function selectStudentResults(database, { studentId, batchIds }) {
+/** Returns one row for each subject of each mixed test. */
+export function selectStudentSubjectParts(database, studentId) {
   return database.getRows(
-    `${SELECT_STUDENT_RESULTS}
-     WHERE ${IS_IN_BATCHES} AND tests.id IN (
-       SELECT test_id FROM test_results WHERE student_id = :studentId
-       UNION ALL SELECT test_id FROM attempts WHERE student_id = :studentId AND submitted_at IS NOT NULL)
-     ORDER BY tests.closes_at, attempts.submitted_at, tests.id`,
-    buildStudentParameters({ studentId, batchIds }),
+    `SELECT ${SUBJECT_PART_COLUMNS}, subject_scores.score_hundredths AS scoreHundredths
+     FROM ${PUBLISHED_SCORES} ${JOIN_SUBJECT_PARTS} LEFT JOIN subject_scores USING (test_id, student_id, subject_index)
+     WHERE student_id = ? AND ${IS_MIXED_TEST}`,
+    studentId,
   );
 }
 
-export function selectStudentTopicTotals(database, filter) {
+export function selectBatchSubjectParts(database, batchId, minTakenAt) {
   return database.getRows(
-    `SELECT topic_results.subject, topic, sum(topic_results.question_count) AS questionCount,
-       sum(topic_results.question_count) AS answerCount, sum(right_count) AS rightCount
-     FROM test_results JOIN topic_results USING (test_id, student_id) JOIN tests ON tests.id = test_results.test_id
-     WHERE test_results.student_id = :studentId AND ${IS_IN_BATCHES}
-       AND ${buildTopicCondition("topic_results.subject")}
-     GROUP BY topic_results.subject, topic`,
-    buildStudentParameters(filter),
-  );
-}
-
-/** Returns the wrong and skipped questions of one topic in closed tests, latest test first. */
-export function selectMissedQuestionPage(database, filter, { topicSubject, topic, cursor, limit }) {
-  const rows = database.getRows(
-    `SELECT questions.id, question_index AS questionIndex, text, image_file_name AS imageFileName, options, correct,
-       is_multi_select AS isMultiSelect, marks_hundredths AS marksHundredths, negative_hundredths AS negativeHundredths,
-       questions.subject, questions.topic, explanation,
-       tests.title AS testTitle, tests.subject AS testSubject, tests.closes_at AS closesAt,
-       coalesce(answers.selected, '[]') AS selected, coalesce(answers.time_spent_ms, 0) AS timeSpentMs
-     FROM test_results
-     JOIN topic_results USING (test_id, student_id)
-     JOIN attempts USING (test_id, student_id)
-     JOIN tests ON tests.id = test_results.test_id
-     JOIN questions ON questions.test_id = tests.id AND questions.topic = :topic AND ${QUESTION_SUBJECT} = :topicSubject
-     LEFT JOIN answers ON answers.attempt_id = attempts.id AND answers.question_id = questions.id
-     WHERE test_results.student_id = :studentId AND ${IS_IN_BATCHES} AND ${buildTopicCondition(":topicSubject")}
-       AND topic_results.subject = :topicSubject AND topic_results.topic = :topic
-       AND questions.is_awarded_to_all = 0 AND answers.selected IS NOT questions.correct
-       ${cursor ? "AND (test_results.closes_at, questions.id) < (:sortValue, :id)" : ""}
-     ORDER BY test_results.closes_at DESC, questions.id DESC LIMIT :limit + 1`,
-    { ...buildStudentParameters(filter), topicSubject, topic, limit, ...cursor },
-  );
-  return rows.map((row) => ({
-    ...row,
-    options: JSON.parse(row.options),
-    correct: JSON.parse(row.correct),
-    selected: JSON.parse(row.selected),
-    isAwardedToAll: false,
-  }));
-}
-
-/** Returns the batch's closed tests, oldest first. */
-export function selectBatchTestSummaries(database, batchId) {
-  return database.getRows(
-    `SELECT ${TEST_COLUMNS}, ${SUMMARY_COLUMNS}
-     FROM tests JOIN test_summaries ON test_summaries.test_id = tests.id
-     WHERE tests.batch_id = ? ORDER BY tests.closes_at, tests.id`,
+    `SELECT ${SUBJECT_PART_COLUMNS} FROM test_summaries ${JOIN_SUBJECT_PARTS}
+     WHERE batch_id = ? AND taken_at >= ? AND ${IS_MIXED_TEST}`,
     batchId,
+    minTakenAt,
   );
 }
 
-export function selectBatchTopicTotals(database, filter) {
+/** A missed test counts only in `mistakeCount`. A null `topic` stands for the questions that have none. */
+export function selectStudentTopicTotals(database, studentId, filter) {
   return database.getRows(
-    `SELECT ${QUESTION_SUBJECT} AS subject, topic, count(*) AS questionCount,
-       sum(test_summaries.attempt_count) AS answerCount, coalesce(sum(selection_counts.attempt_count), 0) AS rightCount
-     FROM tests
-     JOIN test_summaries ON test_summaries.test_id = tests.id AND test_summaries.attempt_count > 0
-     JOIN questions ON questions.test_id = tests.id AND topic IS NOT NULL AND is_awarded_to_all = 0
-     LEFT JOIN selection_counts
-       ON selection_counts.test_id = tests.id AND question_id = questions.id AND selected = questions.correct
-     WHERE tests.batch_id = :batchId AND ${buildTopicCondition(QUESTION_SUBJECT)}
-     GROUP BY ${QUESTION_SUBJECT}, topic`,
-    filter,
+    `SELECT min(subject) AS subject, min(topic) AS topic, coalesce(sum(right_count), 0) AS rightCount,
+       total(question_count) FILTER (WHERE rank IS NOT NULL) AS questionCount,
+       sum(question_count - coalesce(right_count, 0)) AS mistakeCount
+     FROM ${PUBLISHED_SCORES}
+     CROSS JOIN test_topics USING (test_id) LEFT JOIN topic_scores USING (test_id, student_id, topic_index)
+     WHERE student_id = :studentId AND scores.taken_at >= :minTakenAt
+       AND (:subject IS NULL OR subject = :subject COLLATE NOCASE)
+     GROUP BY subject COLLATE NOCASE, topic COLLATE NOCASE`,
+    { studentId, ...filter },
   );
 }
 
-/** Returns the scores of the batch's current students in `testIds`, oldest test first. A missed test has no score. */
-export function selectBatchStudentScores(database, batchId, testIds) {
+export function selectBatchTopicTotals(database, batchId, filter) {
   return database.getRows(
-    `SELECT users.id AS studentId, users.name AS studentName, attempts.score_hundredths AS scoreHundredths,
-       tests.total_marks_hundredths AS totalMarksHundredths
-     FROM tests
-     JOIN test_results ON test_results.test_id = tests.id
-     JOIN batch_students ON batch_students.batch_id = :batchId AND batch_students.student_id = test_results.student_id
-     JOIN users ON users.id = test_results.student_id AND users.deactivated_at IS NULL
-     LEFT JOIN attempts ON attempts.test_id = tests.id AND attempts.student_id = users.id
-     WHERE tests.id IN (SELECT value FROM json_each(:testIds))
-     ORDER BY tests.closes_at, tests.id`,
-    { batchId, testIds: JSON.stringify(testIds) },
+    `SELECT min(${QUESTION_SUBJECT}) AS subject, min(topic) AS topic, count(*) AS questionCount,
+       sum(attempt_count) AS answerCount,
+       sum((SELECT total(attempt_count) FROM selection_counts
+            WHERE test_id = tests.id AND question_id = questions.id AND batch_id = :batchId AND outcome = 'right')
+       ) AS rightCount
+     FROM test_summaries
+     CROSS JOIN tests ON tests.id = test_summaries.test_id
+     CROSS JOIN questions ON questions.test_id = tests.id AND topic IS NOT NULL AND NOT is_awarded_to_all
+     WHERE test_summaries.batch_id = :batchId AND attempt_count > 0 AND taken_at >= :minTakenAt
+       AND (:subject IS NULL OR ${QUESTION_SUBJECT} = :subject COLLATE NOCASE)
+     GROUP BY ${QUESTION_SUBJECT} COLLATE NOCASE, topic COLLATE NOCASE`,
+    { batchId, ...filter },
+  );
+}
+
+/**
+ * Returns the scores of the batch's roster in `testIds`, in the order in which each student took them.
+ * With a `subject`, a mixed test gives the score in that subject.
+ */
+export function selectRosterScores(database, { batchId, testIds, subject }) {
+  return database.getRows(
+    `SELECT test_id AS testId, student_id AS studentId,
+       coalesce(
+         (SELECT score_hundredths FROM test_subjects JOIN subject_scores USING (test_id, subject_index)
+          WHERE test_id = scores.test_id AND student_id = scores.student_id AND subject = :subject COLLATE NOCASE),
+         score_hundredths) AS scoreHundredths
+     FROM json_each(:testIds) CROSS JOIN scores ON test_id = value
+     WHERE batch_id = :batchId
+       AND +student_id IN (SELECT student_id FROM enrolments WHERE batch_id = :batchId AND ${ROSTER_CONDITION})
+     ORDER BY taken_at, key`,
+    { batchId, testIds: JSON.stringify(testIds), subject },
+  );
+}
+
+export function selectCurrentBatches(database) {
+  return database.getRows(
+    `SELECT id, name, (SELECT count(*) FROM batch_students WHERE batch_id = batches.id) AS studentCount
+     FROM batches WHERE archived_at IS NULL`,
   );
 }

@@ -1,86 +1,110 @@
-// Writes the tables that are derived from a closed test's attempts.
-// Selections and answer keys are stored as ascending JSON arrays, so equal sets are equal text.
-// CROSS JOIN fixes the loop order, so that answers are read one attempt at a time, as they are stored.
+// Writes scores, ranks and summaries. `testId` names a test, or where it says so a paper exam.
 
-export function selectUnrankedClosedTestIds(database, currentTime) {
+import { buildOverlapCondition } from "../enrolments.queries.js";
+
+const RANK_ORDER = "ORDER BY score_hundredths DESC, taken_at";
+export const BATCH_RANK = `dense_rank() OVER (PARTITION BY batch_id ${RANK_ORDER})`;
+
+/** Returns the closed tests that have no ranks, or outdated ones. */
+export function selectDueTestIds(database, currentTime) {
   return database.getValues(
-    "SELECT id FROM tests WHERE published = 1 AND ranked_at IS NULL AND closes_at <= ? ORDER BY closes_at",
+    `SELECT id FROM tests WHERE published = 1 AND ranked_at IS NULL AND closes_at <= ?
+     UNION ALL SELECT test_id FROM ranking_requests`,
     currentTime,
   );
 }
 
-export function markTestRanked(database, testId, rankedAt) {
-  database.runStatement("UPDATE tests SET ranked_at = ? WHERE id = ?", rankedAt, testId);
+export function upsertRankingRequest(database, testId, currentTime) {
+  database.runStatement(
+    `INSERT INTO ranking_requests (test_id, revision)
+     SELECT id, 1 FROM tests WHERE id = ? AND published = 1 AND closes_at <= ?
+     ON CONFLICT DO UPDATE SET revision = revision + 1`,
+    testId,
+    currentTime,
+  );
 }
 
-/** Records the active students who were in the batch before closesAt and made no attempt. */
-export function insertAbsentees(database, { id, batchId, closesAt }) {
-  database.runStatement(
-    `INSERT INTO test_results (test_id, student_id, closes_at)
-     SELECT :id, users.id, :closesAt
-     FROM batch_students JOIN users ON users.id = batch_students.student_id
-     WHERE batch_id = :batchId AND joined_at < :closesAt AND users.deactivated_at IS NULL
-       AND NOT EXISTS (SELECT 1 FROM attempts WHERE test_id = :id AND student_id = users.id)`,
+/** Returns undefined when the test needs no ranking. */
+export function findRankingRevision(database, testId) {
+  return database.getValue(
+    `SELECT coalesce(revision, 0) FROM tests LEFT JOIN ranking_requests ON test_id = id
+     WHERE id = ? AND (ranked_at IS NULL OR revision IS NOT NULL)`,
+    testId,
+  );
+}
+
+export function markTestRanked(database, testId, rankedAt) {
+  database.runStatement("UPDATE tests SET ranked_at = coalesce(ranked_at, ?) WHERE id = ?", rankedAt, testId);
+  database.runStatement("DELETE FROM ranking_requests WHERE test_id = ?", testId);
+}
+
+/** Returns the test's attempts, best first. */
+export function selectRankedAttempts(database, testId) {
+  return database.getRows(
+    `SELECT id AS attemptId, student_id AS studentId, batch_id AS batchId, submitted_at AS takenAt,
+       score_hundredths AS scoreHundredths
+     FROM attempts WHERE test_id = ? ORDER BY score_hundredths DESC, submitted_at, id`,
+    testId,
+  );
+}
+
+/** Returns the students who were enrolled in the test's last millisecond and made no attempt, each in one batch. */
+export function selectAbsentees(database, { id, batchId, closesAt }) {
+  return database.getRows(
+    `SELECT student_id AS studentId, iif(max(batch_id = :batchId), :batchId, min(batch_id)) AS batchId,
+       :closesAt AS takenAt, NULL AS scoreHundredths
+     FROM test_batches JOIN enrolments USING (batch_id)
+     WHERE test_id = :id AND ${buildOverlapCondition(":closesAt - 1")}
+       AND NOT EXISTS (SELECT 1 FROM attempts WHERE test_id = :id AND student_id = enrolments.student_id)
+     GROUP BY student_id`,
     { id, batchId, closesAt },
   );
 }
 
-export function upsertRanks(database, { id, closesAt }) {
+/** A stored score stays as it is. */
+export function insertScore(database, testId, { studentId, batchId, takenAt, scoreHundredths }) {
   database.runStatement(
-    `INSERT INTO test_results (test_id, student_id, closes_at, rank)
-     SELECT test_id, student_id, :closesAt, dense_rank() OVER (ORDER BY score_hundredths DESC, submitted_at)
-     FROM attempts WHERE test_id = :id
-     ON CONFLICT DO UPDATE SET rank = excluded.rank`,
-    { id, closesAt },
+    `INSERT INTO scores (test_id, student_id, batch_id, taken_at, score_hundredths) VALUES (?, ?, ?, ?, ?)
+     ON CONFLICT DO NOTHING`,
+    testId,
+    studentId,
+    batchId,
+    takenAt,
+    scoreHundredths,
   );
 }
 
-export function replaceTestSummary(database, testId) {
+export function updatePublishedScore(database, testId, { studentId, scoreHundredths }) {
+  const sql = "UPDATE scores SET score_hundredths = ? WHERE test_id = ? AND student_id = ?";
+  database.runStatement(sql, scoreHundredths, testId, studentId);
+}
+
+/** Also ranks a paper exam, where everyone has the same taken_at, so that equal marks share a rank. */
+export function updateRanks(database, testId) {
   database.runStatement(
-    `REPLACE INTO test_summaries (test_id, attempt_count, score_sum_hundredths, top_score_hundredths)
-     SELECT :testId, count(*), coalesce(sum(score_hundredths), 0), max(score_hundredths)
-     FROM attempts WHERE test_id = :testId`,
+    `UPDATE scores SET rank = ranks.rank, combined_rank = ranks.combined_rank
+     FROM (
+       SELECT student_id, iif(score_hundredths IS NULL, NULL, ${BATCH_RANK}) AS rank,
+         iif(score_hundredths IS NULL, NULL, dense_rank() OVER (${RANK_ORDER})) AS combined_rank
+       FROM scores WHERE test_id = :testId
+     ) AS ranks
+     WHERE test_id = :testId AND scores.student_id = ranks.student_id`,
     { testId },
   );
 }
 
-/** Rewrites the rows of the test's `topics`, an array of names. */
-export function replaceTopicResults(database, { id, subject }, topics) {
-  const parameters = { id, subject, topics: JSON.stringify(topics) };
-  const isAffected = "test_id = :id AND topic IN (SELECT value FROM json_each(:topics))";
-  database.runStatement(`DELETE FROM topic_results WHERE ${isAffected}`, parameters);
+/** Makes the scores of a test or a paper exam visible. Call it after updateRanks. */
+export function replaceTestSummaries(database, { id, batchIds, closesAt }) {
   database.runStatement(
-    `WITH topics AS MATERIALIZED (
-       SELECT coalesce(subject, :subject) AS topic_subject, topic, count(*) AS question_count,
-         json_group_object(id, correct) AS answer_keys
-       FROM questions WHERE ${isAffected} AND is_awarded_to_all = 0 GROUP BY topic_subject, topic)
-     INSERT INTO topic_results (test_id, student_id, subject, topic, question_count, right_count)
-     SELECT :id, student_id, topic_subject, topic, question_count,
-       (SELECT count(*) FROM json_each(answer_keys) AS answer_key CROSS JOIN answers
-        WHERE attempt_id = attempts.id AND question_id = answer_key.key AND selected = answer_key.value)
-     FROM attempts CROSS JOIN topics WHERE attempts.test_id = :id`,
-    parameters,
+    `REPLACE INTO test_summaries (test_id, batch_id, taken_at, attempt_count, score_sum_hundredths,
+       top_score_hundredths, rank_count, combined_rank_count)
+     SELECT :id, value, coalesce(taken_at, :closesAt), coalesce(attempt_count, 0), coalesce(score_sum, 0), top_score,
+       coalesce(rank_count, 0), iif(count(*) OVER () > 1, max(combined_rank_count) OVER (), NULL)
+     FROM json_each(:batchIds) LEFT JOIN (
+       SELECT batch_id, round(avg(taken_at)) AS taken_at, count(*) AS attempt_count, sum(score_hundredths) AS score_sum,
+         max(score_hundredths) AS top_score, max(rank) AS rank_count, max(combined_rank) AS combined_rank_count
+       FROM scores WHERE test_id = :id AND rank IS NOT NULL GROUP BY batch_id
+     ) ON batch_id = value`,
+    { id, batchIds: JSON.stringify(batchIds), closesAt },
   );
-}
-
-/** The first `groupSize` attempts of the ranking count as strong, and the last `groupSize` as weak. */
-export function replaceSelectionCounts(database, testId, groupSize) {
-  database.runStatement("DELETE FROM selection_counts WHERE test_id = ?", testId);
-  database.runStatement(
-    `WITH ranked_attempts AS MATERIALIZED (
-       SELECT id, row_number() OVER ranking <= :groupSize AS is_strong,
-         row_number() OVER ranking > count(*) OVER () - :groupSize AS is_weak
-       FROM attempts WHERE test_id = :testId
-       WINDOW ranking AS (ORDER BY score_hundredths DESC, submitted_at, id))
-     INSERT INTO selection_counts
-       (test_id, question_id, selected, attempt_count, strong_count, weak_count, time_spent_ms)
-     SELECT :testId, question_id, selected, count(*), sum(is_strong), sum(is_weak), sum(time_spent_ms)
-     FROM ranked_attempts CROSS JOIN answers ON answers.attempt_id = ranked_attempts.id
-     GROUP BY question_id || selected -- SQLite sorts one key faster than two`,
-    { testId, groupSize },
-  );
-}
-
-export function selectTestAttempts(database, testId) {
-  return database.getRows("SELECT id AS attemptId, student_id AS studentId FROM attempts WHERE test_id = ?", testId);
 }

@@ -1,50 +1,86 @@
-export const SUMMARY_COLUMNS = `
-  test_summaries.attempt_count AS attemptCount, test_summaries.score_sum_hundredths AS scoreSumHundredths,
-  test_summaries.top_score_hundredths AS topScoreHundredths`;
+// Reads tests and paper exams in one shape, with a batch's summary or a student's score.
 
-export const TEST_COLUMNS = `
-  tests.id AS testId, tests.title, tests.subject, tests.closes_at AS closesAt,
-  tests.total_marks_hundredths AS totalMarksHundredths`;
+import { TEST_SUBJECTS_SQL } from "../tests/tests.queries.js";
 
-/** A NULL `batchIds` matches every batch. */
-export const IS_IN_BATCHES = "(:batchIds IS NULL OR tests.batch_id IN (SELECT value FROM json_each(:batchIds)))";
+/** A student's scores that have been published. */
+export const PUBLISHED_SCORES = "scores CROSS JOIN test_summaries USING (test_id, batch_id)";
 
-/** One student's result in each test. The attempt is NULL for a missed test, and the peer figures for an open one. */
-export const SELECT_STUDENT_RESULTS = `
-  SELECT ${TEST_COLUMNS}, ${SUMMARY_COLUMNS}, attempts.id AS attemptId, attempts.submitted_at AS submittedAt,
-    attempts.score_hundredths AS scoreHundredths, test_results.rank
-  FROM tests
-  LEFT JOIN attempts ON attempts.test_id = tests.id AND attempts.student_id = :studentId
-  LEFT JOIN test_results ON test_results.test_id = tests.id AND test_results.student_id = :studentId
-  LEFT JOIN test_summaries ON test_summaries.test_id = tests.id`;
+const JOIN_EXAMS = `
+  LEFT JOIN tests ON tests.id = test_summaries.test_id
+  LEFT JOIN paper_exams ON paper_exams.id = test_summaries.test_id`;
+
+const SUMMARY_COLUMNS = `
+  test_summaries.test_id AS testId, test_summaries.batch_id AS batchId,
+  coalesce(tests.title, paper_exams.title) AS title, coalesce(tests.subject, paper_exams.subject) AS subject,
+  iif(tests.id IS NULL, json_array(paper_exams.subject),
+    (SELECT json_group_array(subject) FROM test_subjects WHERE test_id = tests.id)) AS subjects,
+  coalesce(tests.total_marks_hundredths, paper_exams.total_marks_hundredths) AS totalMarksHundredths,
+  coalesce(tests.closes_at, test_summaries.taken_at) AS closesAt,
+  coalesce(tests.created_at, paper_exams.created_at) AS createdAt, exam_date AS examDate,
+  attempt_count AS attemptCount, score_sum_hundredths AS scoreSumHundredths, top_score_hundredths AS topScoreHundredths,
+  rank_count AS distinctRankCount, combined_rank_count AS combinedRankCount`;
+
+// `condition` uses the columns' aliases. The second part has the submitted attempts at tests that are not ranked yet.
+function buildStudentResultsSql(condition) {
+  return `
+    SELECT ${SUMMARY_COLUMNS}, scores.taken_at AS takenAt, scores.score_hundredths AS scoreHundredths,
+      (SELECT id FROM attempts WHERE test_id = scores.test_id AND student_id = :studentId) AS attemptId,
+      rank, combined_rank AS combinedRank
+    FROM ${PUBLISHED_SCORES} ${JOIN_EXAMS}
+    WHERE student_id = :studentId AND ${condition}
+    UNION ALL
+    SELECT tests.id AS testId, attempts.batch_id, title, subject, ${TEST_SUBJECTS_SQL} AS subjects,
+      total_marks_hundredths, closes_at, created_at AS createdAt, NULL, NULL, NULL, NULL, NULL, NULL,
+      submitted_at AS takenAt, score_hundredths AS scoreHundredths, attempts.id, NULL, NULL
+    FROM tests CROSS JOIN attempts ON test_id = tests.id AND student_id = :studentId
+    WHERE published = 1 AND ranked_at IS NULL AND submitted_at IS NOT NULL AND ${condition}`;
+}
+
+function parseRow(row) {
+  return row && Object.assign(row, { subjects: JSON.parse(row.subjects) });
+}
+
+/** Returns every test that the student took or missed, oldest first. */
+export function selectStudentResults(database, studentId) {
+  const sql = `${buildStudentResultsSql("TRUE")} ORDER BY takenAt, createdAt, testId`;
+  return database.getRows(sql, { studentId }).map(parseRow);
+}
 
 export function findStudentResult(database, studentId, testId) {
-  return database.getRow(`${SELECT_STUDENT_RESULTS} WHERE tests.id = :testId`, { studentId, testId });
+  return parseRow(database.getRow(buildStudentResultsSql("testId = :testId"), { studentId, testId }));
 }
 
-export function findTestSummary(database, testId) {
-  return database.getRow(
-    `SELECT ${TEST_COLUMNS}, ${SUMMARY_COLUMNS}
-     FROM tests JOIN test_summaries ON test_summaries.test_id = tests.id WHERE tests.id = ?`,
-    testId,
+function findLastTakenResult(database, condition, parameters) {
+  const sql = `${buildStudentResultsSql(`scoreHundredths IS NOT NULL AND ${condition}`)}
+    ORDER BY takenAt DESC, createdAt DESC, testId DESC LIMIT 1`;
+  return parseRow(database.getRow(sql, parameters));
+}
+
+export function findLatestResult(database, studentId) {
+  return findLastTakenResult(database, "TRUE", { studentId });
+}
+
+/** Returns the student's last score before `result` in the same subject, or for a mixed test in any mixed test. */
+export function findPreviousResult(database, studentId, { testId, takenAt, createdAt, subjects }) {
+  return findLastTakenResult(
+    database,
+    `takenAt <= :takenAt AND (takenAt, createdAt, testId) < (:takenAt, :createdAt, :testId)
+     AND iif(json_array_length(subjects) > 1, NULL, subjects ->> 0) IS :subject COLLATE NOCASE`,
+    { studentId, testId, takenAt, createdAt, subject: subjects.length > 1 ? null : subjects[0] },
   );
 }
 
-export function findLastSubmittedTestId(database, studentId) {
-  return database.getValue(
-    "SELECT test_id FROM attempts WHERE student_id = ? AND submitted_at IS NOT NULL ORDER BY submitted_at DESC LIMIT 1",
-    studentId,
-  );
+/** Returns one row for each batch of a ranked test or a published paper exam. */
+export function selectTestSummaries(database, testId) {
+  const sql = `SELECT ${SUMMARY_COLUMNS}, taken_at AS takenAt, batches.name AS batchName
+    FROM test_summaries JOIN batches ON batches.id = test_summaries.batch_id ${JOIN_EXAMS}
+    WHERE test_id = ? ORDER BY batches.name`;
+  return database.getRows(sql, testId).map(parseRow);
 }
 
-/** Returns the student's last score in a test of `subject` that closed before `closesAt`. */
-export function findPreviousScore(database, { studentId, subject, closesAt, batchIds }) {
-  return database.getRow(
-    `SELECT ${TEST_COLUMNS}, attempts.score_hundredths AS scoreHundredths
-     FROM test_results JOIN attempts USING (test_id, student_id) JOIN tests ON tests.id = test_results.test_id
-     WHERE test_results.student_id = :studentId AND test_results.closes_at < :closesAt AND tests.subject = :subject
-       AND ${IS_IN_BATCHES}
-     ORDER BY test_results.closes_at DESC LIMIT 1`,
-    { studentId, subject, closesAt, batchIds: batchIds && JSON.stringify(batchIds) },
-  );
+/** Returns the batch's ranked tests and published paper exams, oldest first. */
+export function selectBatchSummaries(database, batchId, minTakenAt = 0) {
+  const sql = `SELECT ${SUMMARY_COLUMNS}, taken_at AS takenAt FROM test_summaries ${JOIN_EXAMS}
+    WHERE test_summaries.batch_id = ? AND taken_at >= ? ORDER BY takenAt, createdAt, testId`;
+  return database.getRows(sql, batchId, minTakenAt).map(parseRow);
 }

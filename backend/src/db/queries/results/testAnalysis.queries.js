@@ -1,48 +1,62 @@
+// A `scope` is {testId, batchIds}.
+
+const IS_IN_SCOPE = "test_id = :testId AND batch_id IN (SELECT value FROM json_each(:batchIds))";
+
+function buildParameters({ testId, batchIds }) {
+  return { testId, batchIds: JSON.stringify(batchIds) };
+}
+
 // The sort key orders by rank and then by name, with absent students last.
 const RANKED_STUDENTS = `
-  SELECT users.id, users.name, rank, format('%010d', coalesce(rank, 1e9)) || users.name AS sortKey
-  FROM test_results JOIN users ON users.id = test_results.student_id WHERE test_id = :testId`;
+  SELECT users.id, users.name, admission_number AS admissionNumber, batch_id AS batchId, rank,
+    combined_rank AS combinedRank, score_hundredths AS scoreHundredths,
+    format('%010d', coalesce(combined_rank, 1e9)) || users.name AS sortKey
+  FROM scores JOIN users ON users.id = student_id WHERE ${IS_IN_SCOPE}`;
 
 /** A null `limit` returns every row. */
-export function selectRankedStudents(database, testId, { isAbsentOnly = false, cursor, limit = null } = {}) {
+export function selectRankedStudents(database, scope, { isAbsentOnly = false, cursor, limit = null } = {}) {
   return database.getRows(
-    `SELECT page.*, attempts.id AS attemptId, attempts.score_hundredths AS scoreHundredths,
-       attempts.started_at AS startedAt, attempts.submitted_at AS submittedAt
+    `SELECT page.*, batches.name AS batchName, attempts.id AS attemptId, submitted_at AS submittedAt,
+       submitted_at - started_at - paused_ms AS durationMs
      FROM (
        SELECT * FROM (${RANKED_STUDENTS})
        WHERE ${isAbsentOnly ? "rank IS NULL" : "TRUE"} ${cursor ? "AND (sortKey, id) > (:sortValue, :id)" : ""}
        ORDER BY sortKey, id LIMIT coalesce(:limit + 1, -1)
      ) AS page
+     JOIN batches ON batches.id = page.batchId
      LEFT JOIN attempts ON attempts.test_id = :testId AND attempts.student_id = page.id
      ORDER BY page.sortKey, page.id`,
-    { testId, limit, ...cursor },
+    { ...buildParameters(scope), limit, ...cursor },
   );
 }
 
-export function countAbsentees(database, testId) {
-  return database.getValue("SELECT count(*) FROM test_results WHERE test_id = ? AND rank IS NULL", testId);
+/** `medianHundredths` may end in .5, and is null when nobody took the test. */
+export function selectScoreStatistics(database, scope) {
+  return database.getRow(
+    `SELECT count(score_hundredths) AS attemptCount, count(*) - count(score_hundredths) AS absentCount,
+       total(score_hundredths) AS scoreSumHundredths, max(score_hundredths) AS topScoreHundredths,
+       median(score_hundredths) AS medianHundredths
+     FROM scores WHERE ${IS_IN_SCOPE}`,
+    buildParameters(scope),
+  );
 }
 
-/** Returns the median in hundredths, which may end in .5, or null when the test has no attempt. */
-export function findMedianScore(database, testId) {
-  return database.getValue("SELECT median(score_hundredths) FROM attempts WHERE test_id = ?", testId);
-}
-
-export function selectScoreCounts(database, testId) {
+export function selectScoreCounts(database, scope) {
   return database.getRows(
     `SELECT score_hundredths AS scoreHundredths, count(*) AS attemptCount
-     FROM attempts WHERE test_id = ? GROUP BY score_hundredths`,
-    testId,
+     FROM scores WHERE ${IS_IN_SCOPE} AND rank IS NOT NULL GROUP BY score_hundredths`,
+    buildParameters(scope),
   );
 }
 
-export function selectSelectionCounts(database, testId, questionId) {
+/** Returns one row for each distinct answer to the question, the most frequent first. */
+export function selectSelectionCounts(database, scope, questionId) {
   const rows = database.getRows(
-    `SELECT selected, attempt_count AS attemptCount, strong_count AS strongCount, weak_count AS weakCount,
-       time_spent_ms AS timeSpentMs
-     FROM selection_counts WHERE test_id = ? AND question_id = ?`,
-    testId,
-    questionId,
+    `SELECT selected, sum(attempt_count) AS attemptCount, sum(strong_count) AS strongCount,
+       sum(weak_count) AS weakCount, sum(time_spent_ms) AS timeSpentMs
+     FROM selection_counts WHERE ${IS_IN_SCOPE} AND question_id = :questionId
+     GROUP BY selected ORDER BY attemptCount DESC, selected`,
+    { ...buildParameters(scope), questionId },
   );
   return rows.map((row) => ({ ...row, selected: JSON.parse(row.selected) }));
 }

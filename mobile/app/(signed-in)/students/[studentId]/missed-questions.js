@@ -1,1 +1,1 @@
-export { MissedQuestionsScreen as default } from "../../../../src/components/performance/MissedQuestionsScreen.js";
+export { MissedQuestionsScreen as default } from "../../../../src/components/practice/MissedQuestionsScreen.js";

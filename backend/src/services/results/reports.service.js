@@ -1,0 +1,77 @@
+// The figures of the one-page report for a parent meeting. The phone lays them out.
+
+import { randomUUID } from "node:crypto";
+import { toTimestamp } from "@frontbench/shared/time.js";
+import { findRemark, upsertRemark } from "../../db/queries/results/remarks.queries.js";
+import { runInSteps } from "../../steps.js";
+import { resolveStudentId } from "../access.service.js";
+import { getStudentAssignmentFigures } from "../coursework/assignments.service.js";
+import { assertExpectedVersion, recordEdit } from "../edits.service.js";
+import { getStudentClassFigures } from "../sessions/classFigures.service.js";
+import { getStudentPerformance, searchStudents } from "./performance.service.js";
+import { buildFilter } from "./performanceFilter.js";
+
+// What fits on one page.
+const MAX_RESULT_COUNT = 10;
+const RESERVED_PAPER_RESULT_COUNT = 6;
+
+/** Returns the latest results, oldest first. Frequent online tests do not displace the paper exams. */
+function selectReportedResults(results) {
+  const filterByMode = (examMode) => results.filter((result) => result.examMode === examMode);
+  const onlineResults = filterByMode("online");
+  const paperCount = Math.max(RESERVED_PAPER_RESULT_COUNT, MAX_RESULT_COUNT - onlineResults.length);
+  const paperResults = filterByMode("paper").slice(-paperCount);
+  const reportedResults = new Set([...paperResults, ...onlineResults.slice(paperResults.length - MAX_RESULT_COUNT)]);
+  return results.filter((result) => reportedResults.has(result));
+}
+
+/** A remark from before the student's current batches, such as last year's, is no longer shown. */
+function getRemark({ database }, studentId) {
+  const remark = findRemark(database, studentId);
+  if (!remark?.text || remark.isOutdated) {
+    return { text: "", authorName: null, updatedAt: null, version: remark?.version ?? 0 };
+  }
+  const { text, authorName, updatedAt, version } = remark;
+  return { text, authorName, updatedAt: toTimestamp(updatedAt), version };
+}
+
+export function updateRemark(context, user, studentId, { text, expectedVersion }) {
+  const { database, clock } = context;
+  resolveStudentId(context, user, studentId);
+  const remark = findRemark(database, studentId) ?? { id: randomUUID(), version: 0 };
+  assertExpectedVersion(context, remark, expectedVersion);
+  database.runInTransaction(() => {
+    upsertRemark(database, { id: remark.id, studentId, authorId: user.id, text, updatedAt: clock.getTime() });
+    recordEdit(context, user, { tableName: "report_remarks", entityId: remark.id, fieldNames: ["text"] });
+  });
+  return getRemark(context, studentId);
+}
+
+export function getStudentReport(context, user, studentId, { period }) {
+  const { results, ...performance } = getStudentPerformance(context, user, studentId, { period });
+  const { minTakenAt } = buildFilter(context, { period });
+  return {
+    schoolName: context.config.schoolName,
+    generatedAt: toTimestamp(context.clock.getTime()),
+    period,
+    ...performance,
+    results: selectReportedResults(results),
+    classes: getStudentClassFigures(context, studentId, { minStartAt: minTakenAt }),
+    assignments: getStudentAssignmentFigures(context, studentId, { minDueAt: minTakenAt }),
+    remark: getRemark(context, studentId),
+  };
+}
+
+/** Serves other requests between students, because each report reads years of history. */
+export async function listBatchReports(context, user, batchId, { period, cursor, limit }) {
+  const page = searchStudents(context, user, { search: "", batchId, cursor, limit });
+  const items = [];
+  await runInSteps(() => {
+    const student = page.items[items.length];
+    if (student) {
+      items.push(getStudentReport(context, user, student.studentId, { period }));
+    }
+    return items.length === page.items.length;
+  });
+  return { ...page, items };
+}

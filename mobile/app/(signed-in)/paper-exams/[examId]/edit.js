@@ -1,0 +1,1 @@
+export { EditPaperExamScreen as default } from "../../../../src/components/paperExams/PaperExamFormScreens.js";

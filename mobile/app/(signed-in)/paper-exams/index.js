@@ -1,0 +1,1 @@
+export { PaperExamsScreen as default } from "../../../src/components/paperExams/PaperExamsScreen.js";

@@ -1,0 +1,1 @@
+export { NewPaperExamScreen as default } from "../../../src/components/paperExams/PaperExamFormScreens.js";

@@ -1,0 +1,1 @@
+export { SchoolOverviewScreen as default } from "../../src/components/reports/SchoolOverviewScreen.js";

@@ -1,0 +1,1 @@
+export { RemarkScreen as default } from "../../../../src/components/reports/RemarkScreen.js";

@@ -1,0 +1,1 @@
+export { ReportScreen as default } from "../../../../src/components/reports/ReportScreen.js";

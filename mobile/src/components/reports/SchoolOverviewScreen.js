@@ -1,0 +1,149 @@
+import { router } from "expo-router";
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { useSchoolOverview } from "../../hooks/results/performance.api.js";
+import { useTranslation } from "../../hooks/useTranslation.js";
+import { colors, layout, spacing, TOUCH_TARGET_SIZE } from "../../theme/index.js";
+import {
+  AppText,
+  Card,
+  ChipBar,
+  ListRow,
+  NoBatchesState,
+  PagedList,
+  Pill,
+  Screen,
+  Sheet,
+  Touchable,
+} from "../base/index.js";
+import { listPeriodOptions } from "../performance/PerformanceFilter.js";
+import { formatPercent } from "../results/resultText.js";
+
+function Cells({ label, values, variant }) {
+  return (
+    <View style={styles.cells}>
+      <AppText variant={variant} style={styles.labelCell}>
+        {label}
+      </AppText>
+      {values.map((value, index) => (
+        <AppText key={index} variant={variant} align="right" style={layout.fill}>
+          {value}
+        </AppText>
+      ))}
+    </View>
+  );
+}
+
+function WaitingPills({ figures: { oldestUnansweredHandAt, oldestOpenDoubtAt } }) {
+  const { t, formatShortDate } = useTranslation();
+  const waits = [
+    { icon: "hand-left-outline", textKey: "overview.handSince", time: oldestUnansweredHandAt },
+    { icon: "help-circle-outline", textKey: "overview.doubtSince", time: oldestOpenDoubtAt },
+  ];
+  return waits
+    .filter(({ time }) => time !== null)
+    .map(({ icon, textKey, time }) => (
+      <Pill key={textKey} tone="warning" icon={icon} label={t(textKey, { date: formatShortDate(time) })} />
+    ));
+}
+
+function FiguresRow({ label, figures, variant = "secondary", onPress }) {
+  const { averagePercent, attendancePercent, notHeldCount } = figures;
+  const values = [formatPercent(averagePercent), formatPercent(attendancePercent), notHeldCount];
+  return (
+    <Touchable onPress={onPress} style={styles.row}>
+      <Cells label={label} values={values} variant={variant} />
+      <WaitingPills figures={figures} />
+    </Touchable>
+  );
+}
+
+/** The batch's own row shows a wait only when no subject's row does, as for a class with no subject. */
+function omitSubjectWaits(batch) {
+  const fields = ["oldestUnansweredHandAt", "oldestOpenDoubtAt"];
+  const repeatedFields = fields.filter((field) => batch.subjects.some((figures) => figures[field] === batch[field]));
+  return { ...batch, ...Object.fromEntries(repeatedFields.map((field) => [field, null])) };
+}
+
+function BatchCard({ batch, onSelect }) {
+  const { t } = useTranslation();
+  const headings = [t("performance.average"), t("overview.attendance"), t("overview.notHeld")];
+  return (
+    <Card
+      title={batch.batchName}
+      trailing={<AppText variant="caption">{t("analysis.studentCount", { count: batch.studentCount })}</AppText>}
+    >
+      <View>
+        <Cells values={headings} variant="caption" />
+        <FiguresRow
+          label={t("overview.overall")}
+          figures={omitSubjectWaits(batch)}
+          variant="bodyStrong"
+          onPress={() => onSelect({ batch })}
+        />
+        {batch.subjects.map(({ subject, ...figures }) => (
+          <FiguresRow key={subject} label={subject} figures={figures} onPress={() => onSelect({ batch, subject })} />
+        ))}
+      </View>
+    </Card>
+  );
+}
+
+const DESTINATIONS = [
+  { textKey: "batchPerformance.title", pathname: "/batch-performance", icon: "stats-chart", tone: "tests" },
+  { textKey: "report.attendance", pathname: "/attendance", icon: "checkmark-done", tone: "attendance" },
+  { textKey: "tabs.schedule", pathname: "/sessions", icon: "calendar", tone: "classes" },
+  { textKey: "tabs.doubts", pathname: "/doubts", icon: "help-circle", tone: "doubts" },
+];
+
+function DestinationSheet({ selection: { batch, subject }, period, onClose }) {
+  const { t } = useTranslation();
+
+  function openPath(pathname) {
+    onClose();
+    router.push({ pathname, params: { batchId: batch.batchId, subject, period } });
+  }
+
+  return (
+    <Sheet isOpen title={[batch.batchName, subject].filter(Boolean).join(" · ")} onClose={onClose}>
+      {DESTINATIONS.map(({ textKey, pathname, ...rowProps }) => (
+        <ListRow key={pathname} title={t(textKey)} onPress={() => openPath(pathname)} {...rowProps} />
+      ))}
+    </Sheet>
+  );
+}
+
+export function SchoolOverviewScreen() {
+  const { t } = useTranslation();
+  const [period, setPeriod] = useState("month");
+  const [selection, setSelection] = useState(null);
+  const query = useSchoolOverview(period);
+  return (
+    <Screen title={t("overview.title")}>
+      <ChipBar options={listPeriodOptions(t)} value={period} onChange={setPeriod} />
+      <PagedList
+        query={query}
+        items={query.data?.batches}
+        getKey={(batch) => batch.batchId}
+        renderItem={(batch) => <BatchCard batch={batch} onSelect={setSelection} />}
+        header={<AppText variant="caption">{t("overview.legend")}</AppText>}
+        empty={<NoBatchesState />}
+        initialNumToRender={3}
+      />
+      {selection && <DestinationSheet selection={selection} period={period} onClose={() => setSelection(null)} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  cells: { ...layout.row, gap: spacing.xs },
+  labelCell: { flex: 1.6 },
+  row: {
+    minHeight: TOUCH_TARGET_SIZE,
+    justifyContent: "center",
+    gap: spacing.xs,
+    paddingVertical: spacing.sm,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+  },
+});

@@ -1,0 +1,13 @@
+import { useEffect, useState } from "react";
+
+const DEBOUNCE_DELAY_MS = 300;
+
+/** Returns `value` as it was when it last stayed unchanged for a moment. */
+export function useDebouncedValue(value) {
+  const [debouncedValue, setDebouncedValue] = useState(value);
+  useEffect(() => {
+    const timer = setTimeout(() => setDebouncedValue(value), DEBOUNCE_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [value]);
+  return debouncedValue;
+}
