@@ -3,6 +3,7 @@ import { BroadcastThrottle } from "./realtime/BroadcastThrottle.js";
 import { ConnectionRegistry } from "./realtime/ConnectionRegistry.js";
 import { LiveClassRegistry } from "./realtime/LiveClassRegistry.js";
 import { UploadRegistry } from "./storage/UploadRegistry.js";
+import { RankingQueue } from "./services/results/RankingQueue.js";
 import { startFfmpegProcess } from "./streaming/ffmpegProcess.js";
 import { StreamRegistry } from "./streaming/StreamRegistry.js";
 
@@ -38,6 +39,7 @@ export function createContext({
     connections: new ConnectionRegistry(),
     broadcasts: new BroadcastThrottle(logger),
     liveClasses: new LiveClassRegistry(clock),
+    rankings: new RankingQueue(),
     streams: new StreamRegistry(),
   };
 }

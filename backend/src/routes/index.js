@@ -24,6 +24,9 @@ import { registerPerformanceRoutes } from "./results/performance.routes.js";
 import { registerProfileRoutes } from "./accounts/profile.routes.js";
 import { registerQuestionImportRoutes } from "./tests/questionImports.routes.js";
 import { registerPublicRecordingRoutes, registerRecordingRoutes } from "./video/recordings.routes.js";
+import { registerPaperExamRoutes } from "./results/paperExams.routes.js";
+import { registerPracticeRoutes } from "./results/practice.routes.js";
+import { registerReportRoutes } from "./results/reports.routes.js";
 import { registerResultRoutes } from "./results/results.routes.js";
 import { registerRosterImportRoutes } from "./school/rosterImports.routes.js";
 import { registerSessionRoutes } from "./sessions/sessions.routes.js";
@@ -59,6 +62,9 @@ export const AUTHENTICATED_ROUTE_GROUPS = [
   registerResultRoutes,
   registerPerformanceRoutes,
   registerTestAnalysisRoutes,
+  registerPracticeRoutes,
+  registerPaperExamRoutes,
+  registerReportRoutes,
   registerUploadRoutes,
   registerMaterialRoutes,
   registerAssignmentRoutes,

@@ -8,6 +8,7 @@ import { countPendingAssignments } from "./coursework/assignments.service.js";
 import { countUnreadChats } from "./messaging/chatThreads.service.js";
 import { countOpenDoubts } from "./coursework/doubts.service.js";
 import { countUnreadNotifications } from "./messaging/inbox.service.js";
+import { countDuePractice } from "./results/practice.service.js";
 import { getLatestResult } from "./results/results.service.js";
 import { summarizeUnansweredHands } from "./hands/unansweredHands.service.js";
 import { getNextSession, listTodaySessions } from "./sessions/sessions.service.js";
@@ -22,6 +23,7 @@ function getStudentHome(context, user, requestedStudentId) {
     pendingTests,
     openTestCount: pendingTests.filter((test) => test.status === "open").length,
     latestResult: getLatestResult(context, studentId),
+    duePracticeCount: countDuePractice(context, studentId),
     pendingAssignmentCount: countPendingAssignments(context, user, studentId),
     unreadAnnouncementCount: countUnreadAnnouncements(context, user, studentId),
     unpaidFees: selectUnpaidFeeSummary(context.database, studentId),

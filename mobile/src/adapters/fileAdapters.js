@@ -27,8 +27,13 @@ const files = {
       onProgress: ({ bytesSent, totalBytes }) => onProgress(bytesSent / totalBytes),
     }),
 
-  async downloadFile(url, fileName, headers) {
-    const file = await File.downloadFileAsync(url, new File(Paths.cache, fileName), { headers, idempotent: true });
+  async downloadFile(url, fileName, headers, { signal, onProgress }) {
+    const file = await File.downloadFileAsync(url, new File(Paths.cache, fileName), {
+      headers,
+      idempotent: true,
+      signal,
+      onProgress: ({ bytesWritten, totalBytes }) => onProgress(bytesWritten / totalBytes),
+    });
     return file.uri;
   },
 

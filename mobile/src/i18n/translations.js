@@ -19,10 +19,13 @@ import liveClass from "./locales/hands/liveClass.json";
 import materials from "./locales/coursework/materials.json";
 import notifications from "./locales/messaging/notifications.json";
 import outbox from "./locales/outbox.json";
+import paperExams from "./locales/results/paperExams.json";
 import performance from "./locales/results/performance.json";
+import practice from "./locales/results/practice.json";
 import profile from "./locales/accounts/profile.json";
 import questionImport from "./locales/tests/questionImport.json";
 import questions from "./locales/tests/questions.json";
+import reports from "./locales/results/reports.json";
 import results from "./locales/results/results.json";
 import roster from "./locales/school/roster.json";
 import schedule from "./locales/sessions/schedule.json";
@@ -50,10 +53,13 @@ const AREA_TRANSLATIONS = [
   materials,
   notifications,
   outbox,
+  paperExams,
   performance,
+  practice,
   profile,
   questionImport,
   questions,
+  reports,
   results,
   roster,
   schedule,

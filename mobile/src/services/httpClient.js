@@ -4,8 +4,8 @@ import packageJson from "../../package.json";
 import { RequestError } from "./RequestError.js";
 
 const REQUEST_TIMEOUT_MS = 15 * SECOND_MS;
-// An upload may take any time while it makes progress.
-const UPLOAD_STALL_TIMEOUT_MS = 45 * SECOND_MS;
+// An upload or a download may take any time while it makes progress.
+const TRANSFER_STALL_TIMEOUT_MS = 45 * SECOND_MS;
 
 /** Returns the parsed body of a 2xx response, and throws a RequestError for any other. */
 function parseResponse({ status, body }) {
@@ -27,21 +27,21 @@ function throwTransportError(error) {
   throw new RequestError({ code: error.code === "ETIMEDOUT" ? "TIMEOUT" : "NETWORK_ERROR", message: error.message });
 }
 
-/** Calls `startUpload({signal, onProgress})`, and aborts it when it stalls or when the optional `signal` aborts. */
-async function runUploadWithTimeout(startUpload, { signal, onProgress }) {
+/** Calls `startTransfer({signal, onProgress})`, and aborts it when it stalls or when the optional `signal` aborts. */
+async function runTransferWithTimeout(startTransfer, { signal, onProgress } = {}) {
   const controller = new AbortController();
   const abortUpload = () => controller.abort();
-  let timer = setTimeout(abortUpload, UPLOAD_STALL_TIMEOUT_MS);
+  let timer = setTimeout(abortUpload, TRANSFER_STALL_TIMEOUT_MS);
   signal?.addEventListener("abort", abortUpload);
 
   function handleProgress(fraction) {
     clearTimeout(timer);
-    timer = setTimeout(abortUpload, UPLOAD_STALL_TIMEOUT_MS);
+    timer = setTimeout(abortUpload, TRANSFER_STALL_TIMEOUT_MS);
     onProgress?.(fraction);
   }
 
   try {
-    return await startUpload({ signal: controller.signal, onProgress: handleProgress });
+    return await startTransfer({ signal: controller.signal, onProgress: handleProgress });
   } catch (error) {
     throw new RequestError({ code: controller.signal.aborted ? "TIMEOUT" : "NETWORK_ERROR", message: error.message });
   } finally {
@@ -126,11 +126,13 @@ export function createHttpClient({ adapters, serverClock, token = null, onErrorR
       const headers = { ...commonHeaders, ...(idempotencyKey && { "Idempotency-Key": idempotencyKey }) };
       const startUpload = (options) =>
         adapters.files.uploadFile(file, resolveUrl(path), { headers, fields, ...options });
-      return handleResponse(await runUploadWithTimeout(startUpload, { signal, onProgress }));
+      return handleResponse(await runTransferWithTimeout(startUpload, { signal, onProgress }));
     },
 
     /** Resolves with the URI of a local copy. */
     downloadFile: (path, fileName) =>
-      adapters.files.downloadFile(resolveUrl(path), fileName, commonHeaders).catch(throwTransportError),
+      runTransferWithTimeout((options) =>
+        adapters.files.downloadFile(resolveUrl(path), fileName, commonHeaders, options),
+      ),
   };
 }

@@ -26,8 +26,8 @@ export function createFakeFiles(network) {
       onProgress(1);
       return { status: response.status, body: await response.text() };
     },
-    async downloadFile(url, fileName, headers) {
-      const response = await network.fetchUrl(url, { headers });
+    async downloadFile(url, fileName, headers, { signal }) {
+      const response = await network.fetchUrl(url, { headers, signal });
       if (!response.ok) {
         throw new Error(`download failed with status ${response.status}`);
       }

@@ -35,6 +35,7 @@ export function AdminHome({ home }) {
         <CountTile count={home.batchCount} label={t("tabs.batches")} tone="primary" path="/admin/batches" />
       </TileGrid>
       <TileGrid>
+        <Tile area="schoolOverview" />
         <Tile area="rosterImport" />
         <Tile area="courses" />
         <Tile area="schedule" />

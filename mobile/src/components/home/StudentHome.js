@@ -1,28 +1,12 @@
-import { router } from "expo-router";
 import { useUser } from "../../hooks/useAccount.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
-import { FigureCard, Pill, SectionTitle } from "../base/index.js";
 import { OwnHandCards } from "../hands/HomeHandCards.js";
-import { formatPercent } from "../results/resultText.js";
+import { SectionTitle } from "../base/index.js";
+import { LatestResultCard } from "../results/LatestResultCard.js";
 import { SessionCard } from "../schedule/SessionCard.js";
 import { PendingTests } from "../tests/PendingTests.js";
 import { NoSessionsRow } from "./NoSessionsRow.js";
 import { Tile, TileGrid } from "./Tiles.js";
-
-function LatestResultCard({ result }) {
-  const { t } = useTranslation();
-  return (
-    <FigureCard
-      title={t("home.latestResult")}
-      icon="trophy-outline"
-      tone="tests"
-      trailing={result.rank !== null && <Pill label={t("home.rank", result)} tone="tests" />}
-      figure={formatPercent(result.percent)}
-      sentence={result.title}
-      onPress={() => router.push(`/attempts/${result.attemptId}/result`)}
-    />
-  );
-}
 
 /** Home of a student, and of a parent for the selected child. */
 export function StudentHome({ home }) {
@@ -37,6 +21,7 @@ export function StudentHome({ home }) {
       <PendingTests tests={pendingTests} />
       {latestResult && <LatestResultCard result={latestResult} />}
       <TileGrid>
+        {isStudent && <Tile area="practice" caption={t("practice.due", { count: home.duePracticeCount })} />}
         <Tile area="assignments" caption={t("home.pendingAssignments", { count: home.pendingAssignmentCount })} />
         <Tile area="announcements" caption={t("home.unread", { count: home.unreadAnnouncementCount })} />
         <Tile

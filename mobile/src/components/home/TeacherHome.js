@@ -34,6 +34,8 @@ export function TeacherHome({ home }) {
       <UnansweredHandsCard home={home} />
       <TileGrid>
         <Tile area="batchPerformance" />
+        <Tile area="students" />
+        <Tile area="paperExams" />
         <Tile area="attendance" />
         <Tile area="materials" />
         <Tile area="assignments" />

@@ -10,6 +10,7 @@ import { useOpenedItemReceipts } from "../../hooks/messaging/useOpenedItemReceip
 import { useOutboxProcessing } from "../../hooks/outbox/useOutboxProcessing.js";
 import { useProfileSynchronization } from "../../hooks/accounts/useProfileSynchronization.js";
 import { usePushNotifications } from "../../hooks/messaging/usePushNotifications.js";
+import { useMarksDraftsStore } from "../../hooks/results/useMarksDraft.js";
 import { useSocketConnection } from "../../hooks/useSocketConnection.js";
 import { useTestDraftsStore } from "../../hooks/tests/useTestDraft.js";
 import { useDownloadCancellation } from "../../hooks/video/useDownloads.js";
@@ -28,6 +29,7 @@ function BackgroundTasks() {
   useOpenedItemReceipts();
   useTestDraftsStore();
   useDownloadCancellation();
+  useMarksDraftsStore();
   return null;
 }
 
