@@ -50,7 +50,12 @@ const files = {
     return { status: response.status, body: response.data };
   },
 
-  downloadFile: async (url, fileName, headers) => createFileUri(await fetchBlob(url, { headers }), fileName),
+  async downloadFile(url, fileName, headers, { signal, onProgress }) {
+    const onDownloadProgress = ({ progress }) => onProgress(progress);
+    const response = await axios.get(url, { headers, signal, onDownloadProgress, responseType: "blob" });
+    return createFileUri(response.data, fileName);
+  },
+
   writeTextFile: async (fileName, text) => createFileUri(new Blob([text]), fileName),
 
   async storeFile(uri, fileName) {

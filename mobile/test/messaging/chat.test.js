@@ -160,6 +160,19 @@ test("a parent sees each teacher's subjects", async () => {
   expect(await screen.findByRole("button", { name: /Vikram Rao/ })).toHaveTextContent(/Mathematics/);
 });
 
+test("a teacher starts a chat with a parent from the student's page", async () => {
+  const school = await startSchool();
+  await launchApp(school, { user: school.teacher, path: `/students/${school.student.id}/performance` });
+
+  await pressButton("Message a parent");
+  await pressButton(/Sunita Sharma/);
+  await sendChatText("Can we meet on Friday?");
+
+  await screen.findByText("Sent");
+  const { body } = await school.parent.api.get("/chat-threads");
+  expect(body.items).toMatchObject([{ lastMessage: { text: "Can we meet on Friday?" } }]);
+});
+
 describe("a chat photo that cannot upload", () => {
   const failUpload = () => Promise.reject(new Error("connection was reset"));
   const stallUpload = (_file, _url, { signal }) =>

@@ -26,6 +26,12 @@ describe("after only Home has been opened", () => {
     return "/student/schedule";
   }
 
+  async function addTwoResults(school) {
+    const { id } = await backend.createPublishedExam(school, [70, 60, 50], { title: "First exam" });
+    await backend.createPublishedExam(school, [80, 60, 50], { title: "Second exam" });
+    return `/students/${school.student.id}/results/${id}`;
+  }
+
   test.each([
     [
       "the announcements",
@@ -48,6 +54,7 @@ describe("after only Home has been opened", () => {
     ],
     ["an unread chat", "parent", "First message", addTeacherMessages],
     ["the schedule", "student", "Second class", addTwoSessions],
+    ["an earlier result", "parent", "First exam", addTwoResults],
     ["the inbox", "student", "New course", () => "/inbox"],
   ])("%s can be read offline by a %s", async (_description, role, expectedText, prepareScreen) => {
     const school = await startSchool();

@@ -8,6 +8,7 @@ import { prefetchHome } from "../home.api.js";
 import { prefetchAnnouncements } from "../messaging/announcements.api.js";
 import { prefetchChats } from "../messaging/chat.api.js";
 import { prefetchInbox } from "../messaging/notifications.api.js";
+import { prefetchResults } from "../results/results.api.js";
 import { prefetchSchedule } from "../sessions/sessions.api.js";
 import { prefetchTests } from "../tests/tests.api.js";
 import { useAccount, useUser } from "../useAccount.js";
@@ -21,7 +22,7 @@ const CLASSROOM_PREFETCHES = [
   prefetchMaterials,
   prefetchInbox,
 ];
-const FAMILY_PREFETCHES = [...CLASSROOM_PREFETCHES, prefetchTests, prefetchFees];
+const FAMILY_PREFETCHES = [...CLASSROOM_PREFETCHES, prefetchTests, prefetchResults, prefetchFees];
 const PREFETCHES_BY_ROLE = {
   student: FAMILY_PREFETCHES,
   parent: [...FAMILY_PREFETCHES, prefetchChats],
