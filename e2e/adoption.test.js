@@ -107,7 +107,7 @@ test("a school adopts the app", async (testContext) => {
   await testContext.test("the teacher schedules a weekly class", async () => {
     await signInByEmail(teacherPage, TEACHER_CREDENTIALS);
     await pressButton(teacherPage, "Schedule a class");
-    await typeText(teacherPage, "Subject or topic", "Counting to 100");
+    await typeText(teacherPage, "Topic", "Counting to 100");
     await pressButton(teacherPage, "Repeat every week", { role: "switch" });
     await pressButton(teacherPage, "Add to schedule");
 

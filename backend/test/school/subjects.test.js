@@ -78,7 +78,7 @@ test("a rename leaves the previous name in no table", async (testContext) => {
   const school = await startSchool(testContext);
   const subject = "Mathematics";
   await holdTest(school, { subject });
-  await holdTest(school, { questions: [buildQuestion({ subject }), buildQuestion()] });
+  await holdTest(school, { questions: [buildQuestion({ subject, topic: "Algebra" }), buildQuestion()] });
   await scheduleSession(school, { subject });
   await addAssignment(school, { subject });
   await addMaterial(school, { subject });
@@ -126,6 +126,18 @@ test("a rename to an existing name gives that subject the teachers of both", asy
   await renameSubject(school, "Maths", "Mathematics").expect(200);
 
   assert.deepEqual((await fetchOwnBatch(teacher)).ownSubjects, ["Mathematics"]);
+});
+
+test("after a merge, a test of both subjects counts in full under the one", async (testContext) => {
+  const school = await startSchool(testContext);
+  const { server, student } = school;
+  await holdTest(school, { questions: [buildQuestion(), buildQuestion({ subject: "Mathematics" })] });
+
+  await renameSubject(school, "Mathematics", "Physics").expect(200);
+  await server.runJobs();
+
+  const [result] = (await student.api.get(`/students/${student.id}/performance?subject=Physics`)).body.results;
+  assert.deepEqual([result.score, result.totalMarks], [4, 8]);
 });
 
 test("swapping two subjects' names is refused", async (testContext) => {

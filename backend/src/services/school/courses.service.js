@@ -15,13 +15,18 @@ import {
   selectFormerSubjectNames,
   updateSubjectName,
 } from "../../db/queries/school/subjects.queries.js";
-import { renameBatchSubjectUses, renameMaterialSubject } from "../../db/queries/school/subjectUses.queries.js";
+import {
+  renameBatchSubjectUses,
+  renameMaterialSubject,
+  selectTestIdsWithRepeatedSubject,
+} from "../../db/queries/school/subjectUses.queries.js";
 import { ApiError, createFieldError, createNotFoundError } from "../../errors.js";
 import { buildPage } from "../../pagination.js";
 import { listVisibleBatchIds } from "../access.service.js";
 import { publishBatchChange } from "../changes.service.js";
 import { assertExpectedVersion, listChangedFields, recordEdit } from "../edits.service.js";
 import { notifyUsers } from "../notifications.service.js";
+import { requestRanking } from "../results/ranking.service.js";
 import { deleteUnlessReferenced } from "./deleteUnlessReferenced.js";
 import { publishAdminChange } from "./schoolChanges.service.js";
 
@@ -51,7 +56,8 @@ export function createCourse(context, { title, subjects }) {
 }
 
 /** When the course already has another subject called `name`, the two become one. */
-function renameSubject({ database }, courseId, { previousName, name }) {
+function renameSubject(context, courseId, { previousName, name }) {
+  const { database } = context;
   const source = findSubject(database, courseId, previousName);
   if (!source) {
     throw createFieldError("renamedSubjects", `the course has no subject ${JSON.stringify(previousName)}`);
@@ -64,8 +70,10 @@ function renameSubject({ database }, courseId, { previousName, name }) {
     updateSubjectName(database, source.id, name);
   }
   const rename = { previousName, name: isMerge ? target.name : name };
-  renameBatchSubjectUses(database, selectCourseBatchIds(database, courseId), rename);
+  const batchIds = selectCourseBatchIds(database, courseId);
+  renameBatchSubjectUses(database, batchIds, rename);
   renameMaterialSubject(database, courseId, rename);
+  selectTestIdsWithRepeatedSubject(database, batchIds).forEach((testId) => requestRanking(context, testId));
 }
 
 /** A listed name that differs from a stored one only in letter case renames it. */

@@ -37,6 +37,8 @@ const ERASURE_STATEMENTS = [
    RETURNING NULL`,
   `UPDATE hand_raises SET question_text = NULL, image_file_name = NULL
    WHERE student_id = :userId AND coalesce(question_text, image_file_name) IS NOT NULL RETURNING NULL`,
+  "DELETE FROM report_remarks WHERE student_id = :userId RETURNING NULL",
+  "UPDATE mark_corrections SET reason = NULL WHERE student_id = :userId AND reason IS NOT NULL RETURNING NULL",
   "DELETE FROM muted_notification_groups WHERE user_id = :userId RETURNING NULL",
   "DELETE FROM announcement_reads WHERE user_id = :userId RETURNING NULL",
 ];

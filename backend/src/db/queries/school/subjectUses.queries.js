@@ -9,6 +9,9 @@ const HAS_PREVIOUS_NAME = "subject = :previousName COLLATE NOCASE AND subject <>
 const BATCH_CONDITIONS_BY_TABLE = {
   tests: IN_BATCHES,
   questions: IN_TESTS_OF_BATCHES,
+  test_subjects: IN_TESTS_OF_BATCHES,
+  test_topics: IN_TESTS_OF_BATCHES,
+  paper_exams: IN_BATCHES,
   sessions: IN_BATCHES,
   session_series: IN_BATCHES,
   assignments: IN_BATCHES,
@@ -34,4 +37,12 @@ export function renameBatchSubjectUses(database, batchIds, { previousName, name 
 export function renameMaterialSubject(database, courseId, { previousName, name }) {
   const sql = `UPDATE materials SET subject = :name WHERE course_id = :courseId AND ${HAS_PREVIOUS_NAME}`;
   database.runStatement(sql, { courseId, previousName, name });
+}
+
+/** Returns the ranked tests whose results hold two subjects under one name. */
+export function selectTestIdsWithRepeatedSubject(database, batchIds) {
+  return database.getValues(
+    `SELECT test_id FROM test_subjects WHERE ${IN_TESTS_OF_BATCHES} GROUP BY test_id, subject HAVING count(*) > 1`,
+    { batchIds: JSON.stringify(batchIds) },
+  );
 }

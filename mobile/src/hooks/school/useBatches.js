@@ -1,1 +1,0 @@
-export { useBatches } from "./batches.api.js";
