@@ -68,6 +68,8 @@ describe("options", () => {
 describe("question text", () => {
   for (const [text, expectedText = text] of [
     ["Solve $x^2 = 4$ and $$\\frac{1}{2}$$", "Solve \\(x^2 = 4\\) and \\(\\frac{1}{2}\\)"],
+    ["A class has two sections.\nSection A has 40 students. How many are in B?"],
+    ["Two claims:\n(i) Ice floats.\n(ii) Oil sinks.\nStudy the table and choose."],
     ["A pen costs $5 and a ____ costs $10"],
     ["Is $x$ more than y_1 or $z$?"],
     ["What is a * b * c, or 2*3*4?"],

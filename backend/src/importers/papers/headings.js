@@ -7,7 +7,7 @@ const TASK_SOURCE =
   "(?: (?:value|answer|type|questions?))*[^\\p{L}(]*(?:\\(.*\\))?$";
 const SECTION_PATTERN = new RegExp(
   [
-    `^[([]?(?:section\\b|खंड|खण्ड)${PART_LABEL_SOURCE}(?! (?:of|deals|states)\\b)`,
+    `^[([]?(?:section\\b|खंड|खण्ड)${PART_LABEL_SOURCE}(?! (?:of|in|is|has|and|deals|states)\\b)`,
     `^[([]?(?:part|level|chapter|unit|exercise|set|session|भाग|अध्याय)${PART_LABEL_SOURCE}[^\\p{L}\\p{N}]*$`,
     `^[ivx]+[.)]\\s*${TASK_SOURCE}`,
   ].join("|"),
@@ -38,7 +38,7 @@ const PASSAGE_WORD_SOURCE =
   "(?:passage|paragraph|comprehension|case[ -](?:study|based)|extract|poem|text|table|graph|figure|diagram|information|data)\\b|[गप]द्यांश|काव्यांश";
 const PASSAGE_WORD_PATTERN = new RegExp(PASSAGE_WORD_SOURCE, "i");
 const DIRECTIONS_PATTERN = new RegExp(
-  `^(?:directions?\\b(?! of)|निर्देश|(?:passage|paragraph|comprehension|case[ -]study)\\b(?! of)|assertion\\W+(?:and )?reason|in (?:each of )?the following questions|(?:read|study|observe|निम्न).{0,40}(?:${PASSAGE_WORD_SOURCE}))`,
+  `^(?:directions?(?= ?[:(–-]| for |$)|निर्देश|(?:passage|paragraph|comprehension|case[ -]study)\\b(?! of)|assertion\\W+(?:and )?reason|in (?:each of )?the following questions|(?:read|study|observe|निम्न).{0,40}(?:${PASSAGE_WORD_SOURCE}))`,
   "i",
 );
 
@@ -51,6 +51,10 @@ export function isSectionHeading(text) {
   return (
     SECTION_PATTERN.test(text) || LEADING_RANGE_PATTERN.test(text) || (isDirections(text) && RANGE_PATTERN.test(text))
   );
+}
+
+export function mentionsAssertion(text) {
+  return /assertion|statement[ -]*(?:i|1)\b|अभिकथन/i.test(text);
 }
 
 export function isDirections(text) {

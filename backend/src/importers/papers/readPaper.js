@@ -3,7 +3,7 @@
 import { removeMarkers } from "../files/markers.js";
 import { splitKeyList } from "../questions/answerKey.js";
 import { findOptionSets } from "../questions/optionSets.js";
-import { announcesPassage, findQuestionRange, isDirections, isHeading } from "./headings.js";
+import { announcesPassage, findQuestionRange, isDirections, isHeading, mentionsAssertion } from "./headings.js";
 import { splitKeyLists } from "./keyLists.js";
 import { createPaperDraft } from "./paperDraft.js";
 import { parsePaperLines } from "./paperLines.js";
@@ -11,7 +11,7 @@ import { readBlock } from "./readBlock.js";
 import { splitBlocks } from "./splitBlocks.js";
 import { markSubQuestions } from "./subQuestions.js";
 
-const ASSERTION_PATTERN = /assertion|statement[ -]*(?:i|1)\b|अभिकथन/i;
+const DRAWING_SYMBOL = "▣";
 const MAX_INSTRUCTION_LENGTH = 160;
 const MAX_SKIPPED_TEXT_COUNT = 100;
 const SKIPPED_TEXT_LENGTH = 120;
@@ -40,7 +40,7 @@ function listPassageLines(lines) {
 
 /** Returns what the lines between two questions give to the questions after them: a passage, or common options. */
 function readDirections(lines) {
-  const optionSet = lines.some((line) => ASSERTION_PATTERN.test(line.text)) ? findOptionSets(lines).at(-1) : undefined;
+  const optionSet = lines.some((line) => mentionsAssertion(line.text)) ? findOptionSets(lines).at(-1) : undefined;
   const [firstValue, lastValue] = findQuestionRange(lines[0].text) ?? [0, Infinity];
   const isInRange = (number) => !(number?.value < firstValue || number?.value > lastValue);
   return {
@@ -52,7 +52,7 @@ function readDirections(lines) {
 
 /** Questions are shown one at a time, and may be shuffled, so each gets its own copy. */
 function applyDirections(section, { optionSet, passageLines }) {
-  const isAssertion = section.textLines.some((line) => ASSERTION_PATTERN.test(line.text));
+  const isAssertion = section.textLines.some((line) => mentionsAssertion(line.text));
   return optionSet && isAssertion && section.options.length === 0
     ? { ...section, options: optionSet.options, alphabet: optionSet.alphabet }
     : { ...section, passageLines };
@@ -150,8 +150,12 @@ export function readPaper(text) {
     drafts: results.flatMap((result) => result.drafts),
     skippedTexts: results
       .flatMap((result) => result.skippedLines)
-      .map((line) => removeMarkers(line.text).replaceAll(/\s+/g, " ").slice(0, SKIPPED_TEXT_LENGTH).toWellFormed())
-      .filter(Boolean)
+      .map((line) =>
+        (removeMarkers(line.text) || DRAWING_SYMBOL)
+          .replaceAll(/\s+/g, " ")
+          .slice(0, SKIPPED_TEXT_LENGTH)
+          .toWellFormed(),
+      )
       .slice(0, MAX_SKIPPED_TEXT_COUNT),
   };
 }

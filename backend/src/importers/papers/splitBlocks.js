@@ -3,7 +3,14 @@
 // A block is {number?, lines}. One without a number holds what precedes a question, or questions without numbers.
 
 import { findStartedAlphabet } from "../questions/optionSets.js";
-import { endsSentence, isDirections, isHeading, isInstruction, isSectionHeading } from "./headings.js";
+import {
+  endsSentence,
+  isDirections,
+  isHeading,
+  isInstruction,
+  isSectionHeading,
+  mentionsAssertion,
+} from "./headings.js";
 import { startsWithLabel } from "./paperLines.js";
 
 const USUAL_OPTION_COUNT = 4;
@@ -171,8 +178,14 @@ function endsBlock(lines, lineIndex, block) {
   if (!block.number) {
     return isDirections(line.text);
   }
-  const isComplete = block.hasOptions || block.isAnswered;
-  return isComplete && (isDirections(line.text) || (isHeading(line.text) && !isFollowedByBody(lines, lineIndex)));
+  if (!block.hasOptions && !block.isAnswered) {
+    return false;
+  }
+  // Options may follow directions for assertion questions, or directions that come after a key.
+  if (isDirections(line.text) && (block.isAnswered || mentionsAssertion(line.text))) {
+    return true;
+  }
+  return (isDirections(line.text) || isHeading(line.text)) && !isFollowedByBody(lines, lineIndex);
 }
 
 export function splitBlocks(lines) {

@@ -16,9 +16,14 @@ import { previewFormulas } from "./formulas.service.js";
 // A question bank may hold more than one test can.
 const MAX_FORMULA_COUNT = 2 * LIMITS.formulasPerTest;
 
+/** Splitting every text of 10,000 questions would stall the server, and most have no formula. */
+function mayHaveFormula({ text, options, explanation }) {
+  return [text, ...options, explanation].some((part) => part?.includes("\\("));
+}
+
 /** Resolves with {formulas, errorsByTex}. */
 async function renderQuestionFormulas(context, questions) {
-  const texList = [...new Set(questions.flatMap(listQuestionFormulas))];
+  const texList = [...new Set(questions.filter(mayHaveFormula).flatMap(listQuestionFormulas))];
   const { formulas, errors } = await previewFormulas(context, texList.slice(0, MAX_FORMULA_COUNT));
   const limitError = { code: "TOO_MANY_FORMULAS", message: `file exceeds the limit of ${MAX_FORMULA_COUNT} formulae` };
   const errorsByTex = new Map([
@@ -83,7 +88,7 @@ export async function previewQuestions(context, user, fileBytes, defaults) {
   // Receiving and sending 10,000 questions each take tens of milliseconds, so they get their own turns.
   await yieldToEventLoop();
   const { formulas, errorsByTex } = await renderQuestionFormulas(context, listQuestions(content));
-  const checkedContent = rejectInvalidFormulas(content, errorsByTex);
+  const checkedContent = errorsByTex.size > 0 ? rejectInvalidFormulas(content, errorsByTex) : content;
   await storeImages(context, user, listQuestions(checkedContent), imagesByUrl);
   await yieldToEventLoop();
   return { ...content, ...checkedContent, formulas, unreadSheetCount: content.unreadSheetNames.length };
