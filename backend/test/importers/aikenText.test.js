@@ -57,6 +57,7 @@ for (const text of [
   "A. P. J. Abdul Kalam was born in which state?",
   "Answer the following: which is a unit of force?",
   "Read the statement.\nC. V. Raman studied light.\nWhich unit did he use?",
+  "A ball falls.\nStudy the figure. Which unit fits?",
   "2.5 kg is the mass of a body. Its weight is in which unit?",
 ]) {
   test(`${JSON.stringify(text)} is question text`, async () => {

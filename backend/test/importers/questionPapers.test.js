@@ -58,6 +58,12 @@ describe("options", () => {
     });
   }
 
+  test("a line after the last option that may be a heading gives the question a warning", async () => {
+    const lines = [...PLANET, "Astronomy", ...STAR, "Answers: b, a"];
+
+    assert.deepEqual(await readQuestionField(lines, "warningCode"), ["TEXT_SKIPPED", undefined]);
+  });
+
   test("a question with two sets of options is reported", async () => {
     const lines = ["1. Largest planet?", "(a) Mars (b) Jupiter", "Nearest star?", "(a) Sun (b) Vega", "Ans: a"];
 

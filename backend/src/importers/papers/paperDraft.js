@@ -74,7 +74,7 @@ function readAnswer(answerLines, section) {
 }
 
 export function createPaperDraft(section) {
-  const { textLines, alphabet, questionNumber, entries = [], fault } = section;
+  const { textLines, alphabet, questionNumber, entries = [], warningCode, fault } = section;
   const labelling = { alphabet, hasPrintedLabels: alphabet !== undefined };
   const entryLines = entries.flatMap(({ lines: [firstLine, ...otherLines] }) => [
     classifyEntryLine(firstLine, { options: section.options, ...labelling }),
@@ -107,6 +107,7 @@ export function createPaperDraft(section) {
     explanation,
     marks: marksText && parseMarks(marksText),
     negative: findField("negative") && parseNegativeMarks(findField("negative")),
+    warningCode,
     fault,
   };
 }

@@ -1,5 +1,5 @@
 // Divides a block into question, options, key and solution. A block holds several questions when numbers are absent.
-// Each is a section: {textLines, options, alphabet?, bodyLines?, answerLines, fault?}.
+// Each is a section: {textLines, options, alphabet?, bodyLines?, answerLines, warningCode?, fault?}.
 
 import { listPictureIndexes, removeMarkers } from "../files/markers.js";
 import { getLabelIndex } from "../questions/optionLabels.js";
@@ -96,6 +96,7 @@ function readSections(lines, answerLines, isNumbered) {
     );
     return { sections, skippedLines: [] };
   }
+  sections.at(-1).warningCode = trailingLines.length > 0 ? "TEXT_SKIPPED" : undefined;
   return { sections, skippedLines: trailingLines };
 }
 

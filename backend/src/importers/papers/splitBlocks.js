@@ -2,7 +2,7 @@
 // too, so a number starts a question only when the numbers around it agree.
 // A block is {number?, lines}. One without a number holds what precedes a question, or questions without numbers.
 
-import { findStartedAlphabet } from "../questions/optionSets.js";
+import { findStartedAlphabet, USUAL_OPTION_COUNT } from "../questions/optionSets.js";
 import {
   endsSentence,
   isDirections,
@@ -13,7 +13,6 @@ import {
 } from "./headings.js";
 import { startsWithLabel } from "./paperLines.js";
 
-const USUAL_OPTION_COUNT = 4;
 const MAX_NUMBER_GAP = 5;
 const MAX_QUESTION_LINE_COUNT = 100;
 
@@ -78,8 +77,8 @@ function excludeNextQuestion(lines, items, block) {
   }
   const { value, nextNumber, hasBody, hasBreak } = items[itemIndex];
   const hasOwnList = nextNumber?.value === 1 && !hasBody && !hasBreak;
-  const hasOwnBody = hasBody && (block.isAnswered || nextNumber?.value === value + 1);
-  return value > USUAL_OPTION_COUNT || hasOwnList || hasOwnBody ? items.slice(0, itemIndex) : items;
+  const hasOwnOptions = hasBody && (block.isAnswered || nextNumber?.value === value + 1);
+  return value > USUAL_OPTION_COUNT || hasOwnList || hasOwnOptions ? items.slice(0, itemIndex) : items;
 }
 
 /** Outside a numbered question, a list holds instructions, or belongs to a question without a number. */
@@ -175,8 +174,9 @@ function endsBlock(lines, lineIndex, block) {
   if (startsWithLabel(line) || isAnswerLine(line)) {
     return false;
   }
+  // Among questions without numbers, "Study the figure" may be the second line of one.
   if (!block.number) {
-    return isDirections(line.text);
+    return isDirections(line.text) && (!block.isAnswered || isAnswerLine(block.lines.at(-1)));
   }
   if (!block.hasOptions && !block.isAnswered) {
     return false;

@@ -1,6 +1,7 @@
 // Turns a draft, which the table and paper readers make for each question, into an entry: {question} or {error}.
-// A draft is {location, text, options, keys, explanation} and optionally {alphabet, hasPrintedLabels, kind, isMultiSelect,
-// marks, negative, subject, topic, imageFields, warningCode, fault, keyFault}. A key is {text, rowNumber?}, and a fault {code, message, rowNumber?}.
+// A draft is {location, text, options, keys, explanation}, and optionally {alphabet, hasPrintedLabels, kind,
+// isMultiSelect, marks, negative, subject, topic, imageFields, warningCode, fault, keyFault}.
+// A key is {text, rowNumber?}, and a fault {code, message, rowNumber?}.
 
 import { validateQuestion } from "@frontbench/shared/tests.js";
 import { findFaultCode, removeMarkers } from "../files/markers.js";

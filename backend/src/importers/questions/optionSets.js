@@ -10,7 +10,7 @@ const LABEL_PATTERN = new RegExp(
     `|(${LABEL_SOURCE})( ?\\)\\.?|\\.\\)|\\.(?![a-z]\\.)|:(?=\\s)| ?[-–](?=\\s)|(?=\\t)))`,
   "gi",
 );
-const USUAL_OPTION_COUNT = 4;
+export const USUAL_OPTION_COUNT = 4;
 
 function maskFormulas(text) {
   return splitFormulas(text)

@@ -14,7 +14,7 @@ const IDENTIFIER_FIELDS = ["admissionNumber", "phone", "email"];
 
 /**
  * The school's accounts in memory, with the changes that a roster makes. Nothing is written until saveChanges.
- * An account is a user's row with `names` (enrolled and self-chosen), `isNew` and `relatives`, its linked parents or children.
+ * An account is a user's row with `isNew`, `names` (enrolled and self-chosen) and `relatives` (parents or children).
  */
 export class RosterAccounts {
   #indexes = { admissionNumber: new Map(), phone: new Map(), email: new Map(), nameKey: new Map() };
