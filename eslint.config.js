@@ -88,6 +88,17 @@ export default defineConfig([
     files: ["mobile/app/**", "mobile/src/**/*.js", "mobile/index.js"],
     rules: { "no-restricted-properties": ["error", ...HERMES_RESTRICTIONS] },
   },
+  // Paths and query keys belong to an area's *.api.js.
+  {
+    files: ["mobile/app/**", "mobile/src/components/**"],
+    rules: {
+      "no-restricted-imports": [
+        "error",
+        { paths: ["@tanstack/react-query"], patterns: ["**/useServerQuery.js", "**/cacheUpdates.js"] },
+      ],
+    },
+    ignores: ["mobile/src/components/shell/AppProvider.js"],
+  },
   {
     files: ["shared/*.js"],
     rules: {

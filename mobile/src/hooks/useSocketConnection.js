@@ -5,8 +5,6 @@ import { useAppStateChange } from "./useAppStateChange.js";
 import { useIsOnline } from "./useIsOnline.js";
 import { useSocketEvent } from "./useSocketEvent.js";
 
-const RESULT_PATH_PATTERN = /^\/(home|tests|students)|\/(result|performance)$/;
-
 /** Keeps the account's socket open while the phone is online, and resynchronizes by REST after every connect. */
 export function useSocketConnection() {
   const { socketClient, queryClient } = useAccount();
@@ -16,14 +14,6 @@ export function useSocketConnection() {
   useSocketEvent("data:changed", ({ resources }) => refreshResources(queryClient, resources));
   useSocketEvent("session:status", () => refreshResources(queryClient, ["sessions"]));
   useSocketEvent("test:results", () => refreshResources(queryClient, ["tests", "results"]));
-  useSocketEvent("session:status", () =>
-    queryClient.invalidateQueries({
-      predicate: ({ queryKey: [path] }) => path === "/home" || path.startsWith("/sessions"),
-    }),
-  );
-  useSocketEvent("test:results", () =>
-    queryClient.invalidateQueries({ predicate: ({ queryKey: [path] }) => RESULT_PATH_PATTERN.test(path) }),
-  );
 
   useEffect(() => {
     if (isOnline) {

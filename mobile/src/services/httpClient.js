@@ -30,13 +30,13 @@ function throwTransportError(error) {
 /** Calls `startTransfer({signal, onProgress})`, and aborts it when it stalls or when the optional `signal` aborts. */
 async function runTransferWithTimeout(startTransfer, { signal, onProgress } = {}) {
   const controller = new AbortController();
-  const abortUpload = () => controller.abort();
-  let timer = setTimeout(abortUpload, TRANSFER_STALL_TIMEOUT_MS);
-  signal?.addEventListener("abort", abortUpload);
+  const abortTransfer = () => controller.abort();
+  let timer = setTimeout(abortTransfer, TRANSFER_STALL_TIMEOUT_MS);
+  signal?.addEventListener("abort", abortTransfer);
 
   function handleProgress(fraction) {
     clearTimeout(timer);
-    timer = setTimeout(abortUpload, TRANSFER_STALL_TIMEOUT_MS);
+    timer = setTimeout(abortTransfer, TRANSFER_STALL_TIMEOUT_MS);
     onProgress?.(fraction);
   }
 
@@ -46,7 +46,7 @@ async function runTransferWithTimeout(startTransfer, { signal, onProgress } = {}
     throw new RequestError({ code: controller.signal.aborted ? "TIMEOUT" : "NETWORK_ERROR", message: error.message });
   } finally {
     clearTimeout(timer);
-    signal?.removeEventListener("abort", abortUpload);
+    signal?.removeEventListener("abort", abortTransfer);
   }
 }
 
@@ -65,7 +65,6 @@ export function createHttpClient({ adapters, serverClock, token = null, onErrorR
     responseType: "text",
     validateStatus: null,
   });
-  const unconfirmedIdempotencyKeys = new Map();
 
   function handleResponse(response) {
     try {
@@ -86,16 +85,6 @@ export function createHttpClient({ adapters, serverClock, token = null, onErrorR
     return handleResponse({ status: response.status, body: response.data });
   }
 
-  /** A POST that is repeated after a lost response reuses its Idempotency-Key, so the server applies it once. */
-  async function postOnce(url, data = {}, { idempotencyKey, signal } = {}) {
-    const requestIdentity = JSON.stringify([url, data]);
-    const key = idempotencyKey ?? unconfirmedIdempotencyKeys.get(requestIdentity) ?? adapters.createUuid();
-    unconfirmedIdempotencyKeys.set(requestIdentity, key);
-    const result = await sendRequest({ method: "post", url, data, idempotencyKey: key, signal });
-    unconfirmedIdempotencyKeys.delete(requestIdentity);
-    return result;
-  }
-
   /** Sends a WHIP or WHEP offer, and resolves with the SDP `answer` and the `connectionUrl` that ends the connection. */
   async function postSdpOffer(url, offer) {
     const headers = { "Content-Type": "application/sdp" };
@@ -114,7 +103,7 @@ export function createHttpClient({ adapters, serverClock, token = null, onErrorR
   // `options` is {idempotencyKey, signal}.
   return {
     get: (url, params, options) => sendRequest({ method: "get", url, params, ...options }),
-    post: postOnce,
+    post: (url, data = {}, options) => sendRequest({ method: "post", url, data, ...options }),
     put: (url, data, options) => sendRequest({ method: "put", url, data, ...options }),
     patch: (url, data, options) => sendRequest({ method: "patch", url, data, ...options }),
     delete: (url, params, options) => sendRequest({ method: "delete", url, params, ...options }),

@@ -4,7 +4,7 @@ import { SectionTitle } from "./AppText.js";
 import { QueryBoundary, RefreshFailureBanner, useRefreshControl } from "./QueryContent.js";
 
 /**
- * A virtualized list with every state of `query`. `items` defaults to those of a usePagedQuery.
+ * A virtualized list with every state of `query`. `items` defaults to those of a useServerPages.
  * `getSectionTitle(item)` puts a heading above each run of items with the same title.
  */
 export function PagedList({

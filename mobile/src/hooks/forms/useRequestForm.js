@@ -1,4 +1,3 @@
-import { useAccount } from "../useAccount.js";
 import { useSubmittableForm } from "./useSubmittableForm.js";
 
 /**
@@ -17,17 +16,4 @@ export function useRequestForm({ sendRequest, ...options }) {
   }
 
   return { ...form, submit: () => form.submitValues(sendValues) };
-}
-
-/** useRequestForm for a signed-in user: it calls `sendRequest(httpClient, values)`, then refreshes the queries. */
-export function useApiForm({ sendRequest, ...options }) {
-  const { httpClient, queryClient } = useAccount();
-  return useRequestForm({
-    ...options,
-    async sendRequest(values) {
-      const result = await sendRequest(httpClient, values);
-      queryClient.invalidateQueries();
-      return result;
-    },
-  });
 }
