@@ -1,5 +1,5 @@
 /** Subjects ignore letter case. */
-export function isSameSubject(firstName, secondName) {
+function isSameSubject(firstName, secondName) {
   return firstName.toLowerCase() === secondName.toLowerCase();
 }
 

@@ -26,7 +26,3 @@ export function selectEnrolledBatchIds(database, studentIds) {
 /** A batch's roster: its students of today or, once it is archived, those that it had at that moment. */
 export const ROSTER_CONDITION = `enrolments.left_at IS (
   SELECT archived_at FROM batches AS roster_batches WHERE roster_batches.id = enrolments.batch_id)`;
-
-export function selectRosterStudentIds(database, batchId) {
-  return database.getValues(`SELECT student_id FROM enrolments WHERE batch_id = ? AND ${ROSTER_CONDITION}`, batchId);
-}

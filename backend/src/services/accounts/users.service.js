@@ -88,7 +88,7 @@ export function assertStaffHaveEmail(accounts) {
   }
 }
 
-export function assertStaffCanSignIn({ database }, phone) {
+function assertStaffCanSignIn({ database }, phone) {
   const accounts = selectUsersByPhone(database, phone);
   if (accounts.some((account) => account.role === "student")) {
     assertStaffHaveEmail(accounts);

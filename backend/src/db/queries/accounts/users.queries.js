@@ -31,23 +31,8 @@ export function findUserByAdmissionNumber(database, admissionNumber) {
   return database.getRow(`SELECT ${USER_COLUMNS} FROM users WHERE admission_number = ?`, admissionNumber);
 }
 
-export function selectActiveUsersByPhone(database, phone) {
-  return database.getRows(
-    `SELECT ${USER_COLUMNS} FROM users WHERE phone = ? AND deactivated_at IS NULL ORDER BY name, id`,
-    phone,
-  );
-}
-
 export function selectUsersByPhone(database, phone) {
   return database.getRows(`SELECT ${USER_COLUMNS} FROM users WHERE phone = ?`, phone);
-}
-
-export function selectStudentsWithoutContact(database, name) {
-  return database.getRows(
-    `SELECT ${USER_COLUMNS} FROM users
-     WHERE role = 'student' AND name = ? COLLATE NOCASE AND deleted_at IS NULL AND coalesce(phone, email) IS NULL`,
-    name,
-  );
 }
 
 /** Returns the first of `userIds` that does not identify a user with `role`. */

@@ -30,10 +30,6 @@ export function findCourse(database, courseId) {
   return parseSubjects(database.getRow(`${COURSE_SELECT} WHERE id = ?`, courseId));
 }
 
-export function findCourseIdByTitle(database, title) {
-  return database.getValue("SELECT id FROM courses WHERE title = ? COLLATE NOCASE", title);
-}
-
 /** With `batchIds` null, covers every course, including one that has no batch. */
 export function selectCoursePage(database, { batchIds, cursor, limit }) {
   const rows = database.getRows(
@@ -88,9 +84,4 @@ export function selectBatchPage(database, { batchIds, cursor, limit }) {
     { batchIds: JSON.stringify(batchIds), limit, ...cursor },
   );
   return rows.map(parseSubjects);
-}
-
-/** Covers the current batches. */
-export function selectBatchNames(database) {
-  return database.getRows("SELECT id, name FROM batches WHERE archived_at IS NULL");
 }
