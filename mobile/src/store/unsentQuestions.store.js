@@ -104,7 +104,8 @@ export function createUnsentQuestionsStore(account) {
   }
 
   async function sendQuestion(handRaiseId) {
-    if (sendingIds.has(handRaiseId)) {
+    // While offline, a raise stays a raise: the student may be back in the class before the network is.
+    if (sendingIds.has(handRaiseId) || !socketClient.isConnected) {
       return;
     }
     sendingIds.add(handRaiseId);

@@ -30,6 +30,15 @@ describe("a student", () => {
     return { ...liveClass, hand: { handRaiseId: hands[0].id } };
   }
 
+  async function raiseHandOffline() {
+    const liveClass = await openClass();
+    await act(async () => liveClass.device.setOnline(false));
+    await typeText("Type your question (optional)", "What is inertia?");
+    await pressButton("Raise hand");
+    await screen.findByText("Waiting for network");
+    return liveClass;
+  }
+
   async function acceptInvitation(microphoneState) {
     const liveClass = await raiseHand();
     await liveClass.teacherClient.sendEvent("hand:unmute", liveClass.hand);
@@ -60,10 +69,7 @@ describe("a student", () => {
   });
 
   test("who raises a hand offline is queued when the network returns", async () => {
-    const { device } = await openClass();
-    await act(async () => device.setOnline(false));
-    await pressButton("Raise hand");
-    await screen.findByText("Waiting for network");
+    const { device } = await raiseHandOffline();
 
     await act(async () => device.setOnline(true));
 
@@ -139,12 +145,20 @@ describe("a student", () => {
     await waitFor(() => expect(screen.queryByText("Your hand is raised")).not.toBeOnTheScreen());
   });
 
+  test("who raises offline, restarts and returns to the class is queued", async () => {
+    const { device, path } = await raiseHandOffline();
+    await waitForCachedText(device, `"sessions","${path}"`);
+    await restartApp(device);
+    await openPath(path);
+    await screen.findByDisplayValue("What is inertia?");
+
+    await act(async () => device.setOnline(true));
+
+    expect(await screen.findByText("1st in line")).toBeOnTheScreen();
+  });
+
   test("who raises offline has the question delivered after the class and a restart", async () => {
-    const { school, device, path } = await openClass();
-    await act(async () => device.setOnline(false));
-    await typeText("Type your question (optional)", "What is inertia?");
-    await pressButton("Raise hand");
-    await screen.findByText("Waiting for network");
+    const { school, device, path } = await raiseHandOffline();
     await school.teacher.api.post(`${path}/end`).expect(200);
 
     await restartApp(device);
