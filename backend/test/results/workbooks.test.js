@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { strFromU8, unzipSync } from "fflate";
+import { writeResultWorkbook } from "../../src/services/results/resultWorkbooks.js";
 import { completeAttempt } from "../support/attempts.js";
 import {
   advanceToClosesAt,
@@ -91,6 +92,14 @@ test("the batch's workbook has each student's score in each test", async (testCo
     ["Diya Patel", null, 42.5, 60, 3],
     ["Kabir Khan", null, 70, 70, "Absent"],
   ]);
+});
+
+test("a workbook that is too large for the main thread is written whole", async () => {
+  const rows = Array.from({ length: 3000 }, (_value, index) => [`Student ${index}`, index]);
+
+  const bytes = await writeResultWorkbook([{ name: "Ranks", header: ["Student", "Score"], rows }]);
+
+  assert.deepEqual((await readWorkbookCells(bytes)).Ranks.slice(1), rows);
 });
 
 test("a downloaded marks sheet reads back, also for namesakes", async (testContext) => {

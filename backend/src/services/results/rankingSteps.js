@@ -15,12 +15,12 @@ import {
 } from "../../db/queries/results/breakdowns.queries.js";
 import { deleteProgressOfRightAnswers } from "../../db/queries/results/mistakes.queries.js";
 import {
+  copyAttemptScores,
   insertScore,
   markTestRanked,
   replaceTestSummaries,
   selectAbsentees,
   selectRankedAttempts,
-  updatePublishedScore,
   updateRanks,
 } from "../../db/queries/results/ranking.queries.js";
 import {
@@ -104,14 +104,20 @@ function* generateSubjectSteps({ database }, { test, questions, attempts }) {
   yield* generateSteps(parts, ({ subjectIndex }) => replaceSubjectSummaries(database, test.id, subjectIndex));
 }
 
-/** The last step, in which the ranks appear all at once. */
+/** Ranks that are already visible change together with their scores and summaries. First ranks stay hidden. */
+function storeRanks({ database }, test) {
+  copyAttemptScores(database, test.id);
+  updateRanks(database, test.id);
+  if (test.rankedAt !== null) {
+    replaceTestSummaries(database, test);
+  }
+}
+
 function publishRanks(context, { test, attempts, regrade }) {
   const { database, clock, connections } = context;
-  attempts.forEach((attempt) => updatePublishedScore(database, test.id, attempt));
-  updateRanks(database, test.id);
-  replaceTestSummaries(database, test);
   markTestRanked(database, test.id, clock.getTime());
   if (test.rankedAt === null) {
+    replaceTestSummaries(database, test);
     notifyAttemptOwners(context, test, attempts, "rank_available");
   }
   if (regrade) {
@@ -153,5 +159,7 @@ export function* generateRankingSteps(context, testId) {
     replaceRankChanges(database, regrade.id, testId);
     yield;
   }
+  storeRanks(context, test);
+  yield;
   publishRanks(context, { test, attempts, regrade });
 }

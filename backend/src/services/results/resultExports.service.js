@@ -5,10 +5,10 @@ import { buildFileName } from "@frontbench/shared/fileNames.js";
 import { getOptionLetter } from "@frontbench/shared/tests.js";
 import { SECOND_MS } from "@frontbench/shared/time.js";
 import { DateTime } from "luxon";
-import { writeWorkbook } from "../../importers/writeWorkbook.js";
 import { getBatchPerformance, listRosterResults } from "./batchPerformance.service.js";
 import { getPaperExam } from "./paperExams.service.js";
 import { getTestAnalysis, listRankedStudents } from "./testAnalysis.service.js";
+import { writeResultWorkbook } from "./resultWorkbooks.js";
 
 /** `columns` maps each heading to a function that returns an item's cell. */
 function buildSheet(name, items, columns) {
@@ -18,7 +18,7 @@ function buildSheet(name, items, columns) {
 }
 
 async function buildExport(nameParts, sheets) {
-  return { fileName: buildFileName(nameParts, "xlsx"), bytes: await writeWorkbook(sheets) };
+  return { fileName: buildFileName(nameParts, "xlsx"), bytes: await writeResultWorkbook(sheets) };
 }
 
 function toSeconds(durationMs) {

@@ -19,6 +19,7 @@ export function RightPercentPill({ question: { rightPercent } }) {
     <Pill
       tone={isStrongPercent(rightPercent) ? "success" : "tests"}
       label={t("analysis.rightPercent", { percent: formatPercent(rightPercent) })}
+      style={styles.pill}
     />
   );
 }
@@ -106,5 +107,6 @@ export function QuestionStatistics({ analysis, question }) {
 }
 
 const styles = StyleSheet.create({
+  pill: { alignSelf: "flex-start" },
   count: { width: 56 },
 });

@@ -1,6 +1,6 @@
 import { formatFullName } from "@frontbench/shared/accounts.js";
 import { router, useLocalSearchParams } from "expo-router";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useStudentPerformance } from "../../hooks/results/performance.api.js";
 import { useUser } from "../../hooks/useAccount.js";
 import { useSelectedStudent } from "../../hooks/useSelectedStudent.js";
@@ -71,7 +71,7 @@ export function StudentPerformanceScreen() {
   const footer = (
     <View style={layout.row}>
       {isTeacher && <NewChatButton studentId={studentId} variant="tinted" style={layout.shrink} />}
-      <Button label={t("report.open")} onPress={() => openReport(performance)} style={{ flexGrow: 1 }} />
+      <Button label={t("report.open")} onPress={() => openReport(performance)} style={styles.mainAction} />
     </View>
   );
   return (
@@ -85,3 +85,7 @@ export function StudentPerformanceScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  mainAction: { flexGrow: 1 },
+});

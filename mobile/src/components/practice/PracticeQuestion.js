@@ -9,6 +9,8 @@ import { AppText, Banner, Button, Card, Pill, ScrollContent } from "../base/inde
 import { ScreenFooter } from "../base/Screen.js";
 import { QuestionView } from "../questions/QuestionView.js";
 
+const MAX_SHORT_EXPLANATION_LENGTH = 250;
+
 function OutcomeBanner({ outcome: { isCorrect, isCorrected, dueAt } }) {
   const { t, formatDay } = useTranslation();
   if (isCorrected) {
@@ -34,9 +36,17 @@ export function PracticeQuestion({ question, formulas, isLast, onFinish }) {
     onSuccess: (result) => setResponse({ outcome: result }),
     onError: (requestError) => setResponse({ error: requestError }),
   });
+
+  /** Scrolling to the end of a long explanation would hide the correct answer. */
+  function revealExplanation() {
+    if (outcome?.explanation?.length <= MAX_SHORT_EXPLANATION_LENGTH && !outcome.explanationImageUrl) {
+      scrollViewRef.current.scrollToEnd();
+    }
+  }
+
   return (
     <>
-      <ScrollContent ref={scrollViewRef} onContentSizeChange={() => outcome && scrollViewRef.current.scrollToEnd()}>
+      <ScrollContent ref={scrollViewRef} onContentSizeChange={revealExplanation}>
         <Card>
           <View style={layout.wrappingRow}>
             <Pill tone="tests" label={question.topic ?? question.subject} />

@@ -43,7 +43,13 @@ function WaitingPills({ figures: { oldestUnansweredHandAt, oldestOpenDoubtAt } }
   return waits
     .filter(({ time }) => time !== null)
     .map(({ icon, textKey, time }) => (
-      <Pill key={textKey} tone="warning" icon={icon} label={t(textKey, { date: formatShortDate(time) })} />
+      <Pill
+        key={textKey}
+        tone="warning"
+        icon={icon}
+        label={t(textKey, { date: formatShortDate(time) })}
+        style={styles.pill}
+      />
     ));
 }
 
@@ -137,6 +143,7 @@ export function SchoolOverviewScreen() {
 
 const styles = StyleSheet.create({
   cells: { ...layout.row, gap: spacing.xs },
+  pill: { alignSelf: "flex-start" },
   labelCell: { flex: 1.6 },
   row: {
     minHeight: TOUCH_TARGET_SIZE,

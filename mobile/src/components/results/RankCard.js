@@ -2,7 +2,7 @@ import { SECOND_MS } from "@frontbench/shared/time.js";
 import { useEffect } from "react";
 import { useServerTime } from "../../hooks/useServerTime.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
-import { AppText, Card, FigureCard, Pill } from "../base/index.js";
+import { AppText, Banner, Card, FigureCard } from "../base/index.js";
 import { BarRow } from "./BarRow.js";
 import { describeRank, getResultDate } from "./resultText.js";
 
@@ -32,10 +32,10 @@ export function RankCard({ result, ownLabel }) {
       sentence={distinctRankCount < attemptCount && t("result.sharedRanks", { studentCount: attemptCount })}
     >
       {combinedRank !== null && (
-        <Pill
+        <Banner
           tone="tests"
           icon="people-outline"
-          label={t("result.combinedRank", { rank: combinedRank, total: combinedRankCount })}
+          text={t("result.combinedRank", { rank: combinedRank, total: combinedRankCount })}
         />
       )}
       <ComparisonBars result={result} ownLabel={ownLabel} />

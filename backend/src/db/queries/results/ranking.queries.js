@@ -74,9 +74,13 @@ export function insertScore(database, testId, { studentId, batchId, takenAt, sco
   );
 }
 
-export function updatePublishedScore(database, testId, { studentId, scoreHundredths }) {
-  const sql = "UPDATE scores SET score_hundredths = ? WHERE test_id = ? AND student_id = ?";
-  database.runStatement(sql, scoreHundredths, testId, studentId);
+export function copyAttemptScores(database, testId) {
+  database.runStatement(
+    `UPDATE scores SET score_hundredths = attempts.score_hundredths FROM attempts
+     WHERE scores.test_id = :testId AND attempts.test_id = :testId AND attempts.student_id = scores.student_id
+       AND attempts.score_hundredths <> scores.score_hundredths`,
+    { testId },
+  );
 }
 
 /** Also ranks a paper exam, where everyone has the same taken_at, so that equal marks share a rank. */

@@ -69,9 +69,8 @@ export function selectRegradedAttemptIds(database, regradeId) {
 
 /** Compares the stored ranks with those that the attempts now give, so call it before updateRanks. */
 export function replaceRankChanges(database, regradeId, testId) {
-  database.runStatement("DELETE FROM regrade_rank_changes WHERE regrade_id = ?", regradeId);
   database.runStatement(
-    `INSERT INTO regrade_rank_changes (regrade_id, student_id, previous_rank, rank)
+    `REPLACE INTO regrade_rank_changes (regrade_id, student_id, previous_rank, rank)
      SELECT :regradeId, student_id, rank, new_rank FROM (
        SELECT student_id, rank, ${BATCH_RANK} AS new_rank FROM (
          SELECT student_id, scores.batch_id, taken_at, rank, attempts.score_hundredths
