@@ -30,7 +30,7 @@ function BatchAttendance({ batchId, isArchived }) {
           title={student.name}
           subtitle={t("attendance.classCount", { presentCount: student.presentCount, count: student.sessionCount })}
           trailing={<AppText variant="bodyStrong">{formatAttendancePercent(student)}</AppText>}
-          onPress={() => router.push(`/students/${student.id}/attendance`)}
+          onPress={isArchived ? undefined : () => router.push(`/students/${student.id}/attendance`)}
         />
       )}
       empty={
