@@ -21,7 +21,7 @@ function createConfiguration({ directory, proxyHost, backendHost }) {
     (name) => `${name}_temp_path ${name};`,
   );
   return `
-    daemon off; pid nginx.pid; error_log error.log;
+    daemon off; pid nginx.pid; error_log error.log; worker_processes auto;
     events { worker_connections 16384; }
     http { access_log off; ${temporaryPaths.join(" ")} ${site} }`;
 }
