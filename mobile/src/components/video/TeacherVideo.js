@@ -5,8 +5,8 @@ import { useConfirmation } from "../../hooks/useConfirmation.js";
 import { useKeepAwake } from "../../hooks/useKeepAwake.js";
 import { useTeacherBroadcast } from "../../hooks/video/useTeacherBroadcast.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
-import { colors, layout, spacing } from "../../theme/index.js";
-import { AppText, Button, IconButton, Pill } from "../base/index.js";
+import { colors, layout, radii, spacing, TOUCH_TARGET_SIZE } from "../../theme/index.js";
+import { AppText, Button, Icon, Pill, Touchable } from "../base/index.js";
 import { BroadcastControls } from "./BroadcastControls.js";
 import { BroadcastBanner, BroadcastWarnings } from "./BroadcastWarnings.js";
 import { LivePlayer } from "./LivePlayer.js";
@@ -105,13 +105,15 @@ function TeacherStage({ sessionId, isLive, broadcast }) {
           <CameraPreview broadcast={broadcast} height={height} isThumbnail={isThumbnail} />
         )}
         {isLive && (
-          <IconButton
-            icon={isEnlarged ? "chevron-up-circle" : "chevron-down-circle"}
-            label={t(isEnlarged ? "video.shrink" : "video.enlarge")}
-            tone="inverse"
+          <Touchable
+            aria-label={t(isEnlarged ? "video.shrink" : "video.enlarge")}
             onPress={() => setIsEnlarged(!isEnlarged)}
             style={styles.resizeButton}
-          />
+          >
+            <View style={styles.resizeIcon}>
+              <Icon name={isEnlarged ? "chevron-up" : "chevron-down"} tone="inverse" size={18} />
+            </View>
+          </Touchable>
         )}
       </View>
       {isWatching ? <GoOnAirControls broadcast={broadcast} /> : <BroadcastControls broadcast={broadcast} />}
@@ -151,7 +153,8 @@ export function TeacherVideo({ sessionId, isLive, hasStartedClass = false }) {
 const styles = StyleSheet.create({
   stage: { backgroundColor: colors.mediaBackground },
   thumbnailStage: { flexDirection: "row", alignItems: "center" },
-  resizeButton: { position: "absolute", top: -spacing.xs, left: -spacing.xs },
+  resizeButton: { position: "absolute", width: TOUCH_TARGET_SIZE, height: TOUCH_TARGET_SIZE, padding: spacing.xs },
+  resizeIcon: { alignSelf: "flex-start", padding: 3, borderRadius: radii.pill, backgroundColor: colors.scrim },
   status: { position: "absolute", left: spacing.xs, right: spacing.xs, bottom: spacing.sm, alignItems: "center" },
   goOnAir: { width: 188, alignSelf: "center", gap: spacing.xs, padding: spacing.sm },
 });
