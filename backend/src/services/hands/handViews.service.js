@@ -9,6 +9,7 @@ import {
   findNextHandId,
   selectNamedHands,
   selectParticipantsByTurns,
+  selectQueueHands,
   selectStudentHands,
 } from "../../db/queries/hands/hands.queries.js";
 import { createFileUrl } from "../../storage/signedUrls.js";
@@ -72,15 +73,14 @@ export function serializeQuestion(context, hand) {
 }
 
 export function serializeNamedHand(context, hand) {
-  return {
-    ...serializeQuestion(context, hand),
+  return Object.assign(serializeQuestion(context, hand), {
     state: hand.state,
     calledOnCount: hand.calledOnCount,
     isReconnecting: hand.disconnectedAt !== null,
     isTakingPhoto: hand.heldUntil !== null,
     wasInvited: hand.invitedAt !== null,
     hasSpoken: hand.spokeAt !== null,
-  };
+  });
 }
 
 function serializeSpeaker(context, hand) {
@@ -93,15 +93,16 @@ function buildNamedHandFilter({ clock }, session) {
 }
 
 /** Returns the rows of the session's hands in `state`, oldest first. */
-export function getNamedHands(context, session, { state, limit }) {
-  return selectNamedHands(context.database, { ...buildNamedHandFilter(context, session), state, limit });
+export function getNamedHands(context, session, { state }) {
+  return selectNamedHands(context.database, { ...buildNamedHandFilter(context, session), state });
 }
 
 /** Returns the payload of `hand:queue`. */
 export function describeQueue(context, session) {
   const { database } = context;
-  const speaker = findNamedSpeakerHand(database, buildNamedHandFilter(context, session));
-  const hands = getNamedHands(context, session, { state: "raised", limit: QUEUE_FRAME_HAND_COUNT });
+  const filter = buildNamedHandFilter(context, session);
+  const speaker = findNamedSpeakerHand(database, filter);
+  const hands = selectQueueHands(database, { ...filter, limit: QUEUE_FRAME_HAND_COUNT });
   return {
     sessionId: session.id,
     handCount: countRaisedHands(database, session.id),

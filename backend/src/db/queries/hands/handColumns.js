@@ -4,14 +4,17 @@
 export const IS_UNANSWERED = `hands.dismissal_reason IN ('teacher', 'left', 'session_ended') AND hands.resolution IS NULL
   AND coalesce(hands.question_text, hands.image_file_name) IS NOT NULL`;
 
-export const HAND_COLUMNS = `
-  hands.id, hands.sequence_number AS sequenceNumber, hands.session_id AS sessionId, hands.student_id AS studentId,
-  hands.raised_at AS raisedAt, hands.question_text AS questionText, hands.image_file_name AS imageFileName, hands.state,
-  hands.dismissal_reason AS dismissalReason, hands.resolution, hands.reply_id AS replyId, hands.closed_at AS closedAt,
-  hands.disconnected_at AS disconnectedAt, hands.held_until AS heldUntil, hands.speaker_state AS speakerState,
-  hands.invited_at AS invitedAt, hands.spoke_at AS spokeAt, hands.is_audio_connected AS isAudioConnected,
-  hands.has_missed_invitation AS hasMissedInvitation, hands.is_teacher_initiated AS isTeacherInitiated,
-  (${IS_UNANSWERED}) AS isUnanswered`;
+/** What a teacher's queue shows. It reads up to 100 rows for each frame, and each column costs time. */
+export const QUEUE_COLUMNS = `
+  hands.id, hands.student_id AS studentId, hands.state, hands.raised_at AS raisedAt, hands.question_text AS questionText,
+  hands.image_file_name AS imageFileName, hands.disconnected_at AS disconnectedAt, hands.held_until AS heldUntil,
+  hands.invited_at AS invitedAt, hands.spoke_at AS spokeAt`;
+
+export const HAND_COLUMNS = `${QUEUE_COLUMNS},
+  hands.sequence_number AS sequenceNumber, hands.session_id AS sessionId, hands.dismissal_reason AS dismissalReason,
+  hands.resolution, hands.reply_id AS replyId, hands.closed_at AS closedAt, hands.speaker_state AS speakerState,
+  hands.is_audio_connected AS isAudioConnected, hands.has_missed_invitation AS hasMissedInvitation,
+  hands.is_teacher_initiated AS isTeacherInitiated, (${IS_UNANSWERED}) AS isUnanswered`;
 
 export const STUDENT_NAME = "(SELECT name FROM users WHERE users.id = hands.student_id)";
 

@@ -1,12 +1,11 @@
-import { buildTurnCount, HAND_COLUMNS, STUDENT_NAME } from "./handColumns.js";
+import { buildTurnCount, HAND_COLUMNS, QUEUE_COLUMNS, STUDENT_NAME } from "./handColumns.js";
 
 const SELECT_HANDS = `SELECT ${HAND_COLUMNS} FROM hand_raises AS hands`;
 
-// Adds what only teachers see.
-const SELECT_NAMED_HANDS = `
-  SELECT ${HAND_COLUMNS}, ${STUDENT_NAME} AS studentName,
-    ${buildTurnCount("hands.student_id", ":calledOnSince")} AS calledOnCount
-  FROM hand_raises AS hands`;
+// What only teachers see.
+const STUDENT_COLUMNS = `${STUDENT_NAME} AS studentName,
+  ${buildTurnCount("hands.student_id", ":calledOnSince")} AS calledOnCount`;
+const SELECT_NAMED_HANDS = `SELECT ${HAND_COLUMNS}, ${STUDENT_COLUMNS} FROM hand_raises AS hands`;
 
 export function insertHand(database, hand) {
   database.runStatement(
@@ -80,12 +79,20 @@ export function selectStudentHands(database, filter) {
   );
 }
 
-/** `filter` is {sessionId, batchId, calledOnSince, state, limit?}. */
-export function selectNamedHands(database, { limit = -1, ...filter }) {
-  const stateCondition = filter.state === "all" ? "TRUE" : "state = :state";
+/** `filter` is {sessionId, batchId, calledOnSince, state}; `state` may be "all". */
+export function selectNamedHands(database, filter) {
   return database.getRows(
-    `${SELECT_NAMED_HANDS} WHERE session_id = :sessionId AND ${stateCondition} ORDER BY sequence_number LIMIT :limit`,
-    { ...filter, limit },
+    `${SELECT_NAMED_HANDS} WHERE session_id = :sessionId AND :state IN ('all', state) ORDER BY sequence_number`,
+    filter,
+  );
+}
+
+/** `filter` is {sessionId, batchId, calledOnSince, limit}. */
+export function selectQueueHands(database, filter) {
+  return database.getRows(
+    `SELECT ${QUEUE_COLUMNS}, ${STUDENT_COLUMNS} FROM hand_raises AS hands
+     WHERE session_id = :sessionId AND state = 'raised' ORDER BY sequence_number LIMIT :limit`,
+    filter,
   );
 }
 
