@@ -3,7 +3,7 @@ import path from "node:path";
 import express from "express";
 import helmet from "helmet";
 
-const VIEWER_DIRECTORY = path.join(import.meta.dirname, "../../public/pdf-viewer");
+const VIEWER_DIRECTORY = path.join(import.meta.dirname, "../../../public/pdf-viewer");
 const PDFJS_DIRECTORY = path.dirname(createRequire(import.meta.url).resolve("pdfjs-dist/package.json"));
 
 // The decoders for scanned pages (JBIG2 and JPEG 2000) are WebAssembly.
