@@ -1,5 +1,6 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "@frontbench/shared/time.js";
 import { startAttempt, submitAttempt } from "../../backend/src/services/attempts/attempts.service.js";
+import { rankTestNow } from "../../backend/src/services/results/ranking.service.js";
 import { createBatch } from "../../backend/src/services/school/batches.service.js";
 import { createCourse } from "../../backend/src/services/school/courses.service.js";
 import { promoteBatches } from "../../backend/src/services/school/promotions.service.js";
@@ -33,6 +34,8 @@ function seedFinalTest(context, { id: batchId }, { teachers, students }) {
     context.clock.advanceTime(MINUTE_MS);
     submitAttempt(context, student, attempt.id, { answers });
   }
+  context.clock.setTime(Date.parse(test.closesAt));
+  rankTestNow(context, test.id);
 }
 
 /** Adds `archivedBatch` to `school`: Class 9 B, from which the students of Class 10 B came. */

@@ -1,17 +1,10 @@
-import { useEffect, useState } from "react";
+import { useState } from "react";
+import { useDebouncedValue } from "../useDebouncedValue.js";
 import { useUsers } from "./users.api.js";
-
-const DEBOUNCE_DELAY_MS = 300;
 
 /** The paged list of users with the optional `role`, narrowed by `searchText`. */
 export function useUserSearch(role) {
   const [searchText, setSearchText] = useState("");
-  const [search, setSearch] = useState("");
-
-  useEffect(() => {
-    const timer = setTimeout(() => setSearch(searchText.trim()), DEBOUNCE_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [searchText]);
-
+  const search = useDebouncedValue(searchText.trim());
   return { query: useUsers({ role, search }), searchText, setSearchText };
 }
