@@ -5,6 +5,7 @@ import { answerPracticeQuestion, listMissedQuestions } from "../../backend/src/s
 import { rankTestNow } from "../../backend/src/services/results/ranking.service.js";
 import { regradeTest } from "../../backend/src/services/results/regrades.service.js";
 import { updateRemark } from "../../backend/src/services/results/reports.service.js";
+import { createCombinedTest } from "./combinedTest.seed.js";
 import { seedPaperExams } from "./paperExams.seed.js";
 import { createRandom } from "./random.js";
 
@@ -29,7 +30,11 @@ function buildProfile({ users }, student, studentIndex) {
   };
 }
 
-function chooseOptions(random, question, rightProbability) {
+function chooseAnswer(random, question, rightProbability) {
+  if (question.kind === "numeric") {
+    const { min } = question.correctRange;
+    return [random() < rightProbability ? min : Math.round(min) - Math.ceil(3 * random() ** 2)];
+  }
   if (random() < rightProbability) {
     return question.correct;
   }
@@ -49,7 +54,7 @@ function seedAttempt(context, test, student, getRightProbability) {
   const answers = {};
   const timeSpentMs = {};
   for (const question of test.questions) {
-    answers[question.id] = chooseOptions(random, question, getRightProbability(question));
+    answers[question.id] = chooseAnswer(random, question, getRightProbability(question));
     timeSpentMs[question.id] = Math.floor(20 + random() * 90) * SECOND_MS;
     context.clock.advanceTime(timeSpentMs[question.id]);
   }
@@ -83,15 +88,25 @@ function seedPractice(context, { users: { student }, currentTime }) {
   });
 }
 
-/** Adds `attempts` to `school`: those of the `student` login, oldest first. The last but one is regraded. */
-export function seedResults(context, school) {
+/**
+ * Adds `tests.combined` to `school`, and `attempts`: those of the `student` login at the weekly tests, oldest first.
+ * The last but one is regraded.
+ */
+export async function seedResults(context, school) {
+  const combinedTest = await createCombinedTest(context, school);
+  school.tests.combined = combinedTest;
   const [regradedTest, latestTest] = school.tests.closed.slice(-2);
   context.database.runInTransaction(() => {
     school.attempts = Object.values(school.batches)
       .flatMap((batch) => seedBatchAttempts(context, school, batch, latestTest.questions[6]))
       .filter((attempt) => attempt.studentId === school.users.student.id);
 
-    for (const test of school.tests.closed.toSorted((first, second) => first.closesAt.localeCompare(second.closesAt))) {
+    for (const student of [...school.batches.class10A.students, ...school.batches.class10B.students]) {
+      seedAttempt(context, combinedTest, student, (question) => 0.65 + calculateTopicBias(student, question));
+    }
+
+    const closedTests = [...school.tests.closed, combinedTest];
+    for (const test of closedTests.sort((first, second) => first.closesAt.localeCompare(second.closesAt))) {
       context.clock.setTime(Date.parse(test.closesAt));
       rankTestNow(context, test.id);
     }

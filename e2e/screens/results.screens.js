@@ -10,6 +10,11 @@ const REVIEW = { login: "student", getPath: (school) => `/attempts/${school.atte
 const PERFORMANCE = { login: "student", getPath: () => "/student/performance" };
 const ANALYSIS = { login: "teacher", getPath: (school) => `/tests/${getLatestTest(school).id}/analysis` };
 const BATCH = { login: "teacher", getPath: () => "/batch-performance" };
+const COMBINED_RESULT = {
+  login: "student",
+  getPath: (school) => `${getStudentPath(school)}/results/${school.tests.combined.id}`,
+};
+const COMBINED_ANALYSIS = { login: "teacher", getPath: (school) => `/tests/${school.tests.combined.id}/analysis` };
 const PRACTICE = { login: "student", getPath: () => "/practice" };
 const MARKS = { login: "teacher", getPath: (school) => `/paper-exams/${school.paperExams.draft.id}` };
 const STUDENTS = { login: "teacher", getPath: () => "/students" };
@@ -157,6 +162,23 @@ export const SCREENS = [
     login: "student",
     getPath: (school) => `${getStudentPath(school)}/results/${school.tests.closed.at(-5).id}`,
   },
+  {
+    name: "result-combined",
+    ...COMBINED_RESULT,
+    preparePage: ({ page, t }) => scrollToText(page, t("performance.rank")),
+  },
+  { name: "teacher-combined", ...COMBINED_ANALYSIS },
+  {
+    name: "teacher-combined-ranks",
+    ...COMBINED_ANALYSIS,
+    preparePage: ({ page, t }) => selectChip(page, t("analysis.ranks")),
+  },
+  {
+    name: "teacher-regrade-numeric",
+    login: "teacher",
+    getPath: ({ tests: { combined } }) => `/tests/${combined.id}/regrade?questionId=${combined.questions[1].id}`,
+  },
+  { name: "practice-formulas", login: "student", getPath: (school) => `/practice?testId=${school.tests.combined.id}` },
   { name: "practice", ...PRACTICE },
   { name: "practice-answered", ...PRACTICE, preparePage: answerPracticeQuestion },
   { name: "practice-finished", ...PRACTICE, login: "classmate", preparePage: finishPracticeRound },
