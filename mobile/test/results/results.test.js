@@ -54,6 +54,17 @@ describe("Result", () => {
     expect(await screen.findByRole("radio", { name: "A. newton" })).toBeOnTheScreen();
   });
 
+  test("a withdrawn award is not described as a changed key", async () => {
+    const school = await startSchool();
+    const schoolTest = await backend.createClosedTest(school, ["-AA"]);
+    await backend.regradeQuestion(school, schoolTest, 0, { awardFullMarks: true }).expect(200);
+    await backend.regradeQuestion(school, schoolTest, 0, { correct: [0] }).expect(200);
+
+    await launchApp(school, { user: school.student, path: `/attempts/${schoolTest.attempts[0].id}/result` });
+
+    expect(await screen.findByText(/were withdrawn. The correct answer is A/)).toBeOnTheScreen();
+  });
+
   test("a score of 0 says that the answers added up to less", async () => {
     const school = await startSchool();
     const { attempts } = await backend.createClosedTest(school, ["BBB"]);

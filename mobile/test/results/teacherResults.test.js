@@ -12,9 +12,9 @@ import {
 } from "../support/app.js";
 
 describe("Analysis", () => {
-  async function launchAnalysis(answerLettersByStudent) {
+  async function launchAnalysis(answerLettersByStudent, testFields) {
     const school = await startSchool();
-    const schoolTest = await backend.createClosedTest(school, answerLettersByStudent);
+    const schoolTest = await backend.createClosedTest(school, answerLettersByStudent, testFields);
     return launchApp(school, { user: school.teacher, path: `/tests/${schoolTest.id}/analysis` });
   }
 
@@ -49,6 +49,21 @@ describe("Analysis", () => {
 
     await waitFor(() => expect(shareFile).toHaveBeenCalled());
     expect(shareFile.mock.calls[0][0]).toMatch(/Class-10-A-Laws-of-motion\.xlsx$/);
+  });
+
+  test("a new key asks about the old explanation, which can be rewritten", async () => {
+    const device = await launchAnalysis(["B"], { questions: [backend.buildQuestion({ explanation: "A is right." })] });
+    await pressButton("Questions", { role: "radio" });
+    await pressButton("Regrade question 1");
+    await pressButton("B", { role: "radio" });
+    await typeText("Reason", "The key had a typo.");
+    await pressButton("Regrade and change 1 score");
+
+    await pressAlertButton(device, "Edit it");
+    await typeText("Explanation", "B is right.");
+    await pressButton("Regrade and change 1 score");
+
+    expect(await screen.findByText("B is right.")).toBeOnTheScreen();
   });
 
   test("a regrade whose response was lost reports the scores that it changed", async () => {

@@ -8,6 +8,7 @@ import { useWatch } from "react-hook-form";
 import { REGRADE_TEST, useRegradePreview, useTestAnalysis } from "../../hooks/results/analysis.api.js";
 import { useServerForm } from "../../hooks/forms/useServerForm.js";
 import { useFormulaPreview } from "../../hooks/tests/formulas.api.js";
+import { useConfirmation } from "../../hooks/useConfirmation.js";
 import { useErrorText } from "../../hooks/useErrorText.js";
 import { useToast } from "../../hooks/useToast.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
@@ -94,9 +95,23 @@ function ExplanationFields({ form, question, text, hasKeyChange }) {
 function RegradeForm({ analysis, question }) {
   const { t } = useTranslation();
   const showToast = useToast();
+  const requestConfirmation = useConfirmation();
+  const confirmExplanation = () =>
+    requestConfirmation({
+      title: t("regrade.explanationTitle"),
+      message: t("regrade.explanationHint"),
+      confirmLabel: t("regrade.keepExplanation"),
+      cancelLabel: t("regrade.editExplanation"),
+      isDestructive: false,
+    });
   const [initialValues] = useState(() => getRegradeValues(question));
   const form = useServerForm(REGRADE_TEST, {
     defaultValues: initialValues,
+    confirmValues(submittedValues) {
+      const keepsOldExplanation =
+        !submittedValues.awardFullMarks && submittedValues.explanation === question.explanation;
+      return !(keepsOldExplanation && buildKeyChange(question, submittedValues)) || confirmExplanation();
+    },
     buildVariables(submittedValues) {
       const keyFields = buildKeyChange(question, submittedValues);
       return {
