@@ -1,3 +1,4 @@
+import { refreshResources } from "../../services/cacheUpdates.js";
 import { resolveWrite, sendMutation } from "../../services/mutations.js";
 import { mergeDraft, rebaseDraft } from "../../services/tests/testDraft.js";
 import { addImageUrl, BLANK_TEST_VALUES, listImages, toTestInput } from "../../services/tests/testValues.js";
@@ -36,6 +37,7 @@ export function createTestSave(account, initialTestId) {
     const { isApplied, result } = await resolveWrite(account, getDraft().pendingKey, onUnconfirmed);
     if (isApplied) {
       getMutation().updateCache(queryClient, result);
+      refreshResources(queryClient, getMutation().resources);
       adoptSavedTest(result, rebaseDraft(getDraft(), result));
     } else {
       setDraft(testId, { ...getDraft(), pendingKey: null });
