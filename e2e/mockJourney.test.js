@@ -80,8 +80,8 @@ test("after the close, the result has a rank in the batch and across both batche
 
   await page.reload();
 
-  await waitForText(page, /Rank \d+ of \d+/);
-  console.log(await page.locator("body").innerText());
+  await waitForText(page, "Rank 14 of 15");
+  await waitForText(page, "Rank 20 of 29 across all batches");
 });
 
 test("no screen threw an uncaught error", () => {

@@ -1,5 +1,6 @@
 import { MINUTE_MS } from "@frontbench/shared/time.js";
 import { startAttempt, submitAttempt } from "../../backend/src/services/attempts/attempts.service.js";
+import { updateTest } from "../../backend/src/services/tests/testAuthoring.service.js";
 import { pressButton } from "../support/preview.js";
 
 const getOpenTestPath = ({ tests }) => `/tests/${tests.open.id}`;
@@ -87,6 +88,26 @@ export const SCREENS = [
     login: "teacher",
     getPath: getOpenTestPath,
     preparePage: ({ page, preview }) => pressButton(page, preview.school.users.student.name),
+  },
+  {
+    name: "running-on-home",
+    login: "student",
+    getPath: getOpenTestPath,
+    async preparePage(tools) {
+      await answerOffline(tools);
+      await pressButton(tools.page, tools.t("common.back"));
+    },
+  },
+  {
+    name: "extra-time-past-close",
+    login: "teacher",
+    getPath: getOpenTestPath,
+    async preparePage({ page, preview: { backend, school } }) {
+      const closesAt = backend.context.clock.getTime() + 20 * MINUTE_MS;
+      updateTest(backend.context, school.users.teacher, school.tests.open.id, { closesAt });
+      await page.reload();
+      await pressButton(page, school.users.student.name);
+    },
   },
   createAttemptScreen("late-answers", answerAfterSubmission),
 ];

@@ -43,7 +43,7 @@ export function rescoreAttempt({ database }, attempt) {
 }
 
 /** Submits up to `limit` attempts whose deadline has passed, optionally of one `testId`, and returns their number. */
-export function submitOverdueAttempts(context, { testId = null, limit = -1 } = {}) {
+function submitOverdueAttempts(context, { testId = null, limit }) {
   const { database, clock } = context;
   const attempts = selectOverdueAttempts(database, { testId, limit, currentTime: clock.getTime() });
   for (const overdueTestId of new Set(attempts.map((attempt) => attempt.testId))) {

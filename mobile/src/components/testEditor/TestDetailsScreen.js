@@ -34,7 +34,9 @@ function TestDetailsForm({ draft, onDone, ...screenProps }) {
 
   useFormChanges(form, (details, previousDetails) => {
     // The form's untouched fields may be older than the server's test, so they are stored only for a new test.
-    const entries = Object.entries(details).filter(([field, value]) => !draft.test || value !== previousDetails[field]);
+    const entries = Object.entries(details).filter(
+      ([field, value]) => !draft.test || String(value) !== String(previousDetails[field]),
+    );
     openedDraft.updateValues(Object.fromEntries(entries));
     if (details.batchId !== previousDetails.batchId) {
       form.setValue("additionalBatchIds", []);

@@ -1,29 +1,19 @@
 import { LIMITS } from "@frontbench/shared/limits.js";
 import { MINUTE_MS } from "@frontbench/shared/time.js";
 import { keepPreviousData } from "@tanstack/react-query";
-import { useEffect, useState } from "react";
 import { useAccount } from "../useAccount.js";
+import { useDebouncedValue } from "../useDebouncedValue.js";
 import { useServerQuery } from "../useServerQuery.js";
 
-const TYPING_PAUSE_MS = 350;
 const EMPTY_PREVIEW = { formulas: { items: [], glyphs: {} }, errors: [] };
-
-function useDebouncedText(text) {
-  const [debouncedText, setDebouncedText] = useState(text);
-  useEffect(() => {
-    const timer = setTimeout(() => setDebouncedText(text), TYPING_PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [text]);
-  return debouncedText;
-}
 
 /** Returns {formulas, errors, isUnavailable} for TeX that is not saved yet. An error is {tex, code, command}. */
 export function useFormulaPreview(texList) {
   const { httpClient } = useAccount();
   const path = "/formula-previews";
-  const params = {
-    texList: JSON.parse(useDebouncedText(JSON.stringify([...new Set(texList)].slice(0, LIMITS.formulasPerTest)))),
-  };
+  // As text, because a new array on each render would restart the delay.
+  const texListJson = JSON.stringify([...new Set(texList)].slice(0, LIMITS.formulasPerTest));
+  const params = { texList: JSON.parse(useDebouncedValue(texListJson)) };
   const {
     data = EMPTY_PREVIEW,
     isError,

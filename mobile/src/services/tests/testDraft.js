@@ -43,7 +43,10 @@ export function applyDraftFields(draft, fields, { savedValues, version }) {
     baseQuestions: draft?.changes.questions ? draft.baseQuestions : savedValues.questions,
     pendingKey: draft?.pendingKey ?? null,
   };
-  return keepChanges(nextDraft, (field, value) => value !== savedValues[field]);
+  // Questions are compared by identity, because this runs on every keystroke.
+  return keepChanges(nextDraft, (field, value) =>
+    field === "questions" ? value !== savedValues.questions : String(value) !== String(savedValues[field]),
+  );
 }
 
 /** Bases `draft` on `test`, which already holds everything that the draft must not undo. Null means no changes. */

@@ -1,8 +1,6 @@
 import { buildTeacherSubjectCondition } from "../access.queries.js";
 import { buildOverlapCondition } from "../enrolments.queries.js";
 
-export { selectQuestions } from "./questions.queries.js";
-
 /** For a row of `tests`, a JSON array of its questions' subjects in order. A test without questions has its own. */
 export const TEST_SUBJECTS_SQL = `(
   SELECT iif(count(*) = 0, json_array(tests.subject), json_group_array(name ORDER BY first_index))
