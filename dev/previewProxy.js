@@ -20,6 +20,8 @@ function getCorsHeaders({ headers }) {
 
 function allowBrowserAccess({ headers }, request) {
   Object.assign(headers, getCorsHeaders(request));
+  // An <img> sends no Origin, so its cached response lacks the headers that a later fetch of the file needs.
+  headers.vary = [headers.vary, "Origin"].filter(Boolean).join(", ");
   delete headers["cross-origin-resource-policy"];
   delete headers["x-frame-options"];
   headers["content-security-policy"] &&= headers["content-security-policy"].replace(/frame-ancestors[^;]*;?/, "");
