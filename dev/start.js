@@ -5,6 +5,7 @@ import { once } from "node:events";
 import fs from "node:fs/promises";
 import { createRequire } from "node:module";
 import path from "node:path";
+import { setTimeout as delay } from "node:timers/promises";
 import { parseArgs } from "node:util";
 import { DEV_PASSWORD, LOGINS } from "./logins.js";
 import { startDevBackendWithVideo } from "./media/devBackendWithVideo.js";
@@ -13,6 +14,7 @@ import { startPreviewProxy } from "./previewProxy.js";
 const DATA_DIRECTORY = path.join(import.meta.dirname, ".data");
 const EXPO_CLI_PATH = createRequire(import.meta.url).resolve("expo/bin/cli");
 const EXPO_ENVIRONMENT = { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", EXPO_UNSTABLE_HEADLESS: "1", BROWSER: "none" };
+const POLL_INTERVAL_MS = 250;
 
 const { values: options } = parseArgs({
   options: {
@@ -25,6 +27,7 @@ const lanAddress = options["lan-address"];
 const [backendPort, previewPort, metroPort, proxyPort] = [0, 1, 2, 3].map((offset) => Number(options.port) + offset);
 const publicHost = lanAddress ?? "127.0.0.1";
 const publicUrl = `http://${publicHost}:${backendPort}`;
+const previewUrl = `http://localhost:${previewPort}`;
 const stopFunctions = [];
 
 async function stopProcesses(exitCode) {
@@ -52,11 +55,32 @@ function startMetro(workspaceName, flags, environment) {
   });
 }
 
+async function fetchWhenListening(url) {
+  for (;;) {
+    const response = await fetch(url).catch(() => null);
+    if (response) {
+      return response;
+    }
+    await delay(POLL_INTERVAL_MS);
+  }
+}
+
+/** Metro builds a bundle on its first request, so this makes that request before the browser does. */
+async function buildPreviewBundle() {
+  const html = await (await fetchWhenListening(previewUrl)).text();
+  const [, bundlePath] = html.match(/<script src="([^"]+)"/);
+  const response = await fetch(new URL(bundlePath, previewUrl));
+  await response.arrayBuffer();
+  if (!response.ok) {
+    throw new Error(`the preview's bundle failed to build with status ${response.status}`);
+  }
+}
+
 function printInstructions() {
   console.log(`
 Frontbench is running. Ctrl-C stops it.
 
-  Browser preview   http://localhost:${previewPort}   (each tab signs in separately)
+  Browser preview   ${previewUrl}   (each tab signs in separately)
   Backend           ${publicUrl}
   Metro for a phone http://${publicHost}:${metroPort}
 
@@ -84,6 +108,8 @@ async function startProcesses() {
     REACT_NATIVE_PACKAGER_HOSTNAME: publicHost,
   });
   startMetro("dev", ["--web", "--localhost", "--port", previewPort], { EXPO_PUBLIC_SERVER_URL: proxy.url });
+  console.log("Building the browser preview…");
+  await buildPreviewBundle();
   printInstructions();
 }
 
