@@ -21,6 +21,7 @@ const { values: options } = parseArgs({
     },
     name: { type: "string", default: "" },
     size: { type: "string", multiple: true, default: ["360x640", "390x844"] },
+    "text-scale": { type: "string", default: "1" },
     language: { type: "string", multiple: true, default: ["en", "hi"] },
   },
 });
@@ -37,6 +38,19 @@ async function loadScreens(area) {
   return screens.filter((screen) => new RegExp(options.name).test(screen.name));
 }
 
+/** Runs in the browser, and imitates the phone's font size setting, which scales text and nothing else. */
+function scaleText(textScale) {
+  const elements = [...document.querySelectorAll("[dir=auto], [dir=auto] span, input, textarea")];
+  const sizes = elements.map((element) => {
+    const { fontSize, lineHeight, fontFamily } = getComputedStyle(element);
+    return { element, fontSize, lineHeight, isIcon: /ionicons/i.test(fontFamily) };
+  });
+  for (const { element, fontSize, lineHeight } of sizes.filter(({ isIcon }) => !isIcon)) {
+    element.style.fontSize = `calc(${fontSize} * ${textScale})`;
+    element.style.lineHeight = `calc(${lineHeight} * ${textScale})`;
+  }
+}
+
 async function captureScreen(preview, screen, { size, language }) {
   const [width, height] = size.split("x").map(Number);
   const user = preview.school.users[screen.login];
@@ -51,6 +65,7 @@ async function captureScreen(preview, screen, { size, language }) {
     await screen.preparePage?.({ page, preview, t: createTranslateFunction(language) });
     await page.locator('[role="progressbar"][aria-busy="true"]:visible').first().waitFor({ state: "hidden" });
     await page.waitForTimeout(ANIMATION_DURATION_MS);
+    await page.evaluate(scaleText, Number(options["text-scale"]));
   } catch (error) {
     console.error(`${screen.name} (${language}, ${size}) failed: ${error.message}`);
     process.exitCode = 1;

@@ -15,7 +15,7 @@ import { useStableCallback } from "./useStableCallback.js";
 const DEFAULT_STALE_TIME_MS = 30 * SECOND_MS;
 const PREFETCH_STALE_TIME_MS = HOUR_MS;
 
-export function createQueryOptions(httpClient, { resource, path, params, dependsOn, isPersisted = true, ...options }) {
+function createQueryOptions(httpClient, { resource, path, params, dependsOn, isPersisted = true, ...options }) {
   return {
     queryKey: getQueryKey({ resource, path, params }),
     queryFn: ({ signal }) => httpClient.get(path, params, { signal }),
@@ -26,7 +26,7 @@ export function createQueryOptions(httpClient, { resource, path, params, depends
 }
 
 /** For an {items, nextCursor} list. One path is always read in pages, or never. */
-export function createPagedQueryOptions(httpClient, query) {
+function createPagedQueryOptions(httpClient, query) {
   return {
     ...createQueryOptions(httpClient, query),
     queryFn: ({ pageParam, signal }) => httpClient.get(query.path, { ...query.params, cursor: pageParam }, { signal }),
