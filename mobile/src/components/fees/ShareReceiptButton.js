@@ -1,6 +1,4 @@
-import { useMutation } from "@tanstack/react-query";
-import { useAdapters } from "../../hooks/useApp.js";
-import { useToast } from "../../hooks/useToast.js";
+import { usePdfSharing } from "../../hooks/files/usePdfSharing.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { Button } from "../base/index.js";
 import { buildReceiptDocument } from "./buildReceiptDocument.js";
@@ -8,12 +6,10 @@ import { buildReceiptDocument } from "./buildReceiptDocument.js";
 /** The PDF is built on the phone, so it needs no network. */
 export function ShareReceiptButton({ feeDue, receipt, ...props }) {
   const translator = useTranslation();
-  const { files } = useAdapters();
-  const showToast = useToast();
-  const sharing = useMutation({
-    mutationFn: () =>
-      files.shareHtmlAsPdf(buildReceiptDocument(translator, feeDue, receipt), `receipt-${receipt.number}.pdf`),
-    onError: () => showToast(translator.t("fees.shareFailed")),
+  const sharing = usePdfSharing({
+    buildHtml: () => buildReceiptDocument(translator, feeDue, receipt),
+    fileName: `receipt-${receipt.number}.pdf`,
+    failureText: translator.t("fees.shareFailed"),
   });
   return (
     <Button
