@@ -41,6 +41,18 @@ describe("before the attempt", () => {
     expect(await screen.findByText("Missed")).toBeOnTheScreen();
   });
 
+  test("a missed test leads to its result", async () => {
+    const school = await startSchool();
+    const { id: testId } = await backend.createOpenTest(school);
+    await backend.completeAttempt(school.students[1], { id: testId }, [[0]]);
+    school.server.clock.advanceTime(2 * HOUR_MS);
+    await launchApp(school, { user: school.student, path: `/tests/${testId}` });
+
+    await pressButton(/solutions/i);
+
+    expect(await screen.findByText("Batch average")).toBeOnTheScreen();
+  });
+
   test("the overview shows the shorter time of a late start", async () => {
     const school = await startSchool();
 

@@ -1,8 +1,10 @@
 import { router } from "expo-router";
 import { useState } from "react";
+import { View } from "react-native";
 import { useBatchFilter } from "../../hooks/school/batches.api.js";
 import { useTests } from "../../hooks/tests/tests.api.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
+import { layout } from "../../theme/index.js";
 import {
   AppText,
   BatchFilterButton,
@@ -61,16 +63,30 @@ export function TeacherTestsScreen() {
   const { options: batchOptions, batch, batchId, setBatchId } = useBatchFilter();
   const query = useTests({ period, batchId, subjects });
 
+  const footer = (
+    <View style={layout.row}>
+      <Button
+        label={t("paperExams.title")}
+        variant="outlined"
+        onPress={() => router.push({ pathname: "/paper-exams", params: { batchId } })}
+        style={layout.fill}
+      />
+      {!batch?.isArchived && (
+        <Button
+          label={t("testEditor.newTest")}
+          icon="add"
+          onPress={() => router.push("/tests/new")}
+          style={layout.fill}
+        />
+      )}
+    </View>
+  );
   return (
     <Screen
       title={t("tabs.tests")}
       subtitle={batch?.name}
       headerRight={<BatchFilterButton options={batchOptions} value={batchId} onChange={setBatchId} />}
-      footer={
-        !batch?.isArchived && (
-          <Button label={t("testEditor.newTest")} icon="add" onPress={() => router.push("/tests/new")} />
-        )
-      }
+      footer={footer}
     >
       <ChipBar
         options={PERIODS.map((value) => ({ value, label: t(`testEditor.periods.${value}`) }))}

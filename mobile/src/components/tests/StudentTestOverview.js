@@ -77,7 +77,7 @@ function StartButton({ test, state, attempt }) {
 }
 
 /** What a student, or a parent, sees of a test before and after the attempt. */
-export function StudentTestOverview({ test, query }) {
+export function StudentTestOverview({ test, query, studentId }) {
   const { t } = useTranslation();
   const { role } = useUser();
   const currentTime = useServerTime(SECOND_MS);
@@ -96,6 +96,14 @@ export function StudentTestOverview({ test, query }) {
       {isPending && (
         <ScreenFooter>
           <StartButton test={test} state={state} attempt={attempt} />
+        </ScreenFooter>
+      )}
+      {state === "missed" && (
+        <ScreenFooter>
+          <Button
+            label={t("result.openSolutions")}
+            onPress={() => router.push(`/students/${studentId}/results/${test.id}`)}
+          />
         </ScreenFooter>
       )}
       {state === "submitted" && (

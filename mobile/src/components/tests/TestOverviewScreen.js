@@ -30,7 +30,13 @@ export function TestOverviewScreen() {
       }
     >
       <QueryBoundary query={query}>
-        {(test) => (isStaff ? <TestMonitor test={test} /> : <StudentTestOverview test={test} query={query} />)}
+        {(test) =>
+          isStaff ? (
+            <TestMonitor test={test} />
+          ) : (
+            <StudentTestOverview test={test} query={query} studentId={studentId} />
+          )
+        }
       </QueryBoundary>
     </Screen>
   );

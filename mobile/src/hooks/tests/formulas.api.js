@@ -1,5 +1,4 @@
 import { LIMITS } from "@frontbench/shared/limits.js";
-import { MINUTE_MS } from "@frontbench/shared/time.js";
 import { keepPreviousData } from "@tanstack/react-query";
 import { useAccount } from "../useAccount.js";
 import { useDebouncedValue } from "../useDebouncedValue.js";
@@ -27,7 +26,7 @@ export function useFormulaPreview(texList) {
     enabled: params.texList.length > 0,
     placeholderData: keepPreviousData,
     staleTime: Infinity,
-    gcTime: MINUTE_MS,
+    gcTime: 0,
     isPersisted: false,
   });
   return { ...data, isUnavailable: isError || isPaused };
