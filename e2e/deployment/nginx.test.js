@@ -119,7 +119,7 @@ test("a failed sign-in counts against the client's own address, whatever X-Forwa
 
   await once(request.end(JSON.stringify({ email: "nobody@example.com", password: "wrong" })), "response");
 
-  assert.deepEqual(server.database.getValues("SELECT limit_key FROM sign_in_failures"), ["address|127.0.0.2"]);
+  assert.deepEqual(server.database.getValues("SELECT client_address FROM sign_in_failures"), ["127.0.0.2"]);
 });
 
 test("the access log has neither a query string nor a stream token", async (testContext) => {

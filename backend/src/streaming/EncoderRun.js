@@ -50,7 +50,10 @@ export class EncoderRun {
     this.#encoder = startFfmpeg(buildEncoderArguments({ ...options.settings, getPathPattern }), {
       onLogLine: (line) => {
         this.#progressAt = clock.getTime();
-        options.onLogLine(line);
+        // The frames of a backlog say nothing about the camera's present state.
+        if (this.#stopRequestedAt === null) {
+          options.onLogLine(line);
+        }
       },
     });
     createInterface({ input: this.#encoder.stdout }).on("line", (line) => this.#handleSegmentLine(line));

@@ -2,7 +2,7 @@ import express from "express";
 import { z } from "zod";
 import { requireRole } from "../../middleware/authentication.js";
 import {
-  assertViewerAuthorized,
+  approveViewer,
   authorizeMediaConnection,
   closeMediaConnection,
   getPlaylistText,
@@ -35,8 +35,7 @@ function registerRenditionRoutes(router, context, renditionName, basePath) {
 export function registerHlsRoutes(router, context) {
   // nginx asks this before it serves a viewer from its cache.
   router.get("/live/:sessionId/:token/access", (request, response) => {
-    assertViewerAuthorized(context, request.params);
-    response.status(204).end();
+    response.setHeader("X-Accel-Expires", approveViewer(context, request.params)).status(204).end();
   });
   registerRenditionRoutes(router, context, "standard", "/live/:sessionId/:token");
   registerRenditionRoutes(router, context, "dataSaver", "/live/:sessionId/:token/data-saver");

@@ -1,5 +1,6 @@
 // What clients and MediaMTX request during a class: addresses, HLS, WebRTC signalling and authorization.
 
+import { SECOND_MS } from "@frontbench/shared/time.js";
 import { ApiError, createNotFoundError } from "../../errors.js";
 import { buildMediaPath, CHANNELS } from "../../streaming/mediaPaths.js";
 import { createMediaToken } from "../../streaming/mediaTokens.js";
@@ -12,6 +13,8 @@ import {
   isViewerAuthorized,
 } from "./mediaAccess.service.js";
 import { assertSessionStatus, getVisibleSession } from "../sessions/sessionAccess.service.js";
+
+const APPROVAL_PERIOD_SECONDS = 4;
 
 function createAccessError(message) {
   return new ApiError(403, "FORBIDDEN", message);
@@ -56,10 +59,20 @@ export async function getSessionMedia(context, user, sessionId) {
   return media;
 }
 
-export function assertViewerAuthorized(context, { sessionId, token }) {
+function assertViewerAuthorized(context, { sessionId, token }) {
   if (!isViewerAuthorized(context, sessionId, token)) {
     throw createAccessError("token must belong to a signed-in member of a live session's batch");
   }
+}
+
+/**
+ * Returns for how many whole seconds after the current one a proxy may cache the approval, from 0 to 3. Each token has
+ * its own second of the period, so that viewers who started together are not checked again together.
+ */
+export function approveViewer(context, { sessionId, token }) {
+  assertViewerAuthorized(context, { sessionId, token });
+  const phase = Math.floor(context.clock.getTime() / SECOND_MS) + Number.parseInt(token.at(-1), 16);
+  return APPROVAL_PERIOD_SECONDS - 1 - (phase % APPROVAL_PERIOD_SECONDS);
 }
 
 function findAuthorizedPlaylist(context, renditionName, { sessionId, token }) {

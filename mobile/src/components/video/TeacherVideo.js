@@ -91,7 +91,9 @@ function TeacherStage({ sessionId, isLive, broadcast }) {
   const { t } = useTranslation();
   const window = useWindowDimensions();
   const [isEnlarged, setIsEnlarged] = useState(false);
-  const isThumbnail = isLive && !isEnlarged;
+  // In a landscape window the video has a column of its own.
+  const isResizable = isLive && window.height >= window.width;
+  const isThumbnail = isResizable && !isEnlarged;
   const enlargedHeight = Math.max(MIN_ENLARGED_HEIGHT, window.height * ENLARGED_HEIGHT_FRACTION);
   const height = isThumbnail ? THUMBNAIL_HEIGHT : enlargedHeight;
   const isWatching = broadcast.mode === "watching";
@@ -104,7 +106,7 @@ function TeacherStage({ sessionId, isLive, broadcast }) {
         ) : (
           <CameraPreview broadcast={broadcast} height={height} isThumbnail={isThumbnail} />
         )}
-        {isLive && (
+        {isResizable && (
           <Touchable
             aria-label={t(isEnlarged ? "video.shrink" : "video.enlarge")}
             onPress={() => setIsEnlarged(!isEnlarged)}
