@@ -38,6 +38,17 @@ export class BroadcastThrottle {
     }
   }
 
+  /** Runs the generator `steps`, and lets other work run at each `yield`. Its first step runs at once. */
+  runInSteps(steps) {
+    try {
+      if (!this.#isStopped && !steps.next().done) {
+        setImmediate(() => this.runInSteps(steps));
+      }
+    } catch (error) {
+      this.#logger.error({ err: error }, "broadcast failed");
+    }
+  }
+
   stopBroadcasts() {
     this.#isStopped = true;
     this.#cooldownsByKey.forEach(({ timer }) => clearTimeout(timer));

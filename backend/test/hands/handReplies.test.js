@@ -111,6 +111,28 @@ test("a reply notifies the student, and not the parent", async (testContext) => 
   );
 });
 
+test("a parent gets the count of the child's questions, and no question, photo or reply", async (testContext) => {
+  const { server, teacher, student, parent, session, studentClient, endClass } = await startLiveClass(testContext);
+  const parentClient = await server.connectSocket(parent);
+  const question = { questionText: "Private question", imageUrl: await uploadImage(student) };
+  const hand = await studentClient.sendEvent("hand:raise", question);
+  await postReply(teacher, [hand], { text: "Private reply" }).expect(201);
+  await endClass();
+  const paths = [
+    ...["", "/hands?state=all", "/summary", "/recording"].map((suffix) => `/sessions/${session.id}${suffix}`),
+    ...["/attendance", "/performance", "/report"].map((suffix) => `/students/${student.id}${suffix}`),
+    `/hands?ids=${hand.handRaiseId}`,
+    `/home?studentId=${student.id}`,
+    "/notifications",
+  ];
+
+  const responses = await Promise.all(paths.map((path) => parent.api.get(path)));
+
+  const receivedText = JSON.stringify([responses.map(({ body }) => body), parentClient.frames]);
+  assert.match(receivedText, /"questionCount":1/);
+  assert.doesNotMatch(receivedText, /Private|\/files\//);
+});
+
 test("a reply to several hands shows each student only the own question", async (testContext) => {
   const { teacher, students, studentClients, getHands } = await startLiveClass(testContext);
   const hands = [await studentClients[0].raiseHand("Private question"), await studentClients[1].raiseHand("Why?")];

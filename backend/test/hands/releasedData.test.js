@@ -7,7 +7,7 @@ import { test } from "node:test";
 import { gunzipSync } from "node:zlib";
 import SqliteConnection from "better-sqlite3";
 import { initializeDatabase } from "../../src/db/openDatabase.js";
-import { findHand } from "../../src/db/queries/hands/hands.queries.js";
+import { selectUnansweredHandPage } from "../../src/db/queries/hands/unansweredHands.queries.js";
 import { renderNotification } from "../../src/services/messaging/notificationText.js";
 import { storeMissingAttendanceTotals } from "../../src/services/sessions/classFigures.service.js";
 import { createTemporaryDirectory } from "../support/temporaryDirectory.js";
@@ -33,8 +33,12 @@ function upgradeDatabase(testContext) {
 
 test("a dismissed question is unanswered after the upgrade, unless it was answered later", (testContext) => {
   const database = upgradeDatabase(testContext);
+  const batchIds = database.getValues("SELECT id FROM batches");
 
-  assert.deepEqual([findHand(database, "how").isUnanswered, findHand(database, "why").isUnanswered], [true, false]);
+  const hands = selectUnansweredHandPage(database, { batchIds, teacherId: null, limit: 100 });
+
+  const handIds = hands.filter(({ sessionId }) => sessionId === "class").map(({ id }) => id);
+  assert.deepEqual(handIds, ["how"]);
 });
 
 test("a job stores the attendance totals of a class from before the upgrade", (testContext) => {
@@ -42,7 +46,7 @@ test("a job stores the attendance totals of a class from before the upgrade", (t
 
   storeMissingAttendanceTotals({ database, clock: { getTime: () => 0 } });
 
-  assert.equal(database.getValue("SELECT present_count FROM attendance_totals WHERE session_id = 'class'"), 1);
+  assert.equal(database.getValue("SELECT present_count FROM sessions WHERE id = 'class'"), 1);
 });
 
 test("a stored move notification, which lacks the old time, still reads well", () => {

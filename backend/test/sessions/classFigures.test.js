@@ -44,3 +44,12 @@ test("a subject's figures count classes, attendance and the oldest unanswered ha
     },
   ]);
 });
+
+test("a subject has no oldest unanswered hand once it is cleared", async (testContext) => {
+  const { server, teacher, getSummary } = await holdAndCancel(testContext);
+  const [hand] = (await getSummary()).unansweredHands;
+
+  await teacher.api.post("/unanswered-hands/clear", { handRaiseIds: [hand.id] }).expect(204);
+
+  assert.equal(listSubjectClassFigures(server.context, { minStartAt: 0 })[0].oldestUnansweredHandAt, null);
+});

@@ -1,16 +1,14 @@
 -- NULL until a late start or an extension moves the end from start_at + duration_min.
 ALTER TABLE sessions ADD COLUMN planned_end_at INTEGER;
 
--- The register's totals of each held session, so that a school-wide figure reads no attendance records.
--- A job fills the rows whose counts are NULL.
-CREATE TABLE attendance_totals (
-  session_id TEXT PRIMARY KEY REFERENCES sessions (id),
-  student_count INTEGER,
-  present_count INTEGER
-) STRICT, WITHOUT ROWID;
-CREATE INDEX attendance_totals_pending ON attendance_totals (student_count) WHERE student_count IS NULL;
-
-INSERT INTO attendance_totals (session_id) SELECT id FROM sessions WHERE status = 'ended' AND started_at IS NOT NULL;
+-- The register's totals of a held session, so that a school-wide figure reads one index and no attendance records.
+-- A job counts the sessions that were held before this migration.
+ALTER TABLE sessions ADD COLUMN student_count INTEGER;
+ALTER TABLE sessions ADD COLUMN present_count INTEGER;
+CREATE INDEX sessions_uncounted ON sessions (ended_at)
+WHERE started_at IS NOT NULL AND ended_at IS NOT NULL AND student_count IS NULL;
+CREATE INDEX sessions_finished_by_subject ON sessions (batch_id, subject, start_at, started_at, student_count, present_count)
+WHERE status IN ('ended', 'cancelled');
 
 -- One reply can answer several hands. With no text and no image, it was given aloud.
 CREATE TABLE hand_replies (
@@ -47,6 +45,14 @@ CREATE INDEX hand_raises_held ON hand_raises (held_until) WHERE held_until IS NO
 CREATE INDEX hand_raises_unanswered ON hand_raises (session_id, raised_at, student_id)
 WHERE dismissal_reason IN ('teacher', 'left', 'session_ended') AND resolution IS NULL
   AND coalesce(question_text, image_file_name) IS NOT NULL;
+
+-- A search for unanswered hands reads only these sessions.
+ALTER TABLE sessions ADD COLUMN has_unanswered_hands INTEGER NOT NULL DEFAULT 0;
+UPDATE sessions SET has_unanswered_hands = 1 WHERE id IN (
+  SELECT session_id FROM hand_raises
+  WHERE dismissal_reason IN ('teacher', 'left', 'session_ended') AND resolution IS NULL
+    AND coalesce(question_text, image_file_name) IS NOT NULL);
+CREATE INDEX sessions_unanswered ON sessions (batch_id, subject, started_at) WHERE has_unanswered_hands;
 
 DROP INDEX hand_raises_answered;
 CREATE INDEX hand_raises_turns ON hand_raises (student_id, closed_at, session_id)

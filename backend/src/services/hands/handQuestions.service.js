@@ -14,9 +14,14 @@ import { ApiError, createNotFoundError } from "../../errors.js";
 import { assertBatchIsCurrent } from "../access.service.js";
 import { assertSessionStatus, getVisibleSession } from "../sessions/sessionAccess.service.js";
 import { resolveFileUrl } from "../uploads.service.js";
-import { closeAsDismissed, getRaisedHand, publishHandChange } from "./handTransitions.service.js";
+import {
+  closeAsDismissed,
+  getRaisedHand,
+  publishHandChange,
+  recordUnansweredChange,
+} from "./handTransitions.service.js";
 import { serializeOwnHand } from "./handViews.service.js";
-import { broadcastQueue, broadcastUnansweredChange } from "./liveClassBroadcasts.service.js";
+import { broadcastQueue } from "./liveClassBroadcasts.service.js";
 
 const CAMERA_HOLD_MS = 10 * MINUTE_MS;
 const MAX_UNANSWERED_COUNT = 5;
@@ -77,7 +82,7 @@ export function saveQuestion(context, student, { sessionId, handRaiseId }, quest
       insertUndeliveredHand(context, student, session, { handRaiseId, ...question });
     } else if (hand.state !== "answered") {
       changeQuestion(context, student, { session, hand }, question);
-      broadcastUnansweredChange(context, session.batchId);
+      recordUnansweredChange(context, session);
     }
   });
   return serializeOwnHand(context, findHand(context.database, handRaiseId));

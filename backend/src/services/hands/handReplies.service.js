@@ -10,7 +10,7 @@ import { notifyUsers } from "../notifications.service.js";
 import { resolveFileUrl } from "../uploads.service.js";
 import { closeAsAnswered, getVisibleHand } from "./handTransitions.service.js";
 import { describeReply, serializeQuestion } from "./handViews.service.js";
-import { broadcastUnansweredChange, sendHandState } from "./liveClassBroadcasts.service.js";
+import { broadcastUnansweredChange, sendHandStates } from "./liveClassBroadcasts.service.js";
 
 const isWrittenReply = (reply) => Boolean(reply?.text || reply?.imageFileName);
 
@@ -22,7 +22,7 @@ function canReceiveReply({ database }, hand, reply) {
 function applyReply(context, { session, hand }, reply) {
   updateHandReply(context.database, hand.id, reply.id);
   if (hand.state === "answered") {
-    sendHandState(context, session.id, hand.studentId);
+    sendHandStates(context, session.id, [hand.studentId]);
     broadcastUnansweredChange(context, session.batchId);
   } else {
     closeAsAnswered(context, session, hand);

@@ -1,8 +1,8 @@
 // The state changes of a hand, each with its broadcasts. Callers hold the transaction.
 
 import { isWithdrawnHand } from "@frontbench/shared/hands.js";
-import { findHand, markHandClosed, updateHandSpeakerState } from "../../db/queries/hands/hands.queries.js";
-import { markEarlierHandsRepeated } from "../../db/queries/hands/unansweredHands.queries.js";
+import { findHand, markHandsClosed, updateHandSpeakerState } from "../../db/queries/hands/hands.queries.js";
+import { markEarlierHandsRepeated, updateUnansweredFlag } from "../../db/queries/hands/unansweredHands.queries.js";
 import { findSession } from "../../db/queries/sessions/sessions.queries.js";
 import { ApiError, createNotFoundError } from "../../errors.js";
 import { canViewBatch } from "../access.service.js";
@@ -11,8 +11,10 @@ import {
   broadcastQueue,
   broadcastQueuePositions,
   broadcastUnansweredChange,
-  sendHandState,
+  sendHandStates,
 } from "./liveClassBroadcasts.service.js";
+
+const ANSWERED = { state: "answered", dismissalReason: null };
 
 /** Returns {session, hand} for the hand's owner or a teacher of its batch. */
 export function getVisibleHand(context, user, handRaiseId) {
@@ -36,7 +38,13 @@ export function getRaisedHand(context, user, handRaiseId) {
 
 export function publishHandChange(context, session, studentId) {
   broadcastQueue(context, session);
-  sendHandState(context, session.id, studentId);
+  sendHandStates(context, session.id, [studentId]);
+}
+
+/** Call after each write that can make a hand of the session unanswered, or resolve one. */
+export function recordUnansweredChange(context, session) {
+  updateUnansweredFlag(context.database, session.id);
+  broadcastUnansweredChange(context, session.batchId);
 }
 
 function publishSpeakerChange(context, session) {
@@ -52,35 +60,41 @@ export function changeSpeakerState(context, session, hand, change) {
   publishHandChange(context, session, hand.studentId);
 }
 
-function closeHand(context, session, hand, { state, dismissalReason }) {
-  markHandClosed(context.database, { id: hand.id, state, dismissalReason, closedAt: context.clock.getTime() });
-  if (!isWithdrawnHand({ dismissalReason })) {
-    markEarlierHandsRepeated(context.database, hand);
-    broadcastUnansweredChange(context, session.batchId);
+/** `hands` are in queue order. */
+function closeHands(context, session, hands, outcome) {
+  if (hands.length === 0) {
+    return;
   }
-  if (hand.speakerState !== null) {
+  const sequenceNumbers = hands.map((hand) => hand.sequenceNumber);
+  const studentIds = hands.map((hand) => hand.studentId);
+  markHandsClosed(context.database, sequenceNumbers, { ...outcome, closedAt: context.clock.getTime() });
+  if (!isWithdrawnHand(outcome)) {
+    markEarlierHandsRepeated(context.database, sequenceNumbers);
+    recordUnansweredChange(context, session);
+  }
+  if (hands.some((hand) => hand.speakerState !== null)) {
     publishSpeakerChange(context, session);
   }
-  publishHandChange(context, session, hand.studentId);
-  if (hand.state === "raised") {
-    broadcastQueuePositions(context, hand);
+  broadcastQueue(context, session);
+  sendHandStates(context, session.id, studentIds);
+  if (hands[0].state === "raised") {
+    broadcastQueuePositions(context, session.id, sequenceNumbers[0]);
   }
 }
 
 /** `hand` is raised or dismissed. */
 export function closeAsAnswered(context, session, hand) {
-  closeHand(context, session, hand, { state: "answered", dismissalReason: null });
+  closeHands(context, session, [hand], ANSWERED);
 }
 
 export function closeAsDismissed(context, session, hand, dismissalReason) {
-  closeHand(context, session, hand, { state: "dismissed", dismissalReason });
+  closeHands(context, session, [hand], { state: "dismissed", dismissalReason });
 }
 
-/** Dismisses the hand, unless its student has spoken: that student was called on, so the hand is answered. */
-export function removeFromQueue(context, session, hand, dismissalReason) {
-  if (hand.spokeAt !== null) {
-    closeAsAnswered(context, session, hand);
-  } else {
-    closeAsDismissed(context, session, hand, dismissalReason);
-  }
+/** Dismisses each hand, unless its student has spoken: that student was called on, so the hand is answered. */
+export function removeFromQueue(context, session, hands, dismissalReason) {
+  const spokenHands = hands.filter((hand) => hand.spokeAt !== null);
+  const waitingHands = hands.filter((hand) => hand.spokeAt === null);
+  closeHands(context, session, spokenHands, ANSWERED);
+  closeHands(context, session, waitingHands, { state: "dismissed", dismissalReason });
 }

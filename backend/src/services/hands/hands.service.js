@@ -1,7 +1,7 @@
 // Socket events that add hands to the queue and remove them. Each runs inside the transaction of its frame.
 
 import { randomUUID } from "node:crypto";
-import { findLatestHand, insertHand, selectRaisedHands } from "../../db/queries/hands/hands.queries.js";
+import { findRaisedHand, insertHand, selectRaisedHands } from "../../db/queries/hands/hands.queries.js";
 import { updateHandsPaused } from "../../db/queries/sessions/sessions.queries.js";
 import { ApiError } from "../../errors.js";
 import { findOwnHand, resolveQuestion } from "./handQuestions.service.js";
@@ -30,9 +30,9 @@ export function raiseHand(context, connection, { sessionId, handRaiseId = random
   const hand = { id: handRaiseId, sessionId, studentId: student.id, ...resolveQuestion(context, student, question) };
   // A raise implies a join; otherwise no disconnect would ever expire the hand.
   addParticipant(context, connection, session);
-  const earlierHand = findLatestHand(database, sessionId, student.id);
-  if (earlierHand?.state === "raised") {
-    removeFromQueue(context, session, earlierHand, "replaced");
+  const earlierHand = findRaisedHand(database, sessionId, student.id);
+  if (earlierHand) {
+    removeFromQueue(context, session, [earlierHand], "replaced");
   }
   insertHand(database, { ...hand, raisedAt: clock.getTime() });
   publishHandChange(context, session, student.id);
@@ -41,7 +41,7 @@ export function raiseHand(context, connection, { sessionId, handRaiseId = random
 
 export function lowerHand(context, { user }, { handRaiseId }) {
   const { session, hand } = getRaisedHand(context, user, handRaiseId);
-  removeFromQueue(context, session, hand, "student");
+  removeFromQueue(context, session, [hand], "student");
 }
 
 export function answerHand(context, { user }, { handRaiseId }) {
@@ -57,9 +57,8 @@ export function dismissHand(context, { user }, { handRaiseId }) {
 /** A student who is speaking is not interrupted. */
 export function dismissAllHands(context, { user }, { sessionId }) {
   const session = getSessionWithStatus(context, user, sessionId, "live");
-  selectRaisedHands(context.database, sessionId)
-    .filter((hand) => hand.speakerState !== "speaking")
-    .forEach((hand) => removeFromQueue(context, session, hand, "teacher"));
+  const hands = selectRaisedHands(context.database, sessionId).filter((hand) => hand.speakerState !== "speaking");
+  removeFromQueue(context, session, hands, "teacher");
 }
 
 /** A pause refuses new hands and keeps the raised ones. */

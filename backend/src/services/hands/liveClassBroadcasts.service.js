@@ -2,9 +2,9 @@
 // that misses one loses nothing.
 
 import { selectBatchTeacherIds, selectBatchUserIds } from "../../db/queries/access.queries.js";
-import { findLatestHand, selectRaisedHands } from "../../db/queries/hands/hands.queries.js";
+import { countRaisedHands, findLatestHand, selectRaisedHandPage } from "../../db/queries/hands/hands.queries.js";
 import { publishChange } from "../changes.service.js";
-import { describeQueue, getQueuePosition, serializeOwnHand } from "./handViews.service.js";
+import { describeQueue, serializeOwnHand } from "./handViews.service.js";
 
 // Cooldowns grow with the size of a broadcast, which keeps the traffic of a burst linear in the class size.
 const COOLDOWN_MS_PER_LISTED_HAND = 0.5;
@@ -12,6 +12,7 @@ const COOLDOWN_MS_PER_RECIPIENT = 1;
 const COUNT_COOLDOWN_MS = 25;
 // Each of these frames makes a phone fetch a list again.
 const REFETCH_COOLDOWN_MS = 250;
+const FRAMES_PER_STEP = 200;
 
 function describeHandState(context, sessionId, studentId) {
   const hand = findLatestHand(context.database, sessionId, studentId);
@@ -65,21 +66,33 @@ export function broadcastUnansweredChange(context, batchId) {
   });
 }
 
-/** Sends the new position to every student who was behind `closedHand`. */
-export function broadcastQueuePositions(context, closedHand) {
-  const { sessionId, sequenceNumber } = closedHand;
+/** Each step reads its own hands, because the queue can change between steps. */
+function* sendPositionsAfter(context, sessionId, afterSequenceNumber) {
+  const hands = selectRaisedHandPage(context.database, { sessionId, afterSequenceNumber, limit: FRAMES_PER_STEP });
+  const firstPosition = countRaisedHands(context.database, sessionId, afterSequenceNumber) + 1;
+  hands.forEach((hand, index) => {
+    const payload = { sessionId, hand: serializeOwnHand(context, hand, firstPosition + index) };
+    context.connections.sendToUsers([hand.studentId], "hand:state", payload);
+  });
+  if (hands.length === FRAMES_PER_STEP) {
+    yield;
+    yield* sendPositionsAfter(context, sessionId, hands.at(-1).sequenceNumber);
+  }
+}
+
+/** Sends the new position to every student who was behind the hand that closed. */
+export function broadcastQueuePositions(context, sessionId, closedSequenceNumber) {
+  const { database, broadcasts } = context;
 
   function sendPositions(closedSequenceNumbers) {
-    const hands = selectRaisedHands(context.database, sessionId, Math.min(...closedSequenceNumbers));
-    const firstPosition = hands.length > 0 ? getQueuePosition(context, hands[0]) : null;
-    hands.forEach((hand, index) => {
-      const payload = { sessionId, hand: serializeOwnHand(context, hand, firstPosition + index) };
-      context.connections.sendToUsers([hand.studentId], "hand:state", payload);
-    });
-    return hands.length * COOLDOWN_MS_PER_RECIPIENT;
+    const sequenceNumber = Math.min(...closedSequenceNumbers);
+    const recipientCount =
+      countRaisedHands(database, sessionId) - countRaisedHands(database, sessionId, sequenceNumber);
+    broadcasts.runInSteps(sendPositionsAfter(context, sessionId, sequenceNumber));
+    return recipientCount * COOLDOWN_MS_PER_RECIPIENT;
   }
 
-  scheduleAfterCommit(context, `positions:${sessionId}`, sendPositions, sequenceNumber);
+  scheduleAfterCommit(context, `positions:${sessionId}`, sendPositions, closedSequenceNumber);
 }
 
 export function broadcastParticipantCount(context, sessionId) {
@@ -96,11 +109,18 @@ export function broadcastHandsPaused({ database, connections, liveClasses }, ses
   );
 }
 
-/** Sends the student's latest hand to all of that student's devices. */
-export function sendHandState(context, sessionId, studentId) {
-  context.database.runAfterCommit(() =>
-    context.connections.sendToUsers([studentId], "hand:state", describeHandState(context, sessionId, studentId)),
-  );
+function* sendLatestHands(context, sessionId, studentIds) {
+  for (const [index, studentId] of studentIds.entries()) {
+    context.connections.sendToUsers([studentId], "hand:state", describeHandState(context, sessionId, studentId));
+    if ((index + 1) % FRAMES_PER_STEP === 0) {
+      yield;
+    }
+  }
+}
+
+/** Sends each student's latest hand to all of that student's devices. */
+export function sendHandStates(context, sessionId, studentIds) {
+  context.database.runAfterCommit(() => context.broadcasts.runInSteps(sendLatestHands(context, sessionId, studentIds)));
 }
 
 /** Sends a joining connection the participants and the hands that it may see. */

@@ -12,7 +12,7 @@ import {
   selectOpenRecordStudentIds,
 } from "../../db/queries/sessions/attendance.queries.js";
 import {
-  findLatestHand,
+  findRaisedHand,
   selectHandsDisconnectedBefore,
   selectRaisedHands,
   updateHandDisconnectTime,
@@ -28,6 +28,9 @@ import { broadcastParticipantCount, broadcastQueue, sendHandSnapshot } from "./l
 import { closeSessionPoll, refreshOpenTally, sendPollSnapshot } from "./polls.service.js";
 import { sendProblemSnapshot } from "./problemReports.service.js";
 import { assertSessionIsJoinable, getVisibleSession } from "../sessions/sessionAccess.service.js";
+
+// A network outage can disconnect thousands of students at once.
+const EXPIRED_HANDS_PER_STEP = 250;
 
 function publishPresenceChange(context, session, studentId, disconnectedAt) {
   const hasRaisedHand = updateHandDisconnectTime(context.database, {
@@ -90,9 +93,9 @@ export function joinSession(context, connection, { sessionId }) {
 export function leaveSession(context, connection, { sessionId }) {
   const session = getVisibleSession(context, connection.user, sessionId);
   removeParticipant(context, connection, session);
-  const hand = findLatestHand(context.database, sessionId, connection.user.id);
+  const hand = findRaisedHand(context.database, sessionId, connection.user.id);
   if (hand?.disconnectedAt) {
-    removeFromQueue(context, session, hand, "left");
+    removeFromQueue(context, session, [hand], "left");
   }
 }
 
@@ -113,9 +116,7 @@ export function startAttendance({ database, liveClasses }, session, startedAt) {
 /** Call when `session`, the row before the change, stops being joinable. */
 export function removeAllParticipants(context, session, removedAt) {
   if (session.status === "live") {
-    for (const hand of selectRaisedHands(context.database, session.id)) {
-      removeFromQueue(context, session, hand, "session_ended");
-    }
+    removeFromQueue(context, session, selectRaisedHands(context.database, session.id), "session_ended");
     closeSessionPoll(context, session.id);
     closeSessionAttendance(context.database, session.id, removedAt);
   } else {
@@ -134,9 +135,8 @@ function evictFromSession(context, session) {
     removeParticipant(context, connection, session);
     publishChange(context, [connection.user.id], ["sessions"]);
   }
-  for (const hand of selectRaisedHands(database, session.id).filter(({ studentId }) => !memberIds.has(studentId))) {
-    removeFromQueue(context, session, hand, "left");
-  }
+  const hands = selectRaisedHands(database, session.id).filter(({ studentId }) => !memberIds.has(studentId));
+  removeFromQueue(context, session, hands, "left");
 }
 
 /** Call inside the transaction that ends memberships of the batch. */
@@ -174,8 +174,8 @@ export function expireDisconnectedHands(context) {
     return;
   }
   database.runInTransaction(() => {
-    for (const hand of selectHandsDisconnectedBefore(database, cutoffTime)) {
-      removeFromQueue(context, findSession(database, hand.sessionId), hand, "left");
+    for (const hand of selectHandsDisconnectedBefore(database, cutoffTime, EXPIRED_HANDS_PER_STEP)) {
+      removeFromQueue(context, findSession(database, hand.sessionId), [hand], "left");
     }
   });
 }

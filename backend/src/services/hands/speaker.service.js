@@ -4,8 +4,8 @@ import { randomUUID } from "node:crypto";
 import { INVITATION_TIMEOUT_MS } from "@frontbench/shared/hands.js";
 import {
   findHand,
-  findLatestHand,
   findNextHandId,
+  findRaisedHand,
   findSpeakerHand,
   insertHand,
   selectCalledHands,
@@ -22,7 +22,7 @@ function releaseSpeaker(context, session, hand, { isDeclined = false, spokeAt = 
   const change = { speakerState: null, isAudioConnected: false, hasMissedInvitation, spokeAt };
   changeSpeakerState(context, session, hand, change);
   if (hand.isTeacherInitiated) {
-    removeFromQueue(context, session, { ...hand, ...change }, isDeclined ? "student" : "teacher");
+    removeFromQueue(context, session, [{ ...hand, ...change }], isDeclined ? "student" : "teacher");
   }
 }
 
@@ -56,7 +56,7 @@ export function inviteStudent(context, { user }, { sessionId, studentId }) {
   if (!liveClasses.getStudentIds(sessionId).includes(studentId)) {
     throw new ApiError(409, "STUDENT_NOT_PRESENT", `studentId ${JSON.stringify(studentId)} has not joined the session`);
   }
-  if (findLatestHand(database, sessionId, studentId)?.state !== "raised") {
+  if (!findRaisedHand(database, sessionId, studentId)) {
     insertHand(database, {
       id: randomUUID(),
       sessionId,
@@ -65,7 +65,7 @@ export function inviteStudent(context, { user }, { sessionId, studentId }) {
       isTeacherInitiated: true,
     });
   }
-  const handRaiseId = findLatestHand(database, sessionId, studentId).id;
+  const handRaiseId = findRaisedHand(database, sessionId, studentId).id;
   unmuteHand(context, { user }, { handRaiseId });
   return { handRaiseId };
 }

@@ -9,8 +9,9 @@ import { buildPage } from "../../pagination.js";
 import { publishChange } from "../changes.service.js";
 import { getSessionScope } from "../sessions/sessionAccess.service.js";
 import { getEditableHands } from "./handReplies.service.js";
+import { recordUnansweredChange } from "./handTransitions.service.js";
 import { isLeftWithoutAnswer, serializeQuestion } from "./handViews.service.js";
-import { broadcastUnansweredChange, sendHandState } from "./liveClassBroadcasts.service.js";
+import { sendHandStates } from "./liveClassBroadcasts.service.js";
 
 const HOME_HAND_COUNT = 3;
 
@@ -41,9 +42,9 @@ export function clearUnansweredHands(context, teacher, { handRaiseIds }) {
   context.database.runInTransaction(() => {
     for (const { session, hand } of unansweredHands) {
       markHandCleared(context.database, hand.id);
-      sendHandState(context, session.id, hand.studentId);
+      sendHandStates(context, session.id, [hand.studentId]);
       publishChange(context, [hand.studentId], ["hands"]);
-      broadcastUnansweredChange(context, session.batchId);
+      recordUnansweredChange(context, session);
     }
   });
 }

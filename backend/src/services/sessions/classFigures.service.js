@@ -9,10 +9,11 @@ import {
 import {
   selectSubjectSessionCounts,
   selectUncountedSessionIds,
-  upsertAttendanceTotals,
+  updateAttendanceTotals,
 } from "../../db/queries/sessions/classFigures.queries.js";
 
 const SESSIONS_PER_STEP = 100;
+const REGISTER_ROWS_PER_STEP = 4000;
 const EMPTY_FIGURES = {
   heldCount: 0,
   notHeldCount: 0,
@@ -21,18 +22,25 @@ const EMPTY_FIGURES = {
   oldestUnansweredHandAt: null,
 };
 
-/** Call once a held session has ended. Its register never changes after that. */
+/** Call once a held session has ended: its register never changes after that. Returns the totals. */
 export function storeAttendanceTotals({ database, clock }, sessionId) {
   const totals = selectSessionAttendanceTotals(database, { sessionId, currentTime: clock.getTime() });
-  upsertAttendanceTotals(database, { sessionId, ...totals });
+  updateAttendanceTotals(database, { sessionId, ...totals });
+  return totals;
 }
 
 /** Counts the sessions that were held before an upgrade, in steps short enough to delay no request. */
 export function storeMissingAttendanceTotals(context) {
   const sessionIds = selectUncountedSessionIds(context.database, SESSIONS_PER_STEP);
-  if (sessionIds.length > 0) {
-    context.database.runInTransaction(() => sessionIds.forEach((id) => storeAttendanceTotals(context, id)));
+  if (sessionIds.length === 0) {
+    return;
   }
+  context.database.runInTransaction(() => {
+    let rowCount = 0;
+    while (sessionIds.length > 0 && rowCount < REGISTER_ROWS_PER_STEP) {
+      rowCount += storeAttendanceTotals(context, sessionIds.shift()).studentCount;
+    }
+  });
 }
 
 /** Covers every batch that the student is or was in. */

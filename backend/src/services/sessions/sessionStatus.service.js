@@ -3,7 +3,6 @@
 import { LIMITS } from "@frontbench/shared/limits.js";
 import { AUTO_END_DELAY_MS, END_WARNING_MS, EXTENSION_MIN } from "@frontbench/shared/sessions.js";
 import { MINUTE_MS } from "@frontbench/shared/time.js";
-import { selectBatchTeacherIds } from "../../db/queries/access.queries.js";
 import {
   clearSessionReminder,
   selectScheduledBatchSessions,
@@ -13,7 +12,7 @@ import {
   updateSessionStatus,
 } from "../../db/queries/sessions/sessions.queries.js";
 import { ApiError } from "../../errors.js";
-import { publishChange } from "../changes.service.js";
+import { publishBatchChange } from "../changes.service.js";
 import { broadcastSessionStatus } from "../hands/liveClassBroadcasts.service.js";
 import { removeAllParticipants, startAttendance } from "../hands/presence.service.js";
 import { notifyBatches } from "../notifications.service.js";
@@ -64,7 +63,7 @@ export function extendSession(context, user, sessionId) {
     throw new ApiError(409, "SESSION_TOO_LONG", `a session lasts at most ${LIMITS.sessionDurationMin} minutes`);
   }
   movePlannedEnd(context, sessionId, plannedEndAt);
-  publishChange(context, selectBatchTeacherIds(context.database, session.batchId), ["sessions"]);
+  publishBatchChange(context, [session.batchId], ["sessions"]);
   return getSession(context, user, sessionId);
 }
 

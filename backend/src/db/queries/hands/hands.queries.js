@@ -19,13 +19,15 @@ export function findHand(database, handRaiseId) {
   return database.getRow(`${SELECT_HANDS} WHERE id = ?`, handRaiseId);
 }
 
+export function findRaisedHand(database, sessionId, studentId) {
+  const sql = `${SELECT_HANDS} WHERE session_id = ? AND student_id = ? AND state = 'raised'`;
+  return database.getRow(sql, sessionId, studentId);
+}
+
 /** Returns the student's raised hand, or else the latest closed one. */
 export function findLatestHand(database, sessionId, studentId) {
-  return database.getRow(
-    `${SELECT_HANDS} WHERE student_id = ? AND session_id = ? ORDER BY state = 'raised' DESC, sequence_number DESC LIMIT 1`,
-    studentId,
-    sessionId,
-  );
+  const sql = `${SELECT_HANDS} WHERE student_id = ? AND session_id = ? ORDER BY sequence_number DESC LIMIT 1`;
+  return findRaisedHand(database, sessionId, studentId) ?? database.getRow(sql, studentId, sessionId);
 }
 
 /** Returns the hand that is invited or speaking. */
@@ -62,11 +64,21 @@ export function countRaisedHands(database, sessionId, maxSequenceNumber = Number
   );
 }
 
-export function selectRaisedHands(database, sessionId, minSequenceNumber = 0) {
+export function selectRaisedHandPage(database, page) {
   return database.getRows(
-    `${SELECT_HANDS} WHERE session_id = ? AND state = 'raised' AND sequence_number >= ? ORDER BY sequence_number`,
+    `${SELECT_HANDS} WHERE session_id = :sessionId AND state = 'raised' AND sequence_number > :afterSequenceNumber
+     ORDER BY sequence_number LIMIT :limit`,
+    page,
+  );
+}
+
+/** Returns the whole queue, which can hold thousands of hands, so only with the columns that closing a hand needs. */
+export function selectRaisedHands(database, sessionId) {
+  return database.getRows(
+    `SELECT id, sequence_number AS sequenceNumber, student_id AS studentId, state, speaker_state AS speakerState,
+       spoke_at AS spokeAt
+     FROM hand_raises WHERE session_id = ? AND state = 'raised' ORDER BY sequence_number`,
     sessionId,
-    minSequenceNumber,
   );
 }
 
@@ -117,8 +129,12 @@ export function selectHandsInvitedBefore(database, cutoffTime) {
   return database.getRows(`${SELECT_HANDS} WHERE speaker_state = 'invited' AND invited_at <= ?`, cutoffTime);
 }
 
-export function selectHandsDisconnectedBefore(database, cutoffTime) {
-  return database.getRows(`${SELECT_HANDS} WHERE disconnected_at <= ? AND held_until IS NULL`, cutoffTime);
+export function selectHandsDisconnectedBefore(database, cutoffTime, limit) {
+  return database.getRows(
+    `${SELECT_HANDS} WHERE disconnected_at <= ? AND held_until IS NULL LIMIT ?`,
+    cutoffTime,
+    limit,
+  );
 }
 
 export function selectHandsHeldUntil(database, cutoffTime) {
@@ -156,11 +172,11 @@ export function updateHandDisconnectTime(database, change) {
   return database.runStatement(sql, change) > 0;
 }
 
-export function markHandClosed(database, change) {
+export function markHandsClosed(database, sequenceNumbers, change) {
   database.runStatement(
     `UPDATE hand_raises SET state = :state, dismissal_reason = :dismissalReason, closed_at = :closedAt,
        speaker_state = NULL, is_audio_connected = 0, disconnected_at = NULL, held_until = NULL
-     WHERE id = :id`,
-    change,
+     WHERE sequence_number IN (SELECT value FROM json_each(:sequenceNumbers))`,
+    { ...change, sequenceNumbers: JSON.stringify(sequenceNumbers) },
   );
 }

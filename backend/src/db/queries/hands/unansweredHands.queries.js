@@ -2,16 +2,22 @@ import { SESSION_SCOPE_CONDITION } from "../sessions/sessions.queries.js";
 import { HAND_COLUMNS, IS_UNANSWERED, STUDENT_NAME } from "./handColumns.js";
 
 // A student who changed batch still gets a reply; a deactivated one cannot read it.
-const AWAITS_REPLY = `${IS_UNANSWERED} AND (SELECT deactivated_at FROM users WHERE users.id = hands.student_id) IS NULL`;
+const FROM_UNANSWERED_HANDS = `
+  FROM sessions INDEXED BY sessions_unanswered
+  CROSS JOIN hand_raises AS hands INDEXED BY hand_raises_unanswered ON hands.session_id = sessions.id
+  WHERE sessions.has_unanswered_hands AND ${IS_UNANSWERED}
+    AND (SELECT deactivated_at FROM users WHERE users.id = hands.student_id) IS NULL`;
+const FROM_HANDS_IN_SCOPE = `${FROM_UNANSWERED_HANDS} AND ${SESSION_SCOPE_CONDITION}`;
 
-// The join starts from an index of the batches' sessions, so that its cost does not grow with other batches' hands.
-// It reads a session's row only once it has found a hand.
-const FROM_HANDS_IN_SCOPE = `
-  FROM sessions AS batch_sessions INDEXED BY sessions_by_batch
-  CROSS JOIN hand_raises AS hands INDEXED BY hand_raises_unanswered ON hands.session_id = batch_sessions.id
-  CROSS JOIN sessions ON sessions.rowid = batch_sessions.rowid
-  WHERE batch_sessions.batch_id IN (SELECT value FROM json_each(:batchIds)) AND ${AWAITS_REPLY}
-    AND ${SESSION_SCOPE_CONDITION}`;
+export function updateUnansweredFlag(database, sessionId) {
+  database.runStatement(
+    `UPDATE sessions SET has_unanswered_hands = EXISTS (
+       SELECT 1 FROM hand_raises AS hands INDEXED BY hand_raises_unanswered
+       WHERE session_id = :sessionId AND ${IS_UNANSWERED})
+     WHERE id = :sessionId`,
+    { sessionId },
+  );
+}
 
 /** Hands that were raised in the same millisecond keep their order in the queue. */
 export function selectUnansweredHandPage(database, { batchIds, cursor, ...parameters }) {
@@ -33,12 +39,12 @@ export function countUnansweredHandRows(database, { batchIds, teacherId }) {
 /** Returns a row for each subject of each current batch that has an unanswered hand. */
 export function selectOldestUnansweredTimes(database) {
   return database.getRows(
-    `SELECT batch_id AS batchId, subject, min(raisedAt) AS oldestUnansweredHandAt
-     FROM (SELECT session_id, min(raised_at) AS raisedAt FROM hand_raises AS hands INDEXED BY hand_raises_unanswered
-           WHERE ${AWAITS_REPLY} GROUP BY session_id)
-     CROSS JOIN sessions ON sessions.id = session_id
-     WHERE batch_id IN (SELECT id FROM batches WHERE archived_at IS NULL)
-     GROUP BY batch_id, subject`,
+    `SELECT batch_id AS batchId, subject,
+       (SELECT raised_at ${FROM_UNANSWERED_HANDS}
+          AND sessions.batch_id = batch_subjects.batch_id AND sessions.subject IS batch_subjects.subject
+        ORDER BY started_at, raised_at LIMIT 1) AS oldestUnansweredHandAt
+     FROM (SELECT DISTINCT batch_id, subject FROM sessions INDEXED BY sessions_unanswered
+           WHERE has_unanswered_hands AND batch_id IN (SELECT id FROM batches WHERE archived_at IS NULL)) AS batch_subjects`,
   );
 }
 
@@ -52,14 +58,18 @@ export function countStudentQuestions(database, filter) {
   );
 }
 
-/** Resolves the student's earlier dismissed hands in the session whose whole question is also in `hand`. */
-export function markEarlierHandsRepeated(database, hand) {
-  const sql = `UPDATE hand_raises INDEXED BY hand_raises_by_student SET resolution = 'repeated'
-    WHERE student_id = :studentId AND session_id = :sessionId AND sequence_number < :sequenceNumber
-      AND dismissal_reason IN ('teacher', 'left', 'session_ended')
-      AND (question_text IS NULL OR question_text = :questionText COLLATE NOCASE)
-      AND (image_file_name IS NULL OR image_file_name = :imageFileName)`;
-  database.runStatement(sql, hand);
+/** For each given hand, resolves its student's earlier dismissed hands whose whole question it repeats. */
+export function markEarlierHandsRepeated(database, sequenceNumbers) {
+  database.runStatement(
+    `UPDATE hand_raises SET resolution = 'repeated' WHERE sequence_number IN (
+       SELECT earlier.sequence_number FROM hand_raises AS hands
+       CROSS JOIN hand_raises AS earlier INDEXED BY hand_raises_by_student USING (student_id, session_id)
+       WHERE hands.sequence_number IN (SELECT value FROM json_each(?)) AND earlier.sequence_number < hands.sequence_number
+         AND earlier.dismissal_reason IN ('teacher', 'left', 'session_ended') AND earlier.resolution IS NOT 'repeated'
+         AND (earlier.question_text IS NULL OR earlier.question_text = hands.question_text COLLATE NOCASE)
+         AND (earlier.image_file_name IS NULL OR earlier.image_file_name = hands.image_file_name))`,
+    JSON.stringify(sequenceNumbers),
+  );
 }
 
 export function markHandCleared(database, handRaiseId) {
