@@ -3,8 +3,11 @@
 
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
+import { MINUTE_MS } from "@frontbench/shared/time.js";
+import { updatePlannedEnd } from "../backend/src/db/queries/sessions/sessions.queries.js";
 import { issueToken } from "../backend/src/services/accounts/tokens.service.js";
 import { createUser } from "../backend/src/services/accounts/users.service.js";
+import { publishChange } from "../backend/src/services/changes.service.js";
 import { listHands } from "../backend/src/services/hands/handViews.service.js";
 import { createBatch } from "../backend/src/services/school/batches.service.js";
 import { createSession } from "../backend/src/services/sessions/scheduling.service.js";
@@ -85,7 +88,7 @@ test("the second teacher's written reply appears in the student's class", async 
   await waitForText(photoPage, "Check the sign in line 2.");
 });
 
-test("with 58 hands and a speaker, four rows of the queue are in full view", async () => {
+test("with 58 hands, a speaker and both alerts, four rows of the queue are in full view", async () => {
   const hands = [];
   for (const [index, client] of clients.entries()) {
     hands.push(await client.raiseHand(`Could you explain step ${index + 1} again?`));
@@ -93,7 +96,13 @@ test("with 58 hands and a speaker, four rows of the queue are in full view", asy
   await pressButton(leadPage, "Next: Student 12");
   await clients[0].waitForHand((hand) => hand.speakerState);
   await clients[0].sendEvent("hand:accept", hands[0]);
-  await waitForText(leadPage, "Speaking");
+  await clients[1].sendEvent("problem:report", { kind: "audio" });
+  const plannedEndAt = Date.now() - 26 * MINUTE_MS;
+  updatePlannedEnd(context.database, { sessionId: session.id, plannedEndAt, remindAt: null });
+  publishChange(context, getIds(teachers), ["sessions"]);
+  for (const text of ["Speaking", "1 can't hear", "Add 15 min"]) {
+    await waitForText(leadPage, text);
+  }
 
   const list = await leadPage.getByLabel("Raised hands").boundingBox();
   const fourthQuestion = await leadPage.getByText("Could you explain step 5 again?").boundingBox();

@@ -4,6 +4,9 @@ import { shallow } from "zustand/shallow";
 
 const JOIN_RETRY_DELAY_MS = 3 * SECOND_MS;
 
+/** An account's open live class screens, one session id for each. A notification can open a class a second time. */
+export const createOpenSessionIds = () => [];
+
 /** Keeps the object of each unchanged hand, so that its row does not render again. */
 function reuseUnchangedHands(previousHands, hands) {
   const previousHandsById = new Map(previousHands.map((hand) => [hand.id, hand]));
@@ -14,7 +17,8 @@ function reuseUnchangedHands(previousHands, hands) {
  * One session as this device last heard of it. Only the server's frames change it, and the server sends all of them
  * again on every join.
  */
-export function createLiveClassStore({ socketClient, adapters }, sessionId) {
+export function createLiveClassStore({ socketClient, adapters, getInstance }, sessionId) {
+  const openSessionIds = getInstance(createOpenSessionIds);
   let joinRetryTimer;
   let hasLeft = false;
 
@@ -89,13 +93,17 @@ export function createLiveClassStore({ socketClient, adapters }, sessionId) {
       socketClient.subscribe("connection:close", () => store.setState({ isJoined: false })),
     ];
     hasLeft = false;
+    openSessionIds.push(sessionId);
     requestJoin();
     return function leaveSession() {
       hasLeft = true;
       clearTimeout(joinRetryTimer);
       unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
-      // A failure means that the socket is closed, and the server handles that as a departure too.
-      sendEvent("session:leave").catch(() => {});
+      openSessionIds.splice(openSessionIds.indexOf(sessionId), 1);
+      if (!openSessionIds.includes(sessionId)) {
+        // A failure means that the socket is closed, and the server handles that as a departure too.
+        sendEvent("session:leave").catch(() => {});
+      }
     };
   }
 

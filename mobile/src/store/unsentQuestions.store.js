@@ -5,6 +5,7 @@
 import { createStore } from "zustand";
 import { refreshResources } from "../services/cacheUpdates.js";
 import { isTransientError } from "../services/RequestError.js";
+import { createOpenSessionIds } from "./liveClass.store.js";
 
 const NO_PARTS = { raise: null, changes: null, photoFileName: null };
 
@@ -14,8 +15,7 @@ export function createUnsentQuestionsStore(account) {
   const { adapters, userId, storage, httpClient, socketClient, queryClient } = account;
   const record = storage.openRecord("unsentQuestions");
   const sendingIds = new Set();
-  // One entry for each open screen; a notification can open a class a second time.
-  const openSessionIds = [];
+  const openSessionIds = account.getInstance(createOpenSessionIds);
 
   const store = createStore(() => ({
     questions: [],
@@ -23,7 +23,6 @@ export function createUnsentQuestionsStore(account) {
     refusalsById: {},
     hasStorageFailed: false,
     restoration: restoreQuestions(),
-    openClass,
     queueParts,
     queuePhoto,
     discardQuestion: (handRaiseId) => updateQuestion(handRaiseId, NO_PARTS),
@@ -121,15 +120,6 @@ export function createUnsentQuestionsStore(account) {
     questions
       .filter(({ handRaiseId }) => !refusalsById[handRaiseId])
       .forEach(({ handRaiseId }) => sendQuestion(handRaiseId));
-  }
-
-  /** Lets raises for the session go out. Returns a function to call when the class's screen closes. */
-  function openClass(sessionId) {
-    openSessionIds.push(sessionId);
-    return function closeClass() {
-      openSessionIds.splice(openSessionIds.indexOf(sessionId), 1);
-      sendQuestions();
-    };
   }
 
   /** `parts` holds any of `raise`, `changes` and `photoFileName`. */

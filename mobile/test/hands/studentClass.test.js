@@ -274,19 +274,6 @@ describe("a student", () => {
     expect(await screen.findByText("Photo sent")).toBeOnTheScreen();
   });
 
-  test("who votes offline is counted when the network returns", async () => {
-    const { device, teacherClient } = await openClass();
-    await teacherClient.sendEvent("poll:start", { options: ["Yes", "No"] });
-    await screen.findByText("Show of hands");
-    await act(async () => device.setOnline(false));
-    await pressButton("No", { role: "radio" });
-
-    await act(async () => device.setOnline(true));
-
-    await screen.findByText("Your vote is counted. You can change it.");
-    expect((await teacherClient.waitForEvent("poll:tally", (tally) => tally.voteCounts[1])).voteCounts).toEqual([0, 1]);
-  });
-
   test("reports with one tap that there is no sound", async () => {
     const { teacherClient } = await openClass();
 

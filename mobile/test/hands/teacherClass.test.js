@@ -1,6 +1,6 @@
 import { MINUTE_MS } from "@frontbench/shared/time.js";
 import { screen, waitFor } from "@testing-library/react-native";
-import { backend, launchApp, pressAlertButton, pressButton, typeText } from "../support/app.js";
+import { backend, launchApp, openPath, pressAlertButton, pressButton, typeText } from "../support/app.js";
 import { startLiveClass } from "../support/liveClass.js";
 
 describe("a teacher", () => {
@@ -14,7 +14,7 @@ describe("a teacher", () => {
     school.server.clock.advanceTime(3 * MINUTE_MS);
     const device = await launchApp(school, { user: school.teacher, path });
     await screen.findByText("Longest wait 3 min");
-    return { school, device, firstClient, firstHand, secondClient, joinAs };
+    return { school, path, device, firstClient, firstHand, secondClient, joinAs };
   }
 
   test("invites the following student with Next", async () => {
@@ -120,12 +120,26 @@ describe("a teacher", () => {
     const { school, path } = await startLiveClass();
     school.server.clock.advanceTime(71 * MINUTE_MS);
     await launchApp(school, { user: school.teacher, path });
-    await screen.findByText("The class ends for everyone in 4 min.");
+    await screen.findByText("Class ends in 4 min");
 
-    await pressButton("Add 15 min");
+    await pressButton(/Add 15 min/);
 
-    await waitFor(() => expect(screen.queryByText(/ends for everyone/)).not.toBeOnTheScreen());
+    await waitFor(() => expect(screen.queryByText(/Class ends in/)).not.toBeOnTheScreen());
     expect((await school.teacher.api.get(path)).body.plannedEndAt).toBe("2027-01-11T05:30:00.000Z");
+  });
+
+  test("who closes a second screen of the class stays in it", async () => {
+    const { school, path, device, joinAs } = await openQueue();
+    await pressButton("Participants");
+    await openPath(path);
+    await pressButton("Back");
+    await pressAlertButton(device, "Leave");
+    await screen.findByText("Absent (1)");
+    await pressButton("Back");
+
+    await (await joinAs(school.students[2])).raiseHand();
+
+    expect(await screen.findByText("3 hands")).toBeOnTheScreen();
   });
 
   test("sees who is absent", async () => {

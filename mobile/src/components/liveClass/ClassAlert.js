@@ -1,17 +1,39 @@
 import { useEffect } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useAdapters } from "../../hooks/useApp.js";
-import { Banner } from "../base/index.js";
+import { layout, spacing, tones, TOUCH_TARGET_SIZE } from "../../theme/index.js";
+import { AppText, Icon, Touchable } from "../base/index.js";
 
-/** A Banner across the teacher's screen. It vibrates once, because the teacher may be facing the board. */
-export function ClassAlert(props) {
+/**
+ * Vibrates once, because the teacher may be facing the board. The whole alert is its button, so that two fit side by
+ * side and take only one row from the queue.
+ */
+export function ClassAlert({ tone, icon, text, actionLabel, onAction }) {
   const { haptics } = useAdapters();
   useEffect(() => {
     haptics.notificationAsync("error");
   }, [haptics]);
-  return <Banner {...props} style={styles.banner} />;
+
+  const Container = onAction ? Touchable : View;
+  return (
+    <Container aria-live="polite" onPress={onAction} style={[styles.alert, { backgroundColor: tones[tone].tint }]}>
+      <Icon name={icon} tone={tone} />
+      <View style={styles.texts}>
+        <AppText variant="secondary" tone={tone} maxFontSizeMultiplier={1.2} style={layout.shrink}>
+          {text}
+        </AppText>
+        {onAction && (
+          <AppText variant="secondary" tone="primary" maxFontSizeMultiplier={1.2} style={styles.action}>
+            {actionLabel}
+          </AppText>
+        )}
+      </View>
+    </Container>
+  );
 }
 
 const styles = StyleSheet.create({
-  banner: { borderRadius: 0 },
+  alert: { ...layout.row, flex: 1, minHeight: TOUCH_TARGET_SIZE, paddingHorizontal: spacing.sm, paddingVertical: 2 },
+  texts: { flex: 1, flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between", columnGap: spacing.xl },
+  action: { fontWeight: "600" },
 });

@@ -1,4 +1,4 @@
-import { FlatList, StyleSheet } from "react-native";
+import { FlatList, StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 import { useHandSelection } from "../../hooks/hands/useHandSelection.js";
 import { useTouchStableValue } from "../../hooks/hands/useTouchStableValue.js";
@@ -62,8 +62,10 @@ export function HandQueue({ store, session }) {
     <>
       <HandQueueHeader store={store} session={session} queue={queue} />
       <HandList store={store} currentQueue={queue} selection={selection} />
-      <AutomaticEndAlert session={session} />
-      <ProblemAlert store={store} />
+      <View style={styles.alerts}>
+        <AutomaticEndAlert session={session} />
+        <ProblemAlert store={store} />
+      </View>
       {hasSelection && <SelectionBar selection={selection} />}
       {(!hasSelection || queue.speaker) && <SpeakerControls store={store} queue={queue} />}
     </>
@@ -71,5 +73,6 @@ export function HandQueue({ store, session }) {
 }
 
 const styles = StyleSheet.create({
+  alerts: { flexDirection: "row" },
   note: { padding: spacing.lg },
 });

@@ -8,8 +8,8 @@ import { useAdapters } from "../../hooks/useApp.js";
 import { useHardwareBack } from "../../hooks/useHardwareBack.js";
 import { useServerTime } from "../../hooks/useServerTime.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
-import { colors, spacing } from "../../theme/index.js";
-import { Button, Card, DetailRow, EmptyState, ProgressBar } from "../base/index.js";
+import { colors, layout, spacing } from "../../theme/index.js";
+import { AppText, Button, Card, DetailRow, IconSquare, ProgressBar } from "../base/index.js";
 
 const VIBRATION_INTERVAL_MS = 2 * SECOND_MS;
 
@@ -51,12 +51,13 @@ export function InvitationPrompt({ store, acceptMutation, declineMutation }) {
     <Portal>
       <ScrollView aria-modal bounces={false} style={StyleSheet.absoluteFill} contentContainerStyle={styles.backdrop}>
         <Card role="alert" style={styles.card}>
-          <EmptyState
-            icon="mic"
-            tone="success"
-            title={t("hand.invitationTitle")}
-            message={t("hand.invitationMessage")}
-          />
+          <View style={styles.heading}>
+            <IconSquare name="mic" tone="success" isSolid />
+            <AppText variant="heading" role="heading" style={layout.fill}>
+              {t("hand.invitationTitle")}
+            </AppText>
+          </View>
+          <AppText variant="secondary">{t("hand.invitationMessage")}</AppText>
           <RemainingTime store={store} />
           <Button
             label={t("hand.speak")}
@@ -83,9 +84,10 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: "center",
     justifyContent: "center",
-    padding: spacing.xl,
+    padding: spacing.lg,
     backgroundColor: colors.scrim,
   },
+  heading: { ...layout.row, gap: spacing.md },
   remainingTime: { gap: spacing.xs },
-  card: { width: "100%", maxWidth: 400, paddingTop: 0 },
+  card: { width: "100%", maxWidth: 400 },
 });

@@ -27,7 +27,7 @@ export function LiveClassLayout({ store, session, video, headerButtons, children
     >
       <View style={[layout.fill, hasColumns && styles.columns]}>
         <View style={hasColumns && styles.videoColumn}>{video}</View>
-        <View style={layout.fill}>{children}</View>
+        <View style={[layout.fill, hasColumns && styles.sideColumn]}>{children}</View>
       </View>
     </Screen>
   );
@@ -51,5 +51,6 @@ export function WaitingRoom({ store, session, title }) {
 const styles = StyleSheet.create({
   pill: { marginRight: spacing.sm },
   columns: { flexDirection: "row" },
+  sideColumn: { minWidth: 350 },
   videoColumn: { flex: 1.5, borderRightWidth: 1, borderColor: colors.border },
 });

@@ -29,9 +29,9 @@ function ProblemButton({ store, kind }) {
       onPress={mutation.mutate}
       style={[styles.button, isReported && styles.reportedButton]}
     >
-      <Icon name={isReported ? "checkmark" : ICONS_BY_KIND[kind]} tone={tone} size={18} />
+      <Icon name={ICONS_BY_KIND[kind]} tone={tone} size={18} />
       <AppText variant="secondary" tone={tone} numberOfLines={1} style={layout.shrink}>
-        {isReported ? t("problems.reported", { label }) : label}
+        {isReported ? t("problems.reported") : label}
       </AppText>
     </Touchable>
   );

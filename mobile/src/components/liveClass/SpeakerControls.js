@@ -1,3 +1,4 @@
+import { getGivenName } from "@frontbench/shared/accounts.js";
 import { useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
@@ -16,9 +17,9 @@ function getSpeakerStatus(speaker, isJoined) {
   return speaker.speakerState === "speaking" && !speaker.isAudioConnected ? "connecting" : speaker.speakerState;
 }
 
-function getNextLabel(t, { hands, nextHandRaiseId }) {
+function getNextLabel(t, { hands, nextHandRaiseId }, formatName = (name) => name) {
   const nextHand = hands.find((hand) => hand.id === nextHandRaiseId);
-  return nextHand ? t("queue.nextStudent", { name: nextHand.studentName }) : t("queue.next");
+  return nextHand ? t("queue.nextStudent", { name: formatName(nextHand.studentName) }) : t("queue.next");
 }
 
 /** It appears where Next was, so it starts disabled: a double tap must skip nobody. */
@@ -88,7 +89,12 @@ export function SpeakerControls({ store, queue }) {
   if (!speaker) {
     return (
       <View style={[styles.controls, styles.idleControls]}>
-        <Button label={getNextLabel(t, queue)} icon="play-skip-forward" {...nextButtonProps} />
+        <Button
+          label={getNextLabel(t, queue, getGivenName)}
+          aria-label={getNextLabel(t, queue)}
+          icon="play-skip-forward"
+          {...nextButtonProps}
+        />
       </View>
     );
   }

@@ -57,16 +57,18 @@ export function StudentLiveClass({ session }) {
     return <WaitingRoom store={store} session={session} title={t("liveClass.waitingTitle")} />;
   }
   const video = (
-    <StudentVideo
-      sessionId={session.id}
-      isInvited={isInvited || isVoteAwaited}
-      isSpeaking={isSpeaking}
-      onMicrophoneStateChange={handleMicrophoneState}
-    />
+    <>
+      <StudentVideo
+        sessionId={session.id}
+        isInvited={isInvited || isVoteAwaited}
+        isSpeaking={isSpeaking}
+        onMicrophoneStateChange={handleMicrophoneState}
+      />
+      <ProblemButtons store={store} />
+    </>
   );
   return (
     <LiveClassLayout store={store} session={session} video={video}>
-      <ProblemButtons store={store} />
       {/* A new key scrolls back to the top, where a new poll is. */}
       <ScrollContent key={pollId} contentContainerStyle={styles.content}>
         {/* Nothing may push the notice of an open microphone out of view. */}

@@ -1,7 +1,8 @@
 import { useEffect } from "react";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
-import { useLiveClassAction } from "../../hooks/hands/useLiveClass.js";
+import { useSocketMutation } from "../../hooks/hands/useLiveClass.js";
+import { useUnsentVoteStore } from "../../hooks/hands/useStoredHands.js";
 import { useAdapters } from "../../hooks/useApp.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { colors, layout, spacing } from "../../theme/index.js";
@@ -12,17 +13,17 @@ function OpenPoll({ store, poll }) {
   const { t } = useTranslation();
   const { haptics } = useAdapters();
   const isJoined = useStore(store, (state) => state.isJoined);
-  const voteMutation = useLiveClassAction(store, ({ sendEventWithRetry }, optionIndex) =>
-    sendEventWithRetry("poll:vote", { pollId: poll.id, optionIndex }),
-  );
-  const chosenIndex = voteMutation.isPending ? voteMutation.variables : poll.ownOptionIndex;
+  const { vote, castVote } = useUnsentVoteStore();
+  const voteMutation = useSocketMutation((optionIndex) => castVote(poll.id, optionIndex));
+  const isVoteUnsent = vote?.pollId === poll.id;
+  const chosenIndex = isVoteUnsent ? vote.optionIndex : poll.ownOptionIndex;
 
   useEffect(() => {
     haptics.notificationAsync("success");
   }, [haptics]);
 
   function getStatusKey() {
-    if (voteMutation.isPending) {
+    if (isVoteUnsent) {
       return isJoined ? "hand.sending" : "hand.waitingForNetwork";
     }
     return chosenIndex === null ? "poll.privacyHint" : "poll.voteCounted";

@@ -13,13 +13,14 @@ export function useLiveClass(sessionId) {
   return store;
 }
 
-function useSocketMutation(mutationFn) {
+/** A mutation that shows a failure as a toast. */
+export function useSocketMutation(mutationFn) {
   const getErrorText = useErrorText();
   const showToast = useToast();
   return useMutation({ mutationFn, onError: (error) => showToast(getErrorText(error)) });
 }
 
-/** A mutation that calls `runAction(storeState, variables)` and shows a failure as a toast. */
+/** A mutation that calls `runAction(storeState, variables)`. */
 export function useLiveClassAction(store, runAction) {
   return useSocketMutation((variables) => runAction(store.getState(), variables));
 }

@@ -23,9 +23,10 @@ function useLatestHand(store, session) {
 export function useOwnHand(store, session) {
   const { createUuid } = useAdapters();
   const hand = useLatestHand(store, session);
-  const { questions, openClass, queueParts, discardQuestion } = useUnsentQuestionsStore();
+  const { questions, queueParts, discardQuestion, sendQuestions } = useUnsentQuestionsStore();
   const [draftText, setDraftText] = useState(null);
-  useEffect(() => openClass(session.id), [openClass, session.id]);
+  // A raise that is still unsent when the class's screen closes is delivered for a reply.
+  useEffect(() => () => void sendQuestions(), [sendQuestions]);
 
   const isRaised = hand?.state === "raised";
   const unsentRaise = questions.find(({ sessionId, raise }) => sessionId === session.id && raise);
