@@ -90,8 +90,10 @@ export function canViewStudent({ database }, user, studentId) {
       return isParentOfStudent(database, user.id, studentId);
     case "teacher":
       return isTeacherOfStudent(database, user.id, studentId);
-    default:
-      return findUser(database, studentId)?.role === "student";
+    default: {
+      const student = findUser(database, studentId);
+      return student?.role === "student" && !student.isDeleted;
+    }
   }
 }
 

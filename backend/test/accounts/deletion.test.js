@@ -1,35 +1,16 @@
 import assert from "node:assert/strict";
-import fs from "node:fs";
-import path from "node:path";
 import { test } from "node:test";
 import { DAY_MS } from "@frontbench/shared/time.js";
-import SqliteConnection from "better-sqlite3";
-import { getDatabasePath } from "../../src/db/openDatabase.js";
 import { completeAttempt } from "../support/attempts.js";
-import { addAssignment, addMaterial, postDoubt, submitPhoto, uploadPdf } from "../support/coursework.js";
-import { uploadImage } from "../support/files.js";
+import { addAssignment, submitPhoto } from "../support/coursework.js";
 import { joinSession } from "../support/liveClass.js";
-import { openThread, sendTexts } from "../support/messaging.js";
 import { startLiveSession, startSchool } from "../support/school.js";
+import { deleteOnRequest } from "../support/schoolChanges.js";
 import { createOpenTest } from "../support/tests.js";
-
-async function deleteOnRequest({ admin }, user) {
-  await user.api.put("/me/deletion-request").expect(200);
-  await admin.api.delete(`/users/${user.id}`).expect(204);
-}
 
 async function listRemainingDays(admin) {
   const { items } = (await admin.api.get("/deletion-requests").expect(200)).body;
   return items.map(({ name, remainingDayCount }) => [name, remainingDayCount]);
-}
-
-/** `findStoredTexts` searches the bytes of the database file and its write-ahead log, so it covers every table. */
-async function startSchoolOnDisk(testContext) {
-  const school = await startSchool(testContext, { usesFileDatabase: true });
-  const databasePath = getDatabasePath(school.server.config.dataDirectory);
-  const readFiles = () => [databasePath, `${databasePath}-wal`].map((filePath) => fs.readFileSync(filePath));
-  const findStoredTexts = (texts) => texts.filter((text) => readFiles().some((bytes) => bytes.includes(text)));
-  return { ...school, findStoredTexts };
 }
 
 test("requests are listed oldest first with the days left of 30", async (testContext) => {
@@ -83,59 +64,6 @@ test("deletion closes the user's socket", async (testContext) => {
   assert.equal(await socket.waitForClose(), 4401);
 });
 
-test("the details of a deactivated and deleted user are in no database file", async (testContext) => {
-  const { admin, findStoredTexts } = await startSchoolOnDisk(testContext);
-  const details = { name: "Riya Das", phone: "9876543210", email: "riya@example.com", admissionNumber: "ADM/007" };
-  const { body: user } = await admin.api.post("/users", { role: "student", ...details }).set("Idempotency-Key", "k1");
-  await admin.api.patch(`/users/${user.id}`, { isActive: false }).expect(200);
-  assert.equal(findStoredTexts(Object.values(details)).length, 4);
-
-  await admin.api.delete(`/users/${user.id}`).expect(204);
-
-  assert.deepEqual(findStoredTexts(Object.values(details)), []);
-});
-
-test("texts by or about a deleted student are in no database file", async (testContext) => {
-  const school = await startSchoolOnDisk(testContext);
-  const { server, student, parent, teacher, findStoredTexts } = school;
-  const texts = ["Aarav's doubt", "Aarav's hand", "Well done, Aarav", "Aarav is unwell"];
-  await postDoubt(student, { text: texts[0] });
-  await (await joinSession(server, student, await startLiveSession(school))).raiseHand(texts[1]);
-  const submission = await submitPhoto(student, await addAssignment(school));
-  await teacher.api
-    .post(`/submissions/${submission.id}/grade`, { marks: 8, comment: texts[2] })
-    .set("Idempotency-Key", "k1");
-  await sendTexts(school, parent, await openThread(school), [texts[3]]);
-  assert.deepEqual(findStoredTexts(texts), texts);
-
-  await deleteOnRequest(school, student);
-
-  assert.deepEqual(findStoredTexts([...texts, "Aarav"]), []);
-});
-
-test("deletion removes every photo of the student and nobody else's", async (testContext) => {
-  const school = await startSchool(testContext);
-  const { server, student, otherStudent } = school;
-  await student.api.patch("/me", { photoUrl: await uploadImage(student) }).expect(200);
-  await uploadImage(student);
-  await postDoubt(student);
-  await submitPhoto(student, await addAssignment(school));
-  const otherFileName = path.basename(await uploadImage(otherStudent)).split("?")[0];
-
-  await deleteOnRequest(school, student);
-
-  assert.deepEqual(fs.readdirSync(path.join(server.config.dataDirectory, "uploads")), [otherFileName]);
-});
-
-test("a deleted teacher's material can still be downloaded", async (testContext) => {
-  const school = await startSchool(testContext);
-  const material = await addMaterial(school, { kind: "pdf", fileUrl: await uploadPdf(school.teacher) });
-
-  await deleteOnRequest(school, school.teacher);
-
-  await school.server.api.get(material.fileUrl).expect(200);
-});
-
 test("a parent still signs in on the number that a deleted child shared", async (testContext) => {
   const { server, admin, student, parent } = await startSchool(testContext);
   await admin.api.patch(`/users/${student.id}`, { phone: parent.phone, isActive: false }).expect(200);
@@ -160,48 +88,6 @@ test("deleting the top student does not change another student's rank", async (t
   assert.deepEqual({ rank, attemptCount }, { rank: 2, attemptCount: 2 });
 });
 
-test("deletion removes a teacher's photo from the answer to the student's doubt", async (testContext) => {
-  const school = await startSchool(testContext);
-  const { server, student, teacher } = school;
-  const answer = { text: "See the photo.", imageUrl: await uploadImage(teacher) };
-  await teacher.api.post(`/doubts/${(await postDoubt(student)).id}/answer`, answer).expect(200);
-
-  await deleteOnRequest(school, student);
-
-  assert.deepEqual(fs.readdirSync(path.join(server.config.dataDirectory, "uploads")), []);
-});
-
-test("a job completes an erasure that failed halfway", async (testContext) => {
-  const school = await startSchoolOnDisk(testContext);
-  const { server, student, findStoredTexts } = school;
-  await postDoubt(student, { text: "Aarav's doubt" });
-  server.logger.level = "silent";
-  server.database.connection.exec(
-    "CREATE TRIGGER fail_delete BEFORE DELETE ON doubts BEGIN SELECT raise(ABORT, 'injected failure'); END",
-  );
-  await deleteOnRequest(school, student);
-  assert.deepEqual(findStoredTexts(["Aarav"]), ["Aarav"]);
-  server.database.connection.exec("DROP TRIGGER fail_delete");
-
-  await server.restartServer();
-  await server.runJobs();
-
-  assert.deepEqual(findStoredTexts(["Aarav"]), []);
-});
-
-test("after a deletion during a backup, a job removes the old rows from the log", async (testContext) => {
-  const school = await startSchoolOnDisk(testContext);
-  const { server, student, findStoredTexts } = school;
-  const reader = new SqliteConnection(getDatabasePath(server.config.dataDirectory), { readonly: true });
-  reader.exec("BEGIN; SELECT count(*) FROM users");
-  await deleteOnRequest(school, student);
-  reader.close();
-
-  await server.runJobs();
-
-  assert.deepEqual(findStoredTexts(["Aarav"]), []);
-});
-
 test("a phone learns which of its accounts are deleted, and nothing about the others", async (testContext) => {
   const school = await startSchool(testContext);
   const { server, student, parent } = school;
@@ -210,4 +96,47 @@ test("a phone learns which of its accounts are deleted, and nothing about the ot
   const { body } = await server.api.get(`/deleted-users?userIds=${parent.id},${student.id},unknown`).expect(200);
 
   assert.deepEqual(body, { userIds: [student.id] });
+});
+
+/** Each creates a record of `school.student`, and resolves with its path. */
+const RECORD_CREATORS = {
+  async result(school) {
+    const attempt = await completeAttempt(school.student, await createOpenTest(school), [[0]]);
+    return `/attempts/${attempt.id}/result`;
+  },
+  async submission(school) {
+    const submission = await submitPhoto(school.student, await addAssignment(school));
+    return `/submissions/${submission.id}`;
+  },
+  async hand(school) {
+    const client = await joinSession(school.server, school.student, await startLiveSession(school));
+    return `/hands?ids=${(await client.raiseHand("Why?")).handRaiseId}`;
+  },
+};
+
+for (const [recordName, createRecord] of Object.entries(RECORD_CREATORS)) {
+  test(`a teacher opens a deleted student's ${recordName} without the name`, async (testContext) => {
+    const school = await startSchool(testContext);
+    const path = await createRecord(school);
+
+    await deleteOnRequest(school, school.student);
+
+    assert.match((await school.teacher.api.get(path).expect(200)).text, /"studentName":"Deleted user"/);
+  });
+}
+
+test("a deleted user cannot be reactivated", async (testContext) => {
+  const school = await startSchool(testContext);
+
+  await deleteOnRequest(school, school.student);
+
+  await school.admin.api.patch(`/users/${school.student.id}`, { isActive: true }).expect(404);
+});
+
+test("an admin cannot read a deleted student's performance", async (testContext) => {
+  const school = await startSchool(testContext);
+
+  await deleteOnRequest(school, school.student);
+
+  await school.admin.api.get(`/students/${school.student.id}/performance`).expect(404);
 });

@@ -33,6 +33,11 @@ export async function deactivateAndDelete(school, user) {
   await school.admin.api.delete(`/users/${user.id}`).expect(204);
 }
 
+export async function deleteOnRequest({ admin }, user) {
+  await user.api.put("/me/deletion-request").expect(200);
+  await admin.api.delete(`/users/${user.id}`).expect(204);
+}
+
 export async function listBatchNames(user, query = {}) {
   return (await user.api.get("/batches").query(query).expect(200)).body.items.map((batch) => batch.name);
 }

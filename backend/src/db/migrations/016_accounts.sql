@@ -5,10 +5,11 @@ ALTER TABLE users ADD COLUMN preferred_name TEXT;
 ALTER TABLE users ADD COLUMN has_language INTEGER NOT NULL DEFAULT 0;
 UPDATE users SET has_language = 1 WHERE language <> 'en' OR id IN (SELECT user_id FROM auth_tokens);
 
--- A deleted user whose rows in other tables are still being erased.
+-- A deleted user whose rows in other tables are still being erased. name and phone find the stored responses that hold them.
 CREATE TABLE pending_erasures (
   user_id TEXT PRIMARY KEY REFERENCES users (id),
-  name TEXT -- to find stored responses that hold it; NULL when only the write-ahead log is left to truncate
+  name TEXT, -- NULL when only the write-ahead log is left to truncate
+  phone TEXT
 ) STRICT, WITHOUT ROWID;
 
 -- The parents that a deleted student had. They keep the student's receipts.

@@ -57,7 +57,7 @@ export function serializeUser(context, user) {
 
 export function getUserRow({ database }, userId) {
   const user = findUser(database, userId);
-  if (!user) {
+  if (!user || user.isDeleted) {
     throw createNotFoundError("user", userId);
   }
   return user;
@@ -68,7 +68,8 @@ export function assertUsersHaveRole({ database }, fieldName, userIds, role) {
   if (userId === undefined) {
     return;
   }
-  throw findUser(database, userId)
+  const user = findUser(database, userId);
+  throw user && !user.isDeleted
     ? createFieldError(fieldName, `user ${JSON.stringify(userId)} must have role ${role}`)
     : createNotFoundError(role, userId);
 }

@@ -9,7 +9,7 @@ export function selectDeletionRequestPage(database, { cursor, limit }) {
 }
 
 const DELETION_STATEMENTS = [
-  "INSERT INTO pending_erasures (user_id, name) SELECT id, name FROM users WHERE id = :userId",
+  "INSERT INTO pending_erasures (user_id, name, phone) SELECT id, name, phone FROM users WHERE id = :userId",
   `INSERT INTO former_parent_links (parent_id, student_id)
    SELECT parent_id, student_id FROM parent_links WHERE student_id = :userId`,
   `UPDATE users SET name = 'Deleted user', preferred_name = NULL, phone = NULL, email = NULL, password_hash = NULL,

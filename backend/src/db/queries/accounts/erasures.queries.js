@@ -4,6 +4,7 @@
 const ROWS_PER_STEP = 100;
 const THREAD_IDS_SQL = `
   SELECT id FROM chat_threads WHERE parent_id = :userId OR teacher_id = :userId OR student_id = :userId`;
+const DOUBT_IDS_SQL = "SELECT id FROM doubts WHERE student_id = :userId";
 const REPLY_IDS_SQL = "SELECT reply_id FROM hand_raises WHERE student_id = :userId";
 
 // No index finds these rows, so each table is read in ranges of `rangeSize` rowids.
@@ -13,6 +14,7 @@ const SCANNED_TABLES = [
     tableName: "idempotency_keys",
     rangeSize: 1000,
     condition: `user_id = :userId OR instr(result_json, :userId) OR instr(result_json, json_quote(:name))
+      OR instr(result_json, :phone)
       OR (instr(result_json, '"threadId"') AND result_json ->> 'threadId' IN (${THREAD_IDS_SQL}))`,
   },
   { tableName: "notifications", rangeSize: 10_000, condition: "+user_id = :userId OR student_id = :userId" },
@@ -22,18 +24,19 @@ const SCANNED_TABLES = [
 const ERASURE_STATEMENTS = [
   "DELETE FROM parent_links WHERE parent_id = :userId OR student_id = :userId RETURNING NULL",
   "DELETE FROM former_parent_links WHERE parent_id = :userId RETURNING NULL",
+  `DELETE FROM notifications WHERE entity_id IN (${THREAD_IDS_SQL} UNION ALL ${DOUBT_IDS_SQL}) RETURNING NULL`,
   `DELETE FROM messages WHERE thread_id IN (${THREAD_IDS_SQL}) RETURNING image_file_name`,
   `DELETE FROM chat_threads WHERE id IN (${THREAD_IDS_SQL}) RETURNING NULL`,
-  `DELETE FROM doubt_answers WHERE doubt_id IN (SELECT id FROM doubts WHERE student_id = :userId)
-   RETURNING image_file_name`,
+  `DELETE FROM doubt_answers WHERE doubt_id IN (${DOUBT_IDS_SQL}) RETURNING image_file_name`,
   "DELETE FROM doubts WHERE student_id = :userId RETURNING image_file_name",
   `DELETE FROM submission_files WHERE submission_id IN (SELECT id FROM submissions WHERE student_id = :userId)
    RETURNING file_name`,
   "UPDATE submissions SET comment = NULL WHERE student_id = :userId AND comment IS NOT NULL RETURNING NULL",
-  // A reply that other students also got stays theirs.
+  // A reply to several hands stays until all of their students are deleted.
   `UPDATE hand_replies SET text = NULL, image_file_name = NULL
    WHERE id IN (${REPLY_IDS_SQL}) AND coalesce(text, image_file_name) IS NOT NULL
-     AND NOT EXISTS (SELECT 1 FROM hand_raises WHERE reply_id = hand_replies.id AND student_id <> :userId)
+     AND NOT EXISTS (
+       SELECT 1 FROM hand_raises JOIN users ON users.id = student_id WHERE reply_id = hand_replies.id AND deleted_at IS NULL)
    RETURNING NULL`,
   `UPDATE hand_raises SET question_text = NULL, image_file_name = NULL
    WHERE student_id = :userId AND coalesce(question_text, image_file_name) IS NOT NULL RETURNING NULL`,
@@ -89,12 +92,12 @@ export function* iterateErasureSteps(database, erasure) {
   }
   yield replyFileNames;
   yield* selectOwnFileNames(database, erasure);
-  database.runStatement("UPDATE pending_erasures SET name = NULL WHERE user_id = ?", erasure.userId);
+  database.runStatement("UPDATE pending_erasures SET name = NULL, phone = NULL WHERE user_id = ?", erasure.userId);
 }
 
-/** Returns {userId, name} for each. */
+/** Returns {userId, name, phone} for each. */
 export function selectPendingErasures(database) {
-  return database.getRows("SELECT user_id AS userId, name FROM pending_erasures");
+  return database.getRows("SELECT user_id AS userId, name, phone FROM pending_erasures");
 }
 
 export function deleteFinishedErasures(database) {

@@ -4,7 +4,8 @@ import { LISTED_MEMBER_CONDITION } from "../school/memberships.queries.js";
 const USER_COLUMNS = `
   id, role, name, preferred_name AS preferredName, phone, email, password_hash AS passwordHash,
   admission_number AS admissionNumber, photo_file_name AS photoFileName, language, has_language AS hasLanguage,
-  deactivated_at AS deactivatedAt, deletion_requested_at AS deletionRequestedAt, version`;
+  deactivated_at AS deactivatedAt, deletion_requested_at AS deletionRequestedAt, deleted_at IS NOT NULL AS isDeleted,
+  version`;
 
 export const BATCH_NAME_COLUMN = `
   (SELECT group_concat(batches.name, ', ' ORDER BY batches.name)
@@ -19,8 +20,9 @@ export function insertUser(database, user) {
   );
 }
 
+/** Finds a deleted user too, because past results, submissions and hands still refer to the row. */
 export function findUser(database, userId) {
-  return database.getRow(`SELECT ${USER_COLUMNS} FROM users WHERE id = ? AND deleted_at IS NULL`, userId);
+  return database.getRow(`SELECT ${USER_COLUMNS} FROM users WHERE id = ?`, userId);
 }
 
 export function findUserByEmail(database, email) {
