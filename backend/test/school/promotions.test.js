@@ -3,6 +3,7 @@ import { test } from "node:test";
 import { DAY_MS } from "@frontbench/shared/time.js";
 import { startSchoolWithAttempt } from "../support/attempts.js";
 import { addAssignment, submitPhoto } from "../support/coursework.js";
+import { createPaperExam } from "../support/results.js";
 import { enrolSubjectTeacher, scheduleSession, startLiveSession, startSchool } from "../support/school.js";
 import { createSecondSection, listBatchNames, setUserActive, startNewYear } from "../support/schoolChanges.js";
 import { createOpenTest } from "../support/tests.js";
@@ -154,6 +155,7 @@ test("a preview reports the outcome and the unfinished work", async (testContext
   const { server, admin, course, students } = school;
   await scheduleSession(school, { startAt: server.clock.getTimestamp(DAY_MS) });
   await createOpenTest(school);
+  await createPaperExam(school);
   await submitPhoto(students[0], await addAssignment(school));
   const batches = buildEntries(school, { repeatingStudentIds: [students[1].id], leavingStudentIds: [students[2].id] });
 
@@ -172,5 +174,6 @@ test("a preview reports the outcome and the unfinished work", async (testContext
     scheduledSessionCount: 1,
     openTestCount: 1,
     ungradedSubmissionCount: 1,
+    unpublishedExamCount: 1,
   });
 });

@@ -91,6 +91,37 @@ test("a rename leaves the previous name in no table", async (testContext) => {
   assert.deepEqual(listTablesWithSubject(school.server, "Maths"), tableNames);
 });
 
+test("a job completes, in order, the renames that a failure interrupted", async (testContext) => {
+  const school = await startSchool(testContext);
+  const { server } = school;
+  await addAssignment(school, { subject: "Mathematics" });
+  server.logger.level = "silent";
+  server.database.connection.exec(
+    "CREATE TRIGGER fail_update BEFORE UPDATE ON assignments BEGIN SELECT raise(ABORT, 'injected failure'); END",
+  );
+  await renameSubject(school, "Mathematics", "Maths").expect(200);
+  await renameSubject(school, "Maths", "Algebra").expect(200);
+  server.database.connection.exec("DROP TRIGGER fail_update");
+
+  await server.restartServer();
+  await server.runJobs();
+
+  assert.deepEqual(listTablesWithSubject(server, "Algebra"), ["assignments"]);
+});
+
+test("a rename and its reversal, sent together, leave every row with the original name", async (testContext) => {
+  const school = await startSchool(testContext);
+  await holdTest(school, { subject: "Mathematics" });
+  await addMaterial(school, { subject: "Mathematics" });
+
+  await Promise.all([
+    renameSubject(school, "Mathematics", "Maths").expect(200),
+    renameSubject(school, "Maths", "Mathematics").expect(200),
+  ]);
+
+  assert.deepEqual(listTablesWithSubject(school.server, "Maths"), []);
+});
+
 test("a rename does not reach another course", async (testContext) => {
   const school = await startSchool(testContext);
   const otherSchool = { ...school, batch: school.otherBatch, teacher: school.otherTeacher };

@@ -115,6 +115,14 @@ WHERE subjects.course_id = materials.course_id AND name = subject AND name <> su
 DROP TABLE respellings;
 DROP TABLE test_spellings;
 
+-- A renamed subject whose previous name is still stored in some of those rows.
+CREATE TABLE pending_subject_renames (
+  id INTEGER PRIMARY KEY AUTOINCREMENT,
+  course_id TEXT NOT NULL REFERENCES courses (id) ON DELETE CASCADE,
+  previous_name TEXT NOT NULL,
+  name TEXT NOT NULL
+) STRICT;
+
 -- A teacher with no row for a batch has all of its subjects.
 CREATE TABLE teacher_subjects (
   batch_id TEXT NOT NULL REFERENCES batches (id),

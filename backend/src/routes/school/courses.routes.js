@@ -2,7 +2,7 @@ import { LIMITS } from "@frontbench/shared/limits.js";
 import { hasRenameChain, listDistinctSubjects } from "@frontbench/shared/subjects.js";
 import { z } from "zod";
 import { requireRole } from "../../middleware/authentication.js";
-import { runRequestOnce } from "../../middleware/idempotency.js";
+import { getWriteIdentity, runRequestOnce } from "../../middleware/idempotency.js";
 import { expectedVersionSchema, studentPageQuerySchema, subjectSchema, titleSchema } from "../../schemas.js";
 import {
   createCourse,
@@ -39,11 +39,9 @@ export function registerCourseRoutes(router, context) {
     response.json(getCourse(context, request.params.courseId));
   });
 
-  router.patch("/courses/:courseId", requireRole("admin"), (request, response) => {
+  router.patch("/courses/:courseId", requireRole("admin"), async (request, response) => {
     const changes = courseChangesSchema.parse(request.body);
-    response.json(
-      runRequestOnce(context, request, () => updateCourse(context, request.user, request.params.courseId, changes)),
-    );
+    response.json(await updateCourse(context, request.params.courseId, changes, getWriteIdentity(request)));
   });
 
   router.delete("/courses/:courseId", requireRole("admin"), (request, response) => {

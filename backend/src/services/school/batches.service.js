@@ -179,7 +179,7 @@ export function createBatch(context, { name, courseId, teacherIds, studentIds })
 function transferSubjects({ database }, batchId) {
   for (const previousName of selectUsedSubjectNames(database, batchId)) {
     const { name } = upsertBatchSubject(database, batchId, previousName);
-    renameBatchSubjectUses(database, [batchId], { previousName, name });
+    renameBatchSubjectUses(database, batchId, { previousName, name });
   }
   for (const teacherId of selectListedMemberIds(database, batchId, "teacher")) {
     const subjects = selectTeacherSubjectNames(database, batchId, teacherId);

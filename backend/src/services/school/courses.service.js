@@ -9,26 +9,17 @@ import {
   selectCoursePage,
   updateCourseRow,
 } from "../../db/queries/school/batches.queries.js";
-import {
-  findSubject,
-  mergeSubjectRows,
-  selectFormerSubjectNames,
-  updateSubjectName,
-} from "../../db/queries/school/subjects.queries.js";
-import {
-  renameBatchSubjectUses,
-  renameMaterialSubject,
-  selectTestIdsWithRepeatedSubject,
-} from "../../db/queries/school/subjectUses.queries.js";
-import { ApiError, createFieldError, createNotFoundError } from "../../errors.js";
+import { findSubject, selectFormerSubjectNames } from "../../db/queries/school/subjects.queries.js";
+import { ApiError, createNotFoundError } from "../../errors.js";
 import { buildPage } from "../../pagination.js";
 import { listVisibleBatchIds } from "../access.service.js";
 import { publishBatchChange } from "../changes.service.js";
 import { assertExpectedVersion, listChangedFields, recordEdit } from "../edits.service.js";
+import { runWriteOnce } from "../idempotency.service.js";
 import { notifyUsers } from "../notifications.service.js";
-import { requestRanking } from "../results/ranking.service.js";
 import { deleteUnlessReferenced } from "./deleteUnlessReferenced.js";
 import { publishAdminChange } from "./schoolChanges.service.js";
+import { completePendingRenames, startSubjectRename } from "./subjectRenames.service.js";
 
 function serializeCourse({ id, title, subjects, version }) {
   return { id, title, subjects, version };
@@ -55,56 +46,40 @@ export function createCourse(context, { title, subjects }) {
   return getCourse(context, id);
 }
 
-/** When the course already has another subject called `name`, the two become one. */
-function renameSubject(context, courseId, { previousName, name }) {
-  const { database } = context;
-  const source = findSubject(database, courseId, previousName);
-  if (!source) {
-    throw createFieldError("renamedSubjects", `the course has no subject ${JSON.stringify(previousName)}`);
-  }
-  const target = findSubject(database, courseId, name);
-  const isMerge = target !== undefined && target.id !== source.id;
-  if (isMerge) {
-    mergeSubjectRows(database, { sourceId: source.id, targetId: target.id });
-  } else {
-    updateSubjectName(database, source.id, name);
-  }
-  const rename = { previousName, name: isMerge ? target.name : name };
-  const batchIds = selectCourseBatchIds(database, courseId);
-  renameBatchSubjectUses(database, batchIds, rename);
-  renameMaterialSubject(database, courseId, rename);
-  selectTestIdsWithRepeatedSubject(database, batchIds).forEach((testId) => requestRanking(context, testId));
-}
-
 /** A listed name that differs from a stored one only in letter case renames it. */
 function respellSubjects(context, courseId, names) {
   for (const name of names) {
     const previousName = findSubject(context.database, courseId, name)?.name ?? name;
     if (previousName !== name) {
-      renameSubject(context, courseId, { previousName, name });
+      startSubjectRename(context, courseId, { previousName, name });
     }
   }
 }
 
 /** `renamedSubjects` is applied first, so `subjects` lists the new names. */
-export function updateCourse(context, editor, courseId, { expectedVersion, renamedSubjects = [], ...changes }) {
+function applyCourseChanges(context, editor, courseId, { expectedVersion, renamedSubjects = [], ...changes }) {
   const { database } = context;
-  return database.runInTransaction(() => {
-    const storedCourse = getCourse(context, courseId);
-    assertExpectedVersion(context, storedCourse, expectedVersion);
-    renamedSubjects.forEach((rename) => renameSubject(context, courseId, rename));
-    respellSubjects(context, courseId, changes.subjects ?? []);
-    updateCourseRow(database, { ...getCourse(context, courseId), ...changes });
+  const storedCourse = getCourse(context, courseId);
+  assertExpectedVersion(context, storedCourse, expectedVersion);
+  renamedSubjects.forEach((rename) => startSubjectRename(context, courseId, rename));
+  respellSubjects(context, courseId, changes.subjects ?? []);
+  updateCourseRow(database, { ...getCourse(context, courseId), ...changes });
 
-    const fieldNames = [
-      ...listChangedFields(storedCourse, changes),
-      ...(renamedSubjects.length > 0 ? ["subjects"] : []),
-    ];
-    recordEdit(context, editor, { tableName: "courses", entityId: courseId, fieldNames });
-    publishBatchChange(context, selectCourseBatchIds(database, courseId), RESOURCES);
-    publishAdminChange(context);
-    return getCourse(context, courseId);
-  });
+  const fieldNames = [...listChangedFields(storedCourse, changes), ...(renamedSubjects.length > 0 ? ["subjects"] : [])];
+  recordEdit(context, editor, { tableName: "courses", entityId: courseId, fieldNames });
+  publishBatchChange(context, selectCourseBatchIds(database, courseId), RESOURCES);
+  publishAdminChange(context);
+  return getCourse(context, courseId);
+}
+
+/** The first transaction decides the outcome. The editor is `writeIdentity.userId`. */
+export async function updateCourse(context, courseId, changes, writeIdentity) {
+  const { database, logger } = context;
+  const course = runWriteOnce(context, { ...writeIdentity, requestContent: { courseId, changes } }, () =>
+    database.runInTransaction(() => applyCourseChanges(context, { id: writeIdentity.userId }, courseId, changes)),
+  );
+  await completePendingRenames(context).catch((error) => logger.error({ courseId, err: error }, "rename failed"));
+  return course;
 }
 
 export function deleteCourse(context, courseId) {

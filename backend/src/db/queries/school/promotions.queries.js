@@ -33,7 +33,8 @@ export function countUnfinishedWork(database, batchIds, currentTime) {
        (SELECT count(*) FROM tests
         WHERE id IN (SELECT test_id FROM test_batches WHERE ${IN_BATCHES}) AND closes_at > :currentTime AND published) AS openTestCount,
        (SELECT count(*) FROM assignments JOIN submissions ON assignment_id = assignments.id
-        WHERE ${IN_BATCHES} AND state = 'submitted') AS ungradedSubmissionCount`,
+        WHERE ${IN_BATCHES} AND state = 'submitted') AS ungradedSubmissionCount,
+       (SELECT count(*) FROM paper_exams WHERE ${IN_BATCHES} AND published_at IS NULL) AS unpublishedExamCount`,
     { batchIds: JSON.stringify(batchIds), currentTime },
   );
 }
