@@ -9,6 +9,7 @@ import {
   typeText,
   waitForCachedText,
 } from "../support/app.js";
+import { createFakeDevice } from "../support/fakeDevice.js";
 
 describe("Profile", () => {
   async function openProfile() {
@@ -151,5 +152,21 @@ describe("drafts of a closed account", () => {
     await restartApp(device);
 
     await waitFor(() => expect(readStorage(device)).not.toContain(DRAFT_TEXT));
+  });
+
+  test.each([
+    ["outbox", [{ id: "e1", files: [{ fileName: "outbox-e1-0.jpg" }] }], "outbox-e1-0.jpg"],
+    ["testDraft:new", { questions: [{ storedImageName: "question-q1.jpg" }] }, "question-q1.jpg"],
+    ["attempts", { a1: { id: "a1", storedImageQuestionIds: ["q1"] } }, "question-a1-q1"],
+  ])("the files of release 0.1.0's %s record leave the phone too", async (key, value, fileName) => {
+    const school = await startSchool();
+    const device = createFakeDevice(school.server);
+    const deleteStoredFile = jest.spyOn(device.adapters.files, "deleteStoredFile");
+    await device.adapters.storage.setItem(`account:${school.student.id}:${key}`, JSON.stringify(value));
+    await backend.deactivateAndDelete(school, school.student);
+
+    await launchApp(school, { device });
+
+    await waitFor(() => expect(deleteStoredFile.mock.calls).toEqual([[fileName]]));
   });
 });
