@@ -183,6 +183,16 @@ describe("Batches", () => {
     expect(await backend.listBatchNames(student)).toEqual(["Class 8 B"]);
   });
 
+  test("a batch that shares its name is offered with its course", async () => {
+    const school = await startSchool();
+    const { admin, student, batch, otherBatch } = school;
+    await admin.api.patch(`/batches/${otherBatch.id}`, { name: batch.name }).expect(200);
+
+    await launchApp(school, { user: admin, path: `/users/${student.id}/move?fromBatchId=${batch.id}` });
+
+    expect(await screen.findByRole("radio", { name: "Class 10 A · Class 8" })).toBeOnTheScreen();
+  });
+
   test("an admin gives a teacher one subject", async () => {
     const { teacher } = await launchAsAdmin(({ batch }) => `/batches/${batch.id}`);
     await pressButton(/All subjects/);

@@ -9,11 +9,11 @@ import { Banner, navigateBack } from "../base/index.js";
 import { ChoiceField, FormScreen } from "../forms/index.js";
 import { QueryScreen } from "./QueryScreen.js";
 
-function MoveStudentForm({ student, batches, fromBatchId }) {
+function MoveStudentForm({ student, batchQuery, fromBatchId }) {
   const { t } = useTranslation();
   const showToast = useToast();
   // A batch that has just been archived or deleted is no longer listed, and the server refuses it.
-  const getBatch = (batchId) => batches.find(({ id }) => id === batchId) ?? { id: batchId, name: "" };
+  const getBatch = (batchId) => batchQuery.items.find(({ id }) => id === batchId) ?? { id: batchId, name: "" };
   const form = useServerForm(MOVE_STUDENT, {
     defaultValues: { toBatchId: null },
     buildVariables: ({ toBatchId }) => ({ student, fromBatch: getBatch(fromBatchId), toBatch: getBatch(toBatchId) }),
@@ -22,7 +22,7 @@ function MoveStudentForm({ student, batches, fromBatchId }) {
       navigateBack();
     },
   });
-  const options = batches.filter(({ id }) => id !== fromBatchId).map(({ id, name }) => ({ value: id, label: name }));
+  const options = batchQuery.options.filter(({ value }) => value !== fromBatchId);
   return (
     <FormScreen title={t("move.title")} subtitle={student.name} form={form} submitLabel={t("move.action")}>
       <ChoiceField
@@ -45,7 +45,7 @@ export function MoveStudentScreen() {
   const batchQuery = useBatches();
   return (
     <QueryScreen title={t("move.title")} query={batchQuery.data ? studentQuery : batchQuery}>
-      {(student) => <MoveStudentForm student={student} batches={batchQuery.items} fromBatchId={fromBatchId} />}
+      {(student) => <MoveStudentForm student={student} batchQuery={batchQuery} fromBatchId={fromBatchId} />}
     </QueryScreen>
   );
 }

@@ -1,21 +1,23 @@
 import { router } from "expo-router";
 import { useTranslation } from "../../hooks/useTranslation.js";
-import { ListRow, Pill, SectionTitle } from "../base/index.js";
+import { ListRow, SectionTitle } from "../base/index.js";
 
 /** The roster comes first because it creates the courses. */
 function listSteps(t, { studentCount, teacherCount, configuredCourseCount, batchCount, staffedBatchCount }) {
-  const unstaffedBatchCount = batchCount - staffedBatchCount;
-  const needsAssignment = teacherCount > 0 && unstaffedBatchCount > 0;
+  const getTexts = (name) => ({ title: t(`home.setUp.${name}.title`), message: t(`home.setUp.${name}.message`) });
+  const unstaffedCount = batchCount - staffedBatchCount;
+  const teacherStep =
+    teacherCount > 0 && unstaffedCount > 0
+      ? {
+          title: t("batches.assignTeachers"),
+          message: t("batches.unstaffedCount", { count: unstaffedCount }),
+          path: "/admin/batches",
+        }
+      : { ...getTexts("teachers"), path: "/users/new?role=teacher" };
   return [
-    { name: "students", isDone: studentCount > 0, icon: "cloud-upload-outline", path: "/roster-import" },
-    { name: "subjects", isDone: configuredCourseCount > 0, icon: "library-outline", path: "/courses" },
-    {
-      name: "teachers",
-      isDone: batchCount > 0 && unstaffedBatchCount === 0,
-      icon: "person-add-outline",
-      path: needsAssignment ? "/admin/batches" : "/users/new?role=teacher",
-      message: needsAssignment && t("batches.unstaffedCount", { count: unstaffedBatchCount }),
-    },
+    { ...getTexts("students"), path: "/roster-import", icon: "cloud-upload-outline", isDone: studentCount > 0 },
+    { ...getTexts("subjects"), path: "/courses", icon: "library-outline", isDone: configuredCourseCount > 0 },
+    { ...teacherStep, icon: "person-add-outline", isDone: batchCount > 0 && unstaffedCount === 0 },
   ];
 }
 
@@ -29,13 +31,13 @@ export function SetUpChecklist({ home }) {
   return (
     <>
       <SectionTitle>{t("home.setUp.title")}</SectionTitle>
-      {steps.map(({ name, isDone, icon, path, message }, index) => (
+      {steps.map(({ title, message, path, icon, isDone }, index) => (
         <ListRow
-          key={name}
-          icon={icon}
-          title={`${index + 1}. ${t(`home.setUp.${name}.title`)}`}
-          subtitle={!isDone && (message || t(`home.setUp.${name}.message`))}
-          trailing={isDone && <Pill label={t("common.done")} tone="success" />}
+          key={path}
+          icon={isDone ? "checkmark" : icon}
+          tone={isDone ? "success" : "primary"}
+          title={`${index + 1}. ${title}`}
+          subtitle={isDone ? t("common.done") : message}
           onPress={() => router.navigate(path)}
         />
       ))}

@@ -15,7 +15,6 @@ function BatchRow({ batch, user }) {
   return (
     <MembershipRow batch={batch} user={user} name={batch.name}>
       <ListRow
-        icon="school-outline"
         title={batch.name}
         subtitle={isTeacher ? (batch.subjects?.join(", ") ?? t("subjects.all")) : batch.courseTitle}
         onPress={() =>

@@ -91,7 +91,7 @@ export function NewYearBatchScreen() {
   const plan = plans.find(({ batch }) => batch.id === batchId);
   return (
     <Screen
-      title={plan?.batch.name ?? t("tabs.batches")}
+      title={plan?.batchLabel ?? t("tabs.batches")}
       subtitle={t("newYear.title")}
       footer={<Button label={t("common.done")} onPress={navigateBack} />}
     >

@@ -6,7 +6,7 @@ import { AppText, Banner, Button, ListRow, NoBatchesState, PagedList, Pill, Scre
 
 const ICONS_BY_OUTCOME = { promoted: "arrow-up-outline", finished: "ribbon-outline", unchanged: "remove-outline" };
 
-function PlanRow({ plan: { batch, outcome, name, entry, isIncomplete } }) {
+function PlanRow({ plan: { batch, batchLabel, outcome, name, entry, isIncomplete } }) {
   const { t } = useTranslation();
   const repeatingCount = entry?.repeatingStudentIds.length ?? 0;
   const leavingCount = entry?.leavingStudentIds.length ?? 0;
@@ -14,7 +14,7 @@ function PlanRow({ plan: { batch, outcome, name, entry, isIncomplete } }) {
     <ListRow
       icon={isIncomplete ? "help-outline" : ICONS_BY_OUTCOME[outcome]}
       tone={isIncomplete ? "warning" : "primary"}
-      title={batch.name}
+      title={batchLabel}
       subtitle={isIncomplete ? t("newYear.chooseDestination") : t(`newYear.plans.${outcome}`, { name })}
       onPress={() => router.push(`/new-year/${batch.id}`)}
     >

@@ -14,12 +14,19 @@ const resource = "batches";
 const resources = [resource, "users"];
 const getListQuery = (isArchived) => ({ resource, path: "/batches", params: { isArchived } });
 const getBatchQuery = (id) => ({ resource, path: `/batches/${id}` });
-const toOption = (batch) => ({ value: batch.id, label: batch.name });
+
+/** Batches of different courses can share a name, such as "Section A". Their labels name the course too. */
+function listBatchOptions(batches) {
+  return batches.map(({ id, name, courseTitle }) => {
+    const isNameShared = batches.some((batch) => batch.id !== id && batch.name === name);
+    return { value: id, label: isNameShared ? `${name} · ${courseTitle}` : name };
+  });
+}
 
 /** The user's current batches, for a picker. */
 export function useBatches() {
   const query = useAllServerPages(getListQuery(false), "name");
-  return { ...query, options: query.items.map(toOption) };
+  return { ...query, options: listBatchOptions(query.items) };
 }
 
 export const useArchivedBatches = (options) => useAllServerPages({ ...getListQuery(true), ...options }, "name");

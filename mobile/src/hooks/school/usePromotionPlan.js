@@ -25,11 +25,12 @@ export function usePromotionPlan() {
   const courseQuery = useCourses();
   const { choicesByBatchId, ...actions } = useStore(useAccountInstance(createPromotionStore));
 
-  const plans = batchQuery.items.map((batch) => {
+  const plans = batchQuery.items.map((batch, index) => {
     const suggestion = suggestPromotion(batch, courseQuery.items);
     const plan = { batch, outcomesByStudentId: {}, ...suggestion, ...choicesByBatchId[batch.id] };
     return {
       ...plan,
+      batchLabel: batchQuery.options[index].label,
       entry: plan.outcome === "unchanged" ? null : buildEntry(plan),
       isIncomplete: plan.outcome === "promoted" && (plan.courseId === null || plan.name.trim() === ""),
     };
