@@ -6,6 +6,7 @@ import { MEDIA_JOBS } from "./media.jobs.js";
 import { NOTIFICATION_JOBS } from "./notifications.jobs.js";
 import { PAYMENT_JOBS } from "./payments.jobs.js";
 import { RESULT_JOBS } from "./results.jobs.js";
+import { SCHOOL_JOBS } from "./school.jobs.js";
 import { SESSION_JOBS } from "./sessions.jobs.js";
 
 export const JOBS = [
@@ -16,6 +17,7 @@ export const JOBS = [
   ...RESULT_JOBS,
   ...DOUBT_JOBS,
   ...ACCOUNT_JOBS,
+  ...SCHOOL_JOBS,
   ...PAYMENT_JOBS,
   ...NOTIFICATION_JOBS,
 ];

@@ -17,8 +17,18 @@ export async function listStoredAccountIds(storage) {
   return [...new Set(userIds.filter(Boolean))];
 }
 
+async function listAccountKeys(storage, userId) {
+  return (await storage.getAllKeys()).filter((key) => key.startsWith(getAccountPrefix(userId)));
+}
+
+/** Resolves with the JSON text of each of the account's records. */
+export async function readStoredTexts(storage, userId) {
+  const keys = await listAccountKeys(storage, userId);
+  return Promise.all(keys.map((key) => storage.getItem(key)));
+}
+
 export async function deleteStoredAccount(storage, userId) {
-  const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(getAccountPrefix(userId)));
+  const keys = await listAccountKeys(storage, userId);
   await Promise.all(keys.map((key) => storage.removeItem(key)));
 }
 

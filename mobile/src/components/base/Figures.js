@@ -1,5 +1,5 @@
 import { StyleSheet, View } from "react-native";
-import { colors, layout, radii, spacing, tones } from "../../theme/index.js";
+import { colors, radii, spacing, tones } from "../../theme/index.js";
 import { AppText } from "./AppText.js";
 
 /** Small figures side by side. Each of `statistics` is {label, value, tone}. */
@@ -29,7 +29,7 @@ export function DetailRow({ label, value }) {
   return (
     <View accessible style={styles.detail}>
       <AppText variant="secondary">{label}</AppText>
-      <AppText variant="bodyStrong" align="right" style={layout.fill}>
+      <AppText variant="bodyStrong" align="right" style={styles.detailValue}>
         {value}
       </AppText>
     </View>
@@ -57,7 +57,8 @@ export function ProgressBar({ fraction, label, tone = "primary" }) {
 const styles = StyleSheet.create({
   statistics: { flexDirection: "row", gap: spacing.sm },
   statistic: { flex: 1, paddingVertical: spacing.sm, paddingHorizontal: spacing.xs, borderRadius: radii.control },
-  detail: { flexDirection: "row", alignItems: "baseline", gap: spacing.lg },
+  detail: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: spacing.lg },
+  detailValue: { flexGrow: 1, maxWidth: "100%" },
   track: { height: spacing.sm, borderRadius: radii.pill, backgroundColor: colors.border, overflow: "hidden" },
   progress: { height: "100%", borderRadius: radii.pill },
 });
