@@ -44,7 +44,8 @@ export function updateRemark(context, user, studentId, { text, expectedVersion }
     upsertRemark(database, { id: remark.id, studentId, authorId: user.id, text, updatedAt: clock.getTime() });
     recordEdit(context, user, { tableName: "report_remarks", entityId: remark.id, fieldNames: ["text"] });
   });
-  return getRemark(context, studentId);
+  // A deletion finds the stored response by `studentId`.
+  return { studentId, ...getRemark(context, studentId) };
 }
 
 export function getStudentReport(context, user, studentId, { period }) {
