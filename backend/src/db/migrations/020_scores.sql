@@ -43,7 +43,8 @@ CREATE TABLE test_summaries (
   combined_rank_count INTEGER, -- NULL for a test of one batch
   PRIMARY KEY (test_id, batch_id)
 ) STRICT, WITHOUT ROWID;
-CREATE INDEX test_summaries_by_batch ON test_summaries (batch_id, taken_at);
+-- It covers the school overview.
+CREATE INDEX test_summaries_by_batch ON test_summaries (batch_id, taken_at, test_id, attempt_count, score_sum_hundredths);
 
 INSERT INTO test_summaries
   (test_id, batch_id, taken_at, attempt_count, score_sum_hundredths, top_score_hundredths, rank_count)
@@ -205,6 +206,13 @@ CREATE TABLE practice_progress (
   due_at INTEGER, -- NULL once the mistake is corrected
   PRIMARY KEY (test_id, student_id, question_id)
 ) STRICT, WITHOUT ROWID;
+
+-- A test that was copied, and each of its copies. Those with one origin_id started with the same questions.
+CREATE TABLE test_origins (
+  test_id TEXT PRIMARY KEY REFERENCES tests (id) ON DELETE CASCADE,
+  origin_id TEXT NOT NULL -- the first test's id; no foreign key, because that test may be deleted
+) STRICT, WITHOUT ROWID;
+CREATE INDEX test_origins_by_origin ON test_origins (origin_id);
 
 CREATE TABLE report_remarks (
   id TEXT PRIMARY KEY,

@@ -12,6 +12,7 @@ import {
   selectMistakePage,
   selectProgressTotals,
 } from "../../db/queries/results/mistakes.queries.js";
+import { findWithheldUntil } from "../../db/queries/results/testCopies.queries.js";
 import { createNotFoundError } from "../../errors.js";
 import { buildPage } from "../../pagination.js";
 import { resolveStudentId } from "../access.service.js";
@@ -34,8 +35,8 @@ export function summarizePractice({ database, clock }, studentId, filter, topicT
   function countMistakes(selectedRows) {
     const sumField = (field) => selectedRows.reduce((sum, row) => sum + (row[field] ?? 0), 0);
     const mistakeCount = sumField("mistakeCount");
-    const correctedCount = sumField("correctedCount");
-    return { mistakeCount, correctedCount, dueCount: mistakeCount - correctedCount - sumField("waitingCount") };
+    const dueCount = mistakeCount - sumField("withheldCount") - sumField("notDueCount");
+    return { mistakeCount, correctedCount: sumField("correctedCount"), dueCount };
   }
 
   return {
@@ -55,7 +56,8 @@ function listMistakes(context, studentId, { topicSubject, topic, testId, cursor,
     closesAt: toTimestamp(row.closesAt),
     takenAt: toTimestamp(row.takenAt),
   }));
-  return { ...page, formulas: getFormulas(context, page.items) };
+  const withheldUntil = toTimestamp(findWithheldUntil(context.database, studentId, testId));
+  return { ...page, formulas: getFormulas(context, page.items), withheldUntil };
 }
 
 /** Lists every mistake, due or not, with its solution. */

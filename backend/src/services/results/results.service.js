@@ -3,12 +3,14 @@
 import { summarizeAnswers } from "@frontbench/shared/answerSummary.js";
 import { subtractPercents } from "@frontbench/shared/performance.js";
 import { calculatePercent, fromHundredths } from "@frontbench/shared/scoring.js";
+import { toTimestamp } from "@frontbench/shared/time.js";
 import { findUser } from "../../db/queries/accounts/users.queries.js";
 import { findAnswerMaps } from "../../db/queries/attempts/answers.queries.js";
 import { findAttempt } from "../../db/queries/attempts/attempts.queries.js";
 import { selectMarkCorrections } from "../../db/queries/results/paperExams.queries.js";
 import { selectRegrades } from "../../db/queries/results/regrades.queries.js";
 import { findLatestResult, findPreviousResult, findStudentResult } from "../../db/queries/results/results.queries.js";
+import { findWithheldUntil } from "../../db/queries/results/testCopies.queries.js";
 import { selectQuestions } from "../../db/queries/tests/questions.queries.js";
 import { findTest } from "../../db/queries/tests/tests.queries.js";
 import { ApiError, createNotFoundError } from "../../errors.js";
@@ -59,18 +61,22 @@ function getReview(context, { testId, attemptId, studentId, subject }) {
   return { ...summarizeAnswers(questions), questions, formulas, regrades };
 }
 
-function canViewReview(context, user, { testId, examMode, attemptCount }) {
+function canViewReview(context, user, { testId, examMode, attemptCount }, isWithheld) {
   if (examMode === "paper") {
     return false;
   }
   const isRanked = attemptCount !== null;
-  return isRanked || (isStaff(user) && canReadAnswerKey(context, user, findTest(context.database, testId)));
+  if (isStaff(user)) {
+    return isRanked || canReadAnswerKey(context, user, findTest(context.database, testId));
+  }
+  return isRanked && !isWithheld;
 }
 
 function getResultDetails(context, user, studentId, row) {
   const { database } = context;
   const result = serializeResultWithChange(context, studentId, row);
   const attempt = row.attemptId && findAttempt(database, row.attemptId);
+  const withheldUntil = findWithheldUntil(database, studentId, row.testId);
   return {
     ...result,
     studentName: findUser(database, studentId).name,
@@ -80,7 +86,8 @@ function getResultDetails(context, user, studentId, row) {
     lateAnswers: attempt && getLateAnswerSummary(context, attempt),
     corrections: selectMarkCorrections(database, row.testId, studentId).map(serializeMarkCorrection),
     duePracticeCount: countDuePractice(context, studentId, row.testId),
-    review: canViewReview(context, user, result) ? getReview(context, result) : null,
+    withheldUntil: toTimestamp(withheldUntil),
+    review: canViewReview(context, user, result, withheldUntil !== null) ? getReview(context, result) : null,
   };
 }
 

@@ -4,6 +4,7 @@
 import { parseQuestionRow, QUESTION_COLUMNS } from "../tests/questions.queries.js";
 import { QUESTION_SUBJECT } from "./performance.queries.js";
 import { PUBLISHED_SCORES } from "./results.queries.js";
+import { IS_WITHHELD } from "./testCopies.queries.js";
 
 const SELECT_MISTAKES = `
   SELECT ${QUESTION_COLUMNS}, tests.id AS testId, tests.title AS testTitle, tests.subject AS testSubject,
@@ -17,7 +18,7 @@ const SELECT_MISTAKES = `
   LEFT JOIN practice_progress AS progress
     ON progress.test_id = tests.id AND progress.student_id = :studentId AND progress.question_id = questions.id
   LEFT JOIN answers ON attempt_id = attempts.id AND answers.question_id = questions.id
-  WHERE scores.student_id = :studentId AND outcome IS NOT 'right'
+  WHERE scores.student_id = :studentId AND NOT ${IS_WITHHELD} AND outcome IS NOT 'right'
     AND (:maxDueAt IS NULL OR right_streak IS NULL OR due_at <= :maxDueAt)`;
 
 const IS_AFTER_CURSOR = `
@@ -69,11 +70,11 @@ export function deleteProgressOfRightAnswers(database, testId, { attemptId, stud
   );
 }
 
-/** Counts by topic the mistakes that are corrected, and those that wait for a later day. */
+/** Counts tried mistakes by topic. `notDueCount` has those that are corrected or wait, unless they are withheld. */
 export function selectProgressTotals(database, studentId, filter, currentTime) {
   return database.getRows(
     `SELECT ${QUESTION_SUBJECT} AS subject, topic, sum(due_at IS NULL) AS correctedCount,
-       total(due_at > :currentTime) AS waitingCount
+       total(due_at IS NULL OR due_at > :currentTime) FILTER (WHERE NOT ${IS_WITHHELD}) AS notDueCount
      FROM scores
      CROSS JOIN tests ON tests.id = scores.test_id
      CROSS JOIN practice_progress AS progress ON progress.test_id = tests.id AND progress.student_id = :studentId
@@ -93,7 +94,8 @@ export function countDueMistakes(database, { studentId, testId, currentTime }) {
        - (SELECT total(right_count) FROM topic_scores WHERE test_id = scores.test_id AND student_id = :studentId)
        - (SELECT count(*) FROM practice_progress
           WHERE test_id = scores.test_id AND student_id = :studentId AND (due_at IS NULL OR due_at > :currentTime)))
-     FROM ${PUBLISHED_SCORES} WHERE student_id = :studentId ${testId ? "AND test_id = :testId" : ""}`,
+     FROM ${PUBLISHED_SCORES} WHERE student_id = :studentId AND NOT ${IS_WITHHELD}
+       ${testId ? "AND test_id = :testId" : ""}`,
     { studentId, testId, currentTime },
   );
 }

@@ -2,6 +2,7 @@
 
 import { ROSTER_CONDITION } from "../enrolments.queries.js";
 import { PUBLISHED_SCORES } from "./results.queries.js";
+import { IS_WITHHELD } from "./testCopies.queries.js";
 
 const SUBJECT_PART_COLUMNS = `
   test_id AS testId, subject, total_marks_hundredths AS totalMarksHundredths,
@@ -38,7 +39,8 @@ export function selectStudentTopicTotals(database, studentId, filter) {
   return database.getRows(
     `SELECT min(subject) AS subject, min(topic) AS topic, coalesce(sum(right_count), 0) AS rightCount,
        total(question_count) FILTER (WHERE rank IS NOT NULL) AS questionCount,
-       sum(question_count - coalesce(right_count, 0)) AS mistakeCount
+       sum(question_count - coalesce(right_count, 0)) AS mistakeCount,
+       total(question_count - coalesce(right_count, 0)) FILTER (WHERE ${IS_WITHHELD}) AS withheldCount
      FROM ${PUBLISHED_SCORES}
      CROSS JOIN test_topics USING (test_id) LEFT JOIN topic_scores USING (test_id, student_id, topic_index)
      WHERE student_id = :studentId AND scores.taken_at >= :minTakenAt
