@@ -1,6 +1,6 @@
 import { startDevBackend } from "../devBackend.js";
 import { findFreePorts, findMissingMediaPrograms, prepareMediaMtx } from "./mediaMtx.js";
-import { attachSampleRecording, publishSampleLesson } from "./sampleLesson.js";
+import { publishSampleLesson, storeSampleRecording } from "./sampleLesson.js";
 
 /** startDevBackend plus MediaMTX. The seeded live class shows a sample lesson, and an ended one gets its recording. */
 export async function startDevBackendWithVideo({ publicHost, ...options }) {
@@ -18,7 +18,7 @@ export async function startDevBackendWithVideo({ publicHost, ...options }) {
 
   const { users, sessions } = backend.school;
   const sampleLesson = await publishSampleLesson(backend.context, users.teacher, sessions.live);
-  await attachSampleRecording(backend.context, users.teacher, sessions.ended);
+  await storeSampleRecording(backend.context, sessions.ended);
 
   return {
     ...backend,

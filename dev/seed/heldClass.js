@@ -79,6 +79,7 @@ export function holdFeaturedClass(context, plan, { student, classmate }, photos)
   }
 
   answerAloud(askQuestion(student, { questionText: "Why do we fall forward when a bus stops?" }));
+  context.clock.advanceTime(3 * MINUTE_MS);
   sendReply(askQuestion(student, { questionText: "Where did I go wrong?", imageUrl: photos.studentUrl }), {
     text: "Your method is right. Change grams to kilograms first.",
     imageUrl: photos.teacherUrl,

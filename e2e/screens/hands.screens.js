@@ -193,7 +193,7 @@ export const SCREENS = [
   },
   { name: "live-participants", login: "teacher", getPath: (school) => `${getLivePath(school)}/attendance` },
   { name: "ended-summary", login: "teacher", getPath: getEndedPath },
-  { name: "ended-student", login: "student", getPath: getEndedPath },
+  { name: "ended-student", login: "student", hasVideo: true, getPath: getEndedPath },
   { name: "ended-parent", login: "parent", getPath: getEndedPath },
   { name: "ended-register", login: "teacher", getPath: (school) => `${getEndedPath(school)}/attendance` },
   {
