@@ -170,7 +170,7 @@ describe("after a class, a teacher", () => {
     const device = await launchApp(school, { user: school.teacher });
     await pressButton(/1 question from class is waiting/);
     const getHand = async () => (await school.student.api.get(`${path}/hands?state=all`)).body.hands[0];
-    return { school, device, handRaiseId, getHand };
+    return { school, path, device, handRaiseId, getHand };
   }
 
   test("replies with a photo from Home, although the response is lost", async () => {
@@ -196,6 +196,19 @@ describe("after a class, a teacher", () => {
 
     await screen.findByText("See page 5.");
     expect(screen.getByDisplayValue("See page 4.")).toBeOnTheScreen();
+  });
+
+  test("sees a reply in the summary before it is fetched again", async () => {
+    const { path, device } = await openUnansweredHands();
+    await openPath(path);
+    await screen.findByText("Unanswered questions");
+    await pressButton("Reply to Aarav Sharma");
+    await typeText("Your reply", "See page 4.");
+    device.holdNextRequest(/summary/);
+
+    await pressButton("Send reply");
+
+    expect(await screen.findByText("No question was left unanswered.")).toBeOnTheScreen();
   });
 
   test("clears a question after confirming", async () => {

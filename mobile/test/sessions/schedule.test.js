@@ -1,6 +1,6 @@
 import { MINUTE_MS } from "@frontbench/shared/time.js";
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
-import { backend, launchApp, pressAlertButton, pressButton, startSchool, typeText } from "../support/app.js";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { backend, launchApp, openPath, pressAlertButton, pressButton, startSchool, typeText } from "../support/app.js";
 import { findPlayer, startStreamingSchool } from "../support/video.js";
 
 async function getSessionValues({ teacher }, fieldName) {
@@ -170,6 +170,20 @@ test("an admin cancels a session and the later ones", async () => {
 
   await screen.findByText("This class was cancelled.");
   expect(await getSessionValues(school, "status")).toEqual(["scheduled", "cancelled", "cancelled"]);
+});
+
+test("the schedule shows every cancelled session before it is fetched again", async () => {
+  const { device } = await openSeriesSession();
+  await openPath("/sessions");
+  fireEvent.press((await screen.findAllByText("Physics"))[0]);
+  await pressButton("Cancel this and later classes");
+  await pressAlertButton(device, "Yes, cancel");
+  await screen.findByText("This class was cancelled.");
+  await act(async () => device.setOnline(false));
+
+  await pressButton("Back");
+
+  expect(await screen.findAllByText("Cancelled")).toHaveLength(3);
 });
 
 test("Join becomes enabled when the join window opens", async () => {

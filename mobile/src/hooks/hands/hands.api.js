@@ -1,6 +1,6 @@
 import { LIMITS } from "@frontbench/shared/limits.js";
 import { SECOND_MS } from "@frontbench/shared/time.js";
-import { findCachedItem, removeCachedItem, setCachedData } from "../../services/cacheUpdates.js";
+import { findCachedItem, removeCachedItem, setCachedData, updateCachedData } from "../../services/cacheUpdates.js";
 import { updateCachedHome } from "../home.api.js";
 import { useAccount } from "../useAccount.js";
 import { prefetchPages, useServerPages, useServerQuery } from "../useServerQuery.js";
@@ -50,7 +50,18 @@ export function useQuestionCache() {
   return (hands) => setCachedData(queryClient, getQuestionsQuery(hands.map((hand) => hand.id)), { hands });
 }
 
-function removeUnansweredHands(queryClient, _result, { handRaiseIds }) {
+function removeFromSummaries(queryClient, handRaiseIds, { isAnswered }) {
+  const summaries = queryClient.getQueriesData({ queryKey: [resource] }).filter(([, data]) => data?.unansweredHands);
+  for (const [[, path], summary] of summaries) {
+    const unansweredHands = summary.unansweredHands.filter((hand) => !handRaiseIds.includes(hand.id));
+    const removedCount = summary.unansweredHands.length - unansweredHands.length;
+    const answeredCount = summary.answeredCount + (isAnswered ? removedCount : 0);
+    updateCachedData(queryClient, { resource, path }, () => ({ ...summary, unansweredHands, answeredCount }));
+  }
+}
+
+function removeUnansweredHands(queryClient, handRaiseIds, outcome) {
+  removeFromSummaries(queryClient, handRaiseIds, outcome);
   const listedIds = handRaiseIds.filter((id) => findCachedItem(queryClient, getUnansweredQuery(), id));
   listedIds.forEach((id) => removeCachedItem(queryClient, getUnansweredQuery(), id));
   updateCachedHome(queryClient, (home) => ({
@@ -64,11 +75,13 @@ export const REPLY_TO_HANDS = {
   resources: [resource],
   sendRequest: async (client, { handRaiseIds, text, photo }) =>
     client.post("/hand-replies", { handRaiseIds, text, imageUrl: photo && (await client.uploadFile(photo)) }),
-  updateCache: removeUnansweredHands,
+  updateCache: (queryClient, _reply, { handRaiseIds }) =>
+    removeUnansweredHands(queryClient, handRaiseIds, { isAnswered: true }),
 };
 
 export const CLEAR_UNANSWERED_HANDS = {
   resources: [resource],
   sendRequest: (client, { handRaiseIds }) => client.post("/unanswered-hands/clear", { handRaiseIds }),
-  updateCache: removeUnansweredHands,
+  updateCache: (queryClient, _result, { handRaiseIds }) =>
+    removeUnansweredHands(queryClient, handRaiseIds, { isAnswered: false }),
 };

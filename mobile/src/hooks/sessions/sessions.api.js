@@ -1,4 +1,4 @@
-import { setCachedData, updateCachedData, updateCachedItem } from "../../services/cacheUpdates.js";
+import { setCachedData, updateCachedData, updateCachedItem, updateCachedPages } from "../../services/cacheUpdates.js";
 import { prefetchUnansweredHands } from "../hands/hands.api.js";
 import { updateCachedHome } from "../home.api.js";
 import { useAccount } from "../useAccount.js";
@@ -57,6 +57,14 @@ function insertCachedSession(queryClient, session) {
   });
 }
 
+function cancelLaterSessions(queryClient, { seriesId, startAt }) {
+  const isLater = (session) =>
+    session.seriesId === seriesId && session.status === "scheduled" && session.startAt >= startAt;
+  updateCachedPages(queryClient, getListQuery(), (sessions) =>
+    sessions.map((session) => (isLater(session) ? { ...session, status: "cancelled" } : session)),
+  );
+}
+
 function defineSessionAction(action) {
   return {
     resources: [resource],
@@ -86,4 +94,13 @@ export const UPDATE_SESSION = {
 export const START_SESSION = defineSessionAction("start");
 export const EXTEND_SESSION = defineSessionAction("extend");
 export const END_SESSION = defineSessionAction("end");
-export const CANCEL_SESSION = defineSessionAction("cancel");
+
+export const CANCEL_SESSION = {
+  ...defineSessionAction("cancel"),
+  updateCache(queryClient, session, { scope }) {
+    cacheSession(queryClient, session);
+    if (scope === "following") {
+      cancelLaterSessions(queryClient, session);
+    }
+  },
+};
