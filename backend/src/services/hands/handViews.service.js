@@ -24,7 +24,7 @@ export function isLeftWithoutAnswer(hand) {
 }
 
 /** Returns null for a closed hand. */
-export function getQueuePosition({ database }, hand) {
+function getQueuePosition({ database }, hand) {
   return hand.state === "raised" ? countRaisedHands(database, hand.sessionId, hand.sequenceNumber) : null;
 }
 
