@@ -23,6 +23,8 @@ function prepareHttpCall({ server }, operation, user) {
 }
 
 async function prepareSocketCall({ server }, operation, user, setUpFrames) {
+  // Frames are limited by user and second, so each call starts in a new second.
+  server.clock.advanceTime(1000);
   const socket = await server.connectSocket(user);
   for (const { type, payload } of setUpFrames) {
     await socket.sendRequest(type, payload);
