@@ -25,17 +25,22 @@ function BatchRow({ batch, user }) {
   );
 }
 
+function BatchPicker({ user, onPick }) {
+  const query = useBatches();
+  const options = query.options.filter(({ value }) => !user.batches.some((batch) => batch.id === value));
+  const pickBatch = (batchId) => onPick(query.items.find(({ id }) => id === batchId));
+  return <QueryBoundary query={query}>{() => <ChipGroup options={options} onChange={pickBatch} />}</QueryBoundary>;
+}
+
 /** The batches of a student or a teacher. */
 export function UserBatchSection({ user }) {
   const { t } = useTranslation();
-  const batchQuery = useBatches();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const addition = useServerMutation(ADD_MEMBERS);
-  const options = batchQuery.options.filter(({ value }) => !user.batches.some((batch) => batch.id === value));
 
-  function addToBatch(batchId) {
+  function addToBatch(batch) {
     setIsSheetOpen(false);
-    addition.mutate({ batch: batchQuery.items.find(({ id }) => id === batchId), users: [user] });
+    addition.mutate({ batch, users: [user] });
   }
 
   return (
@@ -50,7 +55,7 @@ export function UserBatchSection({ user }) {
         <BatchRow key={batch.id} batch={batch} user={user} />
       ))}
       <Sheet isOpen={isSheetOpen} title={t("people.addToBatch")} onClose={() => setIsSheetOpen(false)}>
-        <QueryBoundary query={batchQuery}>{() => <ChipGroup options={options} onChange={addToBatch} />}</QueryBoundary>
+        <BatchPicker user={user} onPick={addToBatch} />
         <Button label={t("batches.new")} icon="add" variant="text" onPress={() => router.push("/batches/new")} />
       </Sheet>
     </MemberSection>

@@ -1,3 +1,4 @@
+import { RESOURCES } from "@frontbench/shared/resources.js";
 import { useLocalSearchParams } from "expo-router";
 import { useState } from "react";
 import {
@@ -14,6 +15,9 @@ const resource = "batches";
 const resources = [resource, "users"];
 const getListQuery = (isArchived) => ({ resource, path: "/batches", params: { isArchived } });
 const getBatchQuery = (id) => ({ resource, path: `/batches/${id}` });
+
+/** For a write that changes what every area shows, but not the admin's own profile or inbox. */
+export const SCHOOL_RESOURCES = RESOURCES.filter((name) => !["profile", "notifications"].includes(name));
 
 /** Batches of different courses can share a name, such as "Section A". Their labels name the course too. */
 function listBatchOptions(batches) {

@@ -1,6 +1,6 @@
-import { RESOURCES } from "@frontbench/shared/resources.js";
 import { prependCachedItem, removeCachedItem, setCachedData, updateCachedItem } from "../../services/cacheUpdates.js";
 import { useAllServerPages, useServerQuery } from "../useServerQuery.js";
+import { SCHOOL_RESOURCES } from "./batches.api.js";
 
 // A batch shows its course's title and subjects, so the two are one resource.
 const resource = "batches";
@@ -22,7 +22,7 @@ export const CREATE_COURSE = {
 
 export const UPDATE_COURSE = {
   // A subject's name appears in every area.
-  resources: RESOURCES,
+  resources: SCHOOL_RESOURCES,
   sendRequest: (client, { id, ...changes }) => client.patch(`/courses/${id}`, changes),
   updateCache(queryClient, course) {
     setCachedData(queryClient, getCourseQuery(course.id), course);

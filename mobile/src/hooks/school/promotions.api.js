@@ -1,7 +1,6 @@
-import { RESOURCES } from "@frontbench/shared/resources.js";
 import { useAccount } from "../useAccount.js";
 import { useServerQuery } from "../useServerQuery.js";
-import { removeCachedBatch } from "./batches.api.js";
+import { removeCachedBatch, SCHOOL_RESOURCES } from "./batches.api.js";
 
 const PREVIEW_PATH = "/promotions/preview";
 
@@ -20,7 +19,7 @@ export function usePromotionPreview(promotion, { enabled }) {
 }
 
 export const PROMOTE_BATCHES = {
-  resources: RESOURCES,
+  resources: SCHOOL_RESOURCES,
   sendRequest: (client, promotion) => client.post("/promotions", promotion),
   updateCache(queryClient, _report, { batches }) {
     batches.forEach(({ batchId }) => removeCachedBatch(queryClient, batchId));
