@@ -5,7 +5,8 @@
 // entries are indexed by student, with null for an absence. Exams are in the order in which they were taken.
 
 export const STUDENT_COUNT = 7;
-export const FIRST_BATCH_SIZE = 5;
+export const FIRST_BATCH_INDEXES = [0, 1, 2, 3, 4];
+export const FIRST_BATCH_SIZE = FIRST_BATCH_INDEXES.length;
 
 const sumValues = (values) => values.reduce((sum, value) => sum + value, 0);
 const toPercent = (part, whole) => Math.round((part * 1000) / whole) / 10;
@@ -18,10 +19,7 @@ function calculateMeanPercent(percents) {
   return values.length === 0 ? null : Math.round(sumValues(values.map(toTenths)) / values.length) / 10;
 }
 
-function isRight(question, answer) {
-  if (question.isAwarded) {
-    return true;
-  }
+function matchesKey(question, answer) {
   if (question.kind === "numeric") {
     return answer[0] >= question.correctRange.min && answer[0] <= question.correctRange.max;
   }
@@ -33,12 +31,12 @@ function listAnswers(exam, studentIndex) {
   return exam.questions.map((question, index) => {
     const answer = exam.attempts[studentIndex]?.answers[index] ?? [];
     const wrongScore = answer.length > 0 ? -question.negative : 0;
-    const isAnswerRight = isRight(question, answer);
-    return { ...question, isRight: isAnswerRight, score: isAnswerRight ? question.marks : wrongScore };
+    const isRight = question.isAwarded || matchesKey(question, answer);
+    return { ...question, answer, isRight, score: isRight ? question.marks : wrongScore };
   });
 }
 
-export function listSubjects(exam) {
+function listSubjects(exam) {
   return exam.questions ? listDistinct(exam.questions.map((question) => question.subject)) : [exam.subject];
 }
 
@@ -82,6 +80,7 @@ export function calculateResult(exam, studentIndex, subject) {
     batchAverage: hasPeers ? Math.round((sumValues(peerScores) * 100) / peerScores.length) / 100 : null,
     batchAveragePercent: hasPeers ? toPercent(sumValues(peerScores), peerScores.length * totalMarks) : null,
     topScore: hasPeers ? Math.max(...peerScores) : null,
+    topPercent: hasPeers ? toPercent(Math.max(...peerScores), totalMarks) : null,
   };
 }
 
@@ -101,21 +100,52 @@ export function calculatePercentChange(exams, exam, studentIndex) {
     .map((candidate) => calculateResult(candidate, studentIndex).percent);
   const percent = percents.pop();
   const previousPercent = percents.findLast((candidate) => candidate !== null);
-  return percent === null || previousPercent === undefined ? null : subtractPoints(percent, previousPercent);
+  return percent === null || previousPercent === undefined
+    ? { previousPercent: null, percentChange: null }
+    : { previousPercent, percentChange: subtractPoints(percent, previousPercent) };
 }
 
-/** Returns "subject/topic right/total" for each topic that has `minQuestionCount` answers, sorted. */
-export function describeTopics(exams, studentIndex, { subject, minQuestionCount }) {
-  const answers = exams
-    .filter((exam) => exam.attempts?.[studentIndex])
-    .flatMap((exam) => filterBySubject(listAnswers(exam, studentIndex), subject))
+export const getTopicName = ({ subject, topic }) => `${subject}/${topic?.toLowerCase()}`;
+
+/** Adds up the answers of `studentIndexes` by topic. */
+export function calculateTopics(exams, studentIndexes, subject) {
+  const answers = studentIndexes
+    .flatMap((index) => exams.filter((exam) => exam.attempts?.[index]).flatMap((exam) => listAnswers(exam, index)))
     .filter((answer) => answer.topic && !answer.isAwarded);
-  const getName = (answer) => `${answer.subject}/${answer.topic.toLowerCase()}`;
-  return listDistinct(answers.map(getName))
-    .map((name) => [name, answers.filter((answer) => getName(answer) === name)])
-    .filter(([, group]) => group.length >= minQuestionCount)
-    .map(([name, group]) => `${name} ${group.filter((answer) => answer.isRight).length}/${group.length}`)
-    .sort();
+  return listDistinct(filterBySubject(answers, subject).map(getTopicName)).map((name) => {
+    const group = answers.filter((answer) => getTopicName(answer) === name);
+    const rightCount = group.filter((answer) => answer.isRight).length;
+    const questionCount = listDistinct(group.map(({ id }) => id)).length;
+    return { ...group[0], questionCount, rightCount, percent: toPercent(rightCount, group.length) };
+  });
+}
+
+export function countAnswers(exam, studentIndex) {
+  const answers = listAnswers(exam, studentIndex);
+  const wrongAnswers = answers.filter(({ isRight, answer }) => !isRight && answer.length > 0);
+  return {
+    rightCount: answers.filter(({ isRight }) => isRight).length,
+    wrongCount: wrongAnswers.length,
+    skippedCount: answers.filter(({ isRight, answer }) => !isRight && answer.length === 0).length,
+    negativeMarks: sumValues(wrongAnswers.map(({ negative }) => negative)),
+    answerScoreSum: sumValues(answers.map(({ score }) => score)),
+  };
+}
+
+/** Returns [percent right, chose A, chose B, skipped] for each question. An award does not change the percent. */
+export function calculateQuestionFigures({ questions, attempts, studentIndexes }) {
+  const madeAttempts = studentIndexes.flatMap((index) => attempts[index] ?? []);
+  return questions.map((question, questionIndex) => {
+    const countMatches = (isMatch) => madeAttempts.filter(({ answers }) => isMatch(answers[questionIndex])).length;
+    const rightCount = countMatches((answer) => matchesKey(question, answer));
+    return [
+      madeAttempts.length === 0 ? 0 : toPercent(rightCount, madeAttempts.length),
+      ...[0, 1].map((option) =>
+        question.kind === "numeric" ? null : countMatches((answer) => answer.includes(option)),
+      ),
+      countMatches((answer) => answer.length === 0),
+    ];
+  });
 }
 
 export function calculateSubjectScores(exam, studentIndex) {
@@ -141,6 +171,12 @@ function calculateTrend(percents) {
   const direction = change > 0 ? "up" : "down";
   const isSteady = hasReversed || Math.abs(change) < 2;
   return { direction: isSteady ? "steady" : direction, change, testCount, recentPercent, earlierPercent, hasReversed };
+}
+
+/** A test that none of `studentIndexes` took is dated at its close. */
+export function sortExams(exams, studentIndexes) {
+  const isDatedLast = (exam) => exam.closesAfterTerm && !studentIndexes.some((index) => exam.attempts[index]);
+  return [...exams.filter((exam) => !isDatedLast(exam)), ...exams.filter(isDatedLast)];
 }
 
 export function listResults(exams, studentIndex, subject) {
@@ -172,8 +208,9 @@ export function calculateSubjectSummaries(exams, studentIndex) {
     });
 }
 
-export function calculateBatchAverage(exams, subject) {
-  return calculateMeanPercent(listResults(exams, 0, subject).map((result) => result.batchAveragePercent));
+export function calculateBatchPerformance(exams, subject) {
+  const percents = listResults(exams, 0, subject).flatMap((result) => result.batchAveragePercent ?? []);
+  return { averagePercent: calculateMeanPercent(percents), trend: calculateTrend(percents) };
 }
 
 export function needsAttention(exams, studentIndex, subject) {

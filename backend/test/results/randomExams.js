@@ -1,10 +1,10 @@
 // Generates a term of exams, and holds them in a school. See naiveModel.js for the shape of an exam.
 
-import { DAY_MS } from "@frontbench/shared/time.js";
+import { DAY_MS, HOUR_MS } from "@frontbench/shared/time.js";
 import fc from "fast-check";
 import { saveAnswers, startAttempt, submitAttempt } from "../../src/services/attempts/attempts.service.js";
 import { buildAnswers } from "../support/attempts.js";
-import { advanceToClosesAt, createPublishedExam, regradeQuestion, savePaperEntries } from "../support/results.js";
+import { createPublishedExam, regradeQuestion, savePaperEntries } from "../support/results.js";
 import { buildNumericQuestion, buildQuestion, createOpenTest } from "../support/tests.js";
 import { FIRST_BATCH_SIZE, STUDENT_COUNT } from "./naiveModel.js";
 
@@ -12,6 +12,8 @@ export const SUBJECTS = ["Physics", "Mathematics"];
 const QUESTION_COUNT = 5;
 const NUMERIC_QUESTION_INDEX = QUESTION_COUNT - 1;
 const DEADLINE_SECOND = 60;
+const MAX_EXAM_COUNT = 9;
+const LONG_WINDOW_MS = (MAX_EXAM_COUNT + 1) * DAY_MS;
 
 const createArrayArbitrary = (arbitrary, length) => fc.array(arbitrary, { minLength: length, maxLength: length });
 const subjectArbitrary = fc.constantFrom(...SUBJECTS);
@@ -35,6 +37,7 @@ const onlineTestArbitrary = fc.record({
   subject: subjectArbitrary,
   isMixed: fc.boolean(),
   isShared: fc.boolean(),
+  closesAfterTerm: fc.boolean(),
   questions: createArrayArbitrary(questionArbitrary, QUESTION_COUNT),
   attempts: createArrayArbitrary(fc.option(attemptArbitrary), STUDENT_COUNT),
   regrades: fc.array(fc.record({ index: fc.nat(QUESTION_COUNT - 1), key: fc.option(keyArbitrary, { freq: 3 }) }), {
@@ -51,7 +54,7 @@ const paperExamArbitrary = fc.record({
 
 export const termArbitrary = fc.array(
   fc.oneof({ arbitrary: onlineTestArbitrary, weight: 3 }, { arbitrary: paperExamArbitrary, weight: 1 }),
-  { minLength: 1, maxLength: 9 },
+  { minLength: 1, maxLength: MAX_EXAM_COUNT },
 );
 
 function buildKey(questionIndex, key) {
@@ -81,20 +84,23 @@ async function holdOnlineTest(school, plan) {
   const inputs = buildQuestions(plan);
   const schoolTest = await createOpenTest(school, {
     subject: plan.subject,
+    closesAt: school.server.clock.getTimestamp(plan.closesAfterTerm ? LONG_WINDOW_MS : HOUR_MS),
     durationMin: DEADLINE_SECOND / 60,
     additionalBatchIds: plan.isShared ? [school.secondBatch.id] : [],
     questions: inputs,
   });
   const { attempts } = plan;
   students.forEach((student, index) => attempts[index] && runAttempt(school, student, schoolTest, attempts[index]));
-  advanceToClosesAt(school, schoolTest);
   const questions = inputs.map((input, index) => ({ ...input, id: schoolTest.questions[index].id }));
-  for (const { index, key } of plan.regrades) {
+  return { ...plan, id: schoolTest.id, studentIndexes: [...students.keys()], questions };
+}
+
+async function applyRegrades(school, exam) {
+  for (const { index, key } of exam.regrades ?? []) {
     const change = key ? buildKey(index, key) : { awardFullMarks: true };
-    await regradeQuestion(school, schoolTest, index, change).expect(200);
-    questions[index] = { ...questions[index], ...change, isAwarded: key === null };
+    await regradeQuestion(school, exam, index, change).expect(200);
+    Object.assign(exam.questions[index], change, { isAwarded: key === null });
   }
-  return { id: schoolTest.id, subject: plan.subject, studentIndexes: [...students.keys()], questions, attempts };
 }
 
 async function holdPaperExam(school, { entries, corrections, ...fields }) {
@@ -111,6 +117,10 @@ export async function holdExams(school, plans) {
   for (const plan of plans) {
     school.server.clock.advanceTime(DAY_MS);
     exams.push(await (plan.questions ? holdOnlineTest(school, plan) : holdPaperExam(school, plan)));
+  }
+  school.server.clock.advanceTime(LONG_WINDOW_MS);
+  for (const exam of exams) {
+    await applyRegrades(school, exam);
   }
   return exams;
 }

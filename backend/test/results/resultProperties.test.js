@@ -38,8 +38,17 @@ async function createRunSchool(school, runNumber) {
   return { server, teacher, students, student: students[0], batch, secondBatch };
 }
 
-function describeTopic(subject, { topic, rightCount, questionCount }) {
-  return `${subject}/${topic.toLowerCase()} ${rightCount}/${questionCount}`;
+function assertTopics(topics, expectedTopics, fields = ["rightCount", "questionCount", "percent"]) {
+  const describeTopic = (topic) => [model.getTopicName(topic), ...fields.map((field) => topic[field])].join(" ");
+  assert.deepEqual(topics.map(describeTopic).sort(), expectedTopics.map(describeTopic).sort());
+}
+
+function assertTopicLists({ strongestTopics, weakestTopics }, allTopics) {
+  const listedTopics = allTopics.filter(({ questionCount }) => questionCount >= 3);
+  const expectedStrongTopics = listedTopics.filter(({ percent }) => percent >= 70);
+  const expectedWeakTopics = listedTopics.filter(({ percent }) => percent < 70);
+  assertTopics(strongestTopics, expectedStrongTopics);
+  assertTopics(weakestTopics, expectedWeakTopics);
 }
 
 /** The student corrects every second mistake. Returns their ids. */
@@ -59,12 +68,13 @@ async function assertResult({ student }, exams, exam) {
   const result = await fetchStudentResult(student, student, exam);
   assertFields(result, {
     ...model.calculateResult(exam, 0),
-    percentChange: model.calculatePercentChange(exams, exam, 0),
+    ...model.calculatePercentChange(exams, exam, 0),
   });
   if (exam.attempts?.[0]) {
     const { subjects } = result.review;
-    const topicTexts = subjects.flatMap(({ subject, topics }) => topics.map((topic) => describeTopic(subject, topic)));
-    assert.deepEqual(topicTexts.sort(), model.describeTopics([exam], 0, { minQuestionCount: 1 }));
+    const allTopics = subjects.flatMap(({ subject, topics }) => topics.map((topic) => ({ ...topic, subject })));
+    assertFields(result.review, model.countAnswers(exam, 0));
+    assertTopics(allTopics, model.calculateTopics([exam], [0]), ["rightCount", "questionCount"]);
     assert.deepEqual(
       subjects.map(({ score }) => score),
       model.calculateSubjectScores(exam, 0),
@@ -86,29 +96,33 @@ async function assertRankedList(school, exam) {
 /** `performance` is the response of Performance or of the report. */
 function assertPerformance(performance, { exams, correctedIds, subject }) {
   const mistakes = model.listMistakes(exams, 0, subject);
-  const correctedCount = mistakes.filter(({ id }) => correctedIds.includes(id)).length;
+  const countCorrected = (questions) => questions.filter(({ id }) => correctedIds.includes(id)).length;
+  const correctedCount = countCorrected(mistakes);
   assertFields(performance, {
     ...model.calculatePerformance(exams, 0, subject),
     subjectSummaries: model.calculateSubjectSummaries(exams, 0).filter((row) => !subject || row.subject === subject),
     practice: { mistakeCount: mistakes.length, correctedCount },
     duePracticeCount: mistakes.length - correctedCount,
   });
-  model.listResults(exams, 0, subject).forEach((result, index) => assertFields(performance.results[index], result));
-  const topics = [...performance.strongestTopics, ...performance.weakestTopics];
-  assert.deepEqual(
-    topics.map((topic) => describeTopic(topic.subject, topic)).sort(),
-    model.describeTopics(exams, 0, { subject, minQuestionCount: 3 }),
-  );
+  const expectedResults = model.listResults(model.sortExams(exams, [0]), 0, subject);
+  assert.equal(performance.results.length, expectedResults.length);
+  expectedResults.forEach((result, index) => assertFields(performance.results[index], result));
+  assertTopicLists(performance, model.calculateTopics(exams, [0], subject));
+  for (const topic of performance.weakestTopics) {
+    const topicMistakes = mistakes.filter((mistake) => model.getTopicName(mistake) === model.getTopicName(topic));
+    assertFields(topic, { mistakeCount: topicMistakes.length, correctedCount: countCorrected(topicMistakes) });
+  }
 }
 
 async function assertBatchPerformance(school, exams, subject) {
-  const { averagePercent, studentsNeedingAttention } = await fetchBatchPerformance(school, { subject });
+  const performance = await fetchBatchPerformance(school, { subject });
   const expectedStudents = school.students
     .slice(0, model.FIRST_BATCH_SIZE)
     .filter((_student, index) => model.needsAttention(exams, index, subject));
-  assert.equal(averagePercent, model.calculateBatchAverage(exams, subject));
+  assertFields(performance, model.calculateBatchPerformance(exams, subject));
+  assertTopicLists(performance, model.calculateTopics(exams, model.FIRST_BATCH_INDEXES, subject));
   assert.deepEqual(
-    studentsNeedingAttention.map(({ studentName }) => studentName).sort(),
+    performance.studentsNeedingAttention.map(({ studentName }) => studentName).sort(),
     expectedStudents.map(({ name }) => name),
   );
 }
@@ -129,11 +143,18 @@ async function assertBatchWorkbook(school, exams, subject) {
 }
 
 async function assertTestWorkbook(school, exam) {
-  const { Ranks } = await readWorkbookCells((await downloadWorkbook(school, `/tests/${exam.id}/results/export`)).body);
+  const { body } = await downloadWorkbook(school, `/tests/${exam.id}/results/export`);
+  const { Ranks, Questions } = await readWorkbookCells(body);
   for (const index of exam.studentIndexes) {
     const { name } = school.students[index];
     const { rank, score, percent } = model.calculateResult(exam, index);
     assert.deepEqual(Ranks.find((row) => row[1] === name).slice(0, 4), [rank ?? "Absent", name, score, percent]);
+  }
+  if (exam.questions) {
+    const [header, ...rows] = Questions;
+    const columnIndexes = ["Correct %", "Chose A", "Chose B", "Skipped"].map((heading) => header.indexOf(heading));
+    const figures = rows.map((row) => columnIndexes.map((columnIndex) => row[columnIndex]));
+    assert.deepEqual(figures, model.calculateQuestionFigures(exam));
   }
 }
 
@@ -156,7 +177,7 @@ test("every figure of Result, Performance, the report and the exports equals a n
       const performance = await fetchPerformance(school.student, school.student, { subject });
       assertPerformance(performance, { exams, correctedIds, subject });
       await assertBatchPerformance(school, exams, subject);
-      await assertBatchWorkbook(school, exams, subject);
+      await assertBatchWorkbook(school, model.sortExams(exams, model.FIRST_BATCH_INDEXES), subject);
     }
     assertPerformance(await fetchReport(school.teacher, school.student), { exams, correctedIds });
   });
