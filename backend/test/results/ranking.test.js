@@ -1,9 +1,10 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import pino from "pino";
+import { saveAnswers } from "../../src/services/attempts/attempts.service.js";
 import { generateRankingSteps } from "../../src/services/results/rankingSteps.js";
 import { regradeTest } from "../../src/services/results/regrades.service.js";
-import { startTestAttempt } from "../support/attempts.js";
+import { buildAnswers, startTestAttempt } from "../support/attempts.js";
 import { getInboxItems } from "../support/messaging.js";
 import {
   advanceToClosesAt,
@@ -37,6 +38,17 @@ function interruptRanking({ server: { context, database } }, schoolTest) {
     }
   }
   assert.throws(commitSteps, /crash before the last commit/);
+}
+
+/** As on a full disk, a write fails when it commits, and not while its transaction is open. */
+function refuseAutocommits(testContext, { database }) {
+  const runStatement = database.runStatement.bind(database);
+  testContext.mock.method(database, "runStatement", (...parameters) => {
+    if (!database.connection.inTransaction) {
+      throw Object.assign(new Error("database or disk is full"), { code: "SQLITE_FULL" });
+    }
+    return runStatement(...parameters);
+  });
 }
 
 /** Aarav and Diya take it in Class 10 A, and Ishita in Class 10 B, which `otherTeacher` teaches. */
@@ -83,6 +95,18 @@ test("a teacher sees a shared test's totals, and names only from the own batch",
   );
   assert.deepEqual((await fetchRankedList({ teacher }, schoolTest, { batchId: school.batch.id })).items, []);
   assertFields(await fetchAnalysis({ teacher }, schoolTest), { attemptCount: 3, batchAverage: 8 });
+});
+
+test("a shared test's results hold no name or id from another batch", async (testContext) => {
+  const school = await startSchool(testContext);
+  const { attempts } = await createSharedTest(school);
+  const { student, otherStudent } = school;
+  const peerPattern = new RegExp([otherStudent.name, otherStudent.id, attempts[2].id, "Class 10 B"].join("|"));
+  const studentPaths = ["performance", "report", "missed-questions"].map((path) => `/students/${student.id}/${path}`);
+
+  for (const path of [`/attempts/${attempts[0].id}/result`, "/practice-questions", ...studentPaths]) {
+    assert.doesNotMatch((await student.api.get(path).expect(200)).text, peerPattern, path);
+  }
 });
 
 test("a student in two of a test's batches is absent once", async (testContext) => {
@@ -161,6 +185,19 @@ test("Home and old results are read while a closed test cannot be ranked", async
 
   assertFields((await school.student.api.get("/home").expect(200)).body.latestResult, { score: 3, rank: null });
   assertFields(await fetchResult(school.student, attempts[0]), { rank: 1 });
+});
+
+test("an overdue attempt has its result while a full disk refuses its submission", async (testContext) => {
+  const school = await startSilentSchool(testContext);
+  const { server, student } = school;
+  const attempt = await startTestAttempt(student, await createOpenTest(school));
+  saveAnswers(server.context, student, attempt.id, { answers: buildAnswers(attempt, [[0], [1]]), revision: 1 });
+  server.clock.setTime(Date.parse(attempt.deadlineAt));
+
+  refuseAutocommits(testContext, server);
+
+  assertFields(await fetchResult(student, attempt), { score: 3, isAutoSubmitted: true });
+  assert.equal(server.database.getValue("SELECT submitted_at FROM attempts"), null);
 });
 
 test("a test that fails to rank does not keep another test from its ranks", async (testContext) => {

@@ -91,12 +91,28 @@ function getResultDetails(context, user, studentId, row) {
   };
 }
 
-export function getAttemptResult(context, user, attemptId) {
+function readAttemptResult(context, user, attemptId) {
   const { studentId, testId, submittedAt } = getVisibleAttempt(context, user, attemptId);
   if (submittedAt === null) {
     throw new ApiError(409, "ATTEMPT_IN_PROGRESS", `attempt ${attemptId} has no result until it is submitted`);
   }
   return getResultDetails(context, user, studentId, findStudentResult(context.database, studentId, testId));
+}
+
+/**
+ * Reading an overdue attempt submits it. When a full disk refuses that, the submission is only calculated: the saved
+ * answers can no longer change, so the one that is stored later has the same score.
+ */
+export function getAttemptResult(context, user, attemptId) {
+  const readResult = () => readAttemptResult(context, user, attemptId);
+  try {
+    return readResult();
+  } catch (error) {
+    if (error.code !== "SQLITE_FULL") {
+      throw error;
+    }
+    return context.database.runAndRollBack(readResult);
+  }
 }
 
 /** Also serves a paper exam and a missed test, which have no attempt. The batch's teachers keep it after a move. */
