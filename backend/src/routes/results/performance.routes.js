@@ -26,8 +26,8 @@ export function registerPerformanceRoutes(router, context) {
     response.json(getStudentPerformance(context, user, params.studentId, filterSchema.parse(query)));
   });
 
-  router.get("/batches/:batchId/performance", staffAccess, ({ user, params, query }, response) => {
-    response.json(getBatchPerformance(context, user, params.batchId, filterSchema.parse(query)));
+  router.get("/batches/:batchId/performance", staffAccess, async ({ user, params, query }, response) => {
+    response.json(await getBatchPerformance(context, user, params.batchId, filterSchema.parse(query)));
   });
 
   router.get("/batches/:batchId/performance/export", staffAccess, async ({ user, params, query }, response) => {

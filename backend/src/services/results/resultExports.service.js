@@ -5,7 +5,7 @@ import { buildFileName } from "@frontbench/shared/fileNames.js";
 import { getOptionLetter } from "@frontbench/shared/tests.js";
 import { SECOND_MS } from "@frontbench/shared/time.js";
 import { DateTime } from "luxon";
-import { getBatchPerformance, listRosterResults } from "./batchPerformance.service.js";
+import { getBatchPerformance, mapRosterResults } from "./batchPerformance.service.js";
 import { getPaperExam } from "./paperExams.service.js";
 import { getTestAnalysis, listRankedStudents } from "./testAnalysis.service.js";
 import { writeResultWorkbook } from "./resultWorkbooks.js";
@@ -100,11 +100,11 @@ export function exportTestResults(context, user, testId, query) {
 }
 
 /** One row for each student and one column for each test. A cell is empty when the student was not in the batch. */
-function buildStudentSheet(context, { batchId, tests }, subject) {
+async function buildStudentSheet(context, { batchId, tests }, subject) {
   const testHeadings = tests.map(
     (test) => `${test.title} (${formatTestDate(context, test)}, out of ${test.totalMarks})`,
   );
-  const rows = listRosterResults(context, batchId, tests, subject).map((student) => {
+  const rows = await mapRosterResults(context, { batchId, tests, subject }, (student) => {
     const cellsByTestId = new Map(student.results.map(({ testId, score }) => [testId, score ?? "Absent"]));
     const testCells = tests.map((test) => cellsByTestId.get(test.testId) ?? null);
     return [student.studentName, student.admissionNumber, student.averagePercent, ...testCells];
@@ -112,8 +112,8 @@ function buildStudentSheet(context, { batchId, tests }, subject) {
   return { name: "Students", header: ["Student", "Admission no.", "Average %", ...testHeadings], rows };
 }
 
-export function exportBatchPerformance(context, user, batchId, query) {
-  const performance = getBatchPerformance(context, user, batchId, query);
+export async function exportBatchPerformance(context, user, batchId, query) {
+  const performance = await getBatchPerformance(context, user, batchId, query);
   const findReason = (student, type) => student.reasons.find((reason) => reason.type === type);
   const sheets = [
     buildSheet("Tests", performance.tests, buildTestColumns(context)),
@@ -129,7 +129,7 @@ export function exportBatchPerformance(context, user, batchId, query) {
       "Missed tests": (student) => findReason(student, "missed")?.missedCount,
       "Low average %": (student) => findReason(student, "low")?.averagePercent,
     }),
-    buildStudentSheet(context, performance, query.subject),
+    await buildStudentSheet(context, performance, query.subject),
   ];
   return buildExport([performance.batchName, query.subject ?? "", "performance"], sheets);
 }

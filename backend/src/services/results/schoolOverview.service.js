@@ -3,8 +3,11 @@
 import { calculateAveragePercent, listDistinctNames } from "@frontbench/shared/performance.js";
 import { calculatePercent } from "@frontbench/shared/scoring.js";
 import { toTimestamp } from "@frontbench/shared/time.js";
-import { selectBatchSubjectParts, selectCurrentBatches } from "../../db/queries/results/performance.queries.js";
-import { selectBatchSummaries } from "../../db/queries/results/results.queries.js";
+import {
+  selectBatchScoreSums,
+  selectBatchSubjectParts,
+  selectCurrentBatches,
+} from "../../db/queries/results/performance.queries.js";
 import { listOldestOpenDoubts } from "../coursework/doubts.service.js";
 import { listSubjectClassFigures } from "../sessions/classFigures.service.js";
 import { buildFilter, filterBySubject, listSubjects } from "./performanceFilter.js";
@@ -32,7 +35,7 @@ function summarizeFigures({ testRows, classRows, doubtRows }) {
 
 /** A class with no subject counts only in the batch's own figures. */
 function summarizeBatch({ database }, batch, { minTakenAt, classRows, doubtRows }) {
-  const testRows = selectBatchSummaries(database, batch.id, minTakenAt);
+  const testRows = selectBatchScoreSums(database, batch.id, minTakenAt);
   const subjectParts = selectBatchSubjectParts(database, batch.id, minTakenAt);
   const otherSubjects = [...classRows, ...doubtRows].flatMap((row) => row.subject ?? []);
   const subjects = listDistinctNames([...listSubjects(testRows), ...otherSubjects]).sort();

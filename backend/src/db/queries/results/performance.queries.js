@@ -1,6 +1,5 @@
 // A `filter` is {subject, minTakenAt}, with a null `subject` for all subjects.
 
-import { ROSTER_CONDITION } from "../enrolments.queries.js";
 import { PUBLISHED_SCORES } from "./results.queries.js";
 import { IS_WITHHELD } from "./testCopies.queries.js";
 
@@ -32,6 +31,20 @@ export function selectBatchSubjectParts(database, batchId, minTakenAt) {
     batchId,
     minTakenAt,
   );
+}
+
+/** Like selectBatchSummaries with only what an average needs, for reading the tests of a whole school. */
+export function selectBatchScoreSums(database, batchId, minTakenAt) {
+  const rows = database.getRows(
+    `SELECT test_id AS testId, attempt_count AS attemptCount, score_sum_hundredths AS scoreSumHundredths,
+       sum(coalesce(test_subjects.total_marks_hundredths, paper_exams.total_marks_hundredths)) AS totalMarksHundredths,
+       json_group_array(coalesce(test_subjects.subject, paper_exams.subject)) AS subjects
+     FROM test_summaries LEFT JOIN test_subjects USING (test_id) LEFT JOIN paper_exams ON id = test_id
+     WHERE test_summaries.batch_id = ? AND taken_at >= ? GROUP BY taken_at, test_id`,
+    batchId,
+    minTakenAt,
+  );
+  return rows.map((row) => Object.assign(row, { subjects: JSON.parse(row.subjects) }));
 }
 
 /** A missed test counts only in `mistakeCount`. A null `topic` stands for the questions that have none. */
@@ -68,10 +81,10 @@ export function selectBatchTopicTotals(database, batchId, filter) {
 }
 
 /**
- * Returns the scores of the batch's roster in `testIds`, in the order in which each student took them.
+ * Returns the scores of `studentIds` in the batch's `testIds`, in the order in which each student took them.
  * With a `subject`, a mixed test gives the score in that subject.
  */
-export function selectRosterScores(database, { batchId, testIds, subject }) {
+export function selectRosterScores(database, { batchId, studentIds, testIds, subject }) {
   return database.getRows(
     `SELECT test_id AS testId, student_id AS studentId,
        coalesce(
@@ -79,10 +92,9 @@ export function selectRosterScores(database, { batchId, testIds, subject }) {
           WHERE test_id = scores.test_id AND student_id = scores.student_id AND subject = :subject COLLATE NOCASE),
          score_hundredths) AS scoreHundredths
      FROM json_each(:testIds) CROSS JOIN scores ON test_id = value
-     WHERE batch_id = :batchId
-       AND +student_id IN (SELECT student_id FROM enrolments WHERE batch_id = :batchId AND ${ROSTER_CONDITION})
+     WHERE batch_id = :batchId AND student_id IN (SELECT value FROM json_each(:studentIds))
      ORDER BY taken_at, key`,
-    { batchId, testIds: JSON.stringify(testIds), subject },
+    { batchId, studentIds: JSON.stringify(studentIds), testIds: JSON.stringify(testIds), subject },
   );
 }
 
