@@ -17,6 +17,7 @@ const COMBINED_RESULT = {
 const COMBINED_ANALYSIS = { login: "teacher", getPath: (school) => `/tests/${school.tests.combined.id}/analysis` };
 const PRACTICE = { login: "student", getPath: () => "/practice" };
 const MARKS = { login: "teacher", getPath: (school) => `/paper-exams/${school.paperExams.draft.id}` };
+const OVERVIEW = { login: "admin", getPath: () => "/school-overview" };
 const STUDENTS = { login: "teacher", getPath: () => "/students" };
 const REPORT = { login: "teacher", getPath: (school) => `${getStudentPath(school)}/report` };
 
@@ -218,6 +219,11 @@ export const SCREENS = [
   { name: "report", ...REPORT },
   { name: "report-figures", ...REPORT, preparePage: ({ page, t }) => scrollToText(page, t("report.schoolLife")) },
   { name: "report-remark", login: "teacher", getPath: (school) => `${getStudentPath(school)}/remark` },
-  { name: "school-overview", login: "admin", getPath: () => "/school-overview" },
+  { name: "school-overview", ...OVERVIEW },
+  {
+    name: "school-overview-hand",
+    ...OVERVIEW,
+    preparePage: ({ page, t }) => pressButton(page, t("overview.handSince", { date: "" })),
+  },
   { name: "performance-zero-score", ...PERFORMANCE, preparePage: submitBlankTest },
 ];

@@ -5,20 +5,35 @@ import { createStore } from "zustand";
 
 export function createMarksDraftsStore({ storage, unsentWorkCounters }) {
   const record = storage.openRecord("marksDrafts");
-  const store = createStore(() => ({ isRestored: false, hasStorageError: false, draftsByExamId: {}, updateDraft }));
+  const store = createStore(() => ({
+    isRestored: false,
+    hasStorageError: false,
+    draftsByExamId: {},
+    updateDraft,
+    deleteDraft,
+  }));
 
-  /** A null text removes that student from the draft. */
-  function updateDraft(examId, textsByStudentId) {
-    const { [examId]: previousDraft, ...draftsByExamId } = store.getState().draftsByExamId;
-    const entries = Object.entries({ ...previousDraft, ...textsByStudentId }).filter(([, text]) => text !== null);
-    if (entries.length > 0) {
-      draftsByExamId[examId] = Object.fromEntries(entries);
+  function replaceDraft(examId, entries) {
+    const draftsByExamId = { ...store.getState().draftsByExamId, [examId]: Object.fromEntries(entries) };
+    if (entries.length === 0) {
+      delete draftsByExamId[examId];
     }
     store.setState({ draftsByExamId });
     record.writeValue(draftsByExamId).then(
       () => store.setState({ hasStorageError: false }),
       () => store.setState({ hasStorageError: true }),
     );
+  }
+
+  /** A null text removes that student from the draft. */
+  function updateDraft(examId, textsByStudentId) {
+    const draft = { ...store.getState().draftsByExamId[examId], ...textsByStudentId };
+    const entries = Object.entries(draft).filter(([, text]) => text !== null);
+    replaceDraft(examId, entries);
+  }
+
+  function deleteDraft(examId) {
+    replaceDraft(examId, []);
   }
 
   record.readValue().then(

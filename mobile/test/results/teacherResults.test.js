@@ -1,4 +1,4 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import {
   backend,
   launchApp,
@@ -49,6 +49,22 @@ describe("Analysis", () => {
 
     await waitFor(() => expect(shareFile).toHaveBeenCalled());
     expect(shareFile.mock.calls[0][0]).toMatch(/Class-10-A-Laws-of-motion\.xlsx$/);
+  });
+
+  test("a hung export shows progress, and then says that it took too long", async () => {
+    const { adapters } = await launchAnalysis(["AAA"]);
+    adapters.files.downloadFile = (_url, _fileName, _headers, { signal }) =>
+      new Promise((_resolve, reject) => signal.addEventListener("abort", () => reject(new Error("aborted"))));
+    const exportButton = await screen.findByRole("button", { name: "Export to Excel" });
+    const setTimeoutSpy = jest.spyOn(globalThis, "setTimeout");
+    await act(async () => fireEvent.press(exportButton));
+    const [expireTimeout] = setTimeoutSpy.mock.calls.find(([, delayMs]) => delayMs === 45_000);
+    setTimeoutSpy.mockRestore();
+    await screen.findByLabelText("Preparing the Excel file");
+
+    await act(async () => expireTimeout());
+
+    expect(await screen.findByText("This is taking too long. Please try again.")).toBeOnTheScreen();
   });
 
   test("a new key asks about the old explanation, which can be rewritten", async () => {
@@ -139,6 +155,34 @@ describe("Paper exams", () => {
     expect(await fetchEntries()).toEqual([62, 70, null]);
   });
 
+  test("marks typed for an exam that a colleague deleted are reported, and can be discarded", async () => {
+    const { school, path, device } = await launchMarks();
+    await pressKeys(["Enter marks", "6", "2"]);
+    await school.admin.api.delete(path).expect(204);
+
+    await openPath("/paper-exams");
+    await pressButton("Discard");
+
+    await openPath("/profile");
+    await pressButton("Sign out");
+    expect((await pressAlertButton(device, "Cancel")).message).not.toMatch(/not been sent/);
+  });
+
+  test("a teacher who lost the subject sees the published marks, not those typed before", async () => {
+    const school = await startSchool();
+    const { admin, batch, teacher } = school;
+    const path = `/paper-exams/${(await backend.createPublishedExam(school, [40, 50, 60])).id}`;
+    await launchApp(school, { user: teacher, path });
+    await pressKeys([/Aarav Sharma/, "4", "5"]);
+
+    await admin.api.put(`/batches/${batch.id}/teachers/${teacher.id}`, { subjects: ["Mathematics"] }).expect(204);
+    await admin.api.patch(path, { title: "Annual exam" }).expect(200);
+
+    await screen.findByText("Annual exam");
+    expect(screen.getByText("40")).toBeOnTheScreen();
+    expect(screen.queryByText("Next")).toBeNull();
+  });
+
   test("marks above the total cannot be saved", async () => {
     await launchMarks();
 
@@ -215,5 +259,17 @@ describe("Parent meeting", () => {
 
     expect(await screen.findByText("Average across tests")).toBeOnTheScreen();
     expect(screen.getByText("50.0%")).toBeOnTheScreen();
+  });
+
+  test("the admin follows an unanswered hand to the teacher who can answer it", async () => {
+    const school = await startSchool();
+    const session = await backend.startLiveSession(school);
+    await (await backend.joinSession(school.server, school.student, session)).raiseHand("Why?");
+    await school.teacher.api.post(`/sessions/${session.id}/end`).expect(200);
+    await launchApp(school, { user: school.admin, path: "/school-overview" });
+
+    await pressButton(/Raised hand unanswered/);
+
+    expect(await screen.findByRole("button", { name: new RegExp(school.teacher.name) })).toBeOnTheScreen();
   });
 });

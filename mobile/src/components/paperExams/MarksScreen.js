@@ -103,7 +103,7 @@ function MarksEntry({ exam, query }) {
   // The first character typed for a selected student replaces the marks that were there.
   const [selection, setSelection] = useState({ studentId: undefined, hasTyped: false });
   const selectStudent = useCallback((studentId) => setSelection({ studentId, hasTyped: false }), []);
-  const selectedIndex = draft.rows.findIndex((row) => row.student.id === selection.studentId);
+  const selectedIndex = draft.rows.findIndex((row) => exam.canEdit && row.student.id === selection.studentId);
   const selectedRow = draft.rows[selectedIndex];
   const selectNextStudent = () => selectStudent(draft.rows[selectedIndex + 1]?.student.id);
 
@@ -121,7 +121,7 @@ function MarksEntry({ exam, query }) {
   return (
     <Screen
       title={exam.title}
-      subtitle={`${exam.batchName} · ${exam.subject} · ${totalText}`}
+      subtitle={`${exam.batchName} · ${totalText} · ${exam.subject}`}
       headerRight={exam.canEdit && <PaperExamActions exam={exam} draft={draft} />}
     >
       <EntryProgress draft={draft} />

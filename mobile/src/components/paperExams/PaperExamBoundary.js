@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from "expo-router";
 import { usePaperExam } from "../../hooks/results/paperExams.api.js";
-import { useMarksDraftsStore } from "../../hooks/results/useMarksDraft.js";
+import { useMarksDrafts } from "../../hooks/results/useMarksDraft.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { hasReadableData } from "../../services/queryCache.js";
 import { QueryBoundary, Screen, Skeleton } from "../base/index.js";
@@ -9,7 +9,7 @@ import { QueryBoundary, Screen, Skeleton } from "../base/index.js";
 export function PaperExamBoundary({ children }) {
   const { t } = useTranslation();
   const query = usePaperExam(useLocalSearchParams().examId);
-  const { isRestored } = useMarksDraftsStore();
+  const { isRestored } = useMarksDrafts();
   if (isRestored && hasReadableData(query)) {
     return children(query.data, query);
   }

@@ -1,13 +1,23 @@
 import { router } from "expo-router";
-import { usePaperExams } from "../../hooks/results/paperExams.api.js";
-import { useMarksDraftsStore } from "../../hooks/results/useMarksDraft.js";
+import { usePaperExam, usePaperExams } from "../../hooks/results/paperExams.api.js";
+import { useMarksDrafts } from "../../hooks/results/useMarksDraft.js";
 import { useBatchFilter } from "../../hooks/school/batches.api.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
-import { BatchFilterButton, Button, EmptyState, ListRow, PagedList, Pill, Screen } from "../base/index.js";
+import { Banner, BatchFilterButton, Button, EmptyState, ListRow, PagedList, Pill, Screen } from "../base/index.js";
 
-function PaperExamRow({ exam }) {
+/** Renders nothing while the marks typed for `examId` can still be saved. */
+function UnsavableMarksBanner({ examId, onDiscard }) {
+  const { t } = useTranslation();
+  const { data: exam, error } = usePaperExam(examId);
+  return (
+    (error?.status === 404 || exam?.canEdit === false) && (
+      <Banner tone="warning" text={t("paperExams.unsavable")} actionLabel={t("form.discard")} onAction={onDiscard} />
+    )
+  );
+}
+
+function PaperExamRow({ exam, hasUnsavedMarks }) {
   const { t, formatDay } = useTranslation();
-  const hasUnsavedMarks = exam.id in useMarksDraftsStore().draftsByExamId;
   const isPublished = exam.publishedAt !== null;
   const path = isPublished && !hasUnsavedMarks ? `/tests/${exam.id}/analysis` : `/paper-exams/${exam.id}`;
   return (
@@ -32,6 +42,10 @@ export function PaperExamsScreen() {
   const { t } = useTranslation();
   const { options, batchId, batch, setBatchId } = useBatchFilter();
   const query = usePaperExams(batchId);
+  const { draftsByExamId, deleteDraft } = useMarksDrafts();
+  const banners = Object.keys(draftsByExamId).map((examId) => (
+    <UnsavableMarksBanner key={examId} examId={examId} onDiscard={() => deleteDraft(examId)} />
+  ));
   const openForm = () => router.push({ pathname: "/paper-exams/new", params: { batchId } });
   return (
     <Screen
@@ -42,7 +56,8 @@ export function PaperExamsScreen() {
     >
       <PagedList
         query={query}
-        renderItem={(exam) => <PaperExamRow exam={exam} />}
+        renderItem={(exam) => <PaperExamRow exam={exam} hasUnsavedMarks={exam.id in draftsByExamId} />}
+        header={banners.length > 0 && banners}
         empty={
           <EmptyState
             icon="reader-outline"

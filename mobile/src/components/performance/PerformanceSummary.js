@@ -103,6 +103,6 @@ export function PerformanceSummary({ performance: { summary, filter, setFilter }
 }
 
 const styles = StyleSheet.create({
-  figures: { ...layout.row, gap: spacing.xl },
-  statistics: { flex: 1, maxWidth: 260, marginLeft: "auto" },
+  figures: { ...layout.wrappingRow, justifyContent: "space-between", columnGap: spacing.xl },
+  statistics: { flexGrow: 1, flexBasis: 160, maxWidth: 340 },
 });

@@ -1,35 +1,28 @@
-import { router } from "expo-router";
 import { useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSchoolOverview } from "../../hooks/results/performance.api.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { colors, layout, spacing, TOUCH_TARGET_SIZE } from "../../theme/index.js";
-import {
-  AppText,
-  Card,
-  ChipBar,
-  ListRow,
-  NoBatchesState,
-  PagedList,
-  Pill,
-  Screen,
-  Sheet,
-  Touchable,
-} from "../base/index.js";
+import { AppText, Card, ChipBar, NoBatchesState, PagedList, Pill, Screen, Touchable } from "../base/index.js";
 import { listPeriodOptions } from "../performance/PerformanceFilter.js";
 import { formatPercent } from "../results/resultText.js";
+import { OverviewSheet } from "./OverviewSheet.js";
+
+// Above this, four columns do not fit a phone, so the label gets its own line.
+const MAX_SINGLE_LINE_FONT_SCALE = 1.15;
 
 function Cells({ label, values, variant }) {
+  const isStacked = useWindowDimensions().fontScale > MAX_SINGLE_LINE_FONT_SCALE;
   return (
-    <View style={styles.cells}>
-      <AppText variant={variant} style={styles.labelCell}>
-        {label}
-      </AppText>
-      {values.map((value, index) => (
-        <AppText key={index} variant={variant} align="right" style={layout.fill}>
-          {value}
-        </AppText>
-      ))}
+    <View style={!isStacked && styles.cells}>
+      <View style={!isStacked && layout.fill}>{Boolean(label) && <AppText variant={variant}>{label}</AppText>}</View>
+      <View style={[styles.cells, !isStacked && styles.valueCells]}>
+        {values.map((value, index) => (
+          <AppText key={index} variant={variant} align="right" style={layout.fill}>
+            {value}
+          </AppText>
+        ))}
+      </View>
     </View>
   );
 }
@@ -85,37 +78,18 @@ function BatchCard({ batch, onSelect }) {
           label={t("overview.overall")}
           figures={omitSubjectWaits(batch)}
           variant="bodyStrong"
-          onPress={() => onSelect({ batch })}
+          onPress={() => onSelect({ batch, figures: batch })}
         />
-        {batch.subjects.map(({ subject, ...figures }) => (
-          <FiguresRow key={subject} label={subject} figures={figures} onPress={() => onSelect({ batch, subject })} />
+        {batch.subjects.map((figures) => (
+          <FiguresRow
+            key={figures.subject}
+            label={figures.subject}
+            figures={figures}
+            onPress={() => onSelect({ batch, figures })}
+          />
         ))}
       </View>
     </Card>
-  );
-}
-
-const DESTINATIONS = [
-  { textKey: "batchPerformance.title", pathname: "/batch-performance", icon: "stats-chart", tone: "tests" },
-  { textKey: "report.attendance", pathname: "/attendance", icon: "checkmark-done", tone: "attendance" },
-  { textKey: "tabs.schedule", pathname: "/sessions", icon: "calendar", tone: "classes" },
-  { textKey: "tabs.doubts", pathname: "/doubts", icon: "help-circle", tone: "doubts" },
-];
-
-function DestinationSheet({ selection: { batch, subject }, period, onClose }) {
-  const { t } = useTranslation();
-
-  function openPath(pathname) {
-    onClose();
-    router.push({ pathname, params: { batchId: batch.batchId, subject, period } });
-  }
-
-  return (
-    <Sheet isOpen title={[batch.batchName, subject].filter(Boolean).join(" · ")} onClose={onClose}>
-      {DESTINATIONS.map(({ textKey, pathname, ...rowProps }) => (
-        <ListRow key={pathname} title={t(textKey)} onPress={() => openPath(pathname)} {...rowProps} />
-      ))}
-    </Sheet>
   );
 }
 
@@ -136,7 +110,7 @@ export function SchoolOverviewScreen() {
         empty={<NoBatchesState />}
         initialNumToRender={3}
       />
-      {selection && <DestinationSheet selection={selection} period={period} onClose={() => setSelection(null)} />}
+      {selection && <OverviewSheet {...selection} period={period} onClose={() => setSelection(null)} />}
     </Screen>
   );
 }
@@ -144,7 +118,7 @@ export function SchoolOverviewScreen() {
 const styles = StyleSheet.create({
   cells: { ...layout.row, gap: spacing.xs },
   pill: { alignSelf: "flex-start" },
-  labelCell: { flex: 1.6 },
+  valueCells: { flex: 2 },
   row: {
     minHeight: TOUCH_TARGET_SIZE,
     justifyContent: "center",

@@ -12,6 +12,7 @@ import { MissedTestCard, PendingRankCard, RankCard } from "./RankCard.js";
 import { CorrectionCard, RegradeCard } from "./RegradeCard.js";
 import { describeSubjects, formatSignedMarks } from "./resultText.js";
 import { AnswerCountsCard, ScoreCard } from "./ScoreCard.js";
+import { WithheldBanner } from "./WithheldBanner.js";
 
 function describeRegradeEffect(translator, { scoreChange, previousRank, rank }) {
   const { t } = translator;
@@ -55,7 +56,7 @@ function TakenTestCards({ result, refetchResult }) {
 
 function ResultCards({ result, refetchResult }) {
   const { t } = useTranslation();
-  const { attemptId, review, corrections = [] } = result;
+  const { attemptId, review, withheldUntil, corrections = [] } = result;
   const hasChanged =
     corrections.length > 0 || review?.regrades.some((regrade) => regrade.scoreChange !== 0 || regrade.rank !== null);
   const lacksReview = review === undefined && result.examMode === "online" && result.attemptCount !== null;
@@ -64,6 +65,7 @@ function ResultCards({ result, refetchResult }) {
       {result.isAutoSubmitted && <Banner icon="timer-outline" text={t("result.autoSubmitted")} />}
       {attemptId !== null && <LateAnswersBanner attemptId={attemptId} lateAnswers={result.lateAnswers} />}
       {hasChanged && <Banner icon="create-outline" text={t("result.regraded")} />}
+      {review === null && Boolean(withheldUntil) && <WithheldBanner withheldUntil={withheldUntil} />}
       {result.score === null ? (
         <MissedTestCard result={result} />
       ) : (

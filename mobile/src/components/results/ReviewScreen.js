@@ -7,6 +7,7 @@ import { LateAnswersGate } from "../attempts/LateAnswersGate.js";
 import { Banner, ChipBar, EmptyState, PagedList, QueryContent, Screen } from "../base/index.js";
 import { PendingRankCard } from "./RankCard.js";
 import { ReviewCard } from "./ReviewCard.js";
+import { WithheldBanner } from "./WithheldBanner.js";
 
 const OUTCOME_FILTERS = ["all", "wrong", "skipped"];
 
@@ -43,18 +44,16 @@ function ReviewList({ query }) {
   );
 }
 
-function NoReviewContent({ query }) {
+function NoReviewReason({ query }) {
   const { t } = useTranslation();
-  return (
-    <QueryContent query={query}>
-      {({ attemptCount, closesAt }) =>
-        attemptCount === null ? (
-          <PendingRankCard closesAt={closesAt} refetchResult={query.refetch} />
-        ) : (
-          <Banner tone="neutral" text={t("result.reviewNeedsNetwork")} />
-        )
-      }
-    </QueryContent>
+  const { attemptCount, closesAt, withheldUntil } = query.data;
+  if (attemptCount === null) {
+    return <PendingRankCard closesAt={closesAt} refetchResult={query.refetch} />;
+  }
+  return withheldUntil ? (
+    <WithheldBanner withheldUntil={withheldUntil} />
+  ) : (
+    <Banner tone="neutral" text={t("result.reviewNeedsNetwork")} />
   );
 }
 
@@ -66,7 +65,13 @@ export function ReviewScreen() {
   const { title, studentName, review } = query.data ?? {};
   return (
     <Screen title={t("review.title")} subtitle={isStudent ? title : studentName}>
-      <LateAnswersGate>{review ? <ReviewList query={query} /> : <NoReviewContent query={query} />}</LateAnswersGate>
+      <LateAnswersGate>
+        {review ? (
+          <ReviewList query={query} />
+        ) : (
+          <QueryContent query={query}>{() => <NoReviewReason query={query} />}</QueryContent>
+        )}
+      </LateAnswersGate>
     </Screen>
   );
 }

@@ -5,14 +5,15 @@ import { createMarksDraftsStore } from "../../store/marksDrafts.store.js";
 import { useAccountInstance } from "../useAccount.js";
 import { useStableCallback } from "../useStableCallback.js";
 
-export const useMarksDraftsStore = () => useStore(useAccountInstance(createMarksDraftsStore));
+export const useMarksDraftsStore = () => useAccountInstance(createMarksDraftsStore);
+export const useMarksDrafts = () => useStore(useMarksDraftsStore());
 
 const formatStoredMarks = (student) => String(student.marks ?? "");
 
 /** Returns the exam's class list with what was typed on this phone laid over the saved marks. */
 export function useMarksDraft(exam) {
-  const { draftsByExamId, updateDraft, hasStorageError } = useMarksDraftsStore();
-  const typedTexts = draftsByExamId[exam.id] ?? {};
+  const { draftsByExamId, updateDraft, deleteDraft, hasStorageError } = useMarksDrafts();
+  const typedTexts = exam.canEdit ? (draftsByExamId[exam.id] ?? {}) : {};
 
   const rows = exam.students.map((student) => {
     const text = typedTexts[student.id] ?? formatStoredMarks(student);
@@ -24,13 +25,12 @@ export function useMarksDraft(exam) {
   });
   const changedRows = rows.filter((row) => row.isChanged);
   const marksByStudentId = Object.fromEntries(changedRows.map((row) => [row.student.id, row.entry]));
-  const removeTexts = (studentIds) => updateDraft(exam.id, Object.fromEntries(studentIds.map((id) => [id, null])));
 
   // Whatever the server now holds leaves the draft, also after a save whose response arrived with the screen closed.
   const removeSavedTexts = useStableCallback(() => {
     const savedIds = Object.keys(typedTexts).filter((studentId) => !(studentId in marksByStudentId));
     if (savedIds.length > 0) {
-      removeTexts(savedIds);
+      updateDraft(exam.id, Object.fromEntries(savedIds.map((id) => [id, null])));
     }
   });
   useEffect(removeSavedTexts, [removeSavedTexts, exam.students]);
@@ -46,6 +46,6 @@ export function useMarksDraft(exam) {
     updateDraft(exam.id, Object.fromEntries(texts));
   }
 
-  const discardDraft = () => removeTexts(Object.keys(typedTexts));
+  const discardDraft = () => deleteDraft(exam.id);
   return { rows, changedRows, marksByStudentId, hasStorageError, setEntries, discardDraft };
 }
