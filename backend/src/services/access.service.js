@@ -128,15 +128,17 @@ export function listVisibleBatchIds(context, user, { studentId, batchId } = {}) 
 }
 
 /**
- * Like listVisibleBatchIds, but a family also gets its former batches.
+ * Like listVisibleBatchIds, but for a family, or with `studentId`, it includes former batches.
  * A query must limit their rows to the student's enrolments with buildOverlapCondition.
  */
 export function listHistoryBatchIds(context, user, { studentId, batchId } = {}) {
-  if (isStaff(user)) {
-    return listVisibleBatchIds(context, user, { studentId, batchId });
+  if (isStaff(user) && studentId === undefined) {
+    return listVisibleBatchIds(context, user, { batchId });
   }
   const studentIds = studentId ? [resolveStudentId(context, user, studentId)] : listOwnStudentIds(context, user);
-  const batchIds = selectEnrolledBatchIds(context.database, studentIds);
+  const batchIds = selectEnrolledBatchIds(context.database, studentIds).filter(
+    (id) => !isStaff(user) || canViewBatch(context, user, id),
+  );
   if (batchId !== undefined && !batchIds.includes(batchId)) {
     throw createNotFoundError("batch", batchId);
   }

@@ -1,5 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { DAY_MS } from "@frontbench/shared/time.js";
+import { addAssignment } from "../support/coursework.js";
 import { enrolUser, startSchool } from "../support/school.js";
 import { listBatchNames, moveToSecondSection, setUserActive, startNewYear } from "../support/schoolChanges.js";
 
@@ -94,4 +96,31 @@ test("Home's student count follows enrolment, deactivation, reactivation and del
   await admin.api.delete(`/users/${students[2].id}`).expect(204);
 
   assert.equal((await admin.api.get("/home")).body.studentCount, 3);
+});
+
+async function deactivateStudentLater({ server, admin, student }) {
+  server.clock.advanceTime(2 * DAY_MS);
+  await admin.api.patch(`/users/${student.id}`, { isActive: false }).expect(200);
+}
+
+test("a teacher still reads the performance of a deactivated student", async (testContext) => {
+  const school = await startSchool(testContext);
+  await deactivateStudentLater(school);
+
+  const response = await school.teacher.api.get(`/students/${school.student.id}/performance`);
+
+  assert.equal(response.status, 200);
+});
+
+test("an admin still lists the assignments of a deactivated student", async (testContext) => {
+  const school = await startSchool(testContext);
+  await addAssignment(school, { title: "Ray diagrams" });
+  await deactivateStudentLater(school);
+
+  const { body } = await school.admin.api.get(`/assignments?studentId=${school.student.id}`).expect(200);
+
+  assert.deepEqual(
+    body.items.map((assignment) => assignment.title),
+    ["Ray diagrams"],
+  );
 });

@@ -16,10 +16,14 @@ export function isParentOfStudent(database, parentId, studentId) {
   return database.hasRow("SELECT 1 FROM parent_links WHERE parent_id = ? AND student_id = ?", parentId, studentId);
 }
 
+/** A deactivated student keeps the teachers of the batches that a reactivation would restore. */
 export function isTeacherOfStudent(database, teacherId, studentId) {
-  const sql =
-    "SELECT 1 FROM batch_students JOIN batch_teachers USING (batch_id) WHERE teacher_id = ? AND student_id = ?";
-  return database.hasRow(sql, teacherId, studentId);
+  return database.hasRow(
+    `SELECT 1 FROM batch_memberships JOIN batch_teachers USING (batch_id)
+     WHERE teacher_id = ? AND user_id = ? AND role = 'student' AND (left_at IS NULL OR is_suspended)`,
+    teacherId,
+    studentId,
+  );
 }
 
 const BATCH_IDS_SQL_BY_ROLE = {
