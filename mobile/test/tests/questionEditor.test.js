@@ -28,9 +28,10 @@ test("identical options get a warning", async () => {
   expect(await screen.findByText("Options A and C are the same.")).toBeOnTheScreen();
 });
 
-test("a numerical question is saved with its range", async () => {
-  const { fetchTest } = await openEditor();
-  await pressButton(/First\?/);
+test("a new numerical question is saved with its range", async () => {
+  const { fetchTest } = await openEditor({ questions: [] });
+  await pressButton("Add question");
+  await typeText("Question", "What is the slope?");
   await pressButton("Numerical answer", { role: "radio" });
   await typeText("Correct answer", "-2.5");
   await typeText("Up to (optional)", "-2");
