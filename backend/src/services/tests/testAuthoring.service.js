@@ -6,6 +6,7 @@ import { fromHundredths, toHundredths } from "@frontbench/shared/scoring.js";
 import { getLockedTestFields } from "@frontbench/shared/tests.js";
 import { toTimestamp } from "@frontbench/shared/time.js";
 import { selectBatchTeacherIds } from "../../db/queries/access.queries.js";
+import { insertTestCopy } from "../../db/queries/results/testCopies.queries.js";
 import { selectQuestions } from "../../db/queries/tests/questions.queries.js";
 import {
   deleteTestRow,
@@ -191,7 +192,9 @@ export function copyTest(context, user, testId, { batchId }) {
   assertCanAssignTest(context, user, { subjects: [sourceTest.subject, ...sourceTest.subjects], batchIds: [batchId] });
   return database.runInTransaction(() => {
     const copy = { ...sourceTest, batchId, batchIds: [batchId] };
-    return getTest(context, user, insertDraft(context, copy, selectQuestions(database, testId)).id);
+    const { id: copyId } = insertDraft(context, copy, selectQuestions(database, testId));
+    insertTestCopy(database, testId, copyId);
+    return getTest(context, user, copyId);
   });
 }
 
