@@ -7,6 +7,7 @@ import { colors, layout, radii, spacing, tones } from "../../theme/index.js";
 import { LateAnswersGate } from "../attempts/LateAnswersGate.js";
 import {
   AppText,
+  Banner,
   Button,
   EmptyState,
   FigureCard,
@@ -56,7 +57,7 @@ function RoundSummary({ outcomes, query }) {
           icon="barbell-outline"
           tone="success"
           title={t("practice.roundFinished")}
-          figure={t("practice.roundScore", { rightCount, total: outcomes.length })}
+          figure={t("practice.roundScore", { rightCount, total: tries.length })}
           sentence={t("practice.schedule")}
         >
           <StatisticRow
@@ -69,6 +70,7 @@ function RoundSummary({ outcomes, query }) {
         </FigureCard>
       </ScrollContent>
       <ScreenFooter>
+        {query.isPaused && <Banner tone="error" text={t("common.offline")} />}
         {hasMore && <Button label={t("practice.nextRound")} isLoading={query.isFetching} onPress={query.refetch} />}
         <Button variant={hasMore ? "text" : "solid"} label={t("common.done")} onPress={navigateBack} />
       </ScreenFooter>
