@@ -128,3 +128,12 @@ test("an archived batch's results stay readable, and cannot change", async (test
   await savePaperEntries(school, exam, [55]).expect(409);
   await regradeQuestion(school, schoolTest, 0, { correct: [1] }).expect(409);
 });
+
+test("an archived batch's reports are refused, not empty", async (testContext) => {
+  const school = await startSchool(testContext);
+  await startNewYear(school).expect((response) => assert.ok(response.ok));
+
+  const { status, body } = await school.teacher.api.get(`/batches/${school.batch.id}/reports`);
+
+  assert.deepEqual([status, body.code], [409, "BATCH_ARCHIVED"]);
+});

@@ -4,7 +4,7 @@ import { randomUUID } from "node:crypto";
 import { toTimestamp } from "@frontbench/shared/time.js";
 import { findRemark, upsertRemark } from "../../db/queries/results/remarks.queries.js";
 import { runInSteps } from "../../steps.js";
-import { resolveStudentId } from "../access.service.js";
+import { assertBatchIsCurrent, resolveStudentId } from "../access.service.js";
 import { getStudentAssignmentFigures } from "../coursework/assignments.service.js";
 import { assertExpectedVersion, recordEdit } from "../edits.service.js";
 import { getStudentClassFigures } from "../sessions/classFigures.service.js";
@@ -66,6 +66,8 @@ export function getStudentReport(context, user, studentId, { period }) {
 /** Serves other requests between students, because each report reads years of history. */
 export async function listBatchReports(context, user, batchId, { period, cursor, limit }) {
   const page = searchStudents(context, user, { search: "", batchId, cursor, limit });
+  // A report has today's figures, which the teachers of an archived batch may not read.
+  assertBatchIsCurrent(context, batchId);
   const items = [];
   await runInSteps(() => {
     const student = page.items[items.length];
