@@ -11,8 +11,8 @@ const reportPageQuerySchema = pageQuerySchema.extend(reportQuerySchema.shape);
 const remarkSchema = z.object({ text: z.string().trim().max(REMARK_LENGTH), expectedVersion: expectedVersionSchema });
 
 export function registerReportRoutes(router, context) {
-  router.get("/students/:studentId/report", waitForRanks(context), ({ user, params, query }, response) => {
-    response.json(getStudentReport(context, user, params.studentId, reportQuerySchema.parse(query)));
+  router.get("/students/:studentId/report", waitForRanks(context), async ({ user, params, query }, response) => {
+    response.json(await getStudentReport(context, user, params.studentId, reportQuerySchema.parse(query)));
   });
 
   router.put("/students/:studentId/remark", requireStaff, (request, response) => {

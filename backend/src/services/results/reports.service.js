@@ -48,33 +48,36 @@ export function updateRemark(context, user, studentId, { text, expectedVersion }
   return { studentId, ...getRemark(context, studentId) };
 }
 
-export function getStudentReport(context, user, studentId, { period }) {
-  const { results, ...performance } = getStudentPerformance(context, user, studentId, { period });
-  const { minTakenAt } = buildFilter(context, { period });
-  return {
-    schoolName: context.config.schoolName,
-    generatedAt: toTimestamp(context.clock.getTime()),
-    period,
-    ...performance,
-    results: selectReportedResults(results),
-    classes: getStudentClassFigures(context, studentId, { minStartAt: minTakenAt }),
-    assignments: getStudentAssignmentFigures(context, studentId, { minDueAt: minTakenAt }),
-    remark: getRemark(context, studentId),
-  };
+function getReportedPerformance(context, user, studentId, period) {
+  const performance = getStudentPerformance(context, user, studentId, { period });
+  return { ...performance, results: selectReportedResults(performance.results) };
 }
 
-/** Serves other requests between students, because each report reads years of history. */
+/** Serves other requests between the parts, because each reads years of history. */
+export async function getStudentReport(context, user, studentId, { period }) {
+  resolveStudentId(context, user, studentId);
+  const { minTakenAt } = buildFilter(context, { period });
+  const report = { schoolName: context.config.schoolName, generatedAt: toTimestamp(context.clock.getTime()), period };
+  const partReaders = [
+    () => getReportedPerformance(context, user, studentId, period),
+    () => ({ classes: getStudentClassFigures(context, studentId, { minStartAt: minTakenAt }) }),
+    () => ({ assignments: getStudentAssignmentFigures(context, studentId, { minDueAt: minTakenAt }) }),
+  ];
+  await runInSteps(() => {
+    const readPart = partReaders.shift();
+    Object.assign(report, readPart());
+    return partReaders.length === 0;
+  });
+  return { ...report, remark: getRemark(context, studentId) };
+}
+
 export async function listBatchReports(context, user, batchId, { period, cursor, limit }) {
   const page = searchStudents(context, user, { search: "", batchId, cursor, limit });
   // A report has today's figures, which the teachers of an archived batch may not read.
   assertBatchIsCurrent(context, batchId);
   const items = [];
-  await runInSteps(() => {
-    const student = page.items[items.length];
-    if (student) {
-      items.push(getStudentReport(context, user, student.studentId, { period }));
-    }
-    return items.length === page.items.length;
-  });
+  for (const { studentId } of page.items) {
+    items.push(await getStudentReport(context, user, studentId, { period }));
+  }
   return { ...page, items };
 }
