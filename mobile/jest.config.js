@@ -20,6 +20,10 @@ function createProject(platform, testMatch) {
     testEnvironment: "<rootDir>/test/support/environment.mjs",
     resolver: "react-native-worklets/jest/resolver.js",
     setupFilesAfterEnv: ["<rootDir>/test/support/setup.js"],
+    // As Metro does for Hermes. It keeps more modern syntax than the preset's default, and so compiles faster.
+    transform: {
+      "\\.[jt]sx?$": ["babel-jest", { caller: { name: "metro", bundler: "jest", platform, engine: "hermes" } }],
+    },
     transformIgnorePatterns: [
       `/node_modules/(?!(${UNTRANSPILED_PACKAGES.join("|")}))`,
       "/node_modules/@react-native/babel-preset/",
