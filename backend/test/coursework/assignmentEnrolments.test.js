@@ -44,6 +44,18 @@ for (const [change, hourCount, expectedCount] of [
   });
 }
 
+test("a deleted student's work, which has no files, does not wait to be graded", async (testContext) => {
+  const school = await startSchool(testContext);
+  const { admin, student, teacher } = school;
+  await submitPhoto(student, await addAssignment(school));
+  await admin.api.patch(`/users/${student.id}`, { isActive: false }).expect(200);
+
+  await admin.api.delete(`/users/${student.id}`).expect(204);
+
+  assert.equal((await teacher.api.get("/home")).body.ungradedSubmissionCount, 0);
+  assert.deepEqual((await teacher.api.get("/assignments?filter=ungraded")).body.items, []);
+});
+
 test("the parent of a former member reads the graded work", async (testContext) => {
   const school = await startSchool(testContext);
   const assignment = await addAssignment(school);

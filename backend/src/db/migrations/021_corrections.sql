@@ -10,3 +10,6 @@ ALTER TABLE chat_threads ADD COLUMN opener_role TEXT NOT NULL DEFAULT 'parent';
 -- With the subject, a teacher's list is still read from the index alone.
 DROP INDEX doubts_by_student;
 CREATE INDEX doubts_by_student ON doubts (student_id, status, created_at, id, subject);
+
+-- The students who have not submitted are found by merging this index with the batch's enrolments.
+CREATE INDEX submissions_by_assignment_and_student ON submissions (assignment_id, student_id);

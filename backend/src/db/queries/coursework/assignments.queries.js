@@ -18,11 +18,14 @@ const CAN_SUBMIT = "assignments.batch_id IN (SELECT batch_id FROM batch_students
 const HAS_SUBMISSION =
   "EXISTS (SELECT 1 FROM submissions WHERE student_id = :studentId AND assignment_id = assignments.id)";
 const IS_VISIBLE = `(:studentId IS NULL OR ${CAN_SUBMIT} OR ${HAS_SUBMISSION} OR ${IS_EXPECTED})`;
+// The submission of a deleted student has no files.
+const AWAITS_GRADE =
+  "state = 'submitted' AND EXISTS (SELECT 1 FROM submission_files WHERE submission_id = submissions.id)";
 
 const FILTER_CONDITIONS = {
   all: IS_VISIBLE,
   pending: `${CAN_SUBMIT} AND NOT ${HAS_SUBMISSION} AND ${IS_EXPECTED}`,
-  ungraded: "EXISTS (SELECT 1 FROM submissions WHERE assignment_id = assignments.id AND state = 'submitted')",
+  ungraded: `EXISTS (SELECT 1 FROM submissions WHERE assignment_id = assignments.id AND ${AWAITS_GRADE})`,
 };
 
 const SELECT_ASSIGNMENTS = `
@@ -86,7 +89,7 @@ export function selectPendingAssignmentCount(database, studentId) {
 export function selectUngradedSubmissionCount(database, { staffId, batchIds }) {
   return database.getValue(
     `SELECT count(*) FROM assignments JOIN submissions ON assignment_id = assignments.id
-     WHERE ${IS_IN_BATCHES} AND ${IS_OWN_SUBJECT} AND state = 'submitted'`,
+     WHERE ${IS_IN_BATCHES} AND ${IS_OWN_SUBJECT} AND ${AWAITS_GRADE}`,
     { staffId, batchIds: JSON.stringify(batchIds) },
   );
 }

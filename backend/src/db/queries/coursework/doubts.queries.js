@@ -24,19 +24,22 @@ function buildRoutingCondition(teacherId) {
   return `(EXISTS (${SUBJECT_TEACHERS} AND teacher_id = ${teacherId}) OR NOT EXISTS (${SUBJECT_TEACHERS}))`;
 }
 
-/** The id and created_at of each doubt in the list of :userId, read from indexes alone. */
-const VISIBLE_DOUBTS_BY_ROLE = {
-  student: `SELECT id, created_at FROM doubts WHERE student_id = :userId AND ${HAS_STATUS}`,
+const INDEXED_COLUMNS = "id, created_at, student_id, subject";
+
+/** The doubts that may be in the list of :userId. One that `needs_routing` is in it only if it goes to that teacher. */
+const CANDIDATE_DOUBTS_BY_ROLE = {
+  student: `SELECT ${INDEXED_COLUMNS}, FALSE AS needs_routing FROM doubts WHERE student_id = :userId AND ${HAS_STATUS}`,
   teacher: `
-    SELECT id, created_at FROM doubts
+    SELECT ${INDEXED_COLUMNS}, TRUE AS needs_routing FROM doubts
     WHERE student_id IN (SELECT student_id FROM batch_teachers JOIN batch_students USING (batch_id) WHERE teacher_id = :userId)
-      AND ${HAS_STATUS} AND ${buildRoutingCondition(":userId")}
-    UNION
-    SELECT id, created_at FROM doubts WHERE is_unassigned = 1 AND ${HAS_STATUS}`,
+      AND ${HAS_STATUS}
+    UNION ALL
+    SELECT ${INDEXED_COLUMNS}, FALSE FROM doubts WHERE is_unassigned = 1 AND ${HAS_STATUS}`,
   admin: `
-    SELECT id, created_at FROM doubts
+    SELECT ${INDEXED_COLUMNS}, FALSE AS needs_routing FROM doubts
     WHERE student_id IN (SELECT student_id FROM batch_students WHERE batch_id = :batchId) AND ${HAS_STATUS}`,
 };
+const IS_LISTED = `(NOT needs_routing OR ${buildRoutingCondition(":userId")})`;
 
 /** Returns `name` as one of the student's courses spells it, or undefined. */
 export function findStudentSubjectName(database, studentId, name) {
@@ -62,23 +65,27 @@ export function findDoubt(database, doubtId) {
 
 export function selectDoubtPage(database, user, { batchId, statuses, isOldestFirst, cursor, limit }) {
   const [comparison, direction] = isOldestFirst ? [">", "ASC"] : ["<", "DESC"];
+  const order = `ORDER BY doubts.created_at ${direction}, doubts.id ${direction}`;
+  // LIMIT -1 makes SQLite sort the candidates first, so that it routes only as many as fill the page.
   return database.getRows(
     `${SELECT_DOUBTS}
      WHERE doubts.id IN (
-       SELECT id FROM (${VISIBLE_DOUBTS_BY_ROLE[user.role]})
-       ${cursor ? `WHERE (created_at, id) ${comparison} (:sortValue, :id)` : ""}
-       ORDER BY created_at ${direction}, id ${direction} LIMIT :limit + 1
-     )
-     ORDER BY doubts.created_at ${direction}, doubts.id ${direction}`,
+       SELECT DISTINCT id FROM (
+         SELECT * FROM (${CANDIDATE_DOUBTS_BY_ROLE[user.role]}) AS doubts
+         ${cursor ? `WHERE (created_at, id) ${comparison} (:sortValue, :id)` : ""}
+         ${order} LIMIT -1
+       ) AS doubts
+       WHERE ${IS_LISTED} ${order} LIMIT :limit + 1)
+     ${order}`,
     { userId: user.id, batchId, statuses: JSON.stringify(statuses), limit, ...cursor },
   );
 }
 
 export function selectDoubtCount(database, user, status) {
-  return database.getValue(`SELECT count(*) FROM (${VISIBLE_DOUBTS_BY_ROLE[user.role]})`, {
-    userId: user.id,
-    statuses: JSON.stringify([status]),
-  });
+  return database.getValue(
+    `SELECT count(DISTINCT id) FROM (${CANDIDATE_DOUBTS_BY_ROLE[user.role]}) AS doubts WHERE ${IS_LISTED}`,
+    { userId: user.id, statuses: JSON.stringify([status]) },
+  );
 }
 
 /** Returns those of the student's teachers to whom the doubt goes. */

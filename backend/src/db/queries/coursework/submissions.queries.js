@@ -6,14 +6,14 @@ const SELECT_SUBMISSIONS = `
   FROM submissions`;
 
 const MISSING_STUDENT_IDS = `
-  SELECT DISTINCT student_id FROM enrolments
-  WHERE batch_id = :batchId AND ${buildOverlapCondition(":dueAt")}
-    AND NOT EXISTS (SELECT 1 FROM submissions WHERE student_id = enrolments.student_id AND assignment_id = :assignmentId)`;
+  SELECT student_id FROM enrolments WHERE batch_id = :batchId AND ${buildOverlapCondition(":dueAt")}
+  EXCEPT
+  SELECT student_id FROM submissions WHERE assignment_id = :assignmentId`;
 
 const ROSTER_STUDENT_IDS = `
   SELECT student_id FROM submissions WHERE assignment_id = :assignmentId AND (:state IS NULL OR state = :state)
   UNION ALL
-  ${MISSING_STUDENT_IDS} AND (:state IS NULL OR :state = 'missing')`;
+  SELECT student_id FROM (${MISSING_STUDENT_IDS}) WHERE :state IS NULL OR :state = 'missing'`;
 
 export function findSubmission(database, submissionId) {
   return database.getRow(`${SELECT_SUBMISSIONS} WHERE id = ?`, submissionId);
