@@ -39,16 +39,16 @@ function assertCanEditMaterial(context, user, material) {
   }
 }
 
+function serializeEditableFields(context, { subject, title, kind, fileName, noteText }) {
+  return { subject, title, kind, fileUrl: createFileUrl(context, fileName), noteText };
+}
+
 function serializeMaterial(context, user, material) {
   return {
     id: material.id,
     courseId: material.courseId,
-    subject: material.subject,
-    title: material.title,
-    kind: material.kind,
-    fileUrl: createFileUrl(context, material.fileName),
+    ...serializeEditableFields(context, material),
     fileSizeBytes: getFileSize(getUploadDirectory(context.config), material.fileName),
-    noteText: material.noteText,
     updatedAt: toTimestamp(material.updatedAt),
     version: material.version,
     canEdit: canEditSubject(context, user, material),
@@ -168,8 +168,8 @@ export function updateMaterial(context, user, materialId, { expectedVersion, sub
     ...resolveContent(context, user, content, currentMaterial.fileName),
   };
   const fieldNames = listChangedFields(
-    serializeMaterial(context, user, currentMaterial),
-    serializeMaterial(context, user, material),
+    serializeEditableFields(context, currentMaterial),
+    serializeEditableFields(context, material),
   );
   const hasNewContent =
     material.fileName !== currentMaterial.fileName || material.noteText !== currentMaterial.noteText;
