@@ -27,6 +27,7 @@ const getPhysicsQuery = ({ courses }) => `courseId=${courses.class10.id}&subject
 
 export const SCREENS = [
   { name: "materials", login: "student", getPath: () => "/materials" },
+  { name: "materials-subject-teacher", login: "mathsTeacher", getPath: () => "/materials" },
   { name: "materials-subject", login: "teacher", getPath: (school) => `/materials/subject?${getPhysicsQuery(school)}` },
   {
     name: "material-pdf",
@@ -40,6 +41,7 @@ export const SCREENS = [
   { name: "assignments-student", login: "student", getPath: () => "/assignments" },
   { name: "assignments-parent", login: "parent", getPath: () => "/assignments" },
   { name: "assignments-teacher", login: "teacher", getPath: () => "/assignments" },
+  { name: "assignments-subject-teacher", login: "mathsTeacher", getPath: () => "/assignments" },
   { name: "assignment-new", login: "teacher", getPath: () => "/assignments/new" },
   {
     name: "assignment-edit",
@@ -91,6 +93,11 @@ export const SCREENS = [
     getPath: ({ assignments }) => `/submissions/${assignments.ungraded.submissions[0].id}`,
   },
   {
+    name: "assignment-grade-read-only",
+    login: "mathsTeacher",
+    getPath: ({ assignments }) => `/submissions/${assignments.ungraded.submissions[0].id}`,
+  },
+  {
     name: "assignment-photo-failed",
     login: "teacher",
     getPath: ({ assignments }) => `/submissions/${assignments.ungraded.submissions[0].id}`,
@@ -115,6 +122,7 @@ export const SCREENS = [
     preparePage: (tools) => postDoubt(tools, refuseUpload),
   },
   { name: "doubts-teacher", login: "teacher", getPath: () => "/teacher/doubts" },
+  { name: "doubts-admin", login: "admin", getPath: ({ batches }) => `/doubts?batchId=${batches.class10A.id}` },
   { name: "doubt-new", login: "student", getPath: () => "/doubts/new", preparePage: fillDoubt },
   {
     name: "doubt-new-invalid",

@@ -13,6 +13,12 @@ export const SCREENS = [
     getPath: () => "/parent/chat",
     preparePage: ({ page, t }) => pressButton(page, t("chat.contacts.teacher.action")),
   },
+  {
+    name: "choose-parent",
+    login: "teacher",
+    getPath: ({ users }) => `/students/${users.student.id}/performance`,
+    preparePage: ({ page, t }) => pressButton(page, t("chat.contacts.parent.action")),
+  },
   { name: "thread", login: "parent", getPath: getThreadPath },
   {
     name: "thread-offline",

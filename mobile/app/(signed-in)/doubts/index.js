@@ -1,1 +1,1 @@
-export { TeacherDoubtsScreen as default } from "../../../src/components/doubts/TeacherDoubtsScreen.js";
+export { BatchDoubtsScreen as default } from "../../../src/components/doubts/TeacherDoubtsScreen.js";

@@ -76,6 +76,7 @@ export function GradeScreen() {
           <Card>
             <SubmissionFiles submission={submission} maxMarks={submission.maxMarks} />
             {Boolean(submission.comment) && <AppText selectable>{submission.comment}</AppText>}
+            <AppText variant="secondary">{t("assignments.cannotGrade")}</AppText>
           </Card>
         )}
       </QueryContent>

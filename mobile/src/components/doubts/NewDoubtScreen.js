@@ -2,7 +2,7 @@ import { LIMITS } from "@frontbench/shared/limits.js";
 import { router } from "expo-router";
 import { useWatch } from "react-hook-form";
 import { POST_DOUBT } from "../../hooks/coursework/doubts.api.js";
-import { useBatches } from "../../hooks/school/batches.api.js";
+import { useMaterialCatalog } from "../../hooks/coursework/materials.api.js";
 import { useDraftForm, useStoredDraft } from "../../hooks/forms/useDraft.js";
 import { useOutbox } from "../../hooks/outbox/useOutbox.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
@@ -12,16 +12,17 @@ import { ChoiceField, FormScreen, TextField } from "../forms/index.js";
 
 const SCREEN_PATH = "/doubts/new";
 
-/** A student with no batch, or offline before the batches were cached, types the subject. */
+/** The subjects come from the catalog, which is cached for use offline. A student with no batch types one. */
 function SubjectField({ form }) {
   const { t } = useTranslation();
-  const batches = useBatches();
+  const courses = useMaterialCatalog().data?.courses ?? [];
+  const summaries = courses.flatMap((course) => course.subjects).filter(({ isArchived }) => !isArchived);
   const selectedSubject = useWatch({ control: form.control, name: "subject" });
   const fieldProps = { form, name: "subject", label: t("doubts.subject"), isRequired: true };
-  if (batches.items.length === 0) {
+  if (summaries.length === 0) {
     return <TextField {...fieldProps} maxLength={LIMITS.subjectLength} />;
   }
-  const subjects = new Set([...batches.items.flatMap((batch) => batch.subjects), selectedSubject].filter(Boolean));
+  const subjects = new Set([...summaries.map(({ subject }) => subject), selectedSubject].filter(Boolean));
   return <ChoiceField {...fieldProps} options={[...subjects].map((value) => ({ value, label: value }))} />;
 }
 

@@ -1,6 +1,5 @@
 import { router } from "expo-router";
 import { POST_DOUBT, useDoubts } from "../../hooks/coursework/doubts.api.js";
-import { useBatches } from "../../hooks/school/batches.api.js";
 import { useUnappliedEntries } from "../../hooks/outbox/useOutbox.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { hasReadableData } from "../../services/queryCache.js";
@@ -10,8 +9,6 @@ import { DoubtRow, QueuedDoubtRow } from "./DoubtRows.js";
 export function StudentDoubtsScreen() {
   const { t } = useTranslation();
   const query = useDoubts();
-  // Caches the subjects that the doubt form offers, for use offline.
-  useBatches();
   const entries = useUnappliedEntries(
     POST_DOUBT,
     query.items.map((doubt) => doubt.imageUrl),

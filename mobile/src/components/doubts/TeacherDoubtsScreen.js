@@ -1,7 +1,7 @@
 import { DOUBT_STATUSES } from "@frontbench/shared/coursework.js";
-import { useLocalSearchParams } from "expo-router";
 import { useState } from "react";
 import { useDoubts } from "../../hooks/coursework/doubts.api.js";
+import { useBatchFilter } from "../../hooks/school/batches.api.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { Avatar, ChipBar, EmptyState, PagedList, Screen } from "../base/index.js";
 import { DoubtRow } from "./DoubtRows.js";
@@ -17,14 +17,12 @@ function renderDoubt(doubt) {
   );
 }
 
-/** An admin opens it with a `batchId`. */
-export function TeacherDoubtsScreen() {
+export function TeacherDoubtsScreen({ batchId, batchName }) {
   const { t } = useTranslation();
   const [status, setStatus] = useState("open");
-  const { batchId } = useLocalSearchParams();
   const query = useDoubts({ status, batchId });
   return (
-    <Screen title={t("tabs.doubts")}>
+    <Screen title={t("tabs.doubts")} subtitle={batchName}>
       <ChipBar
         options={DOUBT_STATUSES.map((value) => ({ value, label: t(`doubtStatuses.${value}`) }))}
         value={status}
@@ -44,4 +42,10 @@ export function TeacherDoubtsScreen() {
       />
     </Screen>
   );
+}
+
+/** An admin's view of the doubts of the route's `batchId`. */
+export function BatchDoubtsScreen() {
+  const { batchId, batch } = useBatchFilter();
+  return <TeacherDoubtsScreen batchId={batchId} batchName={batch?.name} />;
 }
