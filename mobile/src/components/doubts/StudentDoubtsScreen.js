@@ -1,5 +1,6 @@
 import { router } from "expo-router";
-import { POST_DOUBT, useDoubts } from "../../hooks/coursework/doubts.api.js";
+import { POST_DOUBT, useOwnDoubts } from "../../hooks/coursework/doubts.api.js";
+import { useMaterialPrefetch } from "../../hooks/coursework/materials.api.js";
 import { useUnappliedEntries } from "../../hooks/outbox/useOutbox.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { hasReadableData } from "../../services/queryCache.js";
@@ -8,7 +9,9 @@ import { DoubtRow, QueuedDoubtRow } from "./DoubtRows.js";
 
 export function StudentDoubtsScreen() {
   const { t } = useTranslation();
-  const query = useDoubts();
+  const query = useOwnDoubts();
+  // The doubt form needs the catalog offline, also when Home was left before it had loaded.
+  useMaterialPrefetch();
   const entries = useUnappliedEntries(
     POST_DOUBT,
     query.items.map((doubt) => doubt.imageUrl),

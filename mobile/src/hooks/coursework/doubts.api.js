@@ -1,3 +1,4 @@
+import { HOUR_MS } from "@frontbench/shared/time.js";
 import { prependCachedItem, removeCachedItem, setCachedData, updateCachedItem } from "../../services/cacheUpdates.js";
 import { updateCachedHome } from "../home.api.js";
 import { prefetchPages, useListedItemQuery, useServerPages } from "../useServerQuery.js";
@@ -7,7 +8,9 @@ const resources = [resource];
 const getListQuery = (params) => ({ resource, path: "/doubts", params });
 const getDoubtQuery = (id) => ({ resource, path: `/doubts/${id}` });
 
-export const useDoubts = ({ status, batchId } = {}) => useServerPages(getListQuery({ status, batchId }));
+/** Socket frames report every change to a student's own doubts, except that one closes by itself. */
+export const useOwnDoubts = () => useServerPages({ ...getListQuery(), staleTime: HOUR_MS });
+export const useDoubts = ({ status, batchId }) => useServerPages(getListQuery({ status, batchId }));
 export const useDoubt = (id) => useListedItemQuery(getDoubtQuery(id), getListQuery(), id);
 export const prefetchOpenDoubts = (account) => prefetchPages(account, getListQuery({ status: "open" }));
 
