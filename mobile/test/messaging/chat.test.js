@@ -94,13 +94,12 @@ test("scrolling up loads the older messages", async () => {
 
 test("a message that arrives while older messages load loses neither", async () => {
   const { device, sendAsTeacher } = await launchThread(TWO_PAGES_OF_TEXTS);
-  device.interceptNextRequest(/GET .*\/messages/, async (forwardRequest) => {
-    sendAsTeacher(["Latest message"]);
-    await screen.findByText("Latest message");
-    return forwardRequest();
-  });
-
+  const releaseResponse = device.delayNextResponse(/GET .*\/messages/);
   fireEvent(screen.getByLabelText("Messages"), "endReached");
+
+  sendAsTeacher(["Latest message"]);
+  await screen.findByText("Latest message");
+  releaseResponse();
 
   await waitFor(() => expect(getListedTexts()).toEqual(["Latest message", ...TWO_PAGES_OF_TEXTS.toReversed()]));
 });
