@@ -1,11 +1,13 @@
 import { LIMITS } from "@frontbench/shared/limits.js";
 import { SECOND_MS } from "@frontbench/shared/time.js";
+import { ChangeLog } from "./ChangeLog.js";
 
 const TOKEN_REVOKED_CLOSE_CODE = 4401;
 const TOO_MANY_SOCKETS_CLOSE_CODE = 4409;
 
 /** The open connections by user. Services reach it as `context.connections`. */
 export class ConnectionRegistry {
+  changeLog = new ChangeLog();
   #connectionsByUserId = new Map();
   // An entry outlives the user's connections, so that a reconnect does not reset the count.
   #frameWindowsByUserId = new Map();
@@ -52,6 +54,7 @@ export class ConnectionRegistry {
   }
 
   sendToUsers(userIds, type, payload) {
+    this.changeLog.recordFrame(userIds, type, payload);
     const connections = userIds.flatMap((userId) => this.getUserConnections(userId));
     this.sendToConnections(connections, type, payload);
   }

@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { toTimestamp } from "@frontbench/shared/time.js";
 import { selectBatchTeacherIds } from "../../db/queries/access.queries.js";
+import { selectActiveUserIds } from "../../db/queries/accounts/users.queries.js";
 import {
   countUnreadBatchAnnouncements,
   deleteAnnouncementReads,
@@ -21,7 +22,7 @@ import {
   canViewBatchPeriod,
   listVisibleBatchIds,
 } from "../access.service.js";
-import { publishBatchChange } from "../changes.service.js";
+import { publishBatchChange, publishChange } from "../changes.service.js";
 import { assertExpectedVersion, listChangedFields, recordEdit } from "../edits.service.js";
 import { deleteEntityNotifications, notifyBatchesOncePerUser, notifyUsers } from "../notifications.service.js";
 import { markNotificationsRead } from "./inbox.service.js";
@@ -95,6 +96,11 @@ export function countUnreadAnnouncements(context, user, studentId) {
   return countUnreadBatchAnnouncements(context.database, user.id, listVisibleBatchIds(context, user, { studentId }));
 }
 
+/** The editor and the admins list the announcement, but get no notification about it. */
+function publishStaffChange(context, editor) {
+  publishChange(context, [editor.id, ...selectActiveUserIds(context.database, "admin")], ["announcements"]);
+}
+
 /** Marks the announcement as read for `sender`, and notifies everyone else in its batches. */
 function notifyReaders(context, sender, { id, title, batchIds }, type) {
   const notification = { type, entityId: id, parameters: { title } };
@@ -103,6 +109,7 @@ function notifyReaders(context, sender, { id, title, batchIds }, type) {
   insertAnnouncementRead(context.database, sender.id, id);
   notifyUsers(context, [...teacherIds], notification);
   notifyBatchesOncePerUser(context, batchIds, notification);
+  publishStaffChange(context, sender);
 }
 
 export function createAnnouncement(context, author, { batchIds, kind, title, body }) {
@@ -144,6 +151,7 @@ export function deleteAnnouncement(context, user, announcementId) {
     deleteAnnouncementRow(context.database, announcementId);
     deleteEntityNotifications(context, announcementId);
     publishBatchChange(context, batchIds, ["announcements"]);
+    publishStaffChange(context, user);
   });
 }
 

@@ -24,9 +24,9 @@ const isIncomplete = (material) => material.kind === "note" && material.noteText
 export const useMaterialCatalog = () => useServerQuery(CATALOG_QUERY);
 
 function prefetchNote(account, { id, version }) {
-  if (account.queryClient.getQueryData(getQueryKey(getMaterialQuery(id)))?.version !== version) {
-    prefetchQuery(account, { ...getMaterialQuery(id), staleTime: 0 });
-  }
+  const query = getMaterialQuery(id);
+  const isCurrent = account.queryClient.getQueryData(getQueryKey(query))?.version === version;
+  prefetchQuery(account, { ...query, staleTime: isCurrent ? "static" : 0 });
 }
 
 /** Also caches the listed long notes, so that every listed note opens offline. */
@@ -48,13 +48,13 @@ export function useMaterial(id) {
 /** Makes no request for an empty subject, or for one whose cached list agrees with its summary in the catalog. */
 function prefetchSubject(account, courseId, { subject, materialCount, updatedAt }) {
   const query = getListQuery({ courseId, subject });
-  const materials = listCachedItems(account.queryClient, query);
-  const hasSameCount = materials.length === materialCount || materials.length >= LIMITS.defaultPageSize;
   if (materialCount === 0) {
     setEmptyList(account.queryClient, query);
-  } else if (!hasSameCount || materials[0].updatedAt !== updatedAt) {
-    prefetchPages(account, { ...query, staleTime: 0 });
   }
+  const materials = listCachedItems(account.queryClient, query);
+  const hasSameCount = materials.length === materialCount || materials.length >= LIMITS.defaultPageSize;
+  const isCurrent = hasSameCount && (materials[0]?.updatedAt ?? null) === updatedAt;
+  prefetchPages(account, { ...query, staleTime: isCurrent ? "static" : 0 });
 }
 
 export async function prefetchMaterials(account) {
@@ -64,7 +64,7 @@ export async function prefetchMaterials(account) {
   }
 }
 
-/** Repeats prefetchMaterials whenever `catalog` changes. */
+/** Runs prefetchMaterials on mount, and whenever the optional `catalog` changes. */
 export function useMaterialPrefetch(catalog) {
   const account = useAccount();
   useEffect(() => {

@@ -39,9 +39,10 @@ function prefetchMessages(account, thread) {
   const query = getMessagesQuery(thread.id);
   if (thread.lastMessage === null) {
     setEmptyList(account.queryClient, query);
-  } else if (listCachedItems(account.queryClient, query)[0]?.sentAt !== thread.lastMessageAt) {
-    prefetchPages(account, { ...query, staleTime: 0 });
   }
+  const [newestMessage] = listCachedItems(account.queryClient, query);
+  const isCurrent = thread.lastMessage === null || newestMessage?.sentAt === thread.lastMessageAt;
+  prefetchPages(account, { ...query, staleTime: isCurrent ? "static" : 0 });
 }
 
 function prefetchRecentMessages(account, threads) {
