@@ -14,6 +14,7 @@ import { registerFeeRoutes } from "./fees/fees.routes.js";
 import { registerHandRoutes } from "./hands/hands.routes.js";
 import { registerPublicHealthRoutes } from "./health.routes.js";
 import { registerHomeRoutes } from "./home.routes.js";
+import { registerChangeRoutes } from "./changes.routes.js";
 import { registerIdempotencyRoutes } from "./idempotency.routes.js";
 import { registerMaterialRoutes } from "./coursework/materials.routes.js";
 import { registerMediaRoutes, registerPublicMediaRoutes } from "./video/media.routes.js";
@@ -74,6 +75,7 @@ export const AUTHENTICATED_ROUTE_GROUPS = [
   registerNotificationRoutes,
   registerFeeRoutes,
   registerPaymentRoutes,
+  registerChangeRoutes,
   registerIdempotencyRoutes,
   registerAuthRoutes,
   registerProfileRoutes,

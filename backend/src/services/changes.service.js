@@ -12,3 +12,8 @@ export function publishBatchChange(context, batchIds, resources) {
   const userIds = batchIds.flatMap((batchId) => selectBatchUserIds(context.database, batchId));
   publishChange(context, userIds, resources);
 }
+
+/** `since` is the `cursor` of an earlier call. Without it, nothing has been missed. */
+export function listMissedChanges({ connections: { changeLog } }, user, { since = changeLog.getCursor() }) {
+  return { resources: changeLog.listChangedResources(user.id, since), cursor: changeLog.getCursor() };
+}

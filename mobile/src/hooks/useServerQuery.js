@@ -35,15 +35,21 @@ function createPagedQueryOptions(httpClient, query) {
   };
 }
 
-/** Caches `query` for reading offline, and resolves with its cached data, if any. It never rejects. */
-export async function prefetchQuery({ httpClient, queryClient }, query) {
-  await queryClient.prefetchQuery(createQueryOptions(httpClient, { staleTime: PREFETCH_STALE_TIME_MS, ...query }));
-  return queryClient.getQueryData(getQueryKey(query));
+/**
+ * Caches `query` for reading offline, and resolves with its cached data, if any. It never rejects.
+ * A caller that knows the cached data to be current passes `staleTime: "static"`.
+ */
+export async function prefetchQuery({ httpClient, queryClient, cachePersistence }, query) {
+  const options = createQueryOptions(httpClient, { staleTime: PREFETCH_STALE_TIME_MS, ...query });
+  cachePersistence.retainQuery(options.queryKey);
+  await queryClient.prefetchQuery(options);
+  return queryClient.getQueryData(options.queryKey);
 }
 
-/** Like prefetchQuery for a list. It resolves with the cached items. */
-export async function prefetchPages({ httpClient, queryClient }, query) {
-  const options = createPagedQueryOptions(httpClient, { staleTime: PREFETCH_STALE_TIME_MS, ...query });
+/** Like prefetchQuery for the first page of a list. It resolves with the cached items. */
+export async function prefetchPages({ httpClient, queryClient, cachePersistence }, query) {
+  const options = createPagedQueryOptions(httpClient, { staleTime: PREFETCH_STALE_TIME_MS, pages: 1, ...query });
+  cachePersistence.retainQuery(options.queryKey);
   await queryClient.prefetchInfiniteQuery(options);
   return queryClient.getQueryData(options.queryKey)?.pages.flatMap((page) => page.items) ?? [];
 }

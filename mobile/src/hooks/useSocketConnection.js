@@ -1,5 +1,6 @@
 import { useEffect } from "react";
 import { refreshResources } from "../services/cacheUpdates.js";
+import { useMissedChanges } from "./changes.api.js";
 import { useAccount } from "./useAccount.js";
 import { useAppStateChange } from "./useAppStateChange.js";
 import { useIsOnline } from "./useIsOnline.js";
@@ -10,7 +11,9 @@ export function useSocketConnection() {
   const { socketClient, queryClient } = useAccount();
   const isOnline = useIsOnline();
 
-  useSocketEvent("connection:open", () => queryClient.invalidateQueries());
+  // The query of useMissedChanges is always active, and marks the inactive queries that changed.
+  useMissedChanges();
+  useSocketEvent("connection:open", () => queryClient.invalidateQueries({ type: "active" }));
   useSocketEvent("data:changed", ({ resources }) => refreshResources(queryClient, resources));
   useSocketEvent("session:status", () => refreshResources(queryClient, ["sessions"]));
   useSocketEvent("test:results", () => refreshResources(queryClient, ["tests", "results"]));

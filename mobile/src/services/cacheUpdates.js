@@ -8,11 +8,11 @@ export function getQueryKey({ resource, path, params = {} }) {
   return [resource, path, params];
 }
 
-async function refreshQuery(queryClient, { queryKey, state }) {
+async function refreshQuery(queryClient, { queryKey, state, promise }) {
   const filters = { queryKey, exact: true };
   // A response in transit may predate the change. It is awaited, because frequent changes could cancel it for ever.
   if (state.fetchStatus === "fetching") {
-    await queryClient.refetchQueries(filters, { cancelRefetch: false });
+    await Promise.allSettled([promise]);
   }
   queryClient.invalidateQueries({ ...filters, refetchType: "none" });
   const visibleStaleFilters = { ...filters, type: "active", predicate: (query) => query.state.isInvalidated };

@@ -1,32 +1,51 @@
 import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
-import { QueryClient } from "@tanstack/react-query";
+import { hashKey, QueryClient } from "@tanstack/react-query";
 import packageJson from "../../package.json";
 import { isTransientError } from "./RequestError.js";
 
-// Android's AsyncStorage cannot read a value above about 2 MB, and a Devanagari character takes 3 bytes.
-const MAX_PERSISTED_CHARACTER_COUNT = 600_000;
+// Android's AsyncStorage cannot read a value above about 2 MB.
+const MAX_PREFETCHED_BYTES = 1_300_000;
+const MAX_VISITED_BYTES = 500_000;
 
 export function createQueryClient() {
   return new QueryClient({
     defaultOptions: {
-      queries: { gcTime: Infinity, retry: (failureCount, error) => failureCount < 1 && isTransientError(error) },
+      queries: {
+        gcTime: Infinity,
+        retry: (failureCount, error) => failureCount < 1 && isTransientError(error),
+        // useSocketConnection refetches once the socket is open.
+        refetchOnReconnect: false,
+      },
       mutations: { gcTime: 0, networkMode: "always" },
     },
   });
 }
 
-/** Keeps the most recently fetched queries that fit the size limit. */
-function serializeCache(cache) {
-  const newestQueries = [...cache.clientState.queries].sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt);
-  const queries = [];
-  let remainingCharacterCount = MAX_PERSISTED_CHARACTER_COUNT;
-  for (const query of newestQueries) {
-    const characterCount = JSON.stringify(query).length;
-    if (characterCount <= remainingCharacterCount) {
-      remainingCharacterCount -= characterCount;
-      queries.push({ ...query, state: { ...query.state, status: "success", error: null } });
+/** Returns those of `queries` that fit in `maxByteCount`, preferring the earlier ones. */
+function selectQueriesWithin(queries, maxByteCount) {
+  const selectedQueries = [];
+  let remainingByteCount = maxByteCount;
+  for (const query of queries) {
+    const byteCount = new TextEncoder().encode(JSON.stringify(query)).length;
+    if (byteCount <= remainingByteCount) {
+      remainingByteCount -= byteCount;
+      selectedQueries.push(query);
     }
   }
+  return selectedQueries;
+}
+
+/** Keeps the prefetched queries, in the order of `prefetchedHashes`, and the most recently fetched of the others. */
+function serializeCache(cache, prefetchedHashes) {
+  const queriesByHash = new Map(cache.clientState.queries.map((query) => [query.queryHash, query]));
+  const prefetchedQueries = [...prefetchedHashes].map((hash) => queriesByHash.get(hash)).filter(Boolean);
+  const visitedQueries = cache.clientState.queries
+    .filter(({ queryHash }) => !prefetchedHashes.has(queryHash))
+    .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt);
+  const queries = [
+    ...selectQueriesWithin(prefetchedQueries, MAX_PREFETCHED_BYTES),
+    ...selectQueriesWithin(visitedQueries, MAX_VISITED_BYTES),
+  ].map((query) => ({ ...query, state: { ...query.state, status: "success", error: null } }));
   return JSON.stringify({ ...cache, clientState: { queries, mutations: [] } });
 }
 
@@ -35,13 +54,14 @@ export function hasReadableData({ data, error }) {
   return data !== undefined && (!error || isTransientError(error));
 }
 
-/** Returns the options of PersistQueryClientProvider, and `deleteCache`, which also stops later writes. */
+/** `persistOptions` are those of PersistQueryClientProvider. */
 export function createCachePersistence(storage, userId) {
   const key = `account:${userId}:queryCache`;
+  const prefetchedHashes = new Set();
   let isDeleted = false;
   const persister = createAsyncStoragePersister({
     key,
-    serialize: serializeCache,
+    serialize: (cache) => serializeCache(cache, prefetchedHashes),
     storage: {
       getItem: () => storage.getItem(key),
       setItem: (_key, value) => (isDeleted ? undefined : storage.setItem(key, value)),
@@ -58,6 +78,9 @@ export function createCachePersistence(storage, userId) {
         shouldDehydrateQuery: (query) => query.meta?.isPersisted !== false && hasReadableData(query.state),
       },
     },
+    /** Keeps the query stored, however much is fetched after it. */
+    retainQuery: (queryKey) => prefetchedHashes.add(hashKey(queryKey)),
+    /** Also stops later writes. */
     deleteCache() {
       isDeleted = true;
       return persister.removeClient();

@@ -1,15 +1,18 @@
-import { File } from "expo-file-system";
+import { File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 import { fileAdapters } from "../../src/adapters/fileAdapters.js";
 
 const mockTextsByUri = new Map();
 
 jest.mock("expo-file-system", () => ({
-  Paths: { cache: "file:///cache", document: "file:///documents" },
+  Paths: { cache: "file:///cache", document: { toString: () => "file:///documents", list: jest.fn() } },
   UploadType: { MULTIPART: 1 },
   File: class {
     constructor(...segments) {
       this.uri = segments.join("/");
+    }
+    get name() {
+      return this.uri.split("/").at(-1);
     }
     get exists() {
       return mockTextsByUri.has(this.uri);
@@ -44,6 +47,16 @@ test("a stored file is a copy in the document directory", async () => {
 
 test("deleting a stored file that does not exist succeeds", async () => {
   await expect(files.deleteStoredFile("missing.jpg")).resolves.toBeUndefined();
+});
+
+test("deleting one account's stored files keeps those of another", async () => {
+  const storedFiles = ["aarav-outbox.jpg", "diya-outbox.jpg"].map((fileName) => new File(Paths.document, fileName));
+  storedFiles.forEach((file) => file.write("photo"));
+  Paths.document.list.mockReturnValueOnce(storedFiles);
+
+  await files.deleteStoredFiles("aarav-");
+
+  expect(storedFiles.map((file) => file.exists)).toEqual([false, true]);
 });
 
 test("upload progress is reported as a fraction", async () => {
