@@ -147,6 +147,11 @@ export function findTables(file, countKnownColumns) {
   };
 }
 
+export function createRepeatedColumnError(rowNumber, heading) {
+  const message = `row ${rowNumber}: heading ${JSON.stringify(heading)} repeats an earlier column`;
+  return new ApiError(400, "IMPORT_COLUMN_REPEATED", message, { rowNumber, heading });
+}
+
 export function createHeaderNotFoundError(expectedHeadings) {
   const message = `none of the first ${HEADER_SEARCH_ROW_COUNT} rows is a header row with ${expectedHeadings}`;
   return new ApiError(400, "IMPORT_HEADER_NOT_FOUND", message);

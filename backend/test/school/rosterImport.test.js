@@ -260,3 +260,13 @@ test("an idempotency key is refused for another file", async (testContext) => {
 
   assert.equal(body.code, "IDEMPOTENCY_KEY_REUSED");
 });
+
+test("classmates of one name with different fathers are two students, also in a second import", async (testContext) => {
+  const { admin } = await startSchool(testContext);
+  const lines = ["Name,Class,Father", "Asha Kumari,6 A,Dev Rao", "Asha Kumari,6 A,Raj Pal"];
+  await importLines(admin, ...lines);
+
+  const { errors } = await importLines(admin, ...lines);
+
+  assert.deepEqual([errors, (await searchUsers(admin, "Asha Kumari")).length], [[], 2]);
+});

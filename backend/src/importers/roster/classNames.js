@@ -1,5 +1,7 @@
 // Reads the ways in which schools write a class: "Class 10-A", "10th A", "X A" and "Tenth (A)" are one.
 
+import { convertDevanagariDigits } from "../digits.js";
+
 const ROMAN_NUMERALS = "i ii iii iv v vi vii viii ix x xi xii".split(" ");
 const ORDINALS = "first second third fourth fifth sixth seventh eighth ninth tenth eleventh twelfth".split(" ");
 const ROMAN_SOURCE = ROMAN_NUMERALS.toSorted((first, second) => second.length - first.length).join("|");
@@ -16,7 +18,10 @@ const LEADING_CLASS_PATTERN = new RegExp(
 export function createClassKey(name) {
   const toNumber = (_match, digits, ordinal, numeral) =>
     `${digits ?? Math.max(ORDINALS.indexOf(ordinal), ROMAN_NUMERALS.indexOf(numeral)) + 1} `;
-  const text = name.toLowerCase().replaceAll(LABEL_PATTERN, "").replace(LEADING_CLASS_PATTERN, toNumber);
+  const text = convertDevanagariDigits(name)
+    .toLowerCase()
+    .replaceAll(LABEL_PATTERN, "")
+    .replace(LEADING_CLASS_PATTERN, toNumber);
   return text.match(/[\p{L}\p{M}]+|\p{N}+|\+/gu)?.join(" ") ?? name;
 }
 
@@ -46,6 +51,7 @@ const CLASS_RANGE_PATTERN = new RegExp(
   `^ ?(?:to|and|&|से|-|,) ?(?:1[0-2]|[1-9]|${ROMAN_SOURCE})${SUFFIX_SOURCE}?${WORD_END_SOURCE}`,
   "iu",
 );
+const PERIOD_PATTERN = /^(?:term|sem|year|quarter|jan|feb|mar(?:ch)?$|apr|may|jun|jul|aug|sep|oct|nov|dec)/i;
 const BATCH_TITLE_PATTERN = /^batch(?: name)? ?[:–-]+ ?(\p{L}.*)$/iu;
 
 /** Returns {className, section} for a text that is only a class, as a sheet's name often is, and otherwise null. */
@@ -64,4 +70,11 @@ export function parseClassTitle(title) {
   }
   const laterSection = (LABELLED_SECTION_PATTERN.exec(remainder) ?? NAMED_SECTION_PATTERN.exec(remainder))?.[1];
   return { className, section: section ?? laterSection ?? "" };
+}
+
+/** Like parseClassTitle, for a sheet's name, which may also be "VI A" or "UKG Rose". "1st Term" and "5 April" are no classes. */
+export function parseSheetClass(sheetName) {
+  const title = parseClassTitle(`Class ${sheetName}`);
+  const hasSection = Boolean(title?.section) && !PERIOD_PATTERN.test(title.section);
+  return parseClassTitle(sheetName) ?? parseBareClass(sheetName) ?? (hasSection ? title : null);
 }

@@ -1,6 +1,6 @@
 import { ApiError } from "../../errors.js";
-import { listFilledCells, listIgnoredHeadings, readTables } from "../readTables.js";
-import { createClassKey, parseBareClass, parseClassTitle } from "./classNames.js";
+import { createRepeatedColumnError, listFilledCells, listIgnoredHeadings, readTables } from "../readTables.js";
+import { createClassKey, parseBareClass, parseClassTitle, parseSheetClass } from "./classNames.js";
 import { rejectConflictingPhones } from "./phoneConflicts.js";
 import { countRosterColumns, mapRosterColumns } from "./rosterColumns.js";
 import { parseRosterRow } from "./rosterRow.js";
@@ -8,10 +8,21 @@ import { catchRowError } from "./rosterStudents.js";
 
 const FOOTER_PATTERN =
   /^(?:(?:class ?teacher|principal|head ?(?:master|mistress)|signature|sign\.? of|(?:prepared|checked|verified) by|(?:generated|printed|exported) (?:on|by|at)|page \d+)\b|कक्षा ?(?:अध्याप|शिक्ष)|प्रधान(?:ाचार्य|ाध्याप)|हस्ताक्षर)/i;
+const SUBHEADING_PATTERN = /^(?:boys|girls|बालक|बालिका(?:एँ|एं)?):?$/i;
+const DITTO_PATTERN = /^(?:-+ ?do ?-+|ditto|["”〃]|''|,,)$/i;
+
+/** The students of a second list beside the first would be lost. */
+function assertOneList({ rowNumber, cells }, columns) {
+  const { heading } = columns.get("student.name") ?? columns.get("student.firstName");
+  if (cells.indexOf(heading) !== cells.lastIndexOf(heading)) {
+    throw createRepeatedColumnError(rowNumber, heading);
+  }
+}
 
 /** UDISE+ lists identify a student only by the permanent education number (PEN). */
 function mapColumns({ header, rows }) {
   const columns = mapRosterColumns(header.cells);
+  assertOneList(header, columns);
   const numberColumn = columns.get("student.admissionNumber");
   const hasAdmissionNumbers = numberColumn && rows.some((row) => /\d/.test(row.cells[numberColumn.index]));
   if (!hasAdmissionNumbers && columns.has("student.pen")) {
@@ -37,8 +48,7 @@ function findTableTitle({ sheetName = "", titleRows }) {
   const candidates = [
     ...titles.reverse().map(parseClassTitle),
     ...titleRows.map(parseTitleRow),
-    parseClassTitle(sheetName),
-    parseBareClass(sheetName),
+    parseSheetClass(sheetName),
   ];
   const [title = null, ...otherTitles] = candidates.filter(Boolean);
   const addsSection = ({ className, section }) =>
@@ -61,15 +71,19 @@ function readRosterTable(table) {
   const columns = mapColumns(table);
   const columnIndexes = [...columns.values()].map((column) => column.index);
   const isStudentRow = (row) =>
-    columnIndexes.some((index) => row.cells[index] !== "") && !FOOTER_PATTERN.test(listFilledCells(row)[0]);
+    columnIndexes.some((index) => row.cells[index] !== "") &&
+    ![FOOTER_PATTERN, SUBHEADING_PATTERN].some((pattern) => pattern.test(listFilledCells(row)[0]));
   const rows = [];
   let title = findTableTitle(table);
+  let upperCells = [];
   for (const row of table.rows) {
     const rowTitle = parseTitleRow(row);
     if (rowTitle) {
       title = rowTitle;
     } else if (isStudentRow(row)) {
-      rows.push(catchRowError(row, () => parseRow(columns, row, title)));
+      const cells = row.cells.map((cell, index) => (DITTO_PATTERN.test(cell) ? (upperCells[index] ?? "") : cell));
+      rows.push(catchRowError(row, () => parseRow(columns, { ...row, cells }, title)));
+      upperCells = cells;
     }
   }
   return { rows, ignoredColumns: listIgnoredHeadings(table.header, columnIndexes) };

@@ -27,6 +27,7 @@ const FIELD_PATTERNS = [
   ["phone", `(?:primary|registered|sms)?(?:mobile|mob|cell|मोबाइल)(?:phone)?${NUMBER_WORDS}?1?`],
   ["phone", `(?:primary)?(?:phone|ph|telephone|contact|whatsapp|फोन)${NUMBER_WORDS}?1?`],
   ["phone", `(?:mobile|mob|phone|contact)${NUMBER_WORDS}?[23]`],
+  ["phone", `(?:alt|alternate|alternative)(?:mobile|mob|phone|contact)?${NUMBER_WORDS}?`],
   ["email", "(?:e?mail|ईमेल)(?:id|address)?"],
   ["batch", "batch(?:name)?|बैच|(?:class|std|grade)(?:and)?(?:section|sec|division|div)"],
   ["className", "(?:current)?(?:class|std|standard)(?:name)?|कक्षा|gradeclass|classgrade"],
@@ -76,14 +77,43 @@ function assignPhonesByPosition(columns) {
   return phoneOwners.size > 1 && phoneOwners.has(firstParentColumn?.owner) ? assignedColumns : columns;
 }
 
-/** Returns a Map from "owner.field", such as "father.phone", to {index, heading, hasExplicitOwner}. */
+/** In "Father, Mother, Mobile, Mobile", the numbers are in the order of the names. */
+function assignPhonesByOrder(columns) {
+  const parentColumns = columns.filter(({ owner, field }) => owner !== "student" && field === "name");
+  const phoneColumns = columns.filter(({ field, hasExplicitOwner }) => field === "phone" && !hasExplicitOwner);
+  const isParallel =
+    parentColumns.length > 1 &&
+    phoneColumns.length === parentColumns.length &&
+    phoneColumns.every(
+      ({ index, heading }) => heading === phoneColumns[0].heading && index > parentColumns.at(-1).index,
+    );
+  return columns.map((column) =>
+    isParallel && phoneColumns.includes(column)
+      ? { ...column, owner: parentColumns[phoneColumns.indexOf(column)].owner, hasExplicitOwner: true }
+      : column,
+  );
+}
+
+/** "(M)" means the mother only beside an "(F)". Alone, it may mean a mobile. */
+function expandParentInitials(headings) {
+  return headings.some((heading) => /\(f\)/i.test(heading))
+    ? headings.map((heading) => heading.replace(/\(f\)/i, "father").replace(/\(m\)/i, "mother"))
+    : headings;
+}
+
+/**
+ * Returns a Map from "owner.field", such as "father.phone", to {index, heading, hasExplicitOwner}. An owner's next phone
+ * column has the field "secondPhone".
+ */
 export function mapRosterColumns(headings) {
-  const candidates = headings
-    .map((heading, index) => ({ index, heading, ...parseHeading(heading) }))
+  const candidates = expandParentInitials(headings)
+    .map((text, index) => ({ index, heading: headings[index], ...parseHeading(text) }))
     .filter((column) => column.field);
   const columns = new Map();
-  for (const column of assignPhonesByPosition(candidates).sort((first, second) => first.priority - second.priority)) {
-    const key = `${column.owner}.${column.field}`;
+  const assignedColumns = assignPhonesByPosition(assignPhonesByOrder(candidates));
+  for (const column of assignedColumns.sort((first, second) => first.priority - second.priority)) {
+    const isSecondPhone = column.field === "phone" && columns.has(`${column.owner}.phone`);
+    const key = `${column.owner}.${isSecondPhone ? "secondPhone" : column.field}`;
     if (!columns.has(key)) {
       columns.set(key, column);
     }

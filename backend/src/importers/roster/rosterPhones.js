@@ -2,6 +2,7 @@
 
 import { PhoneNumber } from "libphonenumber-js/mobile";
 import { normalizePhoneNumber } from "../../phoneNumbers.js";
+import { convertDevanagariDigits } from "../digits.js";
 import { createCellError, isEmptyContact } from "./rosterCells.js";
 
 const GROUPED_DIGITS_PATTERN = /^\d{1,3}(?:,\d{2,3})+$/;
@@ -30,7 +31,9 @@ export function parsePhoneCell(cell) {
   if (isEmptyContact(cell)) {
     return { phone: null, phonesByOwner: {} };
   }
-  const text = GROUPED_DIGITS_PATTERN.test(cell.text) ? cell.text.replaceAll(",", "") : cell.text;
+  const text = GROUPED_DIGITS_PATTERN.test(cell.text)
+    ? cell.text.replaceAll(",", "")
+    : convertDevanagariDigits(cell.text);
   const numbers = [...text.slice(0, MAX_CELL_LENGTH).matchAll(NUMBER_PATTERN)].flatMap(([, digits, note = ""]) =>
     parseNumbers(digits).map((phone) => ({ phone, owner: OWNERS_BY_NOTE[note.toLowerCase()] })),
   );

@@ -52,12 +52,18 @@ function listParents(contacts, familyPhones) {
   }));
 }
 
+function parseContact(readCell, owner) {
+  const contact = parsePhoneCell(readCell(`${owner}.phone`));
+  const secondContact = contact.phone ? null : parsePhoneCell(readCell(`${owner}.secondPhone`));
+  return secondContact?.phone ? secondContact : contact;
+}
+
 function parseFamily(readCell, columns) {
-  const studentContact = parsePhoneCell(readCell("student.phone"));
+  const studentContact = parseContact(readCell, "student");
   const contacts = PARENT_OWNERS.map((owner) => ({
     owner,
     name: parseName(readCell, owner),
-    ...parsePhoneCell(readCell(`${owner}.phone`)),
+    ...parseContact(readCell, owner),
   }));
   const livingContacts = contacts.filter((contact) => !isDeceased(contact));
   // "Parent's mobile" beside "Father's name" and "Mother's name" is the number of both.

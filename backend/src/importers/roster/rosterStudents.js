@@ -6,7 +6,7 @@ import { normalizeHeading } from "../headerRows.js";
 
 /** Names are compared without honorifics, letter case, spaces and punctuation. */
 export function createNameKey(name) {
-  return normalizeHeading(removeHonorifics(name));
+  return normalizeHeading(removeHonorifics(name).replace(/ (?:ji|जी)$/i, ""));
 }
 
 /** The distinct phone numbers of a student and of the student's `parents`. */

@@ -30,8 +30,17 @@ function listFamilyStudents(accounts, row) {
     .filter((account) => account.role === "student");
 }
 
-/** A student is identified by admission number, or else by name together with a family contact or the batch. */
-export function findStudent(accounts, row, batch) {
+function hasOtherParents(row, earlierRow) {
+  const listNameKeys = ({ parents }) => parents.map((parent) => createNameKey(parent.name));
+  const [keys, earlierKeys] = [row, earlierRow].map(listNameKeys);
+  return keys.length > 0 && earlierKeys.length > 0 && !keys.some((key) => earlierKeys.includes(key));
+}
+
+/**
+ * A student is identified by admission number, or else by name together with a family contact or the batch.
+ * `rowsByStudent` holds the file's earlier rows, whose parents tell classmates of one name apart.
+ */
+export function findStudent({ accounts, rowsByStudent }, row, batch) {
   const familyStudents = listFamilyStudents(accounts, row);
   const [numberHolder] = accounts.findAccounts("admissionNumber", row.admissionNumber);
   if (numberHolder) {
@@ -44,11 +53,12 @@ export function findStudent(accounts, row, batch) {
     return numberHolder;
   }
   const isClassmate = (student) => batch?.studentIds.has(student.id) && !(hasContact(student) && hasContact(row));
+  const isNamesake = (student) => rowsByStudent.has(student) && hasOtherParents(row, rowsByStudent.get(student));
   return (
     familyStudents.find((student) => hasSameName(student, row) && !hasOtherNumber(student, row)) ??
     accounts
       .findAccounts("nameKey", createNameKey(row.name))
-      .find((student) => isClassmate(student) && !hasOtherNumber(student, row))
+      .find((student) => isClassmate(student) && !hasOtherNumber(student, row) && !isNamesake(student))
   );
 }
 

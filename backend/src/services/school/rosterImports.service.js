@@ -31,7 +31,7 @@ function createPlan(context, { batchId, otherBatchAction }) {
     otherBatchAction,
     accounts: new RosterAccounts(context.database),
     batchesByRowText: new Map(),
-    locationsByStudent: new Map(),
+    rowsByStudent: new Map(),
   };
 }
 
@@ -54,8 +54,8 @@ function planMembership({ batches, otherBatchAction }, batch, student) {
   return { isJoining, batchChange: { id: student.id, name: student.name, currentBatchNames, batchName } };
 }
 
-function assertFirstOccurrence({ locationsByStudent }, student) {
-  const { rowNumber: firstRowNumber, sheetName: firstSheetName } = locationsByStudent.get(student) ?? {};
+function assertFirstOccurrence({ rowsByStudent }, student) {
+  const { rowNumber: firstRowNumber, sheetName: firstSheetName } = rowsByStudent.get(student)?.location ?? {};
   if (firstRowNumber) {
     const message = `the row identifies the same student as row ${firstRowNumber}`;
     throw new ApiError(409, "DUPLICATE_STUDENT", message, { firstRowNumber, firstSheetName });
@@ -72,13 +72,13 @@ function getRowBatch({ batches, batchesByRowText }, row) {
 
 function planRow(plan, row) {
   const batch = row.batchName === null ? plan.defaultBatch : getRowBatch(plan, row);
-  const storedStudent = findStudent(plan.accounts, row, batch);
+  const storedStudent = findStudent(plan, row, batch);
   assertFirstOccurrence(plan, storedStudent);
   if (storedStudent?.deactivatedAt) {
     return { row, student: storedStudent, newParentCount: 0, isChanged: false, warningCodes: ["STUDENT_DEACTIVATED"] };
   }
   const family = addFamily(plan.accounts, row, storedStudent);
-  plan.locationsByStudent.set(family.student, row.location);
+  plan.rowsByStudent.set(family.student, row);
   const { isJoining, batchChange } = planMembership(plan, batch, family.student);
   return { ...family, row, batchChange, isChanged: family.isChanged || isJoining };
 }
