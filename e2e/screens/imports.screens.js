@@ -49,6 +49,15 @@ const QUESTION_SCREENS = [
     preparePage: async (tools) => openView(tools, "questionImport", await createPaper(), view),
   })),
   {
+    name: "questions-completed",
+    async preparePage({ page, t }) {
+      await chooseFile({ page, t }, "questionImport", "1. Find x if 4x = 1.\nAns: 1/4\n2. Primes?\n(a) 2 (b) 3");
+      await page.getByRole("textbox", { name: t("questionImport.numericKey") }).fill("0.25");
+      await pressButton(page, "A. 2", { role: "radio" });
+      await page.getByRole("switch").click();
+    },
+  },
+  {
     name: "questions-keyChanged",
     async preparePage({ page, t }) {
       const { pathname } = new URL(page.url());

@@ -173,3 +173,21 @@ describe("question text", () => {
     assert.deepEqual(skippedTexts, ["Unit Test 2", "Section B", "All the best!"]);
   });
 });
+
+test("a later WhatsApp message does not continue the last option", async () => {
+  const lines = [...PLANET, "12/01/26, 21:15 - Riya: is it b sir", ...STAR, "Answers: 1-b, 2-a"];
+
+  assert.deepEqual((await readQuestionField(lines, "options"))[0], ["Mars", "Jupiter", "Venus"]);
+});
+
+test('the "OR" before an alternative question stays out of it', async () => {
+  const lines = [...PLANET, "Ans: b", "OR", "Red planet?", "(a) Mars (b) Earth", "Ans: a"];
+
+  assert.deepEqual(await readQuestionField(lines, "text"), ["Largest planet?", "Red planet?"]);
+});
+
+test("numbered rows under unknown headings are not a paper", async () => {
+  await assert.rejects(readQuestionFile(["No\tItem\tFirst\tSecond", "1\tLargest planet?\tMars\tJupiter"]), {
+    code: "IMPORT_HEADER_NOT_FOUND",
+  });
+});

@@ -13,6 +13,7 @@ for (const [description, lines] of [
   ["a header of two rows", ["Question,Options,,Answer", ",A,B,", ROW.join()]],
   ["labels in the option cells", [HEADER.join(), "Largest planet?,(a) Mars,(b) Jupiter,(b) Jupiter"]],
   ["all options in one cell", ["Question,Options,Answer", "Largest planet?,(a) Mars (b) Jupiter,b"]],
+  ["a row for each option", ["Question,Options,Answer", "Largest planet?,(a) Mars,b", ",(b) Jupiter,"]],
   ["the options in the question's cell", ["Question,Answer", '"Largest planet?\n(1) Mars\n(2) Jupiter",2']],
   ["a row that leaves out its empty last cell", [`${HEADER},Explanation`, "Largest planet?,Mars,Jupiter,2"]],
 ]) {
@@ -106,3 +107,12 @@ for (const [description, editSheet, expectedCode] of [
     assert.deepEqual(await readRowErrors(await createWorkbook([HEADER, ROW], editSheet)), [[2, expectedCode]]);
   });
 }
+
+test("a cell that refers to its underlined word keeps the underlining", async () => {
+  const richText = [{ text: "Name the underlined word: I " }, { text: "ran", font: { underline: true } }];
+  const workbook = await createWorkbook([HEADER, [{ richText }, "noun", "verb", "B"]]);
+
+  assert.deepEqual(await readQuestionField(workbook, "text"), [
+    "Name the underlined word: I \\(\\underline{\\text{ran}}\\)",
+  ]);
+});

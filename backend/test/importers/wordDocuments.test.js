@@ -53,6 +53,7 @@ for (const [description, xml, expectedText] of [
   ["a letter in the Symbol font", buildRun("5 ") + buildRun("W", '<w:rFonts w:ascii="Symbol"/>'), "5 Ω"],
   ["an inserted symbol", '<w:r><w:sym w:font="Symbol" w:char="F070"/></w:r>', "π"],
   ["a tracked change", `<w:del>${buildRun("old")}</w:del><w:ins>${buildRun("new")}</w:ins>`, "new"],
+  ["text formatted as capitals", buildRun("co", "<w:caps/>"), "CO"],
   ["hidden text", buildRun("x") + buildRun(" = 5", "<w:vanish/>"), "x"],
   [
     "an underlined word that it refers to",
@@ -73,6 +74,10 @@ for (const [xml, expectedTex] of [
     "\\left\\{5\\%\\right.",
   ],
   [`<m:acc><m:accPr><m:chr m:val="\u20D7"/></m:accPr>${buildMath("e", "a")}</m:acc>`, "\\vec{a}"],
+  [
+    "<m:r><w:del><m:t>1</m:t></w:del></m:r><m:r><w:ins><m:t>2</m:t></w:ins></m:r><w:ins><m:r><m:t>x</m:t></m:r></w:ins>",
+    "2x",
+  ],
   [`<m:m><m:mr>${buildMath("e", 1)}${buildMath("e", 2)}</m:mr></m:m>`, "\\begin{matrix}1 & 2\\end{matrix}"],
 ]) {
   test(`a Word equation becomes ${expectedTex}`, async () => {
@@ -83,6 +88,8 @@ for (const [xml, expectedTex] of [
 for (const [description, xml, expectedCode] of [
   ["a MathType object", MATH_TYPE_OBJECT, "OBJECT_UNREADABLE"],
   ["a drawn shape", "<w:r><w:pict><v:oval/></w:pict></w:r>", "OBJECT_UNREADABLE"],
+  ["an EQ field", '<w:fldSimple w:instr="EQ \\f(1,2)"/>', "OBJECT_UNREADABLE"],
+  ["a footnote", '<w:r><w:footnoteReference w:id="2"/></w:r>', "OBJECT_UNREADABLE"],
   ["a damaged picture", buildPicture("damaged.png"), "OBJECT_UNREADABLE"],
   ["text in Kruti Dev", buildRun("iz'u", '<w:rFonts w:ascii="Kruti Dev 010"/>'), "FONT_UNREADABLE"],
   ["text that is struck out", buildRun("not", "<w:strike/>"), "TEXT_STRUCK_OUT"],
@@ -149,4 +156,37 @@ test("a Word table with the headings of a sheet is read as one", async () => {
   assert.deepEqual(await readQuestionContents(createDocument(["Unit Test 2", table])), [
     ["Largest planet?", ["Mars", "Jupiter"], [1]],
   ]);
+});
+
+test("a list item that is a tracked deletion takes no label", async () => {
+  const deletedItem = buildListItem(1, `<w:del>${buildRun("old")}</w:del>`).replace(
+    "</w:pPr>",
+    "<w:rPr><w:del/></w:rPr></w:pPr>",
+  );
+  const blocks = [buildListItem(0, "Which?"), buildListItem(1, "p"), deletedItem, buildListItem(1, "q"), "Ans: b"];
+
+  assert.deepEqual(await readQuestionContents(createDocument(blocks)), [["Which?", ["p", "q"], [1]]]);
+});
+
+test("a question inside a text box is reported under its own number", async () => {
+  const content = ["2. Find y.", ...ANSWER_LINES].map((line) => buildParagraph(line)).join("");
+  const textBox = `<w:r><w:pict><v:textbox><w:txbxContent>${content}</w:txbxContent></v:textbox></w:pict></w:r>`;
+
+  const { errors } = await readDocument("1. Find x.", ...ANSWER_LINES, buildParagraph(textBox));
+
+  assert.deepEqual(
+    errors.map((error) => [error.questionNumber, error.code]),
+    [[2, "OBJECT_UNREADABLE"]],
+  );
+});
+
+test("an empty cell in a question's table keeps the later values in their columns", async () => {
+  const table = buildTable([
+    ["x", "10", "20"],
+    ["y", "", "40"],
+  ]);
+
+  const { questions } = await readDocument("1. Find the missing value.", table, ...ANSWER_LINES);
+
+  assert.equal(questions[0].text, "Find the missing value.\nx    10    20\ny    __    40");
 });

@@ -37,7 +37,8 @@ const NAMED_DELIMITERS = {
 };
 
 function convertRun(run) {
-  const text = listChildren(run, "t")
+  // A tracked insertion may be inside the run, or around it.
+  const text = listChildren(findChild(run, "ins") ?? run, "t")
     .map((element) => element.textContent)
     .join("")
     .replaceAll(/[〖〗\u2061-\u2064\u200B]/g, "")
@@ -91,6 +92,8 @@ const CONVERTERS = {
 
 // Each receives the element and its properties.
 const LIST_CONVERTERS = {
+  ins: convertChildren,
+  moveTo: convertChildren,
   d: (element, { begChr = "(", endChr = ")", sepChr = "|" }) =>
     `\\left${convertDelimiter(begChr)}${convertItems(element).join(sepChr)}\\right${convertDelimiter(endChr)}`,
   m: (element) => {
@@ -100,7 +103,7 @@ const LIST_CONVERTERS = {
   eqArr: (element) => `\\begin{array}{l}${convertItems(element).join(" \\\\ ")}\\end{array}`,
 };
 
-const IGNORED_NAME_PATTERN = /Pr$|^(del|moveFrom|proofErr|bookmark|comment)/;
+const IGNORED_NAME_PATTERN = /Pr$|^(del|moveFrom|moveToRange|proofErr|bookmark|comment)/;
 
 function readProperties(element) {
   const properties = findChild(element, `${element.localName}Pr`);

@@ -14,7 +14,7 @@ import {
   parsePart,
   readRelationships,
 } from "./officePackage.js";
-import { formatRuns } from "./textRuns.js";
+import { formatRuns, refersToUnderlining } from "./textRuns.js";
 
 const CHARACTERS_BY_NAME = { tab: "\t", ptab: "\t", br: "\n", cr: "\n", noBreakHyphen: "-" };
 const DRAWING_NAMES = ["drawing", "pict", "object", "AlternateContent"];
@@ -24,13 +24,15 @@ const WRAPPER_NAMES = [
   "customXml",
   "smartTag",
   "hyperlink",
-  "fldSimple",
   "ins",
   "moveTo",
   "oMathPara",
   "dir",
   "bdo",
 ];
+const NOTE_NAMES = ["footnoteReference", "endnoteReference"];
+// These fields are drawn from their instructions, and store no text.
+const DRAWN_FIELD_PATTERN = /^\s*(EQ|SYMBOL)\b/i;
 const MIN_SCRIPT_OFFSET_HALF_POINTS = 4;
 
 /** Returns the children of `element`, with the content of each wrapper in its place. */
@@ -70,17 +72,31 @@ function readRunFormat(run, paragraphStyles, source) {
   return {
     fontName: properties.map((element) => findChild(element, "rFonts")?.getAttribute("w:ascii")).find(Boolean),
     verticalAlignment: getValue("vertAlign") ?? inferVerticalAlignment(run.textContent, Number(getValue("position"))),
-    isUnderlined: source.refersToUnderlining && isToggleOn(getValue("u")),
+    isUnderlined: source.keepsUnderlining && isToggleOn(getValue("u")),
     isStruckOut: isToggleOn(getValue("strike")) || isToggleOn(getValue("dstrike")),
+    isUpperCase: isToggleOn(getValue("caps")),
     isHidden: isToggleOn(getValue("vanish")),
   };
+}
+
+/**
+ * A text box may be anywhere on the page, so its text cannot be imported. Each line of several words is returned with a
+ * marker, so that a question inside the box is reported under its own number.
+ */
+function readTextBoxes(drawing, source) {
+  return listDescendants(drawing, "txbxContent")
+    .flatMap((content) => readCellRows(content, source))
+    .map((cells) => cells.join("\t"))
+    .filter((line) => /\S\s+\S/.test(line))
+    .map((line) => line + FAULT_MARKERS.OBJECT_UNREADABLE)
+    .join("\n");
 }
 
 /** Returns the runs, as formatRuns takes them, of one child of a run element. */
 function readRunContent(element, format, source) {
   const { localName, textContent } = element;
   if (localName === "t") {
-    return [{ ...format, text: textContent }];
+    return [{ ...format, text: format.isUpperCase ? textContent.toUpperCase() : textContent }];
   }
   if (localName === "sym") {
     const text = String.fromCharCode(Number.parseInt(element.getAttribute("w:char"), 16));
@@ -92,10 +108,10 @@ function readRunContent(element, format, source) {
   }
   if (DRAWING_NAMES.includes(localName)) {
     const drawing = findChild(element, "Choice") ?? element;
-    return [{ text: readDrawing(drawing, source), isFloating: listDescendants(drawing, "anchor").length > 0 }];
+    const text = readTextBoxes(drawing, source) || readDrawing(drawing, source);
+    return [{ text, isFloating: listDescendants(drawing, "anchor").length > 0 }];
   }
-  // These fields are drawn from their instructions, and store no text.
-  if (localName === "instrText" && /^\s*(EQ|SYMBOL)\b/i.test(textContent)) {
+  if (NOTE_NAMES.includes(localName) || (localName === "instrText" && DRAWN_FIELD_PATTERN.test(textContent))) {
     return [{ text: FAULT_MARKERS.OBJECT_UNREADABLE }];
   }
   return Object.hasOwn(CHARACTERS_BY_NAME, localName) ? [{ text: CHARACTERS_BY_NAME[localName] }] : [];
@@ -104,6 +120,11 @@ function readRunContent(element, format, source) {
 function readRuns(element, paragraphStyles, source) {
   if (element.localName === "oMath") {
     return [{ text: convertEquation(element) }];
+  }
+  if (element.localName === "fldSimple") {
+    return DRAWN_FIELD_PATTERN.test(element.getAttribute("w:instr"))
+      ? [{ text: FAULT_MARKERS.OBJECT_UNREADABLE }]
+      : listContent(element).flatMap((child) => readRuns(child, paragraphStyles, source));
   }
   if (element.localName !== "r") {
     return [];
@@ -118,10 +139,18 @@ function readListLabel(paragraph, styles, source) {
   return list ? `${takeNextLabel(list, Number(getValue("ilvl") ?? 0))} ` : "";
 }
 
+/** Word does not number a paragraph that is hidden, or that a tracked change has deleted or moved. */
+function isParagraphMarkRemoved(paragraph) {
+  return ["del", "moveFrom", "vanish"].some((localName) => isToggleOn(findValue(paragraph, "pPr", "rPr", localName)));
+}
+
 /** A floating drawing goes last, because its anchor may be anywhere in the paragraph, even before a typed number. */
 function readParagraph(paragraph, source) {
   const styles = listStyles(source, findValue(paragraph, "pPr", "pStyle") ?? "Normal");
   const runs = listContent(paragraph).flatMap((element) => readRuns(element, styles, source));
+  if (runs.length === 0 && isParagraphMarkRemoved(paragraph)) {
+    return "";
+  }
   const text = readListLabel(paragraph, styles, source) + formatRuns(runs.filter((run) => !run.isFloating));
   const floatingMarkers = runs.filter((run) => run.isFloating && run.text !== "").map((run) => run.text);
   return [text, ...floatingMarkers].join("\n");
@@ -164,8 +193,7 @@ export function readDocument(parts, partName) {
     relationships: readRelationships(parts, partName),
     stylesById: new Map(styles.map((style) => [style.getAttribute("w:styleId"), style])),
     listsById: readLists(parsePart(parts, "word/numbering.xml")),
-    // Underlining is decoration, unless a question asks about "the underlined word".
-    refersToUnderlining: /underlined|रेखांकित/i.test(body.textContent),
+    keepsUnderlining: refersToUnderlining(body.textContent),
   };
   const rows = readCellRows(body, source).map((cells, rowIndex) => ({ rowNumber: rowIndex + 1, cells }));
   return { sheets: [{ rows }], pictures: source.pictures };

@@ -5,7 +5,7 @@ import { strFromU8, strToU8, zipSync } from "fflate";
 import { format as formatWithPattern } from "numfmt";
 import { readDrawing } from "./drawings.js";
 import { findChild, listChildren, listDescendants, parsePart, readRelationships } from "./officePackage.js";
-import { formatRuns } from "./textRuns.js";
+import { formatRuns, refersToUnderlining } from "./textRuns.js";
 
 const WORKBOOK_PART_NAME = "xl/workbook.xml";
 const STYLES_PART_NAME = "xl/styles.xml";
@@ -102,7 +102,10 @@ function formatValue(value, numberPattern) {
 
 function formatCell(cell) {
   const value = getCellValue(cell);
-  const runs = value?.richText?.map(({ text = "", font }) => toRun(text, font ?? cell.font));
+  const runs = value?.richText?.map(({ text = "", font }) => ({
+    ...toRun(text, font ?? cell.font),
+    isUnderlined: Boolean(font?.underline) && font.underline !== "none" && refersToUnderlining(cell.text),
+  }));
   return formatRuns(runs ?? [toRun(formatValue(value, cell.numFmt), cell.font)])
     .replaceAll(/\r\n?/g, "\n")
     .trim();

@@ -46,6 +46,11 @@ function formatScript(text, { characters, texOperator }) {
     : scriptCharacters.join("");
 }
 
+/** Underlining is decoration, unless a question asks about "the underlined word". */
+export function refersToUnderlining(text) {
+  return /underlined|रेखांकित/i.test(text);
+}
+
 /** TeX cannot shape Devanagari, so such words get quotation marks. */
 function formatUnderline(text) {
   return /^[a-z\d ,.'’-]+$/i.test(text) ? `\\(\\underline{\\text{${text}}}\\)` : `“${text}”`;

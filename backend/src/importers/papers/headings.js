@@ -1,6 +1,10 @@
 // Recognizes the lines of a paper that belong to no question: titles, instructions, section headings and directions.
 
 const PART_LABEL_SOURCE = `[\\s:.–—-]*["'“‘(]?(?:[a-f]|[ivx]+|\\d+|[कखगघअबसद])(?![\\p{L}\\p{M}])`;
+const SUBJECT_SOURCE =
+  "(?:physics|chemistry|biology|botany|zoology|math(?:s|ematics)?|(?:social |computer )?science|english|hindi|history|geography|civics|economics|reasoning|गणित|विज्ञान)";
+/** Matches "Section B" or "Physics", in a regular expression with the flags "iu". */
+export const SECTION_NAME_SOURCE = `(?:(?:section|part|खंड|खण्ड|भाग)${PART_LABEL_SOURCE}|${SUBJECT_SOURCE})`;
 const TASK_SOURCE =
   "(?:(?:choose|select|tick) the (?:correct|best|right|most appropriate) (?:answers?|options?|alternatives?)|(?:answer|attempt) (?:the following|all|any \\w+)" +
   "|multiple[ -]choice|objective|numerical|integer|single correct|(?:very )?(?:short|long) answer|true or false|fill in the blanks|mcqs?|सही (?:विकल्प|उत्तर) चुन\\S+(?: लिखिए)?)" +
@@ -18,7 +22,7 @@ const HEADING_PATTERN = new RegExp(
     `^(?:part|level|chapter|unit|exercise|session|भाग|अध्याय)${PART_LABEL_SOURCE}`,
     "^(?:general )?instructions?\\b|^(?:सामान्य )?निर्देश",
     "^(?:subject|topic|class|time(?: allowed)?|duration|date|name|roll no|(?:max(?:imum)?\\.?|total|full) marks|m\\.? ?m|विषय|कक्षा|समय|पूर्णांक)\\.? ?[:–-]",
-    "^(?:physics|chemistry|biology|botany|zoology|math(?:s|ematics)?|(?:social |computer )?science|english|hindi|history|geography|civics|economics|reasoning|गणित|विज्ञान):?$",
+    `^${SUBJECT_SOURCE}:?$`,
     `^${TASK_SOURCE}`,
     "^\\W*(?:all the best|best of luck|good luck|(?:the )?end(?: of (?:the )?(?:paper|test))?)\\W*$|^# ",
   ].join("|"),

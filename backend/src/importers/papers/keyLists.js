@@ -4,10 +4,17 @@
 import { parseKeyLine } from "../questions/answerKey.js";
 import { LABEL_SOURCE, parseOptionLabel } from "../questions/optionLabels.js";
 import { findOptionSets } from "../questions/optionSets.js";
-import { isHeading } from "./headings.js";
+import { isHeading, SECTION_NAME_SOURCE } from "./headings.js";
 
 const LIST_HEADING_PATTERN =
   /^\W*(?:(?:hints?|answers?|answer key|key) (?:and|&|with) (?:solutions?|explanations?)|answer[ -]?(?:keys?|sheet)|(?:correct )?answers?|ans|keys?|solutions|explanations|marking scheme|उत्तर ?(?:माला|कुंजी|तालिका)?)(?![\p{L}\p{M}])[\s:.–-]*(.*)$/iu;
+const LIST_WORD_SOURCE = "(?:answer ?keys?|answers|keys?|उत्तर(?:माला)?)";
+const SEPARATOR_SOURCE = "[\\s:.)–—-]*";
+// Matches "Physics:", "Section A answers -" and "Answers (Part 2):".
+const SECTION_PREFIX_PATTERN = new RegExp(
+  `^(${LIST_WORD_SOURCE}${SEPARATOR_SOURCE})?(?:\\(?${SECTION_NAME_SOURCE}${SEPARATOR_SOURCE})+(${LIST_WORD_SOURCE}${SEPARATOR_SOURCE})?`,
+  "iu",
+);
 const LETTER_SOURCE = `(?![\\d१-९])${LABEL_SOURCE}`;
 const KEY_SOURCE = `[([][^()[\\]]{1,12}[)\\]](?:, ?\\(${LETTER_SOURCE}\\))*|${LETTER_SOURCE}\\)?(?: ?[,&] ?${LETTER_SOURCE})*|[a-e]{2,4}|true|false|[-−]?\\d+(?:\\.\\d+)?`;
 const PAIR_PATTERN = new RegExp(
@@ -16,7 +23,7 @@ const PAIR_PATTERN = new RegExp(
 );
 const LEADING_LABEL_PATTERN = new RegExp(`^(?:option )?\\(?${LABEL_SOURCE}\\)`, "i");
 const COLUMN_HEADINGS_PATTERN =
-  /^(?:(?:q|ques(?:tion)?|s|sr|no|number|ans(?:wer)?|key|correct|option|प्रश्न|संख्या|उत्तर)[\s.|]*)+$/i;
+  /^(?:(?:q|que|ques(?:tion)?|s|sr|no|number|ans(?:wer)?|key|correct|option|प्रश्न|संख्या|उत्तर)[\s.|]*)+$/i;
 const MAX_QUESTION_LINE_COUNT = 40;
 
 function createEntry(value, rowNumber, text) {
@@ -34,7 +41,7 @@ function readPairs(text, rowNumber) {
 function readGridRows(numberLine, keyLine) {
   const [numbers, keys] = [numberLine, keyLine].map((line) =>
     (line?.text ?? "")
-      .replace(/^(?:(?:q|ques(?:tion)?|no|ans(?:wer)?s?|key|प्रश्न|उत्तर)[\s.:|]+)+/i, "")
+      .replace(/^(?:(?:q|que|ques(?:tion)?|no|ans(?:wer)?s?|key|प्रश्न|उत्तर)[\s.:|]+)+/i, "")
       .split(line?.text.includes("\t") ? /\s*\t\s*/ : /[\s|]+/),
   );
   const values = numbers.map((number) => Number(number.replace(/^q/i, "")));
@@ -47,12 +54,22 @@ function readGridRows(numberLine, keyLine) {
   return isGrid ? values.map((value, index) => createEntry(value, keyLine.rowNumber, keys[index])) : [];
 }
 
+function removeSectionPrefix(text) {
+  return text.replace(SECTION_PREFIX_PATTERN, "");
+}
+
+/** Returns the text after a heading such as "Answers:" or "Physics answer key", and undefined without one. */
+function findHeadingRemainder(text) {
+  const [prefix, leadingWord, trailingWord] = SECTION_PREFIX_PATTERN.exec(text) ?? [];
+  return prefix === text && (leadingWord || trailingWord) ? "" : LIST_HEADING_PATTERN.exec(text)?.[1];
+}
+
 function startsWithKey(text = "") {
   return LEADING_LABEL_PATTERN.test(text) || parseKeyLine(text) !== undefined;
 }
 
 function isListHeading({ text }) {
-  return COLUMN_HEADINGS_PATTERN.test(text) || isHeading(text) || LIST_HEADING_PATTERN.exec(text)?.[1] === "";
+  return COLUMN_HEADINGS_PATTERN.test(text) || isHeading(text) || findHeadingRemainder(text) === "";
 }
 
 /** A numbered line after a key list starts the next section if no entry is expected for its number, or if it has options. */
@@ -75,7 +92,7 @@ function readEntries(lines, startIndex, questionValues) {
   for (let lineIndex = startIndex; lineIndex < lines.length; lineIndex += 1) {
     const line = lines[lineIndex];
     const gridEntries = readGridRows(line, lines[lineIndex + 1]);
-    const keyEntries = gridEntries.length > 0 ? gridEntries : readPairs(line.text, line.rowNumber);
+    const keyEntries = gridEntries.length > 0 ? gridEntries : readPairs(removeSectionPrefix(line.text), line.rowNumber);
     const value = keyEntries[0]?.value ?? (line.number?.isWeak ? undefined : line.number?.value);
     // A solution's own steps and equations also start with numbers.
     const startsEntry =
@@ -109,7 +126,11 @@ function readEntries(lines, startIndex, questionValues) {
 /** Returns {entries, endIndex} when a list starts at `lineIndex`. "Key: c" and "Solutions:" may also end one question. */
 function readKeyList(lines, lineIndex, { questionValues, hasOwnKeys }) {
   const line = lines[lineIndex];
-  const remainder = LIST_HEADING_PATTERN.exec(line.text)?.[1];
+  const sectionEntries = SECTION_PREFIX_PATTERN.test(line.text) ? readPairs(removeSectionPrefix(line.text)) : [];
+  if (sectionEntries.length > 1 && questionValues.has(sectionEntries[0].value)) {
+    return readEntries(lines, lineIndex, questionValues);
+  }
+  const remainder = findHeadingRemainder(line.text);
   if (remainder === undefined) {
     return null;
   }
@@ -139,9 +160,12 @@ function findBareListIndex(lines) {
   return entries.length > 1 && entries.every((entry) => earlierValues.has(entry.value)) ? startIndex : -1;
 }
 
-/** Returns the parts of a paper, each as {lines, entries}: its questions' lines, and the list that follows them. */
+/**
+ * Returns the parts of a paper, each as {lines, entries, listHeadings}: its questions' lines, the list that follows them,
+ * and the lines of that list that name a section.
+ */
 export function splitKeyLists(lines) {
-  const createPart = () => ({ lines: [], entries: [], questionValues: new Set(), hasOwnKeys: false });
+  const createPart = () => ({ lines: [], entries: [], listHeadings: [], questionValues: new Set(), hasOwnKeys: false });
   const parts = [createPart()];
   const bareListIndex = findBareListIndex(lines);
   let lineIndex = 0;
@@ -153,6 +177,7 @@ export function splitKeyLists(lines) {
         : readKeyList(lines, lineIndex, part);
     if (list) {
       part.entries = list.entries;
+      part.listHeadings = lines.slice(lineIndex, list.endIndex).filter(({ text }) => SECTION_PREFIX_PATTERN.test(text));
       parts.push(createPart());
     } else {
       part.lines.push(lines[lineIndex]);

@@ -21,6 +21,10 @@ function removeEmphasis(text) {
   return text.replaceAll(EMPHASIS_PATTERN, "$2").replace(WHOLE_LINE_EMPHASIS_PATTERN, "$2");
 }
 
+export function startsMessage(line) {
+  return SENDER_PREFIX_PATTERN.test(line);
+}
+
 /** Returns the text that a reader of `line` sees. Its indentation stays, because a program's code depends on it. */
 export function removeMarkup(line) {
   const text = line

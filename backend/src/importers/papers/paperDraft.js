@@ -11,6 +11,7 @@ const SOLUTION_KEY_PATTERN = new RegExp(
   `^[([](${LABEL_SOURCE})[)\\]](?! ?(?:is|are|and|or|[,&])\\B| (?:is|are|and|or) )[\\s:.]*`,
   "i",
 );
+const ASTERISK_PATTERN = /(?<=[^*]{2})\*$/;
 const TAB_REPLACEMENT = "    ";
 
 /** Lines keep their indentation relative to each other, because a program's code depends on it. */
@@ -35,14 +36,14 @@ function classifyEntryLine(line, question) {
   return { ...line, key: parseKeyLine(line.text) ?? (isKey ? { text: line.text } : undefined) };
 }
 
-/** A tick marks a correct option. So does an asterisk on only one, in a question that has no other key. */
-function readMarkedOptions(options, hasKey) {
-  const removeTick = (option) => option.replaceAll(TICK_PATTERN, "").trim() || option;
-  const removeAsterisk = (option) => option.replace(/(?<=[^*]{2})\*$/, "").trim();
-  const listMarkedIndexes = (removeMark) =>
-    [...options.keys()].filter((index) => removeMark(options[index]) !== options[index]);
-  const removeMark = !hasKey && listMarkedIndexes(removeAsterisk).length === 1 ? removeAsterisk : removeTick;
-  const indexes = listMarkedIndexes(removeMark);
+function hasOneAsterisk({ options }) {
+  return options.filter((option) => ASTERISK_PATTERN.test(option)).length === 1;
+}
+
+/** Returns {options, keys}, with the options that match `markPattern` as the key. */
+function readMarkedOptions(options, markPattern) {
+  const removeMark = (option) => option.replace(markPattern, "").trim() || option;
+  const indexes = [...options.keys()].filter((index) => removeMark(options[index]) !== options[index]);
   const keyText = indexes.map((index) => `Option ${index + 1}`).join(", ");
   return indexes.length > 0 && indexes.length < options.length
     ? { options: options.map(removeMark), keys: [{ text: keyText }] }
@@ -73,7 +74,7 @@ function readAnswer(answerLines, section) {
   return { keys, explanation };
 }
 
-export function createPaperDraft(section) {
+function createPaperDraft(section, usesAsterisks = false) {
   const { textLines, alphabet, questionNumber, entries = [], warningCode, fault } = section;
   const labelling = { alphabet, hasPrintedLabels: alphabet !== undefined };
   const entryLines = entries.flatMap(({ lines: [firstLine, ...otherLines] }) => [
@@ -91,7 +92,8 @@ export function createPaperDraft(section) {
       alphabet: undefined,
     });
   }
-  const marked = readMarkedOptions(section.options, keys.length > 0);
+  const isAsteriskKey = usesAsterisks && keys.length === 0 && hasOneAsterisk(section);
+  const marked = readMarkedOptions(section.options, isAsteriskKey ? ASTERISK_PATTERN : TICK_PATTERN);
   const text = joinTextLines(textLines);
   const findField = (name) => answerLines.find((line) => line.field?.name === name)?.field.text;
   const marksText = findField("marks") ?? MARKS_SUFFIX_PATTERN.exec(text)?.[1];
@@ -110,4 +112,11 @@ export function createPaperDraft(section) {
     warningCode,
     fault,
   };
+}
+
+/** An asterisk marks the key only in a paper where most questions have one, because "SELECT *" may be an option. */
+export function createPaperDrafts(sections) {
+  const choiceSections = sections.filter((section) => section.options.length > 0);
+  const usesAsterisks = choiceSections.filter(hasOneAsterisk).length > choiceSections.length / 2;
+  return sections.map((section) => createPaperDraft(section, usesAsterisks));
 }

@@ -3,10 +3,11 @@
 
 import { LIMITS } from "@frontbench/shared/limits.js";
 import { ApiError } from "../../errors.js";
+import { convertDevanagariDigits } from "../digits.js";
 import { parseKeyLine, splitKeyList, TICK_PATTERN } from "../questions/answerKey.js";
-import { convertDevanagariDigits, LABEL_SOURCE, parseOptionLabel } from "../questions/optionLabels.js";
+import { LABEL_SOURCE, parseOptionLabel } from "../questions/optionLabels.js";
 import { findLabels } from "../questions/optionSets.js";
-import { removeMarkup } from "./markup.js";
+import { removeMarkup, startsMessage } from "./markup.js";
 
 const MAX_LINE_COUNT = 10 * LIMITS.importRowCount;
 // A longer line breaks a question's limits anyway, and would make the patterns slow.
@@ -28,6 +29,8 @@ const DECORATION_PATTERN = /^(?:[\p{Extended_Pictographic}\uFE0F►▸➢➤→�
 const INLINE_KEY_PATTERN = new RegExp(
   `(?<=\\S)\\s+(?=[([]?(?:Correct Answer|(?<!(?:[Cc]orrect|CORRECT|Right|Final|सही) )(?:Ans(?:wer)?|ANS(?:WER)?|उत्तर)) ?[:.–-]+ ?\\(?(?:${LABEL_SOURCE}|[A-E])(?:[.)\\]]*$|\\) ))`,
 );
+// Text that was copied from a PDF may have the next question on the line of a key.
+const INLINE_QUESTION_PATTERN = /(?<=\bAns(?:wer)?[:.] ?\(?[a-e]\)?) +(?=(?:Q\.? ?)?\d+[.)] )/i;
 const INLINE_EXPLANATION_PATTERN = /\s+(?=(?:Explanation|Solution|Hint|व्याख्या|हल) ?:|Sol[.:])/;
 
 /** Returns the last number of options that continue on the same line, such as 4 for "(3) Neon (4) Argon". */
@@ -126,9 +129,9 @@ export function parsePaperLines(paperText) {
     const position = {
       rowNumber: lineIndex + 1,
       indentation: /^\s*/.exec(text)[0],
-      startsParagraph: !texts[lineIndex - 1],
+      startsParagraph: !texts[lineIndex - 1] || startsMessage(sourceLines[lineIndex]),
     };
-    for (const part of text.trim() === "" ? [] : splitInlineParts(text.trim())) {
+    for (const part of text.trim() === "" ? [] : text.trim().split(INLINE_QUESTION_PATTERN).flatMap(splitInlineParts)) {
       const line = classifyDecoratedText(part, lines.at(-1));
       if (lines.at(-1)?.key?.text === "" && (line.key || isBareKey(line))) {
         lines.at(-1).key.text = line.key?.text ?? line.text;

@@ -9,6 +9,7 @@ import { endsSentence, isHeading, isTitle } from "./headings.js";
 const MIN_WRAPPED_LINE_LENGTH = 50;
 // A condition or a source, such as "(Take g = 10 m/s²)" or "[NEET 2019]", may follow the options.
 const REMARK_PATTERN = /^(?:\(.{4,}\)$|\[.{4,}\]$|(?:Where|Given|Take|Use|Note)\b|जहाँ)/;
+const ALTERNATIVE_PATTERN = /^(?:or|अथवा)$/i;
 const LISTING_PATTERN = /match|column|list|statements|सुमेल|मिलान|कथन/i;
 
 function createLineFault(code, line, message) {
@@ -159,7 +160,9 @@ function countTitleLines(textLines, isFirstSection) {
   const isTitleLine = (line, index) =>
     index < lines.length - 1 &&
     removeMarkers(line.text) === line.text &&
-    (isFirstSection ? isTitle(line.text) || isTitleParagraph(line, index) : isHeading(line.text));
+    (isFirstSection
+      ? isTitle(line.text) || isTitleParagraph(line, index)
+      : isHeading(line.text) || ALTERNATIVE_PATTERN.test(line.text));
   return Math.max(
     lines.findIndex((line, index) => !isTitleLine(line, index)),
     0,

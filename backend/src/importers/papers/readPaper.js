@@ -1,11 +1,11 @@
 // Reads a question paper: pasted or typed text, Aiken text, or the text of a Word document.
 
 import { removeMarkers } from "../files/markers.js";
-import { splitKeyList } from "../questions/answerKey.js";
 import { findOptionSets } from "../questions/optionSets.js";
 import { announcesPassage, findQuestionRange, isDirections, isHeading, mentionsAssertion } from "./headings.js";
+import { assignEntries, distributeOrderedKeys } from "./keyAssignment.js";
 import { splitKeyLists } from "./keyLists.js";
-import { createPaperDraft } from "./paperDraft.js";
+import { createPaperDrafts } from "./paperDraft.js";
 import { parsePaperLines } from "./paperLines.js";
 import { readBlock } from "./readBlock.js";
 import { splitBlocks } from "./splitBlocks.js";
@@ -82,51 +82,6 @@ function readPart(lines) {
   };
 }
 
-function groupByValue(items, getValue) {
-  const groups = new Map();
-  items.forEach((item, index) =>
-    groups.set(getValue(item, index), [...(groups.get(getValue(item, index)) ?? []), item]),
-  );
-  return groups;
-}
-
-/**
- * Gives each section the entries for its number, and returns those that no question has. Where sections start again
- * from 1, equal numbers are paired in order, and only if none is left over.
- */
-function assignEntries(sections, entries) {
-  const hasNumbers = sections.some((section) => section.questionNumber !== undefined);
-  const sectionsByNumber = groupByValue(sections, (section, index) =>
-    hasNumbers ? section.questionNumber : index + 1,
-  );
-  for (const [value, ownEntries] of groupByValue(entries, (entry) => entry.value)) {
-    const owners = sectionsByNumber.get(value) ?? [];
-    if (ownEntries.length % owners.length === 0) {
-      owners.forEach((section, ownerIndex) => {
-        section.entries = ownEntries.filter((_entry, entryIndex) => entryIndex % owners.length === ownerIndex);
-      });
-    }
-  }
-  return entries.filter((entry) => !sectionsByNumber.has(entry.value));
-}
-
-/** "Answers: b, a" after the last question lists every key in order. With another count, no key is certain. */
-function distributeOrderedKeys(sections) {
-  const { answerLines = [] } = sections.at(-1) ?? {};
-  const line = answerLines.find(({ key }) => key?.isPlural);
-  const keyTexts = line ? splitKeyList(line.key.text) : [];
-  const hasEarlierKeys = sections.slice(0, -1).some((section) => section.answerLines.some(({ key }) => key));
-  if (sections.length < 2 || keyTexts.length < 2 || hasEarlierKeys) {
-    return [];
-  }
-  answerLines.splice(answerLines.indexOf(line), 1);
-  if (keyTexts.length !== sections.length) {
-    return [line];
-  }
-  sections.forEach((section, index) => section.answerLines.push({ ...line, key: { text: keyTexts[index] } }));
-  return [];
-}
-
 function createMissingQuestionDraft({ value, rowNumber }) {
   const fault = {
     code: "QUESTION_NOT_FOUND",
@@ -137,12 +92,12 @@ function createMissingQuestionDraft({ value, rowNumber }) {
 
 /** Returns {drafts, skippedTexts}. `skippedTexts` are the first of the lines that are in no draft, such as titles. */
 export function readPaper(text) {
-  const results = splitKeyLists(parsePaperLines(text)).map(({ lines, entries }) => {
+  const results = splitKeyLists(parsePaperLines(text)).map(({ lines, ...keyList }) => {
     const { sections, skippedLines } = readPart(lines);
     const unusedKeyLines = distributeOrderedKeys(sections);
-    const unusedEntries = assignEntries(sections, entries);
+    const unusedEntries = assignEntries({ sections, skippedLines }, keyList);
     return {
-      drafts: [...sections.map(createPaperDraft), ...unusedEntries.map(createMissingQuestionDraft)],
+      drafts: [...createPaperDrafts(sections), ...unusedEntries.map(createMissingQuestionDraft)],
       skippedLines: [...skippedLines, ...unusedKeyLines],
     };
   });

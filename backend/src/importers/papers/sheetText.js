@@ -1,8 +1,23 @@
 import { FAULT_MARKERS } from "../files/markers.js";
+import { findLabels } from "../questions/optionSets.js";
 
 const NUMBER_CELL_PATTERN = /^(?:Q\.? ?)?\d{1,3}[.)]?$/i;
 const MARKS_CELL_PATTERN = /^[([]?(\d{1,2})[)\]]?$/;
 const MIN_QUESTION_LENGTH = 10;
+const MAX_VALUE_LENGTH = 20;
+const BLANK_TEXT = "__";
+
+/** In a table of values, an empty cell under a filled one becomes a blank, so that later values keep their columns. */
+function markBlankCells(cells, upperCells = []) {
+  const isValue = (cell) => cell.length <= MAX_VALUE_LENGTH && findLabels(cell).length === 0;
+  const isValueRow =
+    cells.length > 2 &&
+    cells.length === upperCells.length &&
+    cells[0] !== "" &&
+    cells.at(-1) !== "" &&
+    cells.every(isValue);
+  return isValueRow ? cells.map((cell, index) => (cell === "" && upperCells[index] ? BLANK_TEXT : cell)) : cells;
+}
 
 /** Board papers are often a table of number, question and marks. Those marks must not join the last option. */
 function joinCells({ cells, drawings = [], dateColumnIndexes = [] }) {
@@ -20,5 +35,7 @@ function joinCells({ cells, drawings = [], dateColumnIndexes = [] }) {
 
 /** Returns the rows of a Word document or a sheet as the text of a paper, with a tab between cells. */
 export function joinSheetRows(rows) {
-  return rows.map(joinCells).join("\n");
+  return rows
+    .map((row, rowIndex) => joinCells({ ...row, cells: markBlankCells(row.cells, rows[rowIndex - 1]?.cells) }))
+    .join("\n");
 }

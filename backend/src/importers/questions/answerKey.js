@@ -8,7 +8,7 @@ const KEY_WORD_SOURCE =
   "(?:the )?(?:official ans\\. by NTA|(?:correct|right|final) (?:answers?|ans|options?|choice)|answer key|answers?|ans|(?:key|correct)(?= ?[:=–-]))|(?:सही )?उत्तर|सही विकल्प";
 // A dash before a digit stays in the key, because it may be a minus sign.
 const KEY_LINE_PATTERN = new RegExp(
-  `^[([]?(${KEY_WORD_SOURCE})(?![\\p{L}\\p{M}])((?: (?:is|are)\\b)?\\s*[:.=]*(?:\\s*[-–—>→]+(?![\\d.]))?\\s*)(.*)$`,
+  `^[([]?(${KEY_WORD_SOURCE})(?![\\p{L}\\p{M}])((?: (?:is|are)\\b| है)?\\s*[:.=]*(?:\\s*[-–—>→👉➡]+\\uFE0F?(?![\\d.]))?\\s*)(.*)$`,
   "isu",
 );
 const UNPUNCTUATED_KEY_PATTERN = new RegExp(`^(?:$|[([]?${LABEL_SOURCE}(?:$|[.),\\]])|option |[-−]?[\\d.]+$)`, "i");
@@ -85,14 +85,17 @@ function readLabelledText(key, options, { alphabets, allowsRemark }) {
   if (namedIndexes.length > 0) {
     return { readings: namedIndexes.includes(optionIndex) ? [[optionIndex]] : [] };
   }
-  const isRemark = allowsRemark && punctuation !== " " && !/^\d\.\d/.test(key) && !FURTHER_LABEL_PATTERN.test(text);
+  // "(a) Mars or (c) Venus" names a second option.
+  const laterText = text.startsWith(options[optionIndex]) ? text.slice(options[optionIndex].length).trim() : text;
+  const isRemark =
+    allowsRemark && punctuation !== " " && !/^\d\.\d/.test(key) && !FURTHER_LABEL_PATTERN.test(laterText);
   return isRemark ? { readings: [[optionIndex]], remark: text } : { readings: [] };
 }
 
 /**
  * Returns {readings, remark?}: the distinct readings of `keyText` as labels, column names or option texts.
  * `alphabet` is that of the options' labels. When they are printed beside the options (`hasPrintedLabels`), "B" is the
- * second option even if another option's text is "B".
+ * second option even if another option's text is "B". "AB" has two readings if it is an option's text.
  */
 export function readChoiceKey(keyText, { options: optionTexts, alphabet, hasPrintedLabels = false }) {
   const key = normalizeText(keyText.replaceAll(TICK_PATTERN, "")).replace(
@@ -105,14 +108,16 @@ export function readChoiceKey(keyText, { options: optionTexts, alphabet, hasPrin
   }
   const items = key.length > TEST_LIMITS.optionTextLength ? [] : splitKeyList(key);
   const labelReadings = hasPrintedLabels ? selectDistinctReadings([readLabels(items, [alphabet])], options) : [];
-  if (labelReadings.length > 0) {
+  if (labelReadings.length > 0 && (items.length === 1 || !options.includes(key))) {
     return { readings: labelReadings };
   }
   // "I and II" is usually an option's text, so Roman numerals are labels only where the options have them.
   const alphabets = [alphabet ?? "latin", ...ALPHABETS.filter((name) => name !== "roman")];
   const textMatches = items.length > options.length ? [] : items.map((item) => findOptionsByText(item, options));
   const labelledText = readLabelledText(key, options, { alphabets, allowsRemark: hasPrintedLabels });
+  const labelledItems = items.map((item) => readLabelledText(item, options, { alphabets }).readings);
   const candidates = [
+    labelledItems.every((readings) => readings.length === 1) ? labelledItems.flat(2) : [],
     readLabels(items, alphabets),
     textMatches.every((indexes) => indexes.length === 1) ? textMatches.flat() : [],
     ...findOptionsByText(key, options).map((optionIndex) => [optionIndex]),

@@ -10,6 +10,7 @@ import { parseNumericKey } from "./numericKey.js";
 import { convertTexDelimiters } from "./texDelimiters.js";
 
 const EXCERPT_LENGTH = 80;
+const NUMBER_START_PATTERN = /^[([:]?(?:₹ ?|Rs\.? ?)?[-+−–]?\.?\d/;
 const TRUE_FALSE_OPTIONS = [
   ["True", "False"],
   ["सत्य", "असत्य"],
@@ -64,21 +65,26 @@ function readChoiceAnswer(draft) {
   return { fields, fault, remarks: keys.flatMap((key) => key.remark ?? []) };
 }
 
-function readNumericAnswer({ keys }) {
+function readNumericAnswer({ kind, keys }) {
   const ranges = keys.map((key) => parseNumericKey(key.text));
-  const isValid = ranges[0] && ranges.every((range) => range?.min === ranges[0].min && range?.max === ranges[0].max);
-  return {
-    fields: { kind: "numeric", correct: [], correctRange: ranges[0], isMultiSelect: false },
-    fault: isValid
-      ? undefined
-      : createKeyFault("NUMERIC_KEY_INVALID", keys[0] ?? { text: "" }, "is not one number or range"),
-    remarks: [],
-  };
+  let fault;
+  if (keys.every((key) => key.text === "")) {
+    fault = {
+      code: kind ? "ANSWER_KEY_MISSING" : "TOO_FEW_OPTIONS",
+      message: "question has no options and no answer key",
+    };
+  } else if (!ranges.every((range) => range && range.min === ranges[0].min && range.max === ranges[0].max)) {
+    fault = createKeyFault("NUMERIC_KEY_INVALID", keys[0], "is not one number or range");
+  }
+  const fields = { kind: "numeric", correct: [], correctRange: fault ? null : ranges[0], isMultiSelect: false };
+  return { fields, fault, remarks: [] };
 }
 
+/** A question with neither options nor a key counts, so that the teacher can give it a number. */
 function isNumeric({ kind, options, keys }) {
-  const hasNumericKey = keys.some((key) => /^[([:]?[-+−–]?\.?\d/.test(key.text));
-  return options.length === 0 && (kind ?? (hasNumericKey ? "numeric" : "choice")) === "numeric";
+  const mayHaveNumericKey =
+    keys.every((key) => key.text === "") || keys.some((key) => NUMBER_START_PATTERN.test(key.text));
+  return options.length === 0 && (kind ? kind === "numeric" : mayHaveNumericKey);
 }
 
 /** A question without options whose key is "True" or "False" gets those two. */
@@ -103,7 +109,7 @@ function findRuleFault(question, hasKeyFault) {
   return violation && { code: violation.code, message: `${violation.field} ${violation.message}` };
 }
 
-/** The error of a choice question that lacks only its key holds the `question`, so that the teacher can complete it. */
+/** The error of a question that lacks only its key holds the `question`, so that the teacher can complete it. */
 export function createEntry(draft, { defaultMarks, defaultNegative }) {
   const options = listOptions(draft);
   const answer = isNumeric(draft) ? readNumericAnswer(draft) : readChoiceAnswer({ ...draft, options });
@@ -129,7 +135,7 @@ export function createEntry(draft, { defaultMarks, defaultNegative }) {
       .slice(0, EXCERPT_LENGTH)
       .toWellFormed();
     const error = createRowError(draft.location, question.text, fault ?? answer.fault);
-    return { error: fault || question.kind === "numeric" ? error : { ...error, keyText, question } };
+    return { error: fault ? error : { ...error, keyText, question } };
   }
   return { question };
 }

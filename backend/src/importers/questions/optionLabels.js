@@ -1,5 +1,7 @@
 // The labels of options, which headings, option lines and answer keys all use.
 
+import { convertDevanagariDigits } from "../digits.js";
+
 const LABELS_BY_ALPHABET = {
   latin: [..."abcdefghijk"],
   digits: "1 2 3 4 5 6 7 8 9 10 11".split(" "),
@@ -14,10 +16,6 @@ export const ALPHABETS = Object.keys(LABELS_BY_ALPHABET);
 export const LABEL_SOURCE = "(?:viii|vii|iii|ii|iv|vi|ix|1[01]|बी|सी|डी|[a-kvx1-9१-९कखगघङचअबसदयएई])";
 const PUNCTUATED_LABEL_PATTERN = new RegExp(`^[([]? ?(${LABEL_SOURCE}) ?(?:\\.0+|[.)\\]]{0,2})$`, "i");
 const OPTION_WORD_PATTERN = /^(?:answer[\s_-]*)?(?:options?|opt|op|choices?|answers?|ans|विकल्प)[\s_.:#-]*(?:no\.? ?)?/i;
-
-export function convertDevanagariDigits(text) {
-  return text.replaceAll(/[०-९]/g, (digit) => digit.charCodeAt(0) - "०".charCodeAt(0));
-}
 
 /** Returns the option index of a bare `label` in `alphabet`, or -1. */
 export function getLabelIndex(label, alphabet) {

@@ -1,7 +1,7 @@
 // Maps the headings of a question table to the fields of a question.
 
-import { ApiError } from "../../errors.js";
 import { normalizeHeading } from "../headerRows.js";
+import { createRepeatedColumnError } from "../readTables.js";
 import { ALPHABETS, parseOptionLabel, parseOptionName } from "./optionLabels.js";
 
 const MARKS = "(?:marks?|marking|points?|score|grade|weight(?:age)?)";
@@ -120,9 +120,7 @@ export function countQuestionColumns(headings) {
 
 function getOnlyColumnIndex({ rowNumber, cells }, columnIndexes) {
   if (columnIndexes.length > 1) {
-    const heading = cells[columnIndexes[1]];
-    const message = `row ${rowNumber}: heading ${JSON.stringify(heading)} repeats an earlier column`;
-    throw new ApiError(400, "IMPORT_COLUMN_REPEATED", message, { rowNumber, heading });
+    throw createRepeatedColumnError(rowNumber, cells[columnIndexes[1]]);
   }
   return columnIndexes[0];
 }

@@ -181,6 +181,23 @@ function markZeroBasedKeys(drafts) {
   return drafts.map((draft) => (positionDrafts.has(draft) ? { ...draft, keyFault } : draft));
 }
 
+/** Under one "Options" heading, each option may have a row, whose other cells are empty or merged with those above. */
+function joinOptionRows(rows, optionsIndex) {
+  const joinedRows = [];
+  for (const row of rows) {
+    const firstRow = joinedRows.at(-1);
+    const [firstLabel] = findLabels(row.cells[optionsIndex] ?? "");
+    const isLaterOption = firstLabel?.startOffset === 0 && parseOptionLabel(firstLabel.label) > 0;
+    const isShared = (cell, index) => index === optionsIndex || cell === "" || cell === firstRow.cells[index];
+    if (firstRow && isLaterOption && !row.isHidden && row.drawings.length === 0 && row.cells.every(isShared)) {
+      firstRow.cells[optionsIndex] += `\n${row.cells[optionsIndex]}`;
+    } else {
+      joinedRows.push({ ...row, cells: [...row.cells] });
+    }
+  }
+  return joinedRows;
+}
+
 /** Returns {drafts, ignoredHeadings} for a table from findTables. */
 export function readQuestionTable({ header, rows }) {
   const mapping = mapQuestionColumns(header);
@@ -191,8 +208,9 @@ export function readQuestionTable({ header, rows }) {
     (index) => PICTURE_HEADING_PATTERN.test(header.cells[index]) && !mapping.usedColumnIndexes.includes(index),
   );
   const columns = { ...mapping, header, hasUnknownColumns, pictureColumnIndexes };
+  const drafts = joinOptionRows(rows, mapping.fieldColumnIndexes.options).map((row) => createDraft(row, columns));
   return {
-    drafts: markZeroBasedKeys(rows.map((row) => createDraft(row, columns)).filter(hasQuestionContent)),
+    drafts: markZeroBasedKeys(drafts.filter(hasQuestionContent)),
     ignoredHeadings,
   };
 }

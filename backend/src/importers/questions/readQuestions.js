@@ -20,13 +20,19 @@ function isQuestionTable({ header, titleRows }) {
 function readPaperFile({ text, sheets }) {
   const paperText = text ?? joinSheetRows(sheets.flatMap((sheet) => sheet.rows));
   const paper = readPaper(paperText);
-  if (paper.drafts.some((draft) => draft.options.some(Boolean) || draft.keys.length > 0)) {
+  const lines = paperText.split("\n");
+  // A numbered line of several cells is the row of a table whose headings are unknown.
+  const isNumberedText = ({ location: { questionNumber, rowNumber } }) =>
+    questionNumber !== undefined && lines[rowNumber - 1].split("\t").length <= 2;
+  if (paper.drafts.some((draft) => draft.options.some(Boolean) || draft.keys.length > 0 || isNumberedText(draft))) {
     return paper;
   }
   if (paperText.includes(FAULT_MARKERS.FONT_UNREADABLE)) {
     throw new ApiError(415, "FONT_UNREADABLE", "file is typed in a font that does not use Unicode");
   }
-  throw createHeaderNotFoundError('"Question", "A", "B" and "Answer" columns, and no question has options or a key');
+  throw createHeaderNotFoundError(
+    '"Question", "A", "B" and "Answer" columns, and no question has a number, options or a key',
+  );
 }
 
 function readDrafts(file) {

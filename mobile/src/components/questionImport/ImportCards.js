@@ -3,11 +3,11 @@ import { StyleSheet, View } from "react-native";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { formatMarking } from "../../services/tests/testValues.js";
 import { colors, layout, radii, spacing, tones } from "../../theme/index.js";
-import { AppText, Banner, Button, Card, Icon, Pill, RemoteImage } from "../base/index.js";
+import { AppText, Banner, Card, Icon, Pill, RemoteImage } from "../base/index.js";
 import { formatLocation } from "../imports/importText.js";
 import { FormulaText } from "../questions/FormulaText.js";
-import { SelectableOptions } from "../questions/QuestionAnswers.js";
 import { formatAnswerKey } from "../questions/questionText.js";
+import { ChoiceKeyInput, NumericKeyInput } from "./KeyInputs.js";
 
 function Picture({ url, height = 120 }) {
   const { t } = useTranslation();
@@ -94,9 +94,10 @@ export function ImportedQuestionCard({ item: { status, question, testQuestion },
   );
 }
 
-/** A tap on an option makes it the key, and so selects the question. */
-export function MissingKeyCard({ item: { question, error }, formulas, isSelected, onChangeKey }) {
+/** Giving the question a key also selects it. */
+export function MissingKeyCard({ item: { question, error }, formulas, onChangeKey }) {
   const { t } = useTranslation();
+  const KeyInput = question.kind === "numeric" ? NumericKeyInput : ChoiceKeyInput;
   return (
     <Card style={styles.card}>
       <AppText variant="caption">{formatLocation(t, question)}</AppText>
@@ -106,16 +107,8 @@ export function MissingKeyCard({ item: { question, error }, formulas, isSelected
           {t(`questionImport.keyProblems.${error.code}`, { key: error.keyText })}
         </AppText>
       )}
-      <SelectableOptions
-        question={question}
-        formulas={formulas}
-        answer={isSelected ? question.correct : []}
-        onChange={onChangeKey}
-      />
+      <KeyInput question={question} formulas={formulas} onChange={onChangeKey} />
       {question.warningCode && <Banner tone="warning" text={t(`questionImport.warnings.${question.warningCode}`)} />}
-      {isSelected && (
-        <Button label={t("questionImport.leaveOut")} variant="text" isCompact onPress={() => onChangeKey([])} />
-      )}
     </Card>
   );
 }

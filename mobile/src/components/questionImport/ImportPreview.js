@@ -2,6 +2,7 @@ import { useNavigation } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
 import { useRef, useState } from "react";
 import { FlatList, StyleSheet } from "react-native";
+import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { useImportSelection } from "../../hooks/imports/useImportSelection.js";
 import { useConfirmation } from "../../hooks/useConfirmation.js";
 import { useToast } from "../../hooks/useToast.js";
@@ -10,6 +11,8 @@ import { layout, spacing } from "../../theme/index.js";
 import { Banner, Button, ChipBar, EmptyState, navigateBack, Screen } from "../base/index.js";
 import { ImportedQuestionCard, MissingKeyCard, RowErrorCard } from "./ImportCards.js";
 import { ImportNotices } from "./ImportNotices.js";
+
+const renderScrollView = (props) => <KeyboardAwareScrollView {...props} bottomOffset={spacing.xl} />;
 
 /** Returns the rows of each view that has any. Those that need a decision come first. */
 function groupRowsByView(items, errors) {
@@ -42,11 +45,19 @@ function PreviewRow({ view, row, formulas, selection }) {
   if (view === "leftOut") {
     return <RowErrorCard error={row} />;
   }
-  const cardProps = { item: row, formulas, isSelected: selection.selectedIds.has(row.id) };
   return view === "needsKey" ? (
-    <MissingKeyCard {...cardProps} onChangeKey={(correct) => selection.setAnswerKey(row, correct)} />
+    <MissingKeyCard
+      item={row}
+      formulas={formulas}
+      onChangeKey={(keyFields) => selection.setAnswerKey(row, keyFields)}
+    />
   ) : (
-    <ImportedQuestionCard {...cardProps} onSelect={(isSelected) => selection.setItemSelected(row, isSelected)} />
+    <ImportedQuestionCard
+      item={row}
+      formulas={formulas}
+      isSelected={selection.selectedIds.has(row.id)}
+      onSelect={(isSelected) => selection.setItemSelected(row, isSelected)}
+    />
   );
 }
 
@@ -137,6 +148,10 @@ export function ImportPreview({ draft, preview, onClose }) {
             message={t("questionImport.emptyMessage")}
           />
         }
+        renderScrollComponent={renderScrollView}
+        keyboardShouldPersistTaps="handled"
+        // On Android, clipping a row takes the focus from its text box.
+        removeClippedSubviews={false}
         contentContainerStyle={styles.content}
       />
     </Screen>

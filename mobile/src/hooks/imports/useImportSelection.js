@@ -1,6 +1,6 @@
 import { LIMITS } from "@frontbench/shared/limits.js";
 import { useState } from "react";
-import { listImportItems, selectDefaultItemIds } from "../../services/imports/importItems.js";
+import { hasAnswerKey, listImportItems, selectDefaultItemIds } from "../../services/imports/importItems.js";
 import { toQuestionInput } from "../../services/tests/testValues.js";
 
 /** The teacher's choices in an import's `preview`, until applySelection writes them to `draft`. */
@@ -29,10 +29,11 @@ export function useImportSelection(draft, preview) {
     keyChangeCount: keyChanges.length,
     setItemSelected,
     setAllSelected: (isSelected) => setSelectedIds(isSelected ? selectDefaultItemIds(items, capacity) : new Set()),
-    setAnswerKey(item, correct) {
-      const completedItem = { ...item, question: { ...item.question, correct } };
+    /** `keyFields` holds any of `correct`, `correctRange` and `isMultiSelect`. */
+    setAnswerKey(item, keyFields) {
+      const completedItem = { ...item, question: { ...item.question, ...keyFields } };
       setItems((currentItems) => currentItems.map((other) => (other.id === item.id ? completedItem : other)));
-      setItemSelected(item, correct.length > 0);
+      setItemSelected(item, hasAnswerKey(completedItem.question));
     },
     applySelection() {
       keyChanges.forEach(({ testIndex, question }) => draft.updateAnswerKey(testIndex, question));

@@ -1,5 +1,11 @@
 // Compares the questions of an import with those of the test, because a corrected file is imported again as a whole.
 
+import { isValidAnswerRange } from "@frontbench/shared/numericAnswers.js";
+
+export function hasAnswerKey({ correct, correctRange }) {
+  return correct.length > 0 || isValidAnswerRange(correctRange);
+}
+
 function hasPicture({ imageUrl, optionImageUrls = [] }) {
   return [imageUrl, ...optionImageUrls].some(Boolean);
 }
@@ -18,10 +24,8 @@ function createItem({ question, error }, testQuestions, testIndex) {
     return { status: error ? "needsKey" : "new", question, error };
   }
   if (error) {
-    return {
-      status: "duplicate",
-      question: { ...question, correct: testQuestion.correct, isMultiSelect: testQuestion.isMultiSelect },
-    };
+    const { correct, correctRange, isMultiSelect } = testQuestion;
+    return { status: "duplicate", question: { ...question, correct, correctRange, isMultiSelect } };
   }
   const status = serializeKey(question) === serializeKey(testQuestion) ? "duplicate" : "keyChanged";
   return { status, question, testQuestion, testIndex };
@@ -52,7 +56,7 @@ export function listImportItems(preview, testQuestions) {
 /** The same words may go with another picture, so the teacher has to choose the key change of such a question. */
 export function selectDefaultItemIds(items, capacity) {
   const additions = items.filter(
-    ({ status, question }) => status === "new" || (status === "needsKey" && question.correct.length > 0),
+    ({ status, question }) => status === "new" || (status === "needsKey" && hasAnswerKey(question)),
   );
   const keyChanges = items.filter(({ status, question }) => status === "keyChanged" && !hasPicture(question));
   return new Set([...additions.slice(0, capacity), ...keyChanges].map((item) => item.id));
