@@ -103,3 +103,12 @@ test("a deactivated student's row changes nothing, and gets a warning", async (t
 
   assert.deepEqual([report.updatedStudentCount, listCodes(report.warnings)], [0, [[2, "STUDENT_DEACTIVATED"]]]);
 });
+
+test("two overlapping rosters that are imported at once enrol each student once", async (testContext) => {
+  const { admin } = await startSchool(testContext);
+  const lines = ["Name,Class", ...Array.from({ length: 1000 }, (_value, index) => `Student ${index},6 A`)];
+
+  const reports = await Promise.all([importLines(admin, ...lines), importLines(admin, ...lines.slice(0, 2))]);
+
+  assert.equal(reports[0].newStudentCount + reports[1].newStudentCount, 1000);
+});

@@ -1,11 +1,5 @@
 import { randomUUID } from "node:crypto";
-import {
-  insertAccounts,
-  insertParentLinks,
-  selectParentLinks,
-  selectRosterAccounts,
-  updateUserIdentifiers,
-} from "../../db/queries/school/roster.queries.js";
+import { insertAccounts, insertParentLinks, updateUserIdentifiers } from "../../db/queries/school/roster.queries.js";
 import { createNameKey } from "../../importers/roster/rosterStudents.js";
 import { publishChange } from "../changes.service.js";
 import { recordEdit } from "../edits.service.js";
@@ -22,9 +16,9 @@ export class RosterAccounts {
   #newLinks = [];
   #edits = [];
 
-  constructor(database) {
-    const accountsById = new Map(selectRosterAccounts(database).map((row) => [row.id, this.#addAccount(row, false)]));
-    for (const { parentId, studentId } of selectParentLinks(database)) {
+  constructor({ accountsJson, parentLinksJson }) {
+    const accountsById = new Map(JSON.parse(accountsJson).map((row) => [row.id, this.#addAccount(row, false)]));
+    for (const [parentId, studentId] of JSON.parse(parentLinksJson)) {
       this.#addRelatives(accountsById.get(parentId), accountsById.get(studentId));
     }
   }
@@ -86,7 +80,7 @@ export class RosterAccounts {
     return true;
   }
 
-  /** Call it in the transaction in which the accounts were read. */
+  /** Call it in a transaction in which the constructor's snapshot is current. */
   saveChanges(context, editor) {
     const { database, clock } = context;
     insertAccounts(database, this.#newAccounts, clock.getTime());

@@ -2,9 +2,8 @@
 
 import { randomUUID } from "node:crypto";
 import { ACCOUNT_LIMITS, DEFAULT_SUBJECTS } from "@frontbench/shared/accounts.js";
-import { selectBatchStudentIds } from "../../db/queries/access.queries.js";
 import { insertBatch, insertCourse } from "../../db/queries/school/batches.queries.js";
-import { selectCourseTitles, selectCurrentBatches } from "../../db/queries/school/roster.queries.js";
+import { selectCourseTitles } from "../../db/queries/school/roster.queries.js";
 import { ApiError, createNotFoundError } from "../../errors.js";
 import { createClassKey, getClassNumber } from "../../importers/roster/classNames.js";
 import { assertBatchIsCurrent } from "../access.service.js";
@@ -33,10 +32,8 @@ function buildBatch({ id, name, courseTitle }, { isNew, studentIds }) {
 }
 
 /** Returns the current batches, to which resolveBatch appends the new ones. Nothing is written until saveBatches. */
-export function loadBatches({ database }) {
-  return selectCurrentBatches(database).map((batch) =>
-    buildBatch(batch, { isNew: false, studentIds: selectBatchStudentIds(database, [batch.id]) }),
-  );
+export function loadBatches(snapshot) {
+  return snapshot.batches.map((batch) => buildBatch(batch, { isNew: false, studentIds: batch.studentIds }));
 }
 
 export function getDefaultBatch(context, batches, batchId) {

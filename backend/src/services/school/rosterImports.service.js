@@ -1,8 +1,10 @@
 // A preview and an import apply the rows to the same in-memory copy of the school, so that the two cannot disagree.
-// Only the import then saves it.
+// Only the import then saves it. The rows are applied in steps, before the transaction, which keeps that short.
 
 import { hash } from "node:crypto";
 import { setImmediate as yieldToEventLoop } from "node:timers/promises";
+import { isDeepStrictEqual } from "node:util";
+import { selectRosterSnapshot } from "../../db/queries/school/roster.queries.js";
 import { ApiError, createFieldError } from "../../errors.js";
 import { parseImportFile } from "../../importers/importProcess.js";
 import { catchRowError } from "../../importers/roster/rosterStudents.js";
@@ -21,17 +23,20 @@ import {
 import { addFamily, findStudent } from "./rosterFamilies.service.js";
 import { publishAdminChange } from "./schoolChanges.service.js";
 
-const PREVIEW_ROWS_PER_STEP = 200;
+const ROWS_PER_STEP = 200;
 
 function createPlan(context, { batchId, otherBatchAction }) {
-  const batches = loadBatches(context);
+  const snapshot = selectRosterSnapshot(context.database);
+  const batches = loadBatches(snapshot);
   return {
+    snapshot,
     batches,
     defaultBatch: getDefaultBatch(context, batches, batchId),
     otherBatchAction,
-    accounts: new RosterAccounts(context.database),
+    accounts: new RosterAccounts(snapshot),
     batchesByRowText: new Map(),
     rowsByStudent: new Map(),
+    outcomes: [],
   };
 }
 
@@ -84,75 +89,90 @@ function planRow(plan, row) {
 }
 
 function planRows(plan, rows) {
-  return rows.map((row) => catchRowError(row, () => planRow(plan, row)));
+  plan.outcomes.push(...rows.map((row) => catchRowError(row, () => planRow(plan, row))));
 }
 
 function serializeStudent({ admissionNumber, name, phone, email, batchName, parents }) {
   return { admissionNumber, name, phone, email, batchName, parents };
 }
 
-function buildReport({ ignoredColumns, unreadSheetNames }, { batches }, outcomes) {
+/** The result under an idempotency key outlives a person's deletion, so these totals hold no person's name or number. */
+function countChanges({ batches, outcomes }) {
   const results = outcomes.filter((outcome) => !outcome.error);
   return {
-    students: results.map(({ row }) => serializeStudent(row)),
-    errors: outcomes.flatMap((outcome) => outcome.error ?? []),
-    warnings: results.flatMap(({ row, warningCodes }) => warningCodes.map((code) => ({ ...row.location, code }))),
-    otherBatchStudents: results.flatMap((result) => result.batchChange ?? []),
     newStudentCount: results.filter(({ student }) => student.isNew).length,
     updatedStudentCount: results.filter(({ student, isChanged }) => !student.isNew && isChanged).length,
     newParentCount: results.reduce((count, result) => count + result.newParentCount, 0),
     newBatchNames: batches
       .filter((batch) => batch.isNew && batch.studentIds.size > 0)
       .map((batch) => formatBatchName(batches, batch)),
+  };
+}
+
+function buildReport({ ignoredColumns, unreadSheetNames }, plan) {
+  const { outcomes } = plan;
+  const results = outcomes.filter((outcome) => !outcome.error);
+  return {
+    students: results.map(({ row }) => serializeStudent(row)),
+    errors: outcomes.flatMap((outcome) => outcome.error ?? []),
+    warnings: results.flatMap(({ row, warningCodes }) => warningCodes.map((code) => ({ ...row.location, code }))),
+    otherBatchStudents: results.flatMap((result) => result.batchChange ?? []),
+    ...countChanges(plan),
     ignoredColumns,
     unreadSheetNames,
     unreadSheetCount: unreadSheetNames.length,
   };
 }
 
-async function buildPreview(context, roster, options) {
+async function createPlanInSteps(context, { rows }, options) {
   await yieldToEventLoop();
   const plan = createPlan(context, options);
-  const outcomes = [];
   await yieldToEventLoop();
   await runInSteps(() => {
-    outcomes.push(...planRows(plan, roster.rows.slice(outcomes.length, outcomes.length + PREVIEW_ROWS_PER_STEP)));
-    return outcomes.length === roster.rows.length;
+    planRows(plan, rows.slice(plan.outcomes.length, plan.outcomes.length + ROWS_PER_STEP));
+    return plan.outcomes.length === rows.length;
   });
-  return buildReport(roster, plan, outcomes);
+  await yieldToEventLoop();
+  return plan;
 }
 
 /** `options` is {batchId?, otherBatchAction}. `batchId` is the batch of the rows that name none. */
 export async function previewRoster(context, fileBytes, options) {
-  return buildPreview(context, await parseImportFile("readRoster", fileBytes), options);
+  const roster = await parseImportFile("readRoster", fileBytes);
+  return buildReport(roster, await createPlanInSteps(context, roster, options));
 }
 
-function storeRoster(context, admin, roster, options) {
-  const plan = createPlan(context, options);
-  const outcomes = planRows(plan, roster.rows);
-  const rowWithoutBatch = outcomes.find(({ row }) => row?.batchName === null)?.row;
+/** Returns `plan`, or a new one if another request has changed the school since its snapshot. */
+function refreshPlan(context, plan, { rows }, options) {
+  if (isDeepStrictEqual(plan.snapshot, selectRosterSnapshot(context.database))) {
+    return plan;
+  }
+  const newPlan = createPlan(context, options);
+  planRows(newPlan, rows);
+  return newPlan;
+}
+
+function savePlan(context, admin, plan) {
+  const rowWithoutBatch = plan.outcomes.find(({ row }) => row?.batchName === null)?.row;
   if (rowWithoutBatch && !plan.defaultBatch) {
     throw createFieldError("batchId", `is required, because row ${rowWithoutBatch.location.rowNumber} names no batch`);
   }
   plan.accounts.saveChanges(context, admin);
   saveBatches(context, plan.batches);
   publishAdminChange(context);
-  return buildReport(roster, plan, outcomes);
-}
-
-/** The result under an idempotency key outlives a person's deletion, so it holds no names or numbers. */
-function selectTotals({ newStudentCount, updatedStudentCount, newParentCount, newBatchNames }) {
-  return { newStudentCount, updatedStudentCount, newParentCount, newBatchNames };
 }
 
 /** Imports the rows without an error in one transaction. A repeat returns the first totals, with the file's rows. */
 export async function importRoster(context, admin, fileBytes, options, writeIdentity) {
   const roster = await parseImportFile("readRoster", fileBytes);
   const requestContent = ["importRoster", options, hash("sha256", fileBytes)];
-  let report;
-  const totals = runWriteOnce(context, { ...writeIdentity, requestContent }, () => {
-    report = context.database.runInTransaction(() => storeRoster(context, admin, roster, options));
-    return selectTotals(report);
-  });
-  return report ?? { ...(await buildPreview(context, roster, options)), ...totals };
+  let plan = await createPlanInSteps(context, roster, options);
+  const totals = runWriteOnce(context, { ...writeIdentity, requestContent }, () =>
+    context.database.runInTransaction(() => {
+      plan = refreshPlan(context, plan, roster, options);
+      savePlan(context, admin, plan);
+      return countChanges(plan);
+    }),
+  );
+  return { ...buildReport(roster, plan), ...totals };
 }

@@ -1,22 +1,28 @@
 // A roster import compares every row with the whole school, so it reads and writes each table in one statement.
 
-export function selectRosterAccounts(database) {
-  return database.getRows(
-    `SELECT id, role, name, preferred_name AS preferredName, phone, email, admission_number AS admissionNumber,
-       deactivated_at AS deactivatedAt
-     FROM users WHERE deleted_at IS NULL`,
-  );
-}
+import { selectBatchStudentIds } from "../access.queries.js";
 
-export function selectParentLinks(database) {
-  return database.getRows("SELECT parent_id AS parentId, student_id AS studentId FROM parent_links");
-}
-
-export function selectCurrentBatches(database) {
+function selectCurrentBatches(database) {
   return database.getRows(
     `SELECT batches.id, batches.name, courses.title AS courseTitle
      FROM batches JOIN courses ON courses.id = batches.course_id WHERE batches.archived_at IS NULL ORDER BY batches.name`,
   );
+}
+
+/** Returns all that a roster is compared with. The two large tables are JSON texts, which are quick to read and compare. */
+export function selectRosterSnapshot(database) {
+  return {
+    accountsJson: database.getValue(
+      `SELECT json_group_array(json_object('id', id, 'role', role, 'name', name, 'preferredName', preferred_name,
+         'phone', phone, 'email', email, 'admissionNumber', admission_number, 'deactivatedAt', deactivated_at))
+       FROM users WHERE deleted_at IS NULL`,
+    ),
+    parentLinksJson: database.getValue("SELECT json_group_array(json_array(parent_id, student_id)) FROM parent_links"),
+    batches: selectCurrentBatches(database).map((batch) => ({
+      ...batch,
+      studentIds: selectBatchStudentIds(database, [batch.id]),
+    })),
+  };
 }
 
 export function selectCourseTitles(database) {
