@@ -120,6 +120,23 @@ describe("keys at the end", () => {
     });
   }
 
+  test("a key list can have any name that its section has", async () => {
+    const lines = [
+      "Optics",
+      ...PLANET,
+      ...STAR,
+      "",
+      "Heat",
+      ...PLANET,
+      ...STAR,
+      "Answers",
+      "Heat: 1-c, 2-a",
+      "Optics: 1-a, 2-b",
+    ];
+
+    assert.deepEqual(await readQuestionField(lines, "correct"), [[0], [1], [2], [0]]);
+  });
+
   for (const [description, lines, expectedErrors] of [
     [
       "more keys in order than questions",

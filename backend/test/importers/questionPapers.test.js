@@ -191,3 +191,25 @@ test("numbered rows under unknown headings are not a paper", async () => {
     code: "IMPORT_HEADER_NOT_FOUND",
   });
 });
+
+for (const [directionLines, expectedText] of [
+  [["Directions (Q. 1-2): Choose the antonym."], "Choose the antonym.\n\nBig"],
+  [["Passage: Ravi has 5 pens."], "Ravi has 5 pens.\n\nBig"],
+  [
+    ["Read the passage.", "Ravi asked questions.", "Date: 5 May", "He left.", "Answer the questions."],
+    "Ravi asked questions.\nDate: 5 May\nHe left.\n\nBig",
+  ],
+  [["Directions (Q. 1-2): Each question carries 1 mark."], "Big"],
+]) {
+  test(`a question after ${JSON.stringify(directionLines)} has the text that it needs`, async () => {
+    const lines = [...directionLines, "1. Big", "(a) Small (b) Huge", "Ans: a"];
+
+    assert.deepEqual(await readQuestionField(lines, "text"), [expectedText]);
+  });
+}
+
+test("a last label without its opening bracket is reported", async () => {
+  assert.deepEqual(await readQuestionErrors(["1. Largest?", "(a) Mars (b) Jupiter c) Venus", "Ans: b"]), [
+    [1, "OPTION_LINE_INVALID"],
+  ]);
+});

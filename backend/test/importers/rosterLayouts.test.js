@@ -10,6 +10,8 @@ async function readStudents(...lines) {
 }
 
 for (const [headings, cells] of [
+  ["Mobile", "Mother: 9000100002 Father: 9000100001"],
+  ["Mobile", "F-9000100001 M-9000100002"],
   ["Mobile,Mobile", "9000100001,9000100002"],
   ["Mobile (M),Mobile (F)", "9000100002,9000100001"],
 ]) {
@@ -26,12 +28,20 @@ for (const [headings, cells] of [
 for (const [headings, cells] of [
   ["Mobile 1,Mobile 2", ",9000100001"],
   ["Phone,Alternate mobile", "011-23456789,9000100001"],
+  ["Phone (R),Phone (M)", "011-23456789,9000100001"],
+  ["Father,Father mobile,Alternate mobile", "Dev,9000100001,9000100002"],
   ["मोबाइल", "९०००१००००१"],
 ]) {
   test(`"${cells}" under "${headings}" gives the student a mobile number`, async () => {
     assert.equal((await readStudents(`Name,${headings}`, `Asha,${cells}`))[0].phone, "+919000100001");
   });
 }
+
+test("an alternate number after the father's name leaves him the family's number", async () => {
+  const [{ parents }] = await readStudents("Name,Mobile,Father,Alternate mobile", "Asha,9000100001,Dev,");
+
+  assert.equal(parents[0].phone, "+919000100001");
+});
 
 for (const cell of ["-do-", '""""', "〃"]) {
   test(`the ditto mark ${cell} repeats the cell above`, async () => {

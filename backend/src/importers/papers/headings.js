@@ -4,7 +4,7 @@ const PART_LABEL_SOURCE = `[\\s:.–—-]*["'“‘(]?(?:[a-f]|[ivx]+|\\d+|[क�
 const SUBJECT_SOURCE =
   "(?:physics|chemistry|biology|botany|zoology|math(?:s|ematics)?|(?:social |computer )?science|english|hindi|history|geography|civics|economics|reasoning|गणित|विज्ञान)";
 /** Matches "Section B" or "Physics", in a regular expression with the flags "iu". */
-export const SECTION_NAME_SOURCE = `(?:(?:section|part|खंड|खण्ड|भाग)${PART_LABEL_SOURCE}|${SUBJECT_SOURCE})`;
+export const SECTION_NAME_SOURCE = `(?:(?:section|part|level|chapter|unit|exercise|खंड|खण्ड|भाग)${PART_LABEL_SOURCE}|${SUBJECT_SOURCE})`;
 const TASK_SOURCE =
   "(?:(?:choose|select|tick) the (?:correct|best|right|most appropriate) (?:answers?|options?|alternatives?)|(?:answer|attempt) (?:the following|all|any \\w+)" +
   "|multiple[ -]choice|objective|numerical|integer|single correct|(?:very )?(?:short|long) answer|true or false|fill in the blanks|mcqs?|सही (?:विकल्प|उत्तर) चुन\\S+(?: लिखिए)?)" +

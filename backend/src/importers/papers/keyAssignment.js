@@ -14,12 +14,18 @@ function groupByValue(items, getValue) {
   return groups;
 }
 
+/** Returns ["sectiona", "physics"] for "Section A: Physics", and otherwise the text before any colon. */
 function listSectionNames({ text }) {
-  return (text.match(SECTION_NAME_PATTERN) ?? []).map(normalizeHeading);
+  return (text.match(SECTION_NAME_PATTERN) ?? text.split(":", 1)).map(normalizeHeading);
 }
 
-/** Adds the `paperRowNumber` of its namesake to each heading. Each subject may have a "Section A", so the search continues from the last match. */
-function locateHeadings(listHeadings, paperHeadings) {
+/**
+ * Returns a {rowNumber, paperRowNumber} for each heading of the list and its namesake in the paper. Each subject may have
+ * a "Section A", so the search continues from the last match.
+ */
+function locateHeadings(listHeadings, skippedLines) {
+  // An instruction may also mention a section.
+  const paperHeadings = skippedLines.filter(({ text }) => isHeading(text) || !text.match(SECTION_NAME_PATTERN));
   let lastRowNumber = 0;
   return listHeadings.map((heading) => {
     const name = listSectionNames(heading).at(-1);
@@ -48,10 +54,7 @@ function findOwners(entries, candidates, headings) {
 
 /** Gives each section its entries, and returns those that no question has. The paper's headings are in `skippedLines`. */
 export function assignEntries({ sections, skippedLines }, { entries, listHeadings }) {
-  const headings = locateHeadings(
-    listHeadings,
-    skippedLines.filter((line) => isHeading(line.text)),
-  );
+  const headings = locateHeadings(listHeadings, skippedLines);
   const hasNumbers = sections.some((section) => section.questionNumber !== undefined);
   const sectionsByNumber = groupByValue(sections, (section, index) =>
     hasNumbers ? section.questionNumber : index + 1,

@@ -54,8 +54,15 @@ function readGridRows(numberLine, keyLine) {
   return isGrid ? values.map((value, index) => createEntry(value, keyLine.rowNumber, keys[index])) : [];
 }
 
-function removeSectionPrefix(text) {
-  return text.replace(SECTION_PREFIX_PATTERN, "");
+/** Like readPairs, after a section's name. A name that no pattern knows needs a colon and several pairs. */
+function readSectionPairs({ text, rowNumber }) {
+  const entries = readPairs(text.replace(/^\p{L}[^:\d]{0,40}:\s*/u, ""), rowNumber);
+  return entries.length > 1 ? entries : readPairs(text.replace(SECTION_PREFIX_PATTERN, ""), rowNumber);
+}
+
+function namesSection(line) {
+  const hasPrefix = readSectionPairs(line).length > readPairs(line.text).length;
+  return hasPrefix || isHeading(line.text) || SECTION_PREFIX_PATTERN.test(line.text);
 }
 
 /** Returns the text after a heading such as "Answers:" or "Physics answer key", and undefined without one. */
@@ -92,7 +99,7 @@ function readEntries(lines, startIndex, questionValues) {
   for (let lineIndex = startIndex; lineIndex < lines.length; lineIndex += 1) {
     const line = lines[lineIndex];
     const gridEntries = readGridRows(line, lines[lineIndex + 1]);
-    const keyEntries = gridEntries.length > 0 ? gridEntries : readPairs(removeSectionPrefix(line.text), line.rowNumber);
+    const keyEntries = gridEntries.length > 0 ? gridEntries : readSectionPairs(line);
     const value = keyEntries[0]?.value ?? (line.number?.isWeak ? undefined : line.number?.value);
     // A solution's own steps and equations also start with numbers.
     const startsEntry =
@@ -126,7 +133,7 @@ function readEntries(lines, startIndex, questionValues) {
 /** Returns {entries, endIndex} when a list starts at `lineIndex`. "Key: c" and "Solutions:" may also end one question. */
 function readKeyList(lines, lineIndex, { questionValues, hasOwnKeys }) {
   const line = lines[lineIndex];
-  const sectionEntries = SECTION_PREFIX_PATTERN.test(line.text) ? readPairs(removeSectionPrefix(line.text)) : [];
+  const sectionEntries = SECTION_PREFIX_PATTERN.test(line.text) ? readSectionPairs(line) : [];
   if (sectionEntries.length > 1 && questionValues.has(sectionEntries[0].value)) {
     return readEntries(lines, lineIndex, questionValues);
   }
@@ -177,7 +184,7 @@ export function splitKeyLists(lines) {
         : readKeyList(lines, lineIndex, part);
     if (list) {
       part.entries = list.entries;
-      part.listHeadings = lines.slice(lineIndex, list.endIndex).filter(({ text }) => SECTION_PREFIX_PATTERN.test(text));
+      part.listHeadings = lines.slice(lineIndex, list.endIndex).filter(namesSection);
       parts.push(createPart());
     } else {
       part.lines.push(lines[lineIndex]);

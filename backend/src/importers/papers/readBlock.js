@@ -24,6 +24,12 @@ function continuesOption(line, previousLine, { options, alphabet }) {
   return options.at(-1) === "" || (isWrapped && !lacksPunctuation);
 }
 
+/** In "(c) Mars d) Venus", the last label lacks a bracket and has become part of an option. */
+function holdsNextLabel({ options, alphabet }) {
+  const label = /^[^(]*\s(\S+)\) ?\S/.exec(options.at(-1))?.[1];
+  return label !== undefined && getLabelIndex(label, alphabet) === options.length;
+}
+
 /** Returns {section, nextIndex} for the question in `lines` that `optionSet` belongs to. */
 function readChoiceSection(lines, optionSet, endIndex) {
   const { alphabet, startLineIndex, startOffset, endLineIndex, strayLineIndex } = optionSet;
@@ -42,9 +48,10 @@ function readChoiceSection(lines, optionSet, endIndex) {
       break;
     }
   }
+  const faultLineIndex = holdsNextLabel(optionSet) ? endLineIndex : strayLineIndex;
   const fault =
-    strayLineIndex < endIndex
-      ? createLineFault("OPTION_LINE_INVALID", lines[strayLineIndex], "option label is repeated or out of sequence")
+    faultLineIndex < endIndex
+      ? createLineFault("OPTION_LINE_INVALID", lines[faultLineIndex], "option label is repeated or out of sequence")
       : undefined;
   return { section: { textLines, options, alphabet, fault }, nextIndex: lineIndex };
 }

@@ -13,6 +13,8 @@ import { markSubQuestions } from "./subQuestions.js";
 
 const DRAWING_SYMBOL = "▣";
 const MAX_INSTRUCTION_LENGTH = 160;
+const PASSAGE_INSTRUCTION_PATTERN =
+  /\b(?:answer|attempt)\b.*\bquestions\b|\b(?:carry|carries) .*\bmarks?\b|\bcompulsory\b|प्रश्नों/i;
 const MAX_SKIPPED_TEXT_COUNT = 100;
 const SKIPPED_TEXT_LENGTH = 120;
 
@@ -26,16 +28,21 @@ function holdsQuestions({ number, lines }, isPaperNumbered) {
 }
 
 /** The line that announces a passage, and one such as "Answer any four questions", are not part of it. */
-function listPassageLines(lines) {
-  const { text, introduction } = lines[0];
-  if (introduction === undefined && !announcesPassage(text)) {
+function isPassageLine({ text }) {
+  const isInstruction = announcesPassage(text) || isHeading(text) || PASSAGE_INSTRUCTION_PATTERN.test(text);
+  return text.length > MAX_INSTRUCTION_LENGTH || (text !== "" && !isInstruction);
+}
+
+/** Directions for a range of questions count as a passage, because they may hold the task or its data. */
+function listPassageLines([firstLine, ...otherLines]) {
+  const { text, introduction } = firstLine;
+  const [, label = "", remainder] = /^([^:]*):-?\s*(.*)$/s.exec(text) ?? [];
+  const hasLabel = isDirections(label);
+  if (introduction === undefined && !announcesPassage(text) && !(hasLabel && findQuestionRange(label))) {
     return [];
   }
-  const firstLine = introduction === undefined ? lines[0] : { ...lines[0], text: introduction };
-  const isPassageLine = (line) =>
-    line.text.length > MAX_INSTRUCTION_LENGTH ||
-    !(isDirections(line.text) || isHeading(line.text) || /questions|प्रश्न/i.test(line.text));
-  return [firstLine, ...lines.slice(1)].filter(isPassageLine);
+  const lines = [{ ...firstLine, text: introduction ?? (hasLabel ? remainder : text) }, ...otherLines];
+  return lines.slice(Math.max(lines.findIndex(isPassageLine), 0), lines.findLastIndex(isPassageLine) + 1);
 }
 
 /** Returns what the lines between two questions give to the questions after them: a passage, or common options. */

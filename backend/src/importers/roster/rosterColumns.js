@@ -27,7 +27,7 @@ const FIELD_PATTERNS = [
   ["phone", `(?:primary|registered|sms)?(?:mobile|mob|cell|मोबाइल)(?:phone)?${NUMBER_WORDS}?1?`],
   ["phone", `(?:primary)?(?:phone|ph|telephone|contact|whatsapp|फोन)${NUMBER_WORDS}?1?`],
   ["phone", `(?:mobile|mob|phone|contact)${NUMBER_WORDS}?[23]`],
-  ["phone", `(?:alt|alternate|alternative)(?:mobile|mob|phone|contact)?${NUMBER_WORDS}?`],
+  ["secondPhone", `(?:alt|alternate|alternative)(?:mobile|mob|phone|contact)?${NUMBER_WORDS}?`],
   ["email", "(?:e?mail|ईमेल)(?:id|address)?"],
   ["batch", "batch(?:name)?|बैच|(?:class|std|grade)(?:and)?(?:section|sec|division|div)"],
   ["className", "(?:current)?(?:class|std|standard)(?:name)?|कक्षा|gradeclass|classgrade"],
@@ -41,7 +41,7 @@ const OWNER_PHRASE_PATTERN = new RegExp(`(?:ofthe|of|or)?(?:${Object.values(OWNE
 // The upper row of a two-row header, as in "Father's details" or "Contact details" over "Mobile".
 const GROUP_PHRASE_PATTERN =
   /(?:personal|basic|general|academic|contact|family)?(?:details?|information|info|particulars)(?=.)/;
-const NOTE_PATTERN = /\((?:as |in |if |optional|required|\d|(?:of )?student ?\/)[^()]*\)/gi;
+const NOTE_PATTERN = /\((?:as |in |if |optional|required|\d|(?:of )?student ?\/)[^()]*\)|\(m\)/gi;
 
 /** Returns {owner, field, priority, hasExplicitOwner}, or null for a heading that is not imported. */
 function parseHeading(heading) {
@@ -60,7 +60,7 @@ function parseHeading(heading) {
     // "Student ID" identifies a student, but a bare "ID" is often a serial number.
     return explicitOwner === "student" ? { ...column, field: "admissionNumber" } : null;
   }
-  const isParentField = field === "phone" || NAME_FIELDS.includes(field);
+  const isParentField = ["phone", "secondPhone", ...NAME_FIELDS].includes(field);
   return column.owner === "student" || isParentField ? column : null;
 }
 
@@ -94,6 +94,15 @@ function assignPhonesByOrder(columns) {
   );
 }
 
+/** An "Alternate mobile" belongs to the owner of the phone column before it. */
+function assignSecondPhones(columns) {
+  return columns.map((column) => {
+    const phoneColumn = columns.findLast(({ field, index }) => field === "phone" && index < column.index);
+    const isAssignable = column.field === "secondPhone" && !column.hasExplicitOwner && phoneColumn;
+    return isAssignable ? { ...column, owner: phoneColumn.owner } : column;
+  });
+}
+
 /** "(M)" means the mother only beside an "(F)". Alone, it may mean a mobile. */
 function expandParentInitials(headings) {
   return headings.some((heading) => /\(f\)/i.test(heading))
@@ -110,7 +119,7 @@ export function mapRosterColumns(headings) {
     .map((text, index) => ({ index, heading: headings[index], ...parseHeading(text) }))
     .filter((column) => column.field);
   const columns = new Map();
-  const assignedColumns = assignPhonesByPosition(assignPhonesByOrder(candidates));
+  const assignedColumns = assignSecondPhones(assignPhonesByPosition(assignPhonesByOrder(candidates)));
   for (const column of assignedColumns.sort((first, second) => first.priority - second.priority)) {
     const isSecondPhone = column.field === "phone" && columns.has(`${column.owner}.phone`);
     const key = `${column.owner}.${isSecondPhone ? "secondPhone" : column.field}`;

@@ -6,7 +6,7 @@ import { convertDevanagariDigits } from "../digits.js";
 import { createCellError, isEmptyContact } from "./rosterCells.js";
 
 const GROUPED_DIGITS_PATTERN = /^\d{1,3}(?:,\d{2,3})+$/;
-const NUMBER_PATTERN = /(\+?\(?\d(?:[\d .()-]*\d)?) ?(?:\((\p{L}+)\))?/gu;
+const NUMBER_PATTERN = /(?:(\p{L}+)[ .:-]*)?(\+?\(?\d(?:[\d .()-]*\d)?) ?(?:\((\p{L}+)\))?/gu;
 // Matches each Indian number in a list that only spaces or hyphens separate.
 const INDIAN_NUMBER_PATTERN = /(?<!\d)(?:\+?91[ -]?|0)?[1-9](?:[ -]?\d){9}(?!\d)/g;
 const MASKED_NUMBER_PATTERN = /[*x]{3}/i;
@@ -25,7 +25,7 @@ function isMobile(phone) {
 
 /**
  * Returns {phone, phonesByOwner, warningCode?}. `phone` is the cell's first mobile number, or null. `phonesByOwner`
- * holds those that a note such as "(F)" or "(Mother)" gives to one parent.
+ * holds those that a note such as "(F)" or "Mother:" gives to one parent.
  */
 export function parsePhoneCell(cell) {
   if (isEmptyContact(cell)) {
@@ -34,8 +34,9 @@ export function parsePhoneCell(cell) {
   const text = GROUPED_DIGITS_PATTERN.test(cell.text)
     ? cell.text.replaceAll(",", "")
     : convertDevanagariDigits(cell.text);
-  const numbers = [...text.slice(0, MAX_CELL_LENGTH).matchAll(NUMBER_PATTERN)].flatMap(([, digits, note = ""]) =>
-    parseNumbers(digits).map((phone) => ({ phone, owner: OWNERS_BY_NOTE[note.toLowerCase()] })),
+  const numbers = [...text.slice(0, MAX_CELL_LENGTH).matchAll(NUMBER_PATTERN)].flatMap(
+    ([, leadingNote = "", digits, note = leadingNote]) =>
+      parseNumbers(digits).map((phone) => ({ phone, owner: OWNERS_BY_NOTE[note.toLowerCase()] })),
   );
   const mobiles = numbers.filter(({ phone }) => isMobile(phone));
   if (mobiles.length > 0) {
