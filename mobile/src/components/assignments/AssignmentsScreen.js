@@ -6,6 +6,7 @@ import { useOutboxEntries, useQueuedSubmission } from "../../hooks/outbox/useOut
 import { useBatchFilter } from "../../hooks/school/batches.api.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import {
+  AppText,
   BatchFilterButton,
   Button,
   Card,
@@ -74,9 +75,10 @@ function AssignmentList({ isStaff = false, batchId }) {
         icon="clipboard-outline"
         tone="coursework"
         title={assignment.title}
-        subtitle={`${contextText}\n${dueText}`.trim()}
+        subtitle={contextText}
         onPress={() => router.push(`/assignments/${assignment.id}`)}
       >
+        <AppText variant="secondary">{dueText}</AppText>
         {isStaff ? <BatchStatus assignment={assignment} /> : <StudentStatus assignment={assignment} />}
       </ListRow>
     );
