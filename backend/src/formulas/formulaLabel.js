@@ -13,11 +13,14 @@ const WORDS_BY_ARROW = new Map([
   ["\uE428", "is formed from"],
   ["\uE42A", "is in resonance with"],
   ["\uE408", "is in equilibrium with"],
+  ["\uE409", "is in equilibrium with"],
+  ["\uE40A", "is in equilibrium with"],
 ]);
 
-function describeExponent(exponent) {
-  const isCharge = /[+−]$/.test(exponent);
-  return WORDS_BY_EXPONENT.get(exponent) ?? (isCharge ? exponent : `to the power ${exponent},`);
+/** An ion's charge is no power, and neither is a superscript without a base, as in an isotope. */
+function describeSuperscript(base, superscript) {
+  const isPower = base !== "" && !/[+−]$/.test(superscript);
+  return WORDS_BY_EXPONENT.get(superscript) ?? (isPower ? `to the power ${superscript},` : superscript);
 }
 
 /** Returns null unless `base` is an integral, a sum or a product. */
@@ -32,9 +35,9 @@ const DESCRIBERS_BY_KIND = {
       : `${numerator} over ${denominator}`,
   msqrt: ([radicand]) => `square root of ${radicand},`,
   mroot: ([radicand, degree]) => `root ${degree} of ${radicand},`,
-  msup: ([base, exponent]) => `${base} ${describeExponent(exponent)}`,
+  msup: ([base, exponent]) => `${base} ${describeSuperscript(base, exponent)}`,
   msubsup: ([base, subscript, exponent]) =>
-    describeLimits(base, subscript, exponent) ?? `${base} ${subscript} ${describeExponent(exponent)}`,
+    describeLimits(base, subscript, exponent) ?? `${base} ${subscript} ${describeSuperscript(base, exponent)}`,
   munderover: (childLabels) => describeLimits(...childLabels),
   mtr: (cells) => `row ${cells.join(", ")};`,
   mphantom: () => "",

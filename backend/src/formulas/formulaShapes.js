@@ -40,10 +40,17 @@ function drawRectangle(...lengths) {
   return `M${x} ${y}h${width}v${height}h${-width}Z`;
 }
 
-/** The line is horizontal or vertical. */
+/** Returns the outline of a line with square caps. */
 function drawLine([x1, y1, x2, y2], thickness) {
-  const [left, bottom] = [Math.min(x1, x2) - thickness / 2, Math.min(y1, y2) - thickness / 2];
-  return drawRectangle(left, bottom, Math.abs(x2 - x1) + thickness, Math.abs(y2 - y1) + thickness);
+  const angle = Math.atan2(y2 - y1, x2 - x1);
+  const [dx, dy] = [Math.cos(angle), Math.sin(angle)].map((component) => (component * thickness) / 2);
+  const corners = [
+    [x1 - dx - dy, y1 - dy + dx],
+    [x2 + dx - dy, y2 + dy + dx],
+    [x2 + dx + dy, y2 + dy - dx],
+    [x1 - dx + dy, y1 - dy - dx],
+  ];
+  return `M${corners.map((corner) => corner.map(Math.round).join(" ")).join("L")}Z`;
 }
 
 function drawFrame([left, bottom, width, height], thickness) {

@@ -7,7 +7,12 @@ import { STATE } from "@mathjax/src/js/core/MathItem.js";
 import { RegisterHTMLHandler } from "@mathjax/src/js/handlers/html.js";
 import { TeX } from "@mathjax/src/js/input/tex.js";
 import "@mathjax/src/js/input/tex/ams/AmsConfiguration.js";
+import "@mathjax/src/js/input/tex/boldsymbol/BoldsymbolConfiguration.js";
+import "@mathjax/src/js/input/tex/cancel/CancelConfiguration.js";
+import "@mathjax/src/js/input/tex/configmacros/ConfigMacrosConfiguration.js";
+import "@mathjax/src/js/input/tex/gensymb/GensymbConfiguration.js";
 import "@mathjax/src/js/input/tex/mhchem/MhchemConfiguration.js";
+import "@mathjax/src/js/input/tex/textmacros/TextMacrosConfiguration.js";
 import { mathjax } from "@mathjax/src/js/mathjax.js";
 import { SVG } from "@mathjax/src/js/output/svg.js";
 import { buildFormulaLabel } from "./formulaLabel.js";
@@ -18,13 +23,21 @@ const MAX_WIDTH = 120_000;
 const MAX_HEIGHT = 30_000;
 const MAX_SHAPE_COUNT = 1000;
 
-// These would change how later formulae render, need a page width, or set arbitrary attributes.
-const REFUSED_COMMAND_PATTERN = /\\(DeclareMathOperator|newcolumntype|label|ref|eqref|tag|mmlToken)(?![a-zA-Z])/;
+// These would change how later formulae render, need a page width or a rotation, or set arbitrary attributes.
+const REFUSED_COMMAND_PATTERN =
+  /\\(DeclareMathOperator|newcolumntype|label|ref|eqref|tag|cancelto|mmlToken)(?![a-zA-Z])/;
 // MathJax places glyphs side by side without shaping, which breaks the vowel signs and conjuncts of Indic scripts.
 const INDIC_SCRIPT_PATTERN = /[\u0900-\u0DFF]/;
 const UNSUPPORTED_SCRIPT_ERROR = {
   code: "FORMULA_SCRIPT_UNSUPPORTED",
   message: "Indic text, and any character that the formula font lacks, must be outside the delimiters",
+};
+// Common in exam papers, and in none of the packages. An array is [replacement, argument count, default of #1].
+const MACROS = {
+  bm: String.raw`\boldsymbol`,
+  cosec: String.raw`\operatorname{cosec}`,
+  sgn: String.raw`\operatorname{sgn}`,
+  xrightleftharpoons: [String.raw`\mhchemxrightleftharpoons[#1]{#2}`, 2, ""],
 };
 
 mathjax.asyncLoad = (moduleName) => import(moduleName);
@@ -34,7 +47,9 @@ RegisterHTMLHandler(adaptor);
 const outputJax = new SVG({ fontCache: "none", linebreaks: { inline: false } });
 outputJax.addExtension(MathJaxMhchemFontExtension);
 const inputJax = new TeX({
-  packages: ["base", "ams", "mhchem"],
+  // Without textmacros, a command inside \text is drawn as its source.
+  packages: ["base", "ams", "boldsymbol", "cancel", "configmacros", "gensymb", "mhchem", "textmacros"],
+  macros: MACROS,
   formatError(_inputJax, error) {
     throw error;
   },

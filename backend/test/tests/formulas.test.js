@@ -9,7 +9,7 @@ const tex = String.raw;
 async function previewFormula(testContext, source) {
   const { teacher } = await startSchool(testContext);
   const { formulas, errors } = (await teacher.api.post("/formula-previews", { texList: [source] }).expect(200)).body;
-  return { formula: formulas.items[0], error: errors[0] };
+  return { formula: formulas.items[0], glyphs: formulas.glyphs, error: errors[0] };
 }
 
 async function postQuestions(testContext, questions) {
@@ -54,8 +54,10 @@ test("a test of more than 1,000 formulae is refused", async (testContext) => {
 for (const [source, expectedCode] of [
   [tex`\frac{1}{2`, "FORMULA_BRACKETS_UNBALANCED"],
   ["x^2^3", "FORMULA_INVALID"],
+  [tex`\text{\mu F}`, "FORMULA_INVALID"],
   [tex`\fraq{1}{2}`, "FORMULA_COMMAND_UNKNOWN"],
   [tex`\href{a}{b}`, "FORMULA_COMMAND_UNKNOWN"],
+  [tex`\text{\href{a}{b}}`, "FORMULA_COMMAND_UNKNOWN"],
   [tex`\def\a{\a}\a`, "FORMULA_COMMAND_UNKNOWN"],
   [tex`\DeclareMathOperator{\sin}{cos}`, "FORMULA_COMMAND_UNKNOWN"],
   [tex`\rule{99999em}{99999em}`, "FORMULA_TOO_LARGE"],
@@ -74,6 +76,14 @@ for (const [source, expectedLabel] of [
   [tex`\sqrt{x^2}`, "square root of x squared"],
   [tex`\ce{C + O2 -> CO2}`, "C + O 2 gives CO 2"],
   ["50% x", "50 % x"],
+  [tex`\text{50% pure}`, "50% pure"],
+  [tex`\text{m\,s}`, "m s"],
+  [tex`5\,\text{\AA}`, "5 \u212B"],
+  [tex`\cosec 30\degree`, "cosec 30 °"],
+  [tex`\boldsymbol{\omega}`, "ω"],
+  [tex`A \xrightleftharpoons{k} B`, "A is in equilibrium with k B"],
+  [tex`{}^nC_r`, "n C r"],
+  [tex`\ce{^{235}_{92}U}`, "92 235 U"],
 ]) {
   test(`${source} is labelled "${expectedLabel}"`, async (testContext) => {
     assert.equal((await previewFormula(testContext, source)).formula.label, expectedLabel);
@@ -86,4 +96,13 @@ test("a stretched overline is clipped to the width of its letters", async (testC
   const [clipX, , clipWidth] = shapes.at(-1).at(-1);
 
   assert.deepEqual([clipX, clipWidth], [0, width]);
+});
+
+test("the stroke of a cancelled term is a thin diagonal", async (testContext) => {
+  const { formula, glyphs } = await previewFormula(testContext, tex`\cancel{x}`);
+
+  const [x1, y1, x2, y2, x3, y3] = glyphs[formula.shapes.at(-1)[0]].match(/-?\d+/g).map(Number);
+
+  assert.ok(x2 > x1 && y2 > y1);
+  assert.ok(Math.hypot(x3 - x2, y3 - y2) < 100);
 });
