@@ -45,6 +45,12 @@ CREATE TABLE formula_glyphs (
   path_data TEXT NOT NULL
 ) STRICT;
 
+-- SQL cannot render TeX, so a job renders the formulae of the tests that are marked here.
+ALTER TABLE tests ADD COLUMN has_unrendered_formulas INTEGER NOT NULL DEFAULT 0;
+UPDATE tests SET has_unrendered_formulas = 1
+WHERE id IN (SELECT test_id FROM questions WHERE instr(concat(text, options, explanation), '\(') > 0);
+CREATE INDEX tests_with_unrendered_formulas ON tests (closes_at) WHERE has_unrendered_formulas = 1;
+
 -- The batch through which the student sits the test. It is never NULL; ADD COLUMN cannot declare that.
 ALTER TABLE attempts ADD COLUMN batch_id TEXT REFERENCES batches (id);
 -- The time between a missed deadline and the extra time that reopened the attempt.

@@ -8,7 +8,7 @@ const MAX_CACHED_TEST_COUNT = 16;
 const formulasByTestVersion = new Map();
 
 function getCachedFormulas(context, test, questions) {
-  const key = `${test.id}:${test.version}`;
+  const key = `${test.id}:${test.version}:${test.hasUnrenderedFormulas}`;
   if (!formulasByTestVersion.has(key)) {
     if (formulasByTestVersion.size === MAX_CACHED_TEST_COUNT) {
       formulasByTestVersion.clear();

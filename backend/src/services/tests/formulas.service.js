@@ -2,12 +2,21 @@
 
 import { listFormulas, listQuestionFormulas } from "@frontbench/shared/formulas.js";
 import { LIMITS } from "@frontbench/shared/limits.js";
-import { insertFormulas, selectFormulas, selectGlyphs } from "../../db/queries/tests/formulas.queries.js";
+import {
+  findUnrenderedTestId,
+  insertFormulas,
+  markTestRendered,
+  selectFormulas,
+  selectGlyphs,
+} from "../../db/queries/tests/formulas.queries.js";
+import { selectQuestions } from "../../db/queries/tests/questions.queries.js";
 import { createFieldError } from "../../errors.js";
 import { renderFormulas } from "../../formulas/formulaRenderer.js";
+import { runInSteps } from "../../steps.js";
 
 // The phone stores a paper's formulae as one value, and Android cannot read one above about 2 MB.
 const MAX_SHAPES_PER_TEST = 30_000;
+const FORMULAS_PER_STEP = 100;
 
 function readFormulas(database, texList) {
   const items = selectFormulas(database, texList);
@@ -48,6 +57,16 @@ function assertWithinTestLimit(total, limit, unit) {
   }
 }
 
+/** The last step is empty, so that other requests also run between the last insert and the caller's own write. */
+function insertFormulasInSteps(database, formulas) {
+  const remainingFormulas = [...formulas];
+  return runInSteps(() => {
+    const stepFormulas = remainingFormulas.splice(0, FORMULAS_PER_STEP);
+    database.runInTransaction(() => insertFormulas(database, stepFormulas));
+    return stepFormulas.length === 0;
+  });
+}
+
 /** Renders and stores the formulae in each text, or throws 400 for its field. Await it before the texts are stored. */
 export async function storeFormulas({ database }, textsByFieldPath) {
   const usages = Object.entries(textsByFieldPath).flatMap(([fieldPath, text]) =>
@@ -66,7 +85,7 @@ export async function storeFormulas({ database }, textsByFieldPath) {
   }
   const shapeCount = [...storedFormulas, ...newFormulas].reduce((sum, { shapes }) => sum + shapes.length, 0);
   assertWithinTestLimit(shapeCount, MAX_SHAPES_PER_TEST, "shapes in their formulae");
-  database.runInTransaction(() => insertFormulas(database, newFormulas));
+  await insertFormulasInSteps(database, newFormulas);
 }
 
 /** storeFormulas for the `questions` of a request. */
@@ -77,4 +96,17 @@ export function storeQuestionFormulas(context, questions = []) {
     [`questions.${questionIndex}.explanation`, explanation],
   ]);
   return storeFormulas(context, Object.fromEntries(entries));
+}
+
+/** Renders the formulae of one test that release 0.1.0 stored. TeX that does not parse stays as its source. */
+export async function renderNextUnrenderedTest({ database }) {
+  const testId = findUnrenderedTestId(database);
+  if (!testId) {
+    return;
+  }
+  const texList = selectQuestions(database, testId).flatMap(listQuestionFormulas).slice(0, LIMITS.formulasPerTest);
+  const newFormulas = await renderMissingFormulas(texList, selectFormulas(database, texList));
+  const validFormulas = newFormulas.filter((formula) => !formula.error);
+  await insertFormulasInSteps(database, validFormulas);
+  markTestRendered(database, testId);
 }

@@ -28,3 +28,12 @@ export function insertFormulas(database, formulas) {
     JSON.stringify(Object.assign({}, ...formulas.map((formula) => formula.glyphs))),
   );
 }
+
+/** Returns the id of the unrendered test that closes last, or undefined. */
+export function findUnrenderedTestId(database) {
+  return database.getValue("SELECT id FROM tests WHERE has_unrendered_formulas = 1 ORDER BY closes_at DESC LIMIT 1");
+}
+
+export function markTestRendered(database, testId) {
+  database.runStatement("UPDATE tests SET has_unrendered_formulas = 0 WHERE id = ?", testId);
+}

@@ -14,6 +14,7 @@ const SELECT_TESTS = `
     tests.is_shuffled AS isShuffled, tests.default_marks_hundredths AS defaultMarksHundredths,
     tests.default_negative_hundredths AS defaultNegativeHundredths, tests.question_count AS questionCount,
     tests.total_marks_hundredths AS totalMarksHundredths, tests.ranked_at AS rankedAt, ${TEST_SUBJECTS_SQL} AS subjects,
+    tests.has_unrendered_formulas AS hasUnrenderedFormulas,
     (SELECT json_group_array(json_object('id', id, 'name', name) ORDER BY id <> tests.batch_id, id)
      FROM test_batches JOIN batches ON batches.id = test_batches.batch_id WHERE test_id = tests.id) AS batches
   FROM tests`;
