@@ -75,6 +75,28 @@ test("the pictures of an option and an explanation outlive unused uploads", asyn
   assert.equal((await teacher.api.get(question.explanationImageUrl)).status, 200);
 });
 
+for (const [field, buildValue] of [
+  ["optionImageUrls", (url) => [url]],
+  ["explanationImageUrl", (url) => url],
+]) {
+  async function replaceQuestionWithImage(testContext, question) {
+    const school = await startSchool(testContext);
+    const questions = [buildQuestion({ [field]: buildValue(await uploadImage(school.teacher)) })];
+    const { id } = await createOpenTest(school, { questions });
+    return school.teacher.api.put(`/tests/${id}`, { questions: [question] });
+  }
+
+  test(`a save that would drop pictures by omitting ${field} gets 400`, async (testContext) => {
+    const { status, body } = await replaceQuestionWithImage(testContext, buildQuestion());
+
+    assert.deepEqual([status, body.details?.[0].path], [400, `questions.0.${field}`]);
+  });
+
+  test(`a save with a null ${field} is accepted`, async (testContext) => {
+    assert.equal((await replaceQuestionWithImage(testContext, buildQuestion({ [field]: null }))).status, 200);
+  });
+}
+
 test("a mixed test lists its subjects in order, as the course spells them", async (testContext) => {
   const questions = ["mathematics", null, "Physics"].map((subject) => buildQuestion({ subject }));
 

@@ -5,8 +5,10 @@ import {
   insertQuestion,
   isQuestionIdInUse,
   selectImageTestIds,
+  selectQuestions,
 } from "../../db/queries/tests/questions.queries.js";
 import { findTest, updateTestTotals } from "../../db/queries/tests/tests.queries.js";
+import { createFieldError } from "../../errors.js";
 import { resolveSubjectName } from "../school/subjects.service.js";
 import { resolveFileUrl } from "../uploads.service.js";
 import { canEditTest } from "./testAccess.service.js";
@@ -45,6 +47,21 @@ export function buildQuestionRows(context, user, questions) {
       explanationImageFileName: resolveImageUrl(question.explanationImageUrl, "explanationImageUrl"),
     };
   });
+}
+
+/** A client of release 0.1.0 never sends these fields, so its `questions` would delete pictures that it cannot show. */
+export function assertImageFieldsPresent({ database }, testId, questions) {
+  const rows = selectQuestions(database, testId);
+  const hasImagesByField = {
+    optionImageUrls: rows.some((row) => row.optionImageFileNames.some(Boolean)),
+    explanationImageUrl: rows.some((row) => row.explanationImageFileName),
+  };
+  for (const [field, hasImages] of Object.entries(hasImagesByField)) {
+    if (hasImages && questions.length > 0 && questions.every((question) => question[field] === undefined)) {
+      const message = `is required, because test ${testId} has such pictures; send null to remove them`;
+      throw createFieldError(`questions.0.${field}`, message);
+    }
+  }
 }
 
 /** Call it in a transaction. A row keeps its `id` unless another question has it, so that editors can merge by id. */

@@ -21,7 +21,7 @@ import { publishBatchChange, publishChange } from "../changes.service.js";
 import { assertExpectedVersion, listChangedFields, recordEdit } from "../edits.service.js";
 import { deleteEntityNotifications, notifyBatches } from "../notifications.service.js";
 import { resolveSubjectName } from "../school/subjects.service.js";
-import { buildQuestionRows, replaceQuestions } from "./questions.service.js";
+import { assertImageFieldsPresent, buildQuestionRows, replaceQuestions } from "./questions.service.js";
 import { assertCanEditTest, canReadAnswerKey, getEditableTest, getManagedTest } from "./testAccess.service.js";
 import { assertCanAssignTest } from "./testBatches.service.js";
 import { getTest } from "./tests.service.js";
@@ -159,6 +159,7 @@ export function updateTest(context, user, testId, { expectedVersion, questions, 
   database.runInTransaction(() => {
     updateTestSettings(database, { ...test, subject: resolveSubjectName(context, test.batchId, test.subject) });
     if (questions) {
+      assertImageFieldsPresent(context, testId, questions);
       replaceQuestions(context, test, buildQuestionRows(context, user, questions));
       // A teacher who shares a mixed test must keep a question of their own subject in it.
       assertCanEditTest(context, user, test);
