@@ -53,6 +53,29 @@ test("a section's tab returns to the question at which it was left", async () =>
   expect(await screen.findByText("Question 2 of 3")).toBeOnTheScreen();
 });
 
+test("zooming an option's picture does not choose the option", async () => {
+  const school = await startSchool();
+  const questions = [backend.buildQuestion({ optionImageUrls: [await backend.uploadImage(school.teacher)] })];
+  await launchAttempt({ school, testFields: { questions } });
+
+  await pressButton("Zoom in on option A");
+  await pressButton("Close");
+
+  expect(screen.getByRole("radio", { name: "A. newton" })).not.toBeChecked();
+});
+
+test("a choice in a shuffled test is saved for the question on the screen", async () => {
+  const questions = Array.from({ length: 30 }, (_value, index) => backend.buildQuestion({ text: `Text ${index}` }));
+  const { student, attempt } = await launchAttempt({ testFields: { questions, isShuffled: true } });
+  const [{ id: questionId, text }] = attempt.questions;
+  expect(screen.getByText(text)).toBeOnTheScreen();
+
+  await chooseOption("C. watt");
+
+  await screen.findByText("All answers saved");
+  expect((await backend.fetchAttempt(student, attempt)).answers).toEqual({ [questionId]: [2] });
+});
+
 test("a parent reaches a fourth pending test from Home", async () => {
   const school = await startSchool();
   for (const number of [1, 2, 3, 4]) {

@@ -42,6 +42,18 @@ describe("editing", () => {
     expect(await fetchTests(school.student)).toMatchObject([{ title: "Friction", questionCount: 1, totalMarks: 2.5 }]);
   });
 
+  test("a teacher turns on shuffling", async () => {
+    const { fetchTest } = await openEditor();
+
+    await pressButton(/Laws of motion/);
+    fireEvent(await screen.findByLabelText("Shuffle the questions"), "valueChange", true);
+    await pressButton("Done");
+    await saveDraft();
+
+    expect(screen.getByText("Questions are shuffled")).toBeOnTheScreen();
+    expect((await fetchTest()).isShuffled).toBe(true);
+  });
+
   test("a question is moved to the chosen position", async () => {
     const { fetchTest } = await openEditor();
 

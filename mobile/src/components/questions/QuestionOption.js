@@ -3,7 +3,7 @@ import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { colors, layout, radii, spacing, tones } from "../../theme/index.js";
-import { AppText, Icon, RemoteImage, Touchable, ZoomableImage } from "../base/index.js";
+import { AppText, Icon, RemoteImage, Touchable, ZoomableImage, ZoomButton } from "../base/index.js";
 import { describeFormulaText, FormulaText } from "./FormulaText.js";
 
 const ICONS_BY_TONE = { primary: "checkmark", success: "checkmark-circle", error: "close-circle" };
@@ -79,16 +79,22 @@ export const QuestionOption = memo(function QuestionOption({
   if (!onPress) {
     return <View style={[styles.option, getToneStyle(tone)]}>{content}</View>;
   }
+  // The zoom button is a sibling, because a screen reader cannot reach a control inside another.
   return (
-    <Touchable
-      role={question.isMultiSelect ? "checkbox" : "radio"}
-      aria-label={`${letter}. ${describeFormulaText(text, formulas) || t("question.picture")}`}
-      aria-checked={tone === "primary"}
-      onPress={() => onPress(optionIndex)}
-      style={[styles.option, getToneStyle(tone)]}
-    >
-      {content}
-    </Touchable>
+    <View>
+      <Touchable
+        role={question.isMultiSelect ? "checkbox" : "radio"}
+        aria-label={`${letter}. ${describeFormulaText(text, formulas) || t("question.picture")}`}
+        aria-checked={tone === "primary"}
+        onPress={() => onPress(optionIndex)}
+        style={[styles.option, getToneStyle(tone)]}
+      >
+        {content}
+      </Touchable>
+      {Boolean(imageUrl) && (
+        <ZoomButton url={imageUrl} label={t("question.zoomOption", { letter })} style={styles.zoomButton} />
+      )}
+    </View>
   );
 });
 
@@ -116,6 +122,7 @@ const styles = StyleSheet.create({
   },
   squareLetter: { borderRadius: spacing.xs },
   image: { height: 120, backgroundColor: colors.surface, borderRadius: radii.control },
+  zoomButton: { position: "absolute", right: 0, bottom: 0 },
   // The width is reserved, so that selecting an option does not wrap its text differently.
   icon: { width: 20 },
 });

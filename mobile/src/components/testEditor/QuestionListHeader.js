@@ -82,9 +82,9 @@ export function QuestionListHeader({ draft }) {
 const styles = StyleSheet.create({
   header: { gap: spacing.md, marginBottom: spacing.xs },
   summary: { ...layout.row, justifyContent: "space-between" },
-  sources: { flexDirection: "row", gap: spacing.sm },
+  sources: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
   source: {
-    flex: 1,
+    flexGrow: 1,
     alignItems: "center",
     gap: 2,
     padding: spacing.sm,

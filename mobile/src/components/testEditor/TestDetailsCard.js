@@ -23,7 +23,7 @@ function DetailLine({ icon, text }) {
 
 export function TestDetailsCard({ draft }) {
   const { t, formatDateTimeRange, formatDuration } = useTranslation();
-  const { title, batchId, additionalBatchIds, opensAt, closesAt, durationMin } = draft.values;
+  const { title, batchId, additionalBatchIds, opensAt, closesAt, durationMin, isShuffled } = draft.values;
   const batches = useCandidateBatches(draft.values, draft.test).filter(
     ({ id }) => id === batchId || additionalBatchIds.includes(id),
   );
@@ -45,6 +45,7 @@ export function TestDetailsCard({ draft }) {
             text={`${listSections(draft.values).join(", ")} · ${formatDuration(Number(durationMin) * MINUTE_MS)}`}
           />
           <DetailLine icon="calendar-outline" text={formatDateTimeRange(opensAt, closesAt)} />
+          {isShuffled && <DetailLine icon="shuffle-outline" text={t("testEditor.shuffled")} />}
         </>
       )}
     </Card>

@@ -3,7 +3,7 @@ import { useLocalSearchParams } from "expo-router";
 import { useState } from "react";
 import { View } from "react-native";
 import { DECIDE_LATE_ANSWERS, useLateAnswerReports } from "../../hooks/attempts/attempts.api.js";
-import { useTest } from "../../hooks/tests/tests.api.js";
+import { useCachedTest } from "../../hooks/tests/tests.api.js";
 import { useConfirmation } from "../../hooks/useConfirmation.js";
 import { useServerMutation } from "../../hooks/useServerMutation.js";
 import { useToast } from "../../hooks/useToast.js";
@@ -49,7 +49,7 @@ function DecisionButtons({ testId, reports }) {
 export function LateAnswersScreen() {
   const { testId } = useLocalSearchParams();
   const { t } = useTranslation();
-  const test = useTest(testId).data;
+  const test = useCachedTest(testId);
   const query = useLateAnswerReports(testId);
   const [selectedIds, setSelectedIds] = useState([]);
   const pendingReports = query.items.filter((report) => report.state === "pending");

@@ -13,6 +13,9 @@ export function useTest(id, { studentId, ...options } = {}) {
   return useServerQuery({ ...getTestQuery(id, studentId), ...options });
 }
 
+/** For a screen that only names the test, and so need not download its paper again after each change. */
+export const useCachedTest = (id) => useTest(id, { enabled: (query) => query.state.data === undefined }).data;
+
 /** The other batches that can sit a test of `batchId`. */
 export function useShareableBatches(batchId) {
   const query = { resource: "batches", path: "/shareable-batches", params: { batchId }, enabled: Boolean(batchId) };

@@ -40,6 +40,8 @@ export const FORMULA_FORMS = [
   { name: "vector", symbol: "vec", prefix: "\\vec{", suffix: "}" },
   { name: "integral", symbol: "∫", prefix: "\\int_{", suffix: "}^{}" },
   { name: "sum", symbol: "∑", prefix: "\\sum_{", suffix: "}^{}" },
+  { name: "unit", symbol: "m/s", prefix: "\\,\\mathrm{", suffix: "}", hasBase: true },
+  { name: "matrix", symbol: "[ ∷ ]", prefix: "\\begin{bmatrix} {", suffix: "} & {} \\\\ {} & {} \\end{bmatrix}" },
   ...Object.entries(COMMANDS_BY_SYMBOL).map(([symbol, command]) => ({ symbol, prefix: `\\${command} `, suffix: "" })),
 ];
 
