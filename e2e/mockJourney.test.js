@@ -3,12 +3,14 @@
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
 import { waitForText } from "./support/journeys.js";
+import { openMockQuestion } from "./support/mockPaper.js";
 import { pressButton, startPreview } from "./support/preview.js";
+import { createTranslateFunction } from "./support/translate.js";
 
 let clockOffsetMs = 0;
-const { school, openPage, pageErrors, stopPreview } = await startPreview({
-  clock: { getTime: () => Date.now() + clockOffsetMs },
-});
+let numericQuestionNumber;
+const preview = await startPreview({ clock: { getTime: () => Date.now() + clockOffsetMs } });
+const { school, openPage, pageErrors, stopPreview } = preview;
 after(stopPreview);
 const { mock } = school.tests;
 const page = await openPage({
@@ -20,6 +22,9 @@ const page = await openPage({
 // The app's own files still load, as they do on a phone with no network.
 const appOrigin = new URL(page.url()).origin;
 const isServerUrl = (url) => url.origin !== appOrigin;
+
+const openQuestion = (paperNumber) =>
+  openMockQuestion({ page, preview, t: createTranslateFunction("en") }, paperNumber);
 
 async function pressButtons(names) {
   for (const name of names) {
@@ -37,8 +42,10 @@ test("the student starts the mock, and its pictures are stored", async () => {
 test("answers given offline wait on the phone", async () => {
   await page.route(isServerUrl, (route) => route.abort());
 
+  await openQuestion(1);
   await pressButton(page, "B. g over 4", { role: "radio" });
-  await pressButtons(["Next", "Next", "Minus sign", "Decimal point", "5"]);
+  numericQuestionNumber = await openQuestion(3);
+  await pressButtons(["Minus sign", "Decimal point", "5"]);
 
   await waitForText(page, "2 answers waiting for network");
 });
@@ -46,12 +53,12 @@ test("answers given offline wait on the phone", async () => {
 test("a restart offline returns to the typed answer", async () => {
   await page.goto("/");
 
-  await waitForText(page, "Question 3 of 12");
+  await waitForText(page, `Question ${numericQuestionNumber} of 12`);
   await waitForText(page, "−0.5");
 });
 
 test("a section that was never opened draws its formulae offline", async () => {
-  await pressButton(page, "Mathematics", { role: "tab" });
+  await openQuestion(9);
 
   const shapes = page.getByRole("radio", { name: "C. π over 4" }).locator("svg path");
   await shapes.first().waitFor();
@@ -61,7 +68,7 @@ test("a section that was never opened draws its formulae offline", async () => {
 test("a diagram that was never opened shows offline", async () => {
   await pressButton(page, "C. π over 4", { role: "radio" });
 
-  await pressButtons(["Next", "Next"]);
+  await openQuestion(11);
 
   await page.locator('img[src^="blob:"]').waitFor();
 });
