@@ -39,6 +39,21 @@ test("answers submitted offline in time reach the teacher after the test has clo
   expect(await screen.findByText(/The teacher has it and will decide whether it counts/)).toBeOnTheScreen();
 });
 
+test("an answer given while the server is down across the deadline counts once it is accepted", async () => {
+  const { server, teacher, student, schoolTest, attempt } = await launchAttempt({ testFields: TIGHT_WINDOW });
+  await server.restartServer(async () => {
+    await chooseOption("A. newton");
+    await screen.findByText("1 answer waiting for network");
+    server.clock.setTime(Date.parse(schoolTest.closesAt) + SECOND_MS);
+  });
+  await server.runJobs();
+  await screen.findByText(/The teacher has it and will decide whether it counts/);
+
+  await teacher.api.post(`/attempts/${attempt.id}/late-answers/accept`).expect(200);
+
+  expect(await backend.fetchResult(student, attempt)).toMatchObject({ score: 4, rank: 1 });
+});
+
 test("the answer key stays hidden until the late answers are reported", async () => {
   const { device, attempt } = await missDeadline();
   const releaseFunctions = Array.from({ length: 20 }, () =>
