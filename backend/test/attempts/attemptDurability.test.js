@@ -2,7 +2,14 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import supertest from "supertest";
 import { createFakeClock } from "../../../dev/fakes/fakeClock.js";
-import { buildAnswers, startTestAttempt } from "../support/attempts.js";
+import {
+  buildAnswers,
+  fetchAttempt,
+  refuseAutocommits,
+  saveSelections,
+  startSchoolWithAttempt,
+  startTestAttempt,
+} from "../support/attempts.js";
 import { startBackendProcess } from "../support/backendProcess.js";
 import { startSchool } from "../support/school.js";
 import { createOpenTest } from "../support/tests.js";
@@ -21,4 +28,14 @@ test("an acknowledged answer survives SIGKILL of the backend", async (testContex
   const secondProcess = await startBackendProcess(testContext, school.server);
   const { body } = await supertest(secondProcess.url).get(`/attempts/${attempt.id}`).set(headers);
   assert.deepEqual(Object.values(body.answers), [[2]]);
+});
+
+test("an overdue attempt reads as submitted while a full disk refuses its submission", async (testContext) => {
+  const { server, student, attempt } = await startSchoolWithAttempt(testContext);
+  await saveSelections(student, attempt, [[0]]).expect(200);
+  server.clock.setTime(Date.parse(attempt.deadlineAt));
+
+  refuseAutocommits(testContext, server);
+
+  assert.equal((await fetchAttempt(student, attempt)).score, 4);
 });

@@ -48,3 +48,14 @@ export async function fetchSelections(student, attempt) {
   const { answers } = await fetchAttempt(student, attempt);
   return attempt.questions.map((question) => answers[question.id] ?? []);
 }
+
+/** As on a full disk, a write fails when it commits, and not while its transaction is open. */
+export function refuseAutocommits(testContext, { database }) {
+  const runStatement = database.runStatement.bind(database);
+  testContext.mock.method(database, "runStatement", (...parameters) => {
+    if (!database.connection.inTransaction) {
+      throw Object.assign(new Error("database or disk is full"), { code: "SQLITE_FULL" });
+    }
+    return runStatement(...parameters);
+  });
+}

@@ -17,6 +17,22 @@ export function getVisibleAttempt(context, user, attemptId) {
   return isAttemptInProgress(context, attempt) ? attempt : finalizeAttempt(context, attempt);
 }
 
+/**
+ * Returns `buildResponse(attempt)` for getVisibleAttempt's row. When a full disk refuses an overdue submission, it is
+ * only calculated: the saved answers can no longer change, so the one that is stored later has the same score.
+ */
+export function readVisibleAttempt(context, user, attemptId, buildResponse) {
+  const readAttempt = () => buildResponse(getVisibleAttempt(context, user, attemptId));
+  try {
+    return readAttempt();
+  } catch (error) {
+    if (error.code !== "SQLITE_FULL") {
+      throw error;
+    }
+    return context.database.runAndRollBack(readAttempt);
+  }
+}
+
 export function getOwnAttempt({ database }, user, attemptId) {
   const attempt = findAttempt(database, attemptId);
   if (attempt?.studentId !== user.id) {

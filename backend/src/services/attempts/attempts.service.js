@@ -15,7 +15,7 @@ import {
   assertTestStatus,
   createNotInBatchError,
   getOwnAttempt,
-  getVisibleAttempt,
+  readVisibleAttempt,
 } from "./attemptAccess.service.js";
 import { calculateStudentDeadline } from "./attemptDeadlines.service.js";
 import { getAttemptPaper } from "./attemptPaper.js";
@@ -93,7 +93,7 @@ export function startAttempt(context, user, testId) {
 }
 
 export function getAttempt(context, user, attemptId) {
-  return serializeAttempt(context, user, getVisibleAttempt(context, user, attemptId));
+  return readVisibleAttempt(context, user, attemptId, (attempt) => serializeAttempt(context, user, attempt));
 }
 
 /** Returns the attempt's highest revision, which is above `input.revision` when a later choice is already stored. */
