@@ -57,6 +57,18 @@ function ImageFailure({ label, isThumbnail, onRetry, style }) {
   );
 }
 
+/** Opens `url` full screen, for an image whose own tap does something else. */
+export function ZoomButton({ url, label, style }) {
+  const isFocused = useIsFocused();
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <IconButton icon="expand-outline" label={label} onPress={() => setIsOpen(true)} style={style} />
+      {isOpen && isFocused && <ImageViewer url={url} label={label} onClose={() => setIsOpen(false)} />}
+    </>
+  );
+}
+
 /** An image that opens full screen, with pinch and double-tap zoom. One that fails to load says so, and retries. */
 export function ZoomableImage({ url, label, contentFit = "contain", showsZoomHint = true, style }) {
   const isFocused = useIsFocused();
