@@ -8,11 +8,13 @@ import { PAYMENT_JOBS } from "./payments.jobs.js";
 import { RESULT_JOBS } from "./results.jobs.js";
 import { SCHOOL_JOBS } from "./school.jobs.js";
 import { SESSION_JOBS } from "./sessions.jobs.js";
+import { TEST_JOBS } from "./tests.jobs.js";
 
 export const JOBS = [
   ...CLEANUP_JOBS,
   ...SESSION_JOBS,
   ...MEDIA_JOBS,
+  ...TEST_JOBS,
   ...ATTEMPT_JOBS,
   ...RESULT_JOBS,
   ...DOUBT_JOBS,

@@ -9,57 +9,57 @@ const DATE_TOLERANCE_MS = 30 * SECOND_MS;
 /** Tracks the server's time, so that a wrong or changed phone clock moves no join window or countdown. */
 export function createServerClock({ clock, storage }) {
   const listeners = new Set();
-  let reference;
-  let checkpointTime = 0;
+  // What each of the phone's clocks needs added to give the server's time.
+  let wallOffsetMs = 0;
+  let monotonicOffsetMs = -clock.getMonotonicTime();
+  let checkpoint = { time: 0, wallOffsetMs };
 
-  function setReference(serverTime) {
-    reference = { serverTime, wallTime: clock.getTime(), monotonicTime: clock.getMonotonicTime() };
-  }
-
-  /** The monotonic clock cannot be set, but stops while the phone sleeps. */
+  /** The monotonic clock cannot be set, but stops while the phone sleeps or the app is closed. */
   function getEarliestTime() {
-    return reference.serverTime + Math.round(clock.getMonotonicTime() - reference.monotonicTime);
+    return Math.round(clock.getMonotonicTime() + monotonicOffsetMs);
   }
 
+  /**
+   * Either wallOffsetMs still holds, or the phone's date has corrected itself since the last response. This takes the
+   * earlier of the two readings that are possible, so that no countdown ends early.
+   */
   function getTime() {
-    const wasDateWrong = Math.abs(reference.serverTime - reference.wallTime) > 2 * DATE_TOLERANCE_MS;
-    // A wrong date that has corrected itself is not time that passed.
-    if (wasDateWrong && Math.abs(clock.getTime() - getEarliestTime()) < DATE_TOLERANCE_MS) {
-      setReference(getEarliestTime());
-    }
-    return Math.max(getEarliestTime(), reference.serverTime + clock.getTime() - reference.wallTime);
+    const earliestTime = getEarliestTime();
+    const possibleTimes = [clock.getTime() + wallOffsetMs, clock.getTime()].filter(
+      (time) => time >= earliestTime - DATE_TOLERANCE_MS,
+    );
+    return possibleTimes.length > 0 ? Math.max(earliestTime, Math.min(...possibleTimes)) : earliestTime;
   }
 
-  /** Records the earliest time that the next launch can have. */
+  /** Stores what the next launch needs while it is offline. */
   function storeCheckpoint() {
-    if (Math.abs(getEarliestTime() - checkpointTime) >= CHECKPOINT_INTERVAL_MS) {
-      checkpointTime = getEarliestTime();
-      storage.setItem(CHECKPOINT_STORAGE_KEY, String(checkpointTime)).catch(console.warn);
+    const time = getEarliestTime();
+    const isOutdated =
+      Math.abs(time - checkpoint.time) >= CHECKPOINT_INTERVAL_MS ||
+      Math.abs(wallOffsetMs - checkpoint.wallOffsetMs) >= SECOND_MS;
+    if (isOutdated) {
+      checkpoint = { time, wallOffsetMs };
+      storage.setItem(CHECKPOINT_STORAGE_KEY, String(time)).catch(console.warn);
+      storage.setItem(OFFSET_STORAGE_KEY, String(wallOffsetMs)).catch(console.warn);
     }
   }
 
   /** The server wrote `responseTime` during the round trip, so its time now is at most `roundTripMs` later. */
   function synchronizeTime(responseTime, roundTripMs) {
     const estimatedTime = getTime();
-    setReference(Math.max(responseTime, Math.min(estimatedTime, responseTime + roundTripMs)));
+    const serverTime = Math.max(responseTime, Math.min(estimatedTime, responseTime + roundTripMs));
+    wallOffsetMs = serverTime - clock.getTime();
+    monotonicOffsetMs = serverTime - clock.getMonotonicTime();
     storeCheckpoint();
-    if (Math.abs(reference.serverTime - estimatedTime) >= SECOND_MS) {
-      storage.setItem(OFFSET_STORAGE_KEY, String(reference.serverTime - reference.wallTime)).catch(console.warn);
+    if (Math.abs(serverTime - estimatedTime) >= SECOND_MS) {
       listeners.forEach((listener) => listener());
     }
   }
 
-  /**
-   * An app started offline cannot tell whether the last known offset still holds, or the phone's date has corrected
-   * itself. It takes the earlier reading that is not before the checkpoint, so that no countdown ends early.
-   */
-  async function restoreOffset() {
-    const offsetMs = Number(await storage.getItem(OFFSET_STORAGE_KEY));
-    checkpointTime = Number(await storage.getItem(CHECKPOINT_STORAGE_KEY));
-    const possibleTimes = [clock.getTime() + offsetMs, clock.getTime()].filter(
-      (time) => time >= checkpointTime - DATE_TOLERANCE_MS,
-    );
-    setReference(possibleTimes.length > 0 ? Math.min(...possibleTimes) : checkpointTime);
+  async function restoreCheckpoint() {
+    wallOffsetMs = Number(await storage.getItem(OFFSET_STORAGE_KEY));
+    checkpoint = { time: Number(await storage.getItem(CHECKPOINT_STORAGE_KEY)), wallOffsetMs };
+    monotonicOffsetMs = checkpoint.time - clock.getMonotonicTime();
   }
 
   /** `listener` is called when the time is corrected by a second or more. */
@@ -68,6 +68,5 @@ export function createServerClock({ clock, storage }) {
     return () => listeners.delete(listener);
   }
 
-  setReference(clock.getTime());
-  return { getTime, synchronizeTime, storeCheckpoint, restoreOffset, subscribeToCorrections };
+  return { getTime, synchronizeTime, storeCheckpoint, restoreCheckpoint, subscribeToCorrections };
 }

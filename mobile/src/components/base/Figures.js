@@ -16,7 +16,7 @@ export function StatisticRow({ statistics }) {
           <AppText variant="heading" tone={tone} align="center">
             {value}
           </AppText>
-          <AppText variant="caption" tone="neutral" align="center">
+          <AppText variant="caption" tone="neutral" align="center" maxFontSizeMultiplier={1.3}>
             {label}
           </AppText>
         </View>

@@ -20,4 +20,4 @@ export { EmptyState, ErrorState, NoBatchesState, Skeleton } from "./States.js";
 export { StudentScope } from "./StudentScope.js";
 export { SubjectScopeBar } from "./SubjectScopeBar.js";
 export { Touchable } from "./Touchable.js";
-export { ZoomableImage } from "./ZoomableImage.js";
+export { ZoomableImage, ZoomButton } from "./ZoomableImage.js";

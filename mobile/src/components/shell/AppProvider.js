@@ -32,7 +32,7 @@ function createAppServices(adapters) {
 /** A value that cannot be read, such as a token after a keystore reset, leaves its default. */
 function restoreStoredState({ serverClock, authStore, languageStore }) {
   return Promise.allSettled([
-    serverClock.restoreOffset(),
+    serverClock.restoreCheckpoint(),
     authStore.getState().restoreCredentials(),
     languageStore.getState().restoreLanguage(),
   ]);
