@@ -44,6 +44,25 @@ for (const [change, hourCount, expectedCount] of [
   });
 }
 
+test("a backdated assignment is missing from the students enrolled at its creation", async (testContext) => {
+  const school = await startSchool(testContext);
+  const assignment = await addAssignment(school, { dueAt: school.server.clock.getTimestamp(-DAY_MS) });
+  school.server.clock.advanceTime(HOUR_MS);
+
+  ENROLMENT_CHANGES.joins(school);
+
+  assert.deepEqual(await getMissingCounts(school, assignment), [3, 3, 3]);
+});
+
+test("a former member cannot read a newer assignment that is backdated into the enrolment", async (testContext) => {
+  const school = await startSchool(testContext);
+  removeStudentAfter(school, 2 * DAY_MS);
+
+  const { id } = await addAssignment(school, { dueAt: school.server.clock.getTimestamp(-DAY_MS) });
+
+  await school.student.api.get(`/assignments/${id}`).expect(404);
+});
+
 test("a deleted student's work, which has no files, does not wait to be graded", async (testContext) => {
   const school = await startSchool(testContext);
   const { admin, student, teacher } = school;

@@ -13,3 +13,8 @@ CREATE INDEX doubts_by_student ON doubts (student_id, status, created_at, id, su
 
 -- The students who have not submitted are found by merging this index with the batch's enrolments.
 CREATE INDEX submissions_by_assignment_and_student ON submissions (assignment_id, student_id);
+
+-- A released assignment takes the time of its notification, or 0 when that has expired.
+ALTER TABLE assignments ADD COLUMN created_at INTEGER NOT NULL DEFAULT 0;
+UPDATE assignments SET created_at = coalesce(
+  (SELECT created_at FROM notifications WHERE entity_id = assignments.id AND type = 'assignment_set' LIMIT 1), 0);

@@ -57,7 +57,11 @@ export function createAssignment(context, user, { batchId, subject = null, title
   assertCanEditSubject(context, user, batchId, subject);
   const assignment = { id: randomUUID(), batchId, title, brief, dueAt, maxMarksHundredths: toHundredths(maxMarks) };
   context.database.runInTransaction(() => {
-    insertAssignment(context.database, { ...assignment, subject: resolveSubjectName(context, batchId, subject) });
+    insertAssignment(context.database, {
+      ...assignment,
+      subject: resolveSubjectName(context, batchId, subject),
+      createdAt: context.clock.getTime(),
+    });
     notifyBatches(context, [batchId], { type: "assignment_set", entityId: assignment.id, parameters: { title } });
     publishBatchChange(context, [batchId], ["assignments"]);
   });

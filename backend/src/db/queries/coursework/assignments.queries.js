@@ -10,10 +10,16 @@ const IS_OWN_SUBJECT = buildTeacherSubjectCondition({
   subject: "assignments.subject",
 });
 
-// Work is expected from those who are enrolled when it is due. A later member may still submit it.
-const IS_EXPECTED = `EXISTS (
-  SELECT 1 FROM enrolments WHERE enrolments.batch_id = assignments.batch_id AND enrolments.student_id = :studentId
-    AND ${buildOverlapCondition("assignments.due_at")})`;
+function buildEnrolledCondition(time) {
+  return `EXISTS (
+    SELECT 1 FROM enrolments WHERE enrolments.batch_id = assignments.batch_id AND enrolments.student_id = :studentId
+      AND ${buildOverlapCondition(time)})`;
+}
+
+// Work is expected from those who are enrolled when it is due or, if it is backdated, when it is created.
+// A later member may still submit it.
+const ROSTER_AT = "max(assignments.due_at, assignments.created_at)";
+const IS_EXPECTED = buildEnrolledCondition(ROSTER_AT);
 const CAN_SUBMIT = "assignments.batch_id IN (SELECT batch_id FROM batch_students WHERE student_id = :studentId)";
 const HAS_SUBMISSION =
   "EXISTS (SELECT 1 FROM submissions WHERE student_id = :studentId AND assignment_id = assignments.id)";
@@ -24,22 +30,22 @@ const AWAITS_GRADE =
 
 const FILTER_CONDITIONS = {
   all: IS_VISIBLE,
-  pending: `${CAN_SUBMIT} AND NOT ${HAS_SUBMISSION} AND ${IS_EXPECTED}`,
+  pending: `${CAN_SUBMIT} AND NOT ${HAS_SUBMISSION} AND ${buildEnrolledCondition("assignments.due_at")}`,
   ungraded: `EXISTS (SELECT 1 FROM submissions WHERE assignment_id = assignments.id AND ${AWAITS_GRADE})`,
 };
 
 const SELECT_ASSIGNMENTS = `
   SELECT assignments.id, assignments.batch_id AS batchId, batches.name AS batchName, assignments.subject,
     assignments.title, assignments.brief, assignments.due_at AS dueAt, assignments.version,
-    assignments.max_marks_hundredths AS maxMarksHundredths,
+    assignments.max_marks_hundredths AS maxMarksHundredths, ${ROSTER_AT} AS rosterAt,
     ${IS_EXPECTED} AS isExpected, ${CAN_SUBMIT} AS canSubmit,
     :staffId IS NOT NULL AND batches.archived_at IS NULL AND ${IS_OWN_SUBJECT} AS canEdit
   FROM assignments JOIN batches ON batches.id = assignments.batch_id`;
 
 export function insertAssignment(database, assignment) {
   database.runStatement(
-    `INSERT INTO assignments (id, batch_id, subject, title, brief, due_at, max_marks_hundredths)
-     VALUES (:id, :batchId, :subject, :title, :brief, :dueAt, :maxMarksHundredths)`,
+    `INSERT INTO assignments (id, batch_id, subject, title, brief, due_at, max_marks_hundredths, created_at)
+     VALUES (:id, :batchId, :subject, :title, :brief, :dueAt, :maxMarksHundredths, :createdAt)`,
     assignment,
   );
 }

@@ -6,7 +6,7 @@ const SELECT_SUBMISSIONS = `
   FROM submissions`;
 
 const MISSING_STUDENT_IDS = `
-  SELECT student_id FROM enrolments WHERE batch_id = :batchId AND ${buildOverlapCondition(":dueAt")}
+  SELECT student_id FROM enrolments WHERE batch_id = :batchId AND ${buildOverlapCondition(":rosterAt")}
   EXCEPT
   SELECT student_id FROM submissions WHERE assignment_id = :assignmentId`;
 
@@ -62,22 +62,22 @@ export function selectHighestMarksHundredths(database, assignmentId) {
   return database.getValue(sql, assignmentId);
 }
 
-export function selectSubmissionCounts(database, { id: assignmentId, batchId, dueAt }) {
+export function selectSubmissionCounts(database, { id: assignmentId, batchId, rosterAt }) {
   return database.getRow(
     `SELECT count(*) FILTER (WHERE state = 'submitted') AS ungradedCount,
        count(*) FILTER (WHERE state = 'graded') AS gradedCount,
        (SELECT count(*) FROM (${MISSING_STUDENT_IDS})) AS missingCount
      FROM submissions WHERE assignment_id = :assignmentId`,
-    { assignmentId, batchId, dueAt },
+    { assignmentId, batchId, rosterAt },
   );
 }
 
 /** Returns students by name. `state` is a submission's state, "missing", or null for every student. */
-export function selectRosterPage(database, { id: assignmentId, batchId, dueAt }, { state, cursor, limit }) {
+export function selectRosterPage(database, { id: assignmentId, batchId, rosterAt }, { state, cursor, limit }) {
   return database.getRows(
     `SELECT id, name FROM users
      WHERE id IN (${ROSTER_STUDENT_IDS}) ${cursor ? "AND (name COLLATE NOCASE, id) > (:sortValue, :id)" : ""}
      ORDER BY name COLLATE NOCASE, id LIMIT :limit + 1`,
-    { assignmentId, batchId, dueAt, state, limit, ...cursor },
+    { assignmentId, batchId, rosterAt, state, limit, ...cursor },
   );
 }
