@@ -25,7 +25,12 @@ import {
 
 const sessionSchema = z.object({ sessionId: idSchema });
 const handSchema = z.object({ handRaiseId: idSchema });
-const raiseSchema = handQuestionSchema.extend({ sessionId: idSchema, handRaiseId: z.uuid().optional() });
+// A stored requestId holds a hash of the parsed payload, which depends on the order and the defaults of the fields.
+const raiseSchema = sessionSchema.extend({
+  questionText: createOptionalTextSchema(LIMITS.handTextLength),
+  imageUrl: handQuestionSchema.shape.imageUrl,
+  handRaiseId: z.uuid().optional(),
+});
 const nextHandSchema = sessionSchema.extend({ speakerHandRaiseId: idSchema.nullable().default(null) });
 const pauseSchema = sessionSchema.extend({ isPaused: z.boolean() });
 const pollSchema = z.object({ pollId: idSchema });
@@ -52,7 +57,7 @@ export const LIVE_CLASS_EVENTS = {
   "session:leave": definePresenceEvent(leaveSession),
 
   "hand:raise": defineWriteEvent("student", raiseSchema, raiseHand),
-  "hand:edit": defineWriteEvent("student", handQuestionSchema.extend(handSchema.shape), updateHand),
+  "hand:edit": defineWriteEvent("student", handSchema.extend(handQuestionSchema.shape), updateHand),
   "hand:hold": defineWriteEvent("student", handSchema.extend({ isHeld: z.boolean() }), holdHand),
   "hand:lower": defineWriteEvent("student", handSchema, lowerHand),
   "hand:accept": defineWriteEvent("student", handSchema, acceptInvitation),

@@ -8,8 +8,10 @@ import { gunzipSync } from "node:zlib";
 import SqliteConnection from "better-sqlite3";
 import { initializeDatabase } from "../../src/db/openDatabase.js";
 import { selectUnansweredHandPage } from "../../src/db/queries/hands/unansweredHands.queries.js";
+import { runWriteOnce } from "../../src/services/idempotency.service.js";
 import { renderNotification } from "../../src/services/messaging/notificationText.js";
 import { storeMissingAttendanceTotals } from "../../src/services/sessions/classFigures.service.js";
+import { startLiveClass } from "../support/liveClass.js";
 import { createTemporaryDirectory } from "../support/temporaryDirectory.js";
 
 const FIXTURE_PATH = path.join(import.meta.dirname, "../fixtures/schema-13.sqlite.gz");
@@ -40,6 +42,22 @@ test("a dismissed question is unanswered after the upgrade, unless it was answer
   const handIds = hands.filter(({ sessionId }) => sessionId === "class").map(({ id }) => id);
   assert.deepEqual(handIds, ["how"]);
 });
+
+for (const [type, input] of [
+  ["hand:raise", { sessionId: "class", questionText: null }],
+  ["hand:edit", { handRaiseId: "why", questionText: "Why?" }],
+]) {
+  test(`a ${type} from before the upgrade is acknowledged again under its requestId`, async (testContext) => {
+    const { server, student, studentClient } = await startLiveClass(testContext);
+    const writeIdentity = { userId: student.id, idempotencyKey: "socket|request-1", requestContent: [type, input] };
+    runWriteOnce(server.context, writeIdentity, () => ({}));
+
+    const payload = { ...input, questionText: input.questionText ?? undefined };
+    const reply = await studentClient.sendRequest(type, payload, "request-1");
+
+    assert.equal(reply.type, "ack");
+  });
+}
 
 test("a job stores the attendance totals of a class from before the upgrade", (testContext) => {
   const database = upgradeDatabase(testContext);
