@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { DAY_MS } from "@frontbench/shared/time.js";
+import { DAY_MS, SECOND_MS } from "@frontbench/shared/time.js";
 import { getInboxItems } from "../support/messaging.js";
 import {
   assertFields,
@@ -101,6 +101,18 @@ test("a student who joined after the exam needs no entry and is not absent", asy
   await publishExam(school, exam).expect(200);
 
   assertFields(await fetchAnalysis(school, exam), { attemptCount: 3, absentCount: 0 });
+});
+
+test("a student who was deactivated on the exam's day needs no entry", async (testContext) => {
+  const school = await startSchool(testContext);
+  school.server.clock.advanceTime(SECOND_MS);
+  await school.admin.api.patch(`/users/${school.students[2].id}`, { isActive: false }).expect(200);
+  const exam = await createPaperExam(school);
+  await savePaperEntries(school, exam, [50, 60]).expect(200);
+
+  await publishExam(school, exam).expect(200);
+
+  assertFields(await fetchAnalysis(school, exam), { attemptCount: 2, absentCount: 0 });
 });
 
 test("an exam from before the batch existed needs an entry for every current student", async (testContext) => {

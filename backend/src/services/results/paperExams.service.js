@@ -30,17 +30,17 @@ export function getExamDay({ config }, { examDate }) {
 }
 
 /**
- * Returns the exam's class list. A student who joined between the exam and its publication `isOptional`,
- * unless everyone did, as when a school enters an exam from before it had the app.
+ * Returns the exam's class list. A student who left on the exam's day, or joined after it, `isOptional`,
+ * unless everyone joined after it, as when a school enters an exam from before it had the app.
  */
 export function listExamStudents(context, exam) {
   const day = getExamDay(context, exam);
   const endAt = Math.max(day.dayStartAt, exam.publishedAt ?? context.clock.getTime());
   const students = selectExamStudents(context.database, { examId: exam.id, batchId: exam.batchId, ...day, endAt });
-  const wasAnyoneEnrolled = students.some((student) => student.wasEnrolledOnDay);
+  const wasAnyoneEnrolled = students.some((student) => student.wasEnrolledAtDayEnd);
   return students.map((student) => ({
     ...student,
-    isOptional: wasAnyoneEnrolled ? !student.wasEnrolledOnDay : !student.isEnrolled,
+    isOptional: wasAnyoneEnrolled ? !student.wasEnrolledAtDayEnd : !student.isEnrolled,
   }));
 }
 

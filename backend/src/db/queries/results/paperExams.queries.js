@@ -49,14 +49,14 @@ export function selectPaperExamPage(database, { batchIds, teacherId, cursor, lim
 
 /** Returns by name the students who have an entry, or were enrolled between `dayStartAt` and `endAt`. */
 export function selectExamStudents(database, parameters) {
-  const selectEnrolledIds = (endAt) =>
-    `SELECT student_id FROM enrolments WHERE batch_id = :batchId AND ${buildOverlapCondition(":dayStartAt", endAt)}`;
+  const selectEnrolledIds = (startAt, endAt) =>
+    `SELECT student_id FROM enrolments WHERE batch_id = :batchId AND ${buildOverlapCondition(startAt, endAt)}`;
   return database.getRows(
     `SELECT ${STUDENT_COLUMNS}, test_id IS NOT NULL AS hasEntry, score_hundredths AS scoreHundredths,
-       id IN (${selectEnrolledIds(":dayEndAt")}) AS wasEnrolledOnDay,
+       id IN (${selectEnrolledIds(":dayEndAt")}) AS wasEnrolledAtDayEnd,
        id IN (SELECT student_id FROM batch_students WHERE batch_id = :batchId) AS isEnrolled
      FROM users LEFT JOIN scores ON test_id = :examId AND student_id = id
-     WHERE id IN (${selectEnrolledIds(":endAt")} UNION SELECT student_id FROM scores WHERE test_id = :examId)
+     WHERE id IN (${selectEnrolledIds(":dayStartAt", ":endAt")} UNION SELECT student_id FROM scores WHERE test_id = :examId)
      ORDER BY name COLLATE NOCASE, id`,
     parameters,
   );
