@@ -1,7 +1,7 @@
 import { rankUserTests } from "../services/results/ranking.service.js";
 
 /**
- * Waits for the ranks that are due in the user's batches, so that no read depends on the job's interval.
+ * Waits for the due ranks that the user can read, so that no read depends on the job's interval.
  * With `roles`, a user of any other role does not wait.
  */
 export function waitForRanks(context, roles) {

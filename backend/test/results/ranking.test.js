@@ -137,6 +137,17 @@ test("an absent student reads the solutions only after the test closes", async (
   assert.deepEqual([score, review.questions[0].correct], [null, [0]]);
 });
 
+test("a moved student's new teacher reads the former batch's rank before the job has run", async (testContext) => {
+  const school = await startSchool(testContext);
+  const { admin, student, batch, otherBatch, otherTeacher } = school;
+  await createClosedTest(school, ["AAA"]);
+  await admin.api.post(`/students/${student.id}/move`, { fromBatchId: batch.id, toBatchId: otherBatch.id }).expect(204);
+
+  const { results } = await fetchPerformance(otherTeacher, student);
+
+  assert.equal(results[0].rank, 1);
+});
+
 test("a ranking that is partly stored shows nothing", async (testContext) => {
   const school = await startSilentSchool(testContext);
   const schoolTest = await createClosedTest(school, ["AB-", "AAA"]);

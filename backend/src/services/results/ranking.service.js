@@ -8,7 +8,7 @@ import {
 } from "../../db/queries/results/ranking.queries.js";
 import { findTest } from "../../db/queries/tests/tests.queries.js";
 import { runInSteps } from "../../steps.js";
-import { listHistoryBatchIds } from "../access.service.js";
+import { isStaff, listHistoryBatchIds } from "../access.service.js";
 import { generateRankingSteps } from "./rankingSteps.js";
 
 const TRANSACTION_DURATION_MS = 10;
@@ -61,8 +61,14 @@ export async function rankClosedTests(context) {
   await Promise.all(testIds.map((testId) => rankTest(context, testId)));
 }
 
-/** Like rankClosedTests, but only for the batches of `user`, so that nobody waits for another batch's large test. */
+/**
+ * Like rankClosedTests, but a student or parent does not wait for another batch's large test.
+ * Staff wait for every test, because they read archived batches and their students' former batches too.
+ */
 export async function rankUserTests(context, user) {
+  if (isStaff(user)) {
+    return rankClosedTests(context);
+  }
   const { database, clock } = context;
   const testIds = selectDueTestIds(database, clock.getTime());
   if (testIds.length > 0) {
