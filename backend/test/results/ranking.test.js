@@ -4,7 +4,7 @@ import pino from "pino";
 import { saveAnswers } from "../../src/services/attempts/attempts.service.js";
 import { generateRankingSteps } from "../../src/services/results/rankingSteps.js";
 import { regradeTest } from "../../src/services/results/regrades.service.js";
-import { buildAnswers, startTestAttempt } from "../support/attempts.js";
+import { buildAnswers, refuseAutocommits, startTestAttempt } from "../support/attempts.js";
 import { getInboxItems } from "../support/messaging.js";
 import {
   advanceToClosesAt,
@@ -38,17 +38,6 @@ function interruptRanking({ server: { context, database } }, schoolTest) {
     }
   }
   assert.throws(commitSteps, /crash before the last commit/);
-}
-
-/** As on a full disk, a write fails when it commits, and not while its transaction is open. */
-function refuseAutocommits(testContext, { database }) {
-  const runStatement = database.runStatement.bind(database);
-  testContext.mock.method(database, "runStatement", (...parameters) => {
-    if (!database.connection.inTransaction) {
-      throw Object.assign(new Error("database or disk is full"), { code: "SQLITE_FULL" });
-    }
-    return runStatement(...parameters);
-  });
 }
 
 /** Aarav and Diya take it in Class 10 A, and Ishita in Class 10 B, which `otherTeacher` teaches. */

@@ -15,7 +15,7 @@ import { selectQuestions } from "../../db/queries/tests/questions.queries.js";
 import { findTest } from "../../db/queries/tests/tests.queries.js";
 import { ApiError, createNotFoundError } from "../../errors.js";
 import { canManageBatch, canViewStudent, isStaff } from "../access.service.js";
-import { getVisibleAttempt } from "../attempts/attemptAccess.service.js";
+import { readVisibleAttempt } from "../attempts/attemptAccess.service.js";
 import { getLateAnswerSummary } from "../attempts/lateAnswerSummary.js";
 import { getFormulas } from "../tests/formulas.service.js";
 import { canReadAnswerKey } from "../tests/testAccess.service.js";
@@ -91,28 +91,13 @@ function getResultDetails(context, user, studentId, row) {
   };
 }
 
-function readAttemptResult(context, user, attemptId) {
-  const { studentId, testId, submittedAt } = getVisibleAttempt(context, user, attemptId);
-  if (submittedAt === null) {
-    throw new ApiError(409, "ATTEMPT_IN_PROGRESS", `attempt ${attemptId} has no result until it is submitted`);
-  }
-  return getResultDetails(context, user, studentId, findStudentResult(context.database, studentId, testId));
-}
-
-/**
- * Reading an overdue attempt submits it. When a full disk refuses that, the submission is only calculated: the saved
- * answers can no longer change, so the one that is stored later has the same score.
- */
 export function getAttemptResult(context, user, attemptId) {
-  const readResult = () => readAttemptResult(context, user, attemptId);
-  try {
-    return readResult();
-  } catch (error) {
-    if (error.code !== "SQLITE_FULL") {
-      throw error;
+  return readVisibleAttempt(context, user, attemptId, ({ studentId, testId, submittedAt }) => {
+    if (submittedAt === null) {
+      throw new ApiError(409, "ATTEMPT_IN_PROGRESS", `attempt ${attemptId} has no result until it is submitted`);
     }
-    return context.database.runAndRollBack(readResult);
-  }
+    return getResultDetails(context, user, studentId, findStudentResult(context.database, studentId, testId));
+  });
 }
 
 /** Also serves a paper exam and a missed test, which have no attempt. The batch's teachers keep it after a move. */
