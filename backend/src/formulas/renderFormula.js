@@ -19,8 +19,10 @@ import { buildFormulaLabel } from "./formulaLabel.js";
 import { buildFormulaShapes } from "./formulaShapes.js";
 
 // Lengths are thousandths of an em.
-const MAX_WIDTH = 120_000;
+const MAX_WIDTH = 2_000_000;
 const MAX_HEIGHT = 30_000;
+// The area bounds the bitmap that a phone allocates for one formula.
+const MAX_AREA = 3600 * 1000 ** 2;
 const MAX_SHAPE_COUNT = 1000;
 
 // These would change how later formulae render, need a page width or a rotation, or set arbitrary attributes.
@@ -76,9 +78,10 @@ function describeTexError({ id = "", message = "is not valid TeX" }) {
 }
 
 function findSizeError({ shapes, width, ascent, descent }) {
+  const height = Math.abs(ascent) + Math.abs(descent);
   const isWithinLimits =
-    width <= MAX_WIDTH && Math.abs(ascent) + Math.abs(descent) <= MAX_HEIGHT && shapes.length <= MAX_SHAPE_COUNT;
-  const message = `must render within ${MAX_WIDTH / 1000} by ${MAX_HEIGHT / 1000} em and ${MAX_SHAPE_COUNT} shapes`;
+    width <= MAX_WIDTH && height <= MAX_HEIGHT && width * height <= MAX_AREA && shapes.length <= MAX_SHAPE_COUNT;
+  const message = `must render within ${MAX_WIDTH / 1000} by ${MAX_HEIGHT / 1000} em, ${MAX_AREA / 1000 ** 2} square em and ${MAX_SHAPE_COUNT} shapes`;
   return isWithinLimits ? undefined : { code: "FORMULA_TOO_LARGE", message };
 }
 

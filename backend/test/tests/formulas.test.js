@@ -45,6 +45,12 @@ test("TeX that does not parse gets 400 with its field", async (testContext) => {
   assert.deepEqual([status, body.details[0].path], [400, "questions.0.options.1"]);
 });
 
+test("a formula of 1,000 characters on one line is accepted", async (testContext) => {
+  const question = buildQuestion({ text: tex`\(${"x+".repeat(500)}\)` });
+
+  assert.equal((await postQuestions(testContext, [question])).status, 201);
+});
+
 test("a test of more than 1,000 formulae is refused", async (testContext) => {
   const question = buildQuestion({ text: tex`\(x\)`.repeat(501) });
 
@@ -61,6 +67,7 @@ for (const [source, expectedCode] of [
   [tex`\def\a{\a}\a`, "FORMULA_COMMAND_UNKNOWN"],
   [tex`\DeclareMathOperator{\sin}{cos}`, "FORMULA_COMMAND_UNKNOWN"],
   [tex`\rule{99999em}{99999em}`, "FORMULA_TOO_LARGE"],
+  [tex`\rule{121em}{30em}`, "FORMULA_TOO_LARGE"],
   ["x".repeat(1001), "FORMULA_TOO_LARGE"],
   [tex`\text{किलो}`, "FORMULA_SCRIPT_UNSUPPORTED"],
   ["₹5", "FORMULA_SCRIPT_UNSUPPORTED"],
