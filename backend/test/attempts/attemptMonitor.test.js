@@ -63,3 +63,13 @@ for (const [userName, expectedStatus] of [
     assert.equal((await school[userName].api.get(school.monitorPath)).status, expectedStatus);
   });
 }
+
+test("the monitor shows an overdue attempt as submitted while the database refuses writes", async (testContext) => {
+  const { server, teacher, attempt, monitorPath } = await startMonitoredTest(testContext);
+  server.clock.advanceTime(30 * MINUTE_MS);
+  server.database.connection.pragma("query_only = ON");
+
+  const [{ state, submittedAt, isAutoSubmitted }] = (await teacher.api.get(monitorPath).expect(200)).body.items;
+
+  assert.deepEqual([state, submittedAt, isAutoSubmitted], ["submitted", attempt.deadlineAt, true]);
+});

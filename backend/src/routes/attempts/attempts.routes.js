@@ -54,8 +54,8 @@ export function registerAttemptRoutes(router, context) {
     response.json(getAttempt(context, request.user, request.params.attemptId));
   });
 
-  router.get("/tests/:testId/monitor", requireStaff, async ({ user, params, query }, response) => {
-    response.json(await getTestMonitor(context, user, params.testId, monitorQuerySchema.parse(query)));
+  router.get("/tests/:testId/monitor", requireStaff, ({ user, params, query }, response) => {
+    response.json(getTestMonitor(context, user, params.testId, monitorQuerySchema.parse(query)));
   });
 
   router.post("/tests/:testId/extra-time", requireStaff, (request, response) => {

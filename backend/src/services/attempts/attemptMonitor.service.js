@@ -2,7 +2,6 @@ import { canExtendAttempt } from "@frontbench/shared/attempts.js";
 import { toTimestamp } from "@frontbench/shared/time.js";
 import { countStudentsByState, selectMonitorPage } from "../../db/queries/attempts/attemptMonitor.queries.js";
 import { buildPage } from "../../pagination.js";
-import { submitAllOverdueAttempts } from "./attemptSubmission.service.js";
 import { getManagedTest, listOwnTestBatchIds, listTaughtTestBatchIds } from "../tests/testAccess.service.js";
 
 function serializeMonitoredStudent(row, taughtBatchIds) {
@@ -22,10 +21,9 @@ function serializeMonitoredStudent(row, taughtBatchIds) {
 }
 
 /** Returns a page of the students in the caller's own batches by name, and their number in each state. */
-export async function getTestMonitor(context, user, testId, { state, cursor, limit }) {
+export function getTestMonitor(context, user, testId, { state, cursor, limit }) {
   const { database, clock } = context;
   const test = getManagedTest(context, user, testId);
-  await submitAllOverdueAttempts(context, { testId });
   const filter = { batchIds: listOwnTestBatchIds(context, user, test), currentTime: clock.getTime() };
   const taughtBatchIds = listTaughtTestBatchIds(context, user, test);
   const rows = selectMonitorPage(database, test, filter, { state, cursor, limit });

@@ -42,19 +42,19 @@ export function rescoreAttempt({ database }, attempt) {
   updateScore(database, attempt.id, calculateScoreHundredths(questions, findSelections(database, attempt.id)));
 }
 
-/** Submits up to `limit` attempts whose deadline has passed, optionally of one `testId`, and returns their number. */
-function submitOverdueAttempts(context, { testId = null, limit }) {
+/** Submits up to `limit` attempts whose deadline has passed, and returns their number. */
+function submitOverdueAttempts(context, limit) {
   const { database, clock } = context;
-  const attempts = selectOverdueAttempts(database, { testId, limit, currentTime: clock.getTime() });
-  for (const overdueTestId of new Set(attempts.map((attempt) => attempt.testId))) {
-    const questions = selectQuestions(database, overdueTestId);
-    const testAttempts = attempts.filter((attempt) => attempt.testId === overdueTestId);
+  const attempts = selectOverdueAttempts(database, { limit, currentTime: clock.getTime() });
+  for (const testId of new Set(attempts.map((attempt) => attempt.testId))) {
+    const questions = selectQuestions(database, testId);
+    const testAttempts = attempts.filter((attempt) => attempt.testId === testId);
     database.runInTransaction(() => testAttempts.forEach((attempt) => storeSubmission(context, attempt, questions)));
   }
   return attempts.length;
 }
 
 /** A whole school can run out of time together, so other requests run between the transactions. */
-export function submitAllOverdueAttempts(context, { testId } = {}) {
-  return runInSteps(() => submitOverdueAttempts(context, { testId, limit: ATTEMPTS_PER_STEP }) < ATTEMPTS_PER_STEP);
+export function submitAllOverdueAttempts(context) {
+  return runInSteps(() => submitOverdueAttempts(context, ATTEMPTS_PER_STEP) < ATTEMPTS_PER_STEP);
 }

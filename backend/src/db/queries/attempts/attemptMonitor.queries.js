@@ -2,9 +2,12 @@
 
 import { buildOverlapCondition } from "../enrolments.queries.js";
 
+// An overdue attempt is submitted even before that is stored, so the monitor needs no write.
+const IS_IN_PROGRESS = "submitted_at IS NULL AND deadline_at > :currentTime";
+
 // Those who started, and those who have not and are enrolled now or, for a closed test, were when it closed.
 const PARTICIPANTS = `
-  SELECT student_id, batch_id, id AS attempt_id, iif(submitted_at IS NULL, 'writing', 'submitted') AS state
+  SELECT student_id, batch_id, id AS attempt_id, iif(${IS_IN_PROGRESS}, 'writing', 'submitted') AS state
   FROM attempts WHERE test_id = :testId AND batch_id IN (SELECT value FROM json_each(:batchIds))
   UNION ALL
   SELECT student_id, min(batch_id), NULL, 'not_started' FROM enrolments
@@ -13,7 +16,8 @@ const PARTICIPANTS = `
   GROUP BY student_id`;
 
 function buildParameters(test, { batchIds, currentTime }) {
-  return { testId: test.id, batchIds: JSON.stringify(batchIds), rosterTime: Math.min(currentTime, test.closesAt - 1) };
+  const rosterTime = Math.min(currentTime, test.closesAt - 1);
+  return { testId: test.id, batchIds: JSON.stringify(batchIds), currentTime, rosterTime };
 }
 
 export function countStudentsByState(database, test, filter) {
@@ -29,7 +33,8 @@ export function countStudentsByState(database, test, filter) {
 export function selectMonitorPage(database, test, filter, { state = null, cursor, limit }) {
   return database.getRows(
     `SELECT page.*, attempts.deadline_at AS deadlineAt,
-       attempts.submitted_at AS submittedAt, attempts.is_auto_submitted AS isAutoSubmitted,
+       iif(state = 'submitted', coalesce(submitted_at, deadline_at), NULL) AS submittedAt,
+       is_auto_submitted OR (state = 'submitted' AND submitted_at IS NULL) AS isAutoSubmitted,
        (SELECT count(*) FROM answers WHERE attempt_id = page.attemptId AND selected <> '[]') AS answeredCount,
        (SELECT extra_time_min FROM extra_time_grants WHERE test_id = :testId AND student_id = page.id) AS extraTimeMin
      FROM (

@@ -24,14 +24,9 @@ export function selectAttemptsInProgress(database, testId) {
   return database.getRows(`${SELECT_ATTEMPTS} WHERE test_id = ? AND submitted_at IS NULL`, testId);
 }
 
-/** A null `testId` selects the overdue attempts of every test. */
-export function selectOverdueAttempts(database, { testId, currentTime, limit }) {
-  return database.getRows(
-    `${SELECT_ATTEMPTS}
-     WHERE submitted_at IS NULL AND deadline_at <= :currentTime AND (:testId IS NULL OR test_id = :testId)
-     LIMIT :limit`,
-    { testId, currentTime, limit },
-  );
+export function selectOverdueAttempts(database, { currentTime, limit }) {
+  const sql = `${SELECT_ATTEMPTS} WHERE submitted_at IS NULL AND deadline_at <= ? LIMIT ?`;
+  return database.getRows(sql, currentTime, limit);
 }
 
 export function markAttemptSubmitted(database, { attemptId, submittedAt, isAutoSubmitted, scoreHundredths }) {
