@@ -73,3 +73,12 @@ test("the monitor shows an overdue attempt as submitted while the database refus
 
   assert.deepEqual([state, submittedAt, isAutoSubmitted], ["submitted", attempt.deadlineAt, true]);
 });
+
+test("the student's list shows an overdue attempt as submitted before the job has run", async (testContext) => {
+  const { server, student, attempt } = await startMonitoredTest(testContext);
+  server.clock.advanceTime(30 * MINUTE_MS);
+
+  const { items } = (await student.api.get("/tests").expect(200)).body;
+
+  assert.equal(items[0].attempt.submittedAt, attempt.deadlineAt);
+});

@@ -8,21 +8,29 @@ function canViewAttempt(context, user, attempt) {
   return canViewStudent(context, user, attempt.studentId) || canManageBatch(context, user, attempt.batchId);
 }
 
-/** Returns the row. An overdue attempt is submitted first, so that no reader depends on the job's interval. */
-export function getVisibleAttempt(context, user, attemptId) {
+function getStoredAttempt(context, user, attemptId) {
   const attempt = findAttempt(context.database, attemptId);
   if (!attempt || !canViewAttempt(context, user, attempt)) {
     throw createNotFoundError("attempt", attemptId);
   }
+  return attempt;
+}
+
+function submitIfOverdue(context, attempt) {
   return isAttemptInProgress(context, attempt) ? attempt : finalizeAttempt(context, attempt);
 }
 
+/** Returns the row. An overdue attempt is submitted first, so that no reader depends on the job's interval. */
+export function getVisibleAttempt(context, user, attemptId) {
+  return submitIfOverdue(context, getStoredAttempt(context, user, attemptId));
+}
+
 /**
- * Returns `buildResponse(attempt)` for getVisibleAttempt's row. When a full disk refuses an overdue submission, it is
+ * Submits `attempt` if it is overdue, and returns `buildResponse(row)`. When a full disk refuses the submission, it is
  * only calculated: the saved answers can no longer change, so the one that is stored later has the same score.
  */
-export function readVisibleAttempt(context, user, attemptId, buildResponse) {
-  const readAttempt = () => buildResponse(getVisibleAttempt(context, user, attemptId));
+export function readCurrentAttempt(context, attempt, buildResponse) {
+  const readAttempt = () => buildResponse(submitIfOverdue(context, attempt));
   try {
     return readAttempt();
   } catch (error) {
@@ -31,6 +39,10 @@ export function readVisibleAttempt(context, user, attemptId, buildResponse) {
     }
     return context.database.runAndRollBack(readAttempt);
   }
+}
+
+export function readVisibleAttempt(context, user, attemptId, buildResponse) {
+  return readCurrentAttempt(context, getStoredAttempt(context, user, attemptId), buildResponse);
 }
 
 export function getOwnAttempt({ database }, user, attemptId) {

@@ -11,6 +11,7 @@ import { selectMarkingScheme, selectQuestions } from "../../db/queries/tests/que
 import { selectPendingTests, selectTestPage } from "../../db/queries/tests/tests.queries.js";
 import { buildPage } from "../../pagination.js";
 import { isStaff, listHistoryBatchIds, resolveStudentId } from "../access.service.js";
+import { readCurrentAttempt } from "../attempts/attemptAccess.service.js";
 import { getFormulas } from "./formulas.service.js";
 import { serializeQuestionWithKey } from "./questionSerializers.js";
 import {
@@ -42,11 +43,7 @@ function serializeTest({ clock }, test) {
   };
 }
 
-function getAttemptSummary({ database }, test, studentId) {
-  const attempt = studentId && findStudentAttempt(database, test.id, studentId);
-  if (!attempt) {
-    return null;
-  }
+function serializeAttemptSummary(test, attempt) {
   const isSubmitted = attempt.submittedAt !== null;
   return {
     id: attempt.id,
@@ -57,6 +54,11 @@ function getAttemptSummary({ database }, test, studentId) {
     score: fromHundredths(attempt.scoreHundredths),
     percent: isSubmitted ? calculatePercent(attempt.scoreHundredths, test.totalMarksHundredths) : null,
   };
+}
+
+function getAttemptSummary(context, test, studentId) {
+  const attempt = studentId && findStudentAttempt(context.database, test.id, studentId);
+  return attempt ? readCurrentAttempt(context, attempt, (row) => serializeAttemptSummary(test, row)) : null;
 }
 
 /** Returns the id of the student whose attempts are summarized, or null when the request names no student. */
