@@ -137,3 +137,13 @@ test("an archived batch's reports are refused, not empty", async (testContext) =
 
   assert.deepEqual([status, body.code], [409, "BATCH_ARCHIVED"]);
 });
+
+test("a remark is hidden once the student is in no batch", async (testContext) => {
+  const { server, admin, teacher, student, batch } = await startSchool(testContext);
+  await saveRemark(teacher, student, { text: "Works steadily." }).expect(200);
+  server.clock.advanceTime(MINUTE_MS);
+
+  await admin.api.delete(`/batches/${batch.id}/members/${student.id}`).expect(204);
+
+  assert.doesNotMatch(JSON.stringify(await fetchReport(student, student)), /Works steadily/);
+});

@@ -1,7 +1,9 @@
 export function findRemark(database, studentId) {
   return database.getRow(
     `SELECT report_remarks.id, text, users.name AS authorName, updated_at AS updatedAt, report_remarks.version,
-       updated_at < (SELECT min(joined_at) FROM batch_students WHERE student_id = :studentId) AS isOutdated
+       updated_at < coalesce(
+         (SELECT min(joined_at) FROM batch_students WHERE student_id = :studentId),
+         (SELECT max(left_at) FROM enrolments WHERE student_id = :studentId)) AS isOutdated
      FROM report_remarks JOIN users ON users.id = author_id WHERE student_id = :studentId`,
     { studentId },
   );
