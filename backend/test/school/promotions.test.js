@@ -1,8 +1,9 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { DAY_MS } from "@frontbench/shared/time.js";
-import { startSchoolWithAttempt } from "../support/attempts.js";
+import { reportLateSelections, startSchoolWithAttempt } from "../support/attempts.js";
 import { addAssignment, submitPhoto } from "../support/coursework.js";
+import { startLiveClass } from "../support/liveClass.js";
 import { createPaperExam } from "../support/results.js";
 import { enrolSubjectTeacher, scheduleSession, startLiveSession, startSchool } from "../support/school.js";
 import { createSecondSection, listBatchNames, setUserActive, startNewYear } from "../support/schoolChanges.js";
@@ -175,5 +176,27 @@ test("a preview reports the outcome and the unfinished work", async (testContext
     openTestCount: 1,
     ungradedSubmissionCount: 1,
     unpublishedExamCount: 1,
+    pendingLateReportCount: 0,
+    unansweredHandCount: 0,
   });
+});
+
+test("a preview counts the late answers that await a decision", async (testContext) => {
+  const school = await startSchoolWithAttempt(testContext);
+  school.server.clock.setTime(Date.parse(school.attempt.deadlineAt));
+  await reportLateSelections(school.student, school.attempt, [[0]]).expect(201);
+
+  const { body } = await school.admin.api.post("/promotions/preview", { batches: buildEntries(school) }).expect(200);
+
+  assert.equal(body.pendingLateReportCount, 1);
+});
+
+test("a preview counts the unanswered hands", async (testContext) => {
+  const school = await startLiveClass(testContext);
+  await school.studentClient.raiseHand("Why?");
+  await school.endClass();
+
+  const { body } = await school.admin.api.post("/promotions/preview", { batches: buildEntries(school) }).expect(200);
+
+  assert.equal(body.unansweredHandCount, 1);
 });

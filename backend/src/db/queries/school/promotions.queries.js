@@ -1,3 +1,5 @@
+import { countUnansweredHandRows } from "../hands/unansweredHands.queries.js";
+
 const IN_BATCHES = "batch_id IN (SELECT value FROM json_each(:batchIds))";
 
 export function updateArchiveTime(database, batchId, archivedAt) {
@@ -27,14 +29,17 @@ export function hasActivityInProgress(database, batchIds, currentTime) {
 
 /** Counts what can no longer take place once the batches are archived. */
 export function countUnfinishedWork(database, batchIds, currentTime) {
-  return database.getRow(
+  const counts = database.getRow(
     `SELECT
        (SELECT count(*) FROM sessions WHERE status = 'scheduled' AND +${IN_BATCHES}) AS scheduledSessionCount,
        (SELECT count(*) FROM tests
         WHERE id IN (SELECT test_id FROM test_batches WHERE ${IN_BATCHES}) AND closes_at > :currentTime AND published) AS openTestCount,
        (SELECT count(*) FROM assignments JOIN submissions ON assignment_id = assignments.id
         WHERE ${IN_BATCHES} AND state = 'submitted') AS ungradedSubmissionCount,
-       (SELECT count(*) FROM paper_exams WHERE ${IN_BATCHES} AND published_at IS NULL) AS unpublishedExamCount`,
+       (SELECT count(*) FROM paper_exams WHERE ${IN_BATCHES} AND published_at IS NULL) AS unpublishedExamCount,
+       (SELECT count(*) FROM late_answer_reports CROSS JOIN attempts ON attempts.id = attempt_id
+        WHERE ${IN_BATCHES} AND state = 'pending') AS pendingLateReportCount`,
     { batchIds: JSON.stringify(batchIds), currentTime },
   );
+  return { ...counts, unansweredHandCount: countUnansweredHandRows(database, { batchIds, teacherId: null }) };
 }
