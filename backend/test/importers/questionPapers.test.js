@@ -79,7 +79,8 @@ describe("question text", () => {
     ["A pen costs $5 and a ____ costs $10"],
     ["Is $x$ more than y_1 or $z$?"],
     ["What is a * b * c, or 2*3*4?"],
-    ["Which is *not* a _metal_?", "Which is not a metal?"],
+    ["Which is *not* a *metal*?", "Which is not a metal?"],
+    ["Which is _not_ true of _Homo sapiens_?", "Which is not true of Homo sapiens?"],
     ["What does __init__ print?\nfor i in x:\n    print(i)"],
   ]) {
     test(`${JSON.stringify(text)} arrives as ${JSON.stringify(expectedText)}`, async () => {

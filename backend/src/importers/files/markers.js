@@ -4,6 +4,7 @@
 export const FAULT_MARKERS = {
   CELL_IS_DATE: "\uFFFA",
   FONT_UNREADABLE: "\uFFFD",
+  FORMULA_NOT_CALCULATED: "\uFFF9",
   OBJECT_UNREADABLE: "\uFFFC",
   TEXT_STRUCK_OUT: "\uFFFB",
 };
@@ -11,7 +12,7 @@ export const FAULT_MARKERS = {
 // A picture's marker is a private-use character, whose offset from this one is an index into the file's `pictures`.
 const FIRST_PICTURE_CODE_POINT = 0xf0000;
 export const PICTURE_MARKER_PATTERN = /[\u{F0000}-\u{FFFFD}]/gu;
-const MARKER_PATTERN = /[\uFFFA-\uFFFD\u{F0000}-\u{FFFFD}]/gu;
+const MARKER_PATTERN = /[\uFFF9-\uFFFD\u{F0000}-\u{FFFFD}]/gu;
 
 /** Appends `picture` to `pictures`, and returns its marker. */
 export function addPicture(pictures, picture) {

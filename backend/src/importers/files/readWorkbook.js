@@ -4,6 +4,7 @@ import ExcelJS from "exceljs";
 import { strFromU8, strToU8, zipSync } from "fflate";
 import { format as formatWithPattern } from "numfmt";
 import { readDrawing } from "./drawings.js";
+import { FAULT_MARKERS } from "./markers.js";
 import { findChild, listChildren, listDescendants, parsePart, readRelationships } from "./officePackage.js";
 import { formatRuns, refersToUnderlining } from "./textRuns.js";
 
@@ -78,6 +79,34 @@ function formatNumber(number, pattern = "General") {
 
 function getCellValue(cell) {
   return cell.type === ExcelJS.ValueType.Formula ? cell.result : cell.value;
+}
+
+/** exceljs gives no result both for a formula without a cached value and for one whose value is the empty string. */
+function listStringResultAddresses(parts, sheetPartName) {
+  return listDescendants(parsePart(parts, sheetPartName), "c")
+    .filter((cell) => cell.getAttribute("t") === "str" && findChild(cell, "v"))
+    .map((cell) => cell.getAttribute("r"));
+}
+
+/** A program that cannot calculate stores a formula with no value, or with 0 and the workbook's `fullCalcOnLoad`. */
+function markUncalculatedFormulas(worksheet, sheetPartName, parts) {
+  const calculation = findChild(parsePart(parts, WORKBOOK_PART_NAME), "calcPr");
+  const isZeroPlaceholder = ["1", "true"].includes(calculation?.getAttribute("fullCalcOnLoad"));
+  const cells = [];
+  worksheet.eachRow((row) =>
+    row.eachCell((cell) => {
+      if (
+        cell.type === ExcelJS.ValueType.Formula &&
+        (cell.result === undefined || (isZeroPlaceholder && cell.result === 0))
+      ) {
+        cells.push(cell);
+      }
+    }),
+  );
+  const calculatedAddresses = new Set(cells.length > 0 ? listStringResultAddresses(parts, sheetPartName) : []);
+  for (const cell of cells.filter(({ address }) => !calculatedAddresses.has(address))) {
+    cell.value = `=${cell.model.formula ?? ""}${FAULT_MARKERS.FORMULA_NOT_CALCULATED}`;
+  }
 }
 
 function toRun(text, font) {
@@ -183,7 +212,9 @@ export async function readWorkbook(parts) {
     if (!worksheet || /hidden/i.test(sheet.getAttribute("state"))) {
       return [];
     }
-    const drawings = readSheetDrawings(worksheet, relationships.get(sheet.getAttribute("r:id")), { parts, pictures });
+    const sheetPartName = relationships.get(sheet.getAttribute("r:id"));
+    markUncalculatedFormulas(worksheet, sheetPartName, parts);
+    const drawings = readSheetDrawings(worksheet, sheetPartName, { parts, pictures });
     return [{ name: sheet.getAttribute("name"), rows: readRows(worksheet, drawings) }];
   });
   return { sheets, pictures };

@@ -24,7 +24,7 @@ const HEADING_PATTERN = new RegExp(
     "^(?:subject|topic|class|time(?: allowed)?|duration|date|name|roll no|(?:max(?:imum)?\\.?|total|full) marks|m\\.? ?m|विषय|कक्षा|समय|पूर्णांक)\\.? ?[:–-]",
     `^${SUBJECT_SOURCE}:?$`,
     `^${TASK_SOURCE}`,
-    "^\\W*(?:all the best|best of luck|good luck|(?:the )?end(?: of (?:the )?(?:paper|test))?)\\W*$|^# ",
+    "^\\W*(?:all the best|best of luck|good luck|(?:the )?end(?: of (?:the )?(?:paper|test))?)\\W*$|^#{1,6} ",
   ].join("|"),
   "iu",
 );
@@ -43,6 +43,13 @@ const PASSAGE_WORD_SOURCE =
 const PASSAGE_WORD_PATTERN = new RegExp(PASSAGE_WORD_SOURCE, "i");
 const DIRECTIONS_PATTERN = new RegExp(
   `^(?:directions?(?= ?[:(–-]| for |$)|निर्देश|(?:passage|paragraph|comprehension|case[ -]study)\\b(?! of)|assertion\\W+(?:and )?reason|in (?:each of )?the following questions|(?:read|study|observe|निम्न).{0,40}(?:${PASSAGE_WORD_SOURCE}))`,
+  "i",
+);
+
+const COUNT_WORDS = "one two three four five six seven eight nine ten".split(" ");
+const COUNT_SOURCE = `(\\d+|${COUNT_WORDS.join("|")})`;
+const QUESTION_COUNT_PATTERN = new RegExp(
+  `(?:next|following) ${COUNT_SOURCE} (?:questions?|items)|\\bthe ${COUNT_SOURCE} (?:questions|items)`,
   "i",
 );
 
@@ -75,6 +82,16 @@ export function isTitle(text) {
 
 export function isInstruction(text) {
   return INSTRUCTION_WORD_PATTERN.test(text);
+}
+
+export function mentionsPassage(text) {
+  return /\b(?:passage|paragraph|comprehension|poem|extract|case[ -]study)\b|[गप]द्यांश|काव्यांश/i.test(text);
+}
+
+/** Returns 2 for "Answer the next two questions", and undefined for a text that gives no count. */
+export function findQuestionCount(text) {
+  const count = QUESTION_COUNT_PATTERN.exec(text)?.slice(1).find(Boolean);
+  return count && (Number(count) || COUNT_WORDS.indexOf(count.toLowerCase()) + 1);
 }
 
 export function announcesPassage(text) {

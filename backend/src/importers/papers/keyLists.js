@@ -113,7 +113,8 @@ function readEntries(lines, startIndex, questionValues) {
       if (startsNextSection(lines, lineIndex, value > lastKeyValue && questionValues.has(value))) {
         break;
       }
-      solution = { value, rowNumber: line.rowNumber, lines: [{ rowNumber: line.rowNumber, text: line.number.text }] };
+      const { rowNumber, symbolLines } = line;
+      solution = { value, rowNumber, lines: [{ rowNumber, text: line.number.text, symbolLines }] };
       entries.push(solution);
     } else if (isListHeading(line)) {
       lastKeyValue = LIST_HEADING_PATTERN.test(line.text) ? 0 : lastKeyValue;

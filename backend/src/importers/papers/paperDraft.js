@@ -1,21 +1,26 @@
 // Turns a section of a paper, with the key-list entries for it, into the draft that importEntries.js describes.
 
-import { parseMarks, parseNegativeMarks } from "@frontbench/shared/tests.js";
 import { parseKeyLine, readChoiceKey, TICK_PATTERN } from "../questions/answerKey.js";
 import { parseNumericKey } from "../questions/numericKey.js";
 import { LABEL_SOURCE } from "../questions/optionLabels.js";
+import { listClosingSymbolLines } from "./symbolLines.js";
 
-const MARKS_SUFFIX_PATTERN = /\s*[([] ?([\d.]+) ?(?:marks?|अंक) ?[)\]]$/i;
+const MARKS_SUFFIX_PATTERN = /\s*[([] ?([\d.]+) ?(?:marks?|अंक) ?[)\]](?=[\s_*=-]*$)/i;
 // "Sol. (b) Jupiter is…" gives the key, unlike "Sol. (a) is wrong because…".
 const SOLUTION_KEY_PATTERN = new RegExp(
   `^[([](${LABEL_SOURCE})[)\\]](?! ?(?:is|are|and|or|[,&])\\B| (?:is|are|and|or) )[\\s:.]*`,
   "i",
 );
-const ASTERISK_PATTERN = /(?<=[^*]{2})\*$/;
+const ASTERISK_PATTERN = /\*$(?<=^[^*].*[^*]\*)/;
 const TAB_REPLACEMENT = "    ";
 
+function includeSymbolLines(line) {
+  return [line, ...(line.symbolLines ?? [])];
+}
+
 /** Lines keep their indentation relative to each other, because a program's code depends on it. */
-function joinTextLines([firstLine, ...otherLines]) {
+function joinTextLines(textLines) {
+  const [firstLine, ...otherLines] = textLines.flatMap(includeSymbolLines);
   const lines = otherLines.filter((line) => line.text !== "");
   const commonLength = Math.min(...lines.map((line) => line.indentation.length));
   return [firstLine?.text ?? "", ...lines.map((line) => line.indentation.slice(commonLength) + line.text)]
@@ -56,16 +61,23 @@ function removeQuestionNumber(keyText, { questionNumber, alphabet, options }) {
   return options.length > 0 && alphabet !== "digits" && Number(digits) === questionNumber ? key : keyText;
 }
 
+function joinSolutionLines(lines) {
+  if (lines.length === 0) {
+    return "";
+  }
+  const getText = (line) => line.explanation ?? line.text;
+  const texts = [...lines.slice(0, -1).flatMap(includeSymbolLines), lines.at(-1)].map(getText);
+  return [...texts, ...listClosingSymbolLines(lines.at(-1), texts).map(getText)]
+    .join("\n")
+    .replaceAll(/ *\t\s*/g, " ")
+    .trim();
+}
+
 function readAnswer(answerLines, section) {
   const keys = answerLines
     .filter((line) => line.key)
     .map((line) => ({ rowNumber: line.rowNumber, text: removeQuestionNumber(line.key.text, section) }));
-  const explanation = answerLines
-    .filter((line) => !line.key && !line.field)
-    .map((line) => line.explanation ?? line.text)
-    .join("\n")
-    .replaceAll(/ *\t\s*/g, " ")
-    .trim();
+  const explanation = joinSolutionLines(answerLines.filter((line) => !line.key && !line.field));
   const [source, label] = SOLUTION_KEY_PATTERN.exec(explanation) ?? [];
   const goesThroughOptions = explanation.split("\n").filter((line) => SOLUTION_KEY_PATTERN.test(line)).length > 1;
   if (label && keys.length === 0 && section.options.length > 0 && !goesThroughOptions) {
@@ -96,7 +108,6 @@ function createPaperDraft(section, usesAsterisks = false) {
   const marked = readMarkedOptions(section.options, isAsteriskKey ? ASTERISK_PATTERN : TICK_PATTERN);
   const text = joinTextLines(textLines);
   const findField = (name) => answerLines.find((line) => line.field?.name === name)?.field.text;
-  const marksText = findField("marks") ?? MARKS_SUFFIX_PATTERN.exec(text)?.[1];
   const { rowNumber } = textLines[0] ?? answerLines[0];
   return {
     location: questionNumber === undefined ? { rowNumber } : { rowNumber, questionNumber },
@@ -107,8 +118,8 @@ function createPaperDraft(section, usesAsterisks = false) {
     ...labelling,
     keys: [...keys, ...marked.keys],
     explanation,
-    marks: marksText && parseMarks(marksText),
-    negative: findField("negative") && parseNegativeMarks(findField("negative")),
+    marksText: findField("marks") ?? MARKS_SUFFIX_PATTERN.exec(text)?.[1],
+    negativeText: findField("negative"),
     warningCode,
     fault,
   };

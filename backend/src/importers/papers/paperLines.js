@@ -1,5 +1,5 @@
 // Splits a paper into lines, and notes what each may be. A line is {rowNumber, text, indentation, startsParagraph,
-// labels} with at most one of `number`, `key`, `explanation` and `field`.
+// labels, symbolLines} with at most one of `number`, `key`, `explanation` and `field`.
 
 import { LIMITS } from "@frontbench/shared/limits.js";
 import { ApiError } from "../../errors.js";
@@ -8,6 +8,7 @@ import { parseKeyLine, splitKeyList, TICK_PATTERN } from "../questions/answerKey
 import { LABEL_SOURCE, parseOptionLabel } from "../questions/optionLabels.js";
 import { findLabels } from "../questions/optionSets.js";
 import { removeMarkup, startsMessage } from "./markup.js";
+import { isSymbolLine } from "./symbolLines.js";
 
 const MAX_LINE_COUNT = 10 * LIMITS.importRowCount;
 // A longer line breaks a question's limits anyway, and would make the patterns slow.
@@ -23,7 +24,7 @@ const BARE_NUMBER_PATTERN =
   /^(\(?)([\d०-९]{1,5})( ?\.?\)\.?| ?\.(?![\d०-९.])|\t| ?(?::-|[-–:])(?=\s|\p{L})|(?= \p{L}))/u;
 const EXPLANATION_PATTERN =
   /^(?:\w+ ?[/&] ?)?(?:explanation|solution|soln?|expl?|hint|व्याख्या|हल|स्पष्टीकरण)(?:\s*[:.]+(?:-(?!\d))?|\s*[–-](?=\s|$)|\t|$|(?= ?\(\w\)))(.*)$/i;
-const FIELD_PATTERN = /^(?:(negative)(?: mark(?:s|ing)?)?|marks?|अंक)\s*[:=\t]\s*([-+−]?[\d.]+)$/i;
+const FIELD_PATTERN = /^(?:(negative)(?: mark(?:s|ing)?)?|marks?|अंक)\s*[:=\t]\s*([-+−]?[\d./¼½¾]+)$/i;
 const DECORATION_PATTERN = /^(?:[\p{Extended_Pictographic}\uFE0F►▸➢➤→⇒✓•●○▪·]|[-*>](?= ))+\s*/u;
 // A key may follow the last option on its line, and a solution may follow the key.
 const INLINE_KEY_PATTERN = new RegExp(
@@ -123,20 +124,24 @@ export function parsePaperLines(paperText) {
   if (sourceLines.length > MAX_LINE_COUNT) {
     throw new ApiError(413, "IMPORT_TOO_MANY_ROWS", `text exceeds the limit of ${MAX_LINE_COUNT} lines`);
   }
-  const texts = sourceLines.map((line) => removeMarkup(line.slice(0, MAX_LINE_LENGTH)));
+  const texts = removeMarkup(sourceLines.map((line) => line.slice(0, MAX_LINE_LENGTH)));
   const lines = [];
   texts.forEach((text, lineIndex) => {
     const position = {
       rowNumber: lineIndex + 1,
       indentation: /^\s*/.exec(text)[0],
-      startsParagraph: !texts[lineIndex - 1] || startsMessage(sourceLines[lineIndex]),
+      startsParagraph: lines.at(-1)?.rowNumber !== lineIndex || startsMessage(sourceLines[lineIndex]),
     };
+    if (isSymbolLine(text.trim(), texts[lineIndex + 1])) {
+      lines.at(-1)?.symbolLines.push({ ...position, text: text.trim() });
+      return;
+    }
     for (const part of text.trim() === "" ? [] : text.trim().split(INLINE_QUESTION_PATTERN).flatMap(splitInlineParts)) {
       const line = classifyDecoratedText(part, lines.at(-1));
       if (lines.at(-1)?.key?.text === "" && (line.key || isBareKey(line))) {
         lines.at(-1).key.text = line.key?.text ?? line.text;
       } else {
-        lines.push(Object.assign(line, position));
+        lines.push(Object.assign(line, position, { symbolLines: [] }));
       }
     }
   });

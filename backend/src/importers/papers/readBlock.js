@@ -4,37 +4,44 @@
 import { listPictureIndexes, removeMarkers } from "../files/markers.js";
 import { getLabelIndex } from "../questions/optionLabels.js";
 import { findLabels, findOptionSets } from "../questions/optionSets.js";
+import { joinOptionLines } from "../questions/optionTexts.js";
 import { endsSentence, isHeading, isTitle } from "./headings.js";
+import { startsWithLabel } from "./paperLines.js";
+import { listClosingSymbolLines } from "./symbolLines.js";
 
 const MIN_WRAPPED_LINE_LENGTH = 50;
 // A condition or a source, such as "(Take g = 10 m/s²)" or "[NEET 2019]", may follow the options.
 const REMARK_PATTERN = /^(?:\(.{4,}\)$|\[.{4,}\]$|(?:Where|Given|Take|Use|Note)\b|जहाँ)/;
 const ALTERNATIVE_PATTERN = /^(?:or|अथवा)$/i;
 const LISTING_PATTERN = /match|column|list|statements|सुमेल|मिलान|कथन/i;
+const STATEMENT_PATTERN = /^\w+(?: *=|\.\w{2,}\()/;
 
 function createLineFault(code, line, message) {
   return { code, message, rowNumber: line.rowNumber };
 }
 
-/** An unlabelled line after the last option may also be a heading, or an option whose label lacks its punctuation. */
-function continuesOption(line, previousLine, { options, alphabet }) {
-  const lacksPunctuation = getLabelIndex(line.text.split(/\s/)[0], alphabet) === options.length;
-  const isWrapped =
-    !line.startsParagraph && (/^[a-z]/.test(line.text) || previousLine.text.length >= MIN_WRAPPED_LINE_LENGTH);
-  return options.at(-1) === "" || (isWrapped && !lacksPunctuation);
+/** Whether the line after the last option starts with the next label, without its punctuation. */
+function startsWithNextLabel(line, { options, alphabet }) {
+  return getLabelIndex(/^\(?([\p{L}\p{M}\p{N}]*)/u.exec(line.text)[1], alphabet) === options.length;
 }
 
-/** In "(c) Mars d) Venus", the last label lacks a bracket and has become part of an option. */
-function holdsNextLabel({ options, alphabet }) {
-  const label = /^[^(]*\s(\S+)\) ?\S/.exec(options.at(-1))?.[1];
-  return label !== undefined && getLabelIndex(label, alphabet) === options.length;
+/** An unlabelled line after the last option may also be a heading. */
+function continuesOption(line, previousLine, options) {
+  const countLines = (option) => option.split("\n").length;
+  const isShortest = options.slice(0, -1).every((option) => countLines(option) > countLines(options.at(-1)));
+  const isWrapped = /^[a-z]/.test(line.text) || previousLine.text.length >= MIN_WRAPPED_LINE_LENGTH;
+  return options.at(-1) === "" || (!line.startsParagraph && (isWrapped || isShortest));
 }
 
 /** Returns {section, nextIndex} for the question in `lines` that `optionSet` belongs to. */
 function readChoiceSection(lines, optionSet, endIndex) {
   const { alphabet, startLineIndex, startOffset, endLineIndex, strayLineIndex } = optionSet;
   const options = [...optionSet.options];
-  const textLines = [{ ...lines[startLineIndex], text: lines[startLineIndex].text.slice(0, startOffset).trim() }];
+  const startLine = lines[startLineIndex];
+  const textLines = [{ ...startLine, text: startLine.text.slice(0, startOffset).trim(), symbolLines: [] }];
+  let faultLineIndex = strayLineIndex;
+  const extendLastOption = (laterLines) => options.push(joinOptionLines(options.pop(), laterLines));
+  extendLastOption(listClosingSymbolLines(lines[endLineIndex], options));
   let lineIndex = endLineIndex + 1;
   for (; lineIndex < endIndex; lineIndex += 1) {
     const line = lines[lineIndex];
@@ -42,13 +49,15 @@ function readChoiceSection(lines, optionSet, endIndex) {
     const optionLacksPicture = listPictureIndexes(options[0]).length > listPictureIndexes(options.at(-1)).length;
     if ((isDrawing || REMARK_PATTERN.test(line.text)) && options.at(-1) !== "" && !optionLacksPicture) {
       textLines.push(line);
-    } else if (isDrawing || continuesOption(line, lines[lineIndex - 1], { options, alphabet })) {
-      options.push(`${options.pop()} ${line.text}`.trim());
+    } else if (options.at(-1) !== "" && startsWithNextLabel(line, optionSet)) {
+      faultLineIndex ??= lineIndex;
+      break;
+    } else if (isDrawing || continuesOption(line, lines[lineIndex - 1], options)) {
+      extendLastOption([line, ...listClosingSymbolLines(line, [...options, line.text])]);
     } else {
       break;
     }
   }
-  const faultLineIndex = holdsNextLabel(optionSet) ? endLineIndex : strayLineIndex;
   const fault =
     faultLineIndex < endIndex
       ? createLineFault("OPTION_LINE_INVALID", lines[faultLineIndex], "option label is repeated or out of sequence")
@@ -176,12 +185,29 @@ function countTitleLines(textLines, isFirstSection) {
   );
 }
 
+/** Before the options, "ans = 0" and "marks = 50" are a program's statements, and not the key and the marks. */
+function reclassifyStatements(lines, isNumbered) {
+  const mayBeStatement = (line) => (line.key || line.field) && STATEMENT_PATTERN.test(line.text);
+  if (!lines.some(mayBeStatement)) {
+    return lines;
+  }
+  const lastKeyIndex = lines.findLastIndex((line) => line.key && !mayBeStatement(line));
+  const textEndIndex = findOptionSets(lines).at(-1)?.startLineIndex ?? lastKeyIndex;
+  const isInQuestion = (index) =>
+    isNumbered ? index < textEndIndex : index < lastKeyIndex && /^[a-z]/.test(lines[index].text);
+  return lines.map((line, index) =>
+    mayBeStatement(line) && index > 0 && isInQuestion(index) && !startsWithLabel(lines[index - 1])
+      ? { ...line, key: undefined, field: undefined }
+      : line,
+  );
+}
+
 /** Returns {sections, skippedLines}. The first section of a numbered block has its `questionNumber`. */
 export function readBlock({ number, lines: [firstLine, ...otherLines] }) {
   const unnumberedLine = number ? { ...firstLine, text: number.text, labels: findLabels(number.text) } : firstLine;
   const sections = [];
   const skippedLines = [];
-  for (const segment of splitAfterKeys([unnumberedLine, ...otherLines])) {
+  for (const segment of splitAfterKeys(reclassifyStatements([unnumberedLine, ...otherLines], Boolean(number)))) {
     const solutionLineCount = sections.length > 0 ? countSolutionLines(segment, Boolean(number)) : 0;
     sections.at(-1)?.answerLines.push(...segment.slice(0, solutionLineCount));
     const lines = segment.slice(solutionLineCount);

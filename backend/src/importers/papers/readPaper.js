@@ -2,7 +2,8 @@
 
 import { removeMarkers } from "../files/markers.js";
 import { findOptionSets } from "../questions/optionSets.js";
-import { announcesPassage, findQuestionRange, isDirections, isHeading, mentionsAssertion } from "./headings.js";
+import { addPassageWarning, applyDirections, coversQuestion, lacksRange, readDirections } from "./directions.js";
+import { isDirections, mentionsPassage } from "./headings.js";
 import { assignEntries, distributeOrderedKeys } from "./keyAssignment.js";
 import { splitKeyLists } from "./keyLists.js";
 import { createPaperDrafts } from "./paperDraft.js";
@@ -12,9 +13,6 @@ import { splitBlocks } from "./splitBlocks.js";
 import { markSubQuestions } from "./subQuestions.js";
 
 const DRAWING_SYMBOL = "▣";
-const MAX_INSTRUCTION_LENGTH = 160;
-const PASSAGE_INSTRUCTION_PATTERN =
-  /\b(?:answer|attempt)\b.*\bquestions\b|\b(?:carry|carries) .*\bmarks?\b|\bcompulsory\b|प्रश्नों/i;
 const MAX_SKIPPED_TEXT_COUNT = 100;
 const SKIPPED_TEXT_LENGTH = 120;
 
@@ -27,65 +25,47 @@ function holdsQuestions({ number, lines }, isPaperNumbered) {
   return optionSet !== undefined && (!isPaperNumbered || lines[optionSet.startLineIndex - 1]?.text.endsWith("?"));
 }
 
-/** The line that announces a passage, and one such as "Answer any four questions", are not part of it. */
-function isPassageLine({ text }) {
-  const isInstruction = announcesPassage(text) || isHeading(text) || PASSAGE_INSTRUCTION_PATTERN.test(text);
-  return text.length > MAX_INSTRUCTION_LENGTH || (text !== "" && !isInstruction);
-}
-
-/** Directions for a range of questions count as a passage, because they may hold the task or its data. */
-function listPassageLines([firstLine, ...otherLines]) {
-  const { text, introduction } = firstLine;
-  const [, label = "", remainder] = /^([^:]*):-?\s*(.*)$/s.exec(text) ?? [];
-  const hasLabel = isDirections(label);
-  if (introduction === undefined && !announcesPassage(text) && !(hasLabel && findQuestionRange(label))) {
-    return [];
-  }
-  const lines = [{ ...firstLine, text: introduction ?? (hasLabel ? remainder : text) }, ...otherLines];
-  return lines.slice(Math.max(lines.findIndex(isPassageLine), 0), lines.findLastIndex(isPassageLine) + 1);
-}
-
-/** Returns what the lines between two questions give to the questions after them: a passage, or common options. */
-function readDirections(lines) {
-  const optionSet = lines.some((line) => mentionsAssertion(line.text)) ? findOptionSets(lines).at(-1) : undefined;
-  const [firstValue, lastValue] = findQuestionRange(lines[0].text) ?? [0, Infinity];
-  const isInRange = (number) => !(number?.value < firstValue || number?.value > lastValue);
+/** `numbers` are those of the blocks after `directions`, up to `block`. */
+function readDirectedBlock(block, directions, numbers) {
+  const { sections, skippedLines } = readBlock(block);
+  const isCovered = directions !== undefined && coversQuestion(directions, numbers);
+  // Without numbers, nothing marks where a passage ends, so it stays in the text of the first question.
+  const startsWithPassage = !block.number && isDirections(block.lines[0].text) && mentionsPassage(block.lines[0].text);
+  const isUncertain = (index) =>
+    (startsWithPassage && index > 0) || (isCovered && lacksRange(directions) && (index > 0 || numbers.length > 1));
   return {
-    appliesTo: (number) => (lines[0].introduction === undefined ? isInRange(number) : number?.isSubQuestion),
-    optionSet,
-    passageLines: optionSet ? [] : listPassageLines(lines),
+    sections: sections
+      .map((section) => (isCovered ? applyDirections(section, directions) : section))
+      .map((section, index) => (isUncertain(index) ? addPassageWarning(section) : section)),
+    skippedLines,
   };
-}
-
-/** Questions are shown one at a time, and may be shuffled, so each gets its own copy. */
-function applyDirections(section, { optionSet, passageLines }) {
-  const isAssertion = section.textLines.some((line) => mentionsAssertion(line.text));
-  return optionSet && isAssertion && section.options.length === 0
-    ? { ...section, options: optionSet.options, alphabet: optionSet.alphabet }
-    : { ...section, passageLines };
 }
 
 function readPart(lines) {
   markSubQuestions(lines);
   const blocks = splitBlocks(lines);
   const isPaperNumbered = blocks.some((block) => block.number);
-  let directions = null;
+  let directions;
+  let numbers = [];
   const results = blocks.map((block) => {
     if (!holdsQuestions(block, isPaperNumbered)) {
-      directions = readDirections(block.lines);
-      const passageRowNumbers = new Set(directions.passageLines.map((line) => line.rowNumber));
-      return { sections: [], skippedLines: block.lines.filter((line) => !passageRowNumbers.has(line.rowNumber)) };
+      directions = readDirections(block.lines, numbers.length === 0 ? directions : undefined);
+      numbers = [];
+      return { sections: [], skippedLines: block.lines };
     }
-    const { sections, skippedLines } = readBlock(block);
-    const isDirected = directions?.appliesTo(block.number);
-    return {
-      sections: sections.map((section) => (isDirected ? applyDirections(section, directions) : section)),
-      skippedLines,
-    };
+    const restartsNumbers = block.number?.value < numbers.at(-1)?.value;
+    directions = restartsNumbers ? undefined : directions;
+    numbers.push(block.number);
+    return readDirectedBlock(block, directions, numbers);
   });
+  const sections = results.flatMap((result) => result.sections);
+  const passages = new Set(sections.map((section) => section.passageLines));
+  const passageRowNumbers = new Set([...passages].flatMap((passage = []) => passage.map((line) => line.rowNumber)));
   return {
-    sections: results.flatMap((result) => result.sections),
-    skippedLines: results.flatMap((result) => result.skippedLines),
+    sections,
+    skippedLines: results
+      .flatMap((result) => result.skippedLines)
+      .filter((line) => !passageRowNumbers.has(line.rowNumber)),
   };
 }
 

@@ -2,7 +2,8 @@
 // too, so a number starts a question only when the numbers around it agree.
 // A block is {number?, lines}. One without a number holds what precedes a question, or questions without numbers.
 
-import { findStartedAlphabet, USUAL_OPTION_COUNT } from "../questions/optionSets.js";
+import { USUAL_OPTION_COUNT } from "../questions/optionLabels.js";
+import { findStartedAlphabet } from "../questions/optionSets.js";
 import {
   endsSentence,
   isDirections,

@@ -1,11 +1,12 @@
 // Turns a draft, which the table and paper readers make for each question, into an entry: {question} or {error}.
 // A draft is {location, text, options, keys, explanation}, and optionally {alphabet, hasPrintedLabels, kind,
-// isMultiSelect, marks, negative, subject, topic, imageFields, warningCode, fault, keyFault}.
+// isMultiSelect, marksText, negativeText, subject, topic, imageFields, warningCode, fault, keyFault}.
 // A key is {text, rowNumber?}, and a fault {code, message, rowNumber?}.
 
 import { validateQuestion } from "@frontbench/shared/tests.js";
 import { findFaultCode, removeMarkers } from "../files/markers.js";
 import { readChoiceKey, selectDistinctReadings } from "./answerKey.js";
+import { readMarking } from "./marking.js";
 import { parseNumericKey } from "./numericKey.js";
 import { convertTexDelimiters } from "./texDelimiters.js";
 
@@ -110,7 +111,8 @@ function findRuleFault(question, hasKeyFault) {
 }
 
 /** The error of a question that lacks only its key holds the `question`, so that the teacher can complete it. */
-export function createEntry(draft, { defaultMarks, defaultNegative }) {
+export function createEntry(draft, defaults) {
+  const marking = readMarking(draft, defaults);
   const options = listOptions(draft);
   const answer = isNumeric(draft) ? readNumericAnswer(draft) : readChoiceAnswer({ ...draft, options });
   const question = {
@@ -119,15 +121,15 @@ export function createEntry(draft, { defaultMarks, defaultNegative }) {
     options: options.map(convertTexDelimiters),
     ...answer.fields,
     ...draft.imageFields,
-    marks: draft.marks ?? defaultMarks,
-    negative: draft.negative ?? defaultNegative,
+    ...marking.fields,
     subject: draft.subject || null,
     topic: draft.topic || null,
     ...(draft.warningCode && { warningCode: draft.warningCode }),
     ...buildExplanationFields([...answer.remarks, draft.explanation]),
   };
   // Faulty options also make the key unreadable, so any other fault is reported first.
-  const fault = findContentFault(draft) ?? draft.fault ?? findRuleFault(question, Boolean(answer.fault));
+  const fault =
+    findContentFault(draft) ?? draft.fault ?? marking.fault ?? findRuleFault(question, Boolean(answer.fault));
   if (fault || answer.fault) {
     const keyText = draft.keys
       .map((key) => key.text)

@@ -11,6 +11,7 @@ const LABELS_BY_ALPHABET = {
   roman: "i ii iii iv v vi vii viii ix x".split(" "),
 };
 export const ALPHABETS = Object.keys(LABELS_BY_ALPHABET);
+export const USUAL_OPTION_COUNT = 4;
 
 /** Matches any label, in a case-insensitive regular expression. */
 export const LABEL_SOURCE = "(?:viii|vii|iii|ii|iv|vi|ix|1[01]|बी|सी|डी|[a-kvx1-9१-९कखगघङचअबसदयएई])";

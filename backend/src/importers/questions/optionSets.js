@@ -1,7 +1,8 @@
 // Finds labelled options in lines of text, whether they have a line each, share a line or stand in two columns.
 
 import { splitFormulas } from "@frontbench/shared/formulas.js";
-import { ALPHABETS, getLabelIndex, LABEL_SOURCE } from "./optionLabels.js";
+import { ALPHABETS, getLabelIndex, LABEL_SOURCE, USUAL_OPTION_COUNT } from "./optionLabels.js";
+import { holdsNextLabel, joinOptionLines } from "./optionTexts.js";
 
 // The more that separates a label from the text before it, the likelier it is to start an option.
 const POSITIONS = { inWord: 0, inText: 1, afterGap: 2, lineStart: 3 };
@@ -10,7 +11,6 @@ const LABEL_PATTERN = new RegExp(
     `|(${LABEL_SOURCE})( ?\\)\\.?|\\.\\)|\\.(?![a-z]\\.)|:(?=\\s)| ?[-–](?=\\s)|(?=\\t)))`,
   "gi",
 );
-export const USUAL_OPTION_COUNT = 4;
 
 function maskFormulas(text) {
   return splitFormulas(text)
@@ -116,15 +116,18 @@ function findStrayLabel(orderedLabels, candidates) {
   });
 }
 
-function sliceOption(texts, label, nextLabel) {
+function sliceOption(lines, label, nextLabel) {
   const { lineIndex: endLineIndex, startOffset: endOffset } = nextLabel ?? { lineIndex: label.lineIndex };
-  const optionLines = [...texts.slice(label.lineIndex, endLineIndex), texts[endLineIndex].slice(0, endOffset)];
-  return optionLines.join(" ").slice(label.endOffset).replaceAll(/\s+/g, " ").trim();
+  const [firstLine, ...otherLines] = [
+    ...lines.slice(label.lineIndex, endLineIndex).flatMap((line) => [line, ...(line.symbolLines ?? [])]),
+    { ...lines[endLineIndex], text: lines[endLineIndex].text.slice(0, endOffset) },
+  ];
+  return joinOptionLines(firstLine.text.slice(label.endOffset), otherLines);
 }
 
 /** "Compound (A) gives (B)" and "A. B. Vajpayee" have labels in sequence, but no options. */
-function isProse(texts, [first, second], options) {
-  const precedingText = texts[first.lineIndex].slice(0, first.startOffset);
+function isProse(lines, [first, second], options) {
+  const precedingText = lines[first.lineIndex].text.slice(0, first.startOffset);
   const startsInSentence = first.position === POSITIONS.inText && !/[?:._।–-]\s*$/.test(precedingText);
   return (
     (startsInSentence && options.length < USUAL_OPTION_COUNT) ||
@@ -132,7 +135,7 @@ function isProse(texts, [first, second], options) {
   );
 }
 
-function readOptionSet(texts, labels, firstIndex) {
+function readOptionSet(lines, labels, firstIndex) {
   const first = labels[firstIndex];
   const alphabet = findStartedAlphabet(first);
   const candidates = alphabet ? listCandidates(labels, firstIndex, alphabet) : [];
@@ -141,18 +144,21 @@ function readOptionSet(texts, labels, firstIndex) {
     return null;
   }
   const ordered = chosen.toSorted(compareOffsets);
-  const options = chosen.map((label) => sliceOption(texts, label, ordered[ordered.indexOf(label) + 1]));
-  if (isProse(texts, chosen, options)) {
+  const options = chosen.map((label) => sliceOption(lines, label, ordered[ordered.indexOf(label) + 1]));
+  if (isProse(lines, chosen, options)) {
     return null;
   }
+  const endLineIndex = ordered.at(-1).lineIndex;
+  const sharesLines = chosen.some((label) => label.position !== POSITIONS.lineStart);
+  const isMerged = holdsNextLabel(options.map(maskFormulas), { alphabet, firstLabel: first.label, sharesLines });
   return {
     options,
     alphabet,
     style: `${alphabet} ${getStyle(first)}`,
     startLineIndex: first.lineIndex,
     startOffset: first.startOffset,
-    endLineIndex: ordered.at(-1).lineIndex,
-    strayLineIndex: findStrayLabel(ordered, candidates)?.lineIndex,
+    endLineIndex,
+    strayLineIndex: findStrayLabel(ordered, candidates)?.lineIndex ?? (isMerged ? endLineIndex : undefined),
   };
 }
 
@@ -161,13 +167,12 @@ function readOptionSet(texts, labels, firstIndex) {
  * alphabet, style, startLineIndex, startOffset, endLineIndex, strayLineIndex?}, and ends with its last label's line.
  */
 export function findOptionSets(lines) {
-  const texts = lines.map((line) => line.text);
   const labels = lines.flatMap((line, lineIndex) => line.labels.map((label) => ({ ...label, lineIndex })));
   const optionSets = [];
   let endLineIndex = -1;
   labels.forEach((label, labelIndex) => {
     const mayStart = label.position === POSITIONS.lineStart || label.lineIndex > endLineIndex;
-    const optionSet = mayStart && readOptionSet(texts, labels, labelIndex);
+    const optionSet = mayStart && readOptionSet(lines, labels, labelIndex);
     if (optionSet) {
       optionSets.push(optionSet);
       endLineIndex = Math.max(endLineIndex, optionSet.endLineIndex);

@@ -42,6 +42,8 @@ const HEADING_SOURCES_BY_FIELD = {
 const HEADING_PATTERNS = Object.entries(HEADING_SOURCES_BY_FIELD).flatMap(([field, sources]) =>
   sources.map((source) => ({ field, pattern: new RegExp(`^(?:${source})$`) })),
 );
+const WRONG_ANSWER_PATTERN =
+  /^(?:(?:wrong|incorrect|गलत)(?:answer|ans|option|choice|उत्तर|विकल्प|(?=\d))|distract[oe]r)\d?$/;
 
 /** Drops a hint, as in "Correct answer (A/B/C/D)" or "Answer 1 - max 75 characters". */
 function removeHint(heading) {
@@ -86,13 +88,20 @@ function findColumns(headings) {
     );
     return findIndexes(patternIndexes, Math.min(...ownIndexes));
   };
+  const fields = Object.fromEntries(Object.keys(HEADING_SOURCES_BY_FIELD).map((field) => [field, findField(field)]));
+  const options = Array.from(
+    { length: Math.max(-1, ...optionIndexes.filter((index) => index !== null)) + 1 },
+    (_value, optionIndex) => findIndexes(optionIndexes, optionIndex),
+  );
+  const wrongAnswers = [...headings.keys()]
+    .filter((index) => WRONG_ANSWER_PATTERN.test(normalizeHeading(removeHint(headings[index]))))
+    .map((index) => [index]);
+  const isKeyAnOption = options.length === 0 && wrongAnswers.length > 0;
   return {
     alphabet: alphabets[0],
-    fields: Object.fromEntries(Object.keys(HEADING_SOURCES_BY_FIELD).map((field) => [field, findField(field)])),
-    options: Array.from(
-      { length: Math.max(-1, ...optionIndexes.filter((index) => index !== null)) + 1 },
-      (_value, optionIndex) => findIndexes(optionIndexes, optionIndex),
-    ),
+    fields,
+    options: isKeyAnOption ? [fields.answerKey, ...wrongAnswers] : options,
+    isKeyAnOption,
   };
 }
 
@@ -125,12 +134,15 @@ function getOnlyColumnIndex({ rowNumber, cells }, columnIndexes) {
   return columnIndexes[0];
 }
 
-/** Returns the column index of each field and of each option. The index of a missing column is undefined. */
+/**
+ * Returns the column index of each field and of each option. The index of a missing column is undefined.
+ * With `isKeyAnOption`, the options are the "Correct answer" column and then the "Wrong answer" columns.
+ */
 export function mapQuestionColumns(header) {
-  const { alphabet, fields, options } = findColumns(header.cells);
+  const { alphabet, fields, options, isKeyAnOption } = findColumns(header.cells);
   const fieldEntries = Object.entries(fields).map(([field, indexes]) => [field, getOnlyColumnIndex(header, indexes)]);
   const fieldColumnIndexes = Object.fromEntries(fieldEntries);
   const optionColumnIndexes = options.map((indexes) => getOnlyColumnIndex(header, indexes));
   const usedColumnIndexes = [...Object.values(fieldColumnIndexes), ...optionColumnIndexes];
-  return { alphabet, fieldColumnIndexes, optionColumnIndexes, usedColumnIndexes };
+  return { alphabet, fieldColumnIndexes, optionColumnIndexes, usedColumnIndexes, isKeyAnOption };
 }

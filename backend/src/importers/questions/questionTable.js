@@ -1,6 +1,5 @@
 // Makes a draft of a question from each row of a table.
 
-import { parseMarks, parseNegativeMarks } from "@frontbench/shared/tests.js";
 import { findFaultCode, listDrawingMarkers, removeMarkers } from "../files/markers.js";
 import { normalizeHeading } from "../headerRows.js";
 import { listIgnoredHeadings } from "../readTables.js";
@@ -26,6 +25,8 @@ const PICTURE_HEADING_PATTERN = /image|img|picture|figure|diagram|चित्�
 const NO_PENALTY_PATTERN = /^(?:[-–—]|no|nil|none|n\/?a)$/i;
 const MARKING_PATTERN = /^(.*?)(?: ?marks?)?(?: ?[/,] ?([-−–].+))?$/is;
 const FORMULA_ERROR_PATTERN = /^#(?:REF!|VALUE!|NAME\?|DIV\/0!|NUM!|N\/A|ERROR!)$/;
+const CLOSING_OPTION_PATTERN = /^(?:(?:all|none) of|both|neither)\b|^(?:all|none)$|^(?:इनमें से|उपर्युक्त|उपरोक्त)/i;
+const OPTION_COLLATOR = new Intl.Collator("en", { numeric: true });
 
 function findLastOptionSet(texts) {
   return findOptionSets(texts.map((text) => ({ text, labels: findLabels(text) }))).at(-1);
@@ -47,7 +48,11 @@ function removeOptionLabels(options) {
 function splitQuestionCell(cell) {
   const lines = cell.split("\n").map((line) => line.trim());
   const optionSet = findLastOptionSet(lines);
-  if (!optionSet || optionSet.strayLineIndex !== undefined || optionSet.endLineIndex < lines.length - 1) {
+  if (optionSet?.strayLineIndex !== undefined) {
+    const fault = { code: "OPTION_LINE_INVALID", message: "option label is repeated or out of sequence" };
+    return { text: cell, options: [], fault };
+  }
+  if (!optionSet || optionSet.endLineIndex < lines.length - 1) {
     return { text: cell, options: [] };
   }
   const { options, alphabet, startLineIndex, startOffset } = optionSet;
@@ -69,7 +74,8 @@ function addDrawings({ cells, drawings }, { fieldColumnIndexes, optionColumnInde
   return markedCells;
 }
 
-function readContent(texts, optionCells, { kind, defaultOptions }) {
+function readContent(texts, { kind, defaultOptions }) {
+  const { optionCells } = texts;
   const options = optionCells.slice(0, optionCells.findLastIndex((cell) => cell !== "") + 1);
   if (kind === "numeric") {
     return { text: texts.text, options: [] };
@@ -81,14 +87,36 @@ function readContent(texts, optionCells, { kind, defaultOptions }) {
   return texts.options === "" ? content : { ...content, kind: "choice" };
 }
 
+/**
+ * Returns {optionCells, answerKey} for a correct answer and its wrong ones. They are sorted, so that the key is not
+ * always the first option, and a second import of the file gives the same order.
+ */
+function sortAnswerCells([correctCell, ...wrongCells]) {
+  const compareOptions = (left, right) =>
+    CLOSING_OPTION_PATTERN.test(left) - CLOSING_OPTION_PATTERN.test(right) || OPTION_COLLATOR.compare(left, right);
+  const optionCells = [correctCell, ...wrongCells.filter((cell) => cell !== "")].sort(compareOptions);
+  return optionCells.length > 1
+    ? { optionCells, answerKey: `Option ${optionCells.indexOf(correctCell) + 1}` }
+    : { optionCells: [], answerKey: correctCell };
+}
+
+/** Returns the text of each field, and `optionCells`. */
+function readTexts(row, columns) {
+  const cells = addDrawings(row, columns);
+  const getCell = (columnIndex) => cells[columnIndex] ?? "";
+  const fieldEntries = Object.entries(columns.fieldColumnIndexes).map(([field, index]) => [field, getCell(index)]);
+  const optionCells = columns.optionColumnIndexes.map(getCell);
+  return {
+    ...Object.fromEntries(fieldEntries),
+    ...(columns.isKeyAnOption ? sortAnswerCells(optionCells) : { optionCells }),
+  };
+}
+
 /** The marks cell may hold both values, as in "+4/-1". */
 function readMarks(texts) {
   const [, marksText, pairedNegativeText] = MARKING_PATTERN.exec(texts.marks);
   const negativeText = (texts.negative || pairedNegativeText)?.replace(NO_PENALTY_PATTERN, "0");
-  return {
-    marks: marksText ? parseMarks(marksText) : undefined,
-    negative: negativeText ? parseNegativeMarks(negativeText) : undefined,
-  };
+  return { marksText, negativeText };
 }
 
 /** In a CSV row with one option too few, the key is under the last option's heading. */
@@ -104,12 +132,15 @@ function findRowFault(row, { header, optionColumnIndexes, usedColumnIndexes }, {
   const nextOptionIndex = optionColumnIndexes.at(-1) + 1;
   const hasUnheadedOption = Boolean(row.cells[nextOptionIndex]) && !header.cells[nextOptionIndex];
   const usedCells = row.cells.filter((_cell, columnIndex) => usedColumnIndexes.includes(columnIndex));
-  const markerCode = findFaultCode([texts.answerKey, texts.subject, texts.topic].join(""));
+  const markerCode = findFaultCode(
+    [texts.answerKey, texts.type, texts.marks, texts.negative, texts.subject, texts.topic].join(""),
+  );
   const faults = [
     row.isHidden && ["ROW_HIDDEN", "row is hidden or filtered out"],
     (row.hasExtraCells || hasUnheadedOption) && ["EXTRA_CELLS", "row has more cells than the header row"],
     row.hasMissingCells &&
       isKeyShifted(options, texts.answerKey) && ["MISSING_CELLS", "row has fewer cells than the header row"],
+    markerCode && [markerCode, "row has a cell that cannot be converted to text"],
     !questionType && [
       "QUESTION_TYPE_UNSUPPORTED",
       `type ${JSON.stringify(texts.type)} is not a choice or numeric type`,
@@ -121,20 +152,15 @@ function findRowFault(row, { header, optionColumnIndexes, usedColumnIndexes }, {
     ],
     usedCells.some((cell) => FORMULA_ERROR_PATTERN.test(cell)) &&
       !/error/i.test(texts.text) && ["FORMULA_ERROR", "row has a cell that shows a formula error"],
-    markerCode && [markerCode, "row has a cell that cannot be converted to text"],
   ];
   const [code, message] = faults.find(Boolean) ?? [];
   return code && { code, message };
 }
 
 function createDraft(row, columns) {
-  const cells = addDrawings(row, columns);
-  const getCell = (columnIndex) => cells[columnIndex] ?? "";
-  const texts = Object.fromEntries(
-    Object.entries(columns.fieldColumnIndexes).map(([field, index]) => [field, getCell(index)]),
-  );
+  const texts = readTexts(row, columns);
   const questionType = QUESTION_TYPES.find(({ pattern }) => pattern.test(normalizeHeading(texts.type)));
-  const content = readContent(texts, columns.optionColumnIndexes.map(getCell), questionType ?? {});
+  const content = readContent(texts, questionType ?? {});
   const namesPicture = columns.pictureColumnIndexes.some((index) =>
     /[./#]/.test(row.cells[index].replace(/^n\/a$/i, "")),
   );
@@ -151,7 +177,7 @@ function createDraft(row, columns) {
     topic: removeMarkers(texts.topic),
     explanation: texts.explanation,
     warningCode: namesPicture ? "PICTURE_MISSING" : undefined,
-    fault: findRowFault(row, columns, { texts, questionType, options: content.options }),
+    fault: findRowFault(row, columns, { texts, questionType, options: content.options }) ?? content.fault,
   };
 }
 

@@ -8,6 +8,7 @@ import { createEntry } from "./importEntries.js";
 import { countQuestionColumns, hasOptionAndKeyColumns } from "./questionColumns.js";
 import { extractPictures } from "./questionPictures.js";
 import { readQuestionTable } from "./questionTable.js";
+import { hasVerticalTables, transposeVerticalTables } from "./verticalTables.js";
 
 /** A paper's answer grid also has a header, such as "Question" and "Answer", but its questions come before it. */
 function isQuestionTable({ header, titleRows }) {
@@ -35,7 +36,19 @@ function readPaperFile({ text, sheets }) {
   );
 }
 
+/** The text between the tables may hold questions too. */
+function readVerticalTables(rows) {
+  const { table, otherRows } = transposeVerticalTables(rows);
+  const { drafts, ignoredHeadings } = readQuestionTable(table);
+  const paper = readPaper(joinSheetRows(otherRows));
+  return { drafts: [...drafts, ...paper.drafts], ignoredHeadings, skippedTexts: paper.skippedTexts };
+}
+
 function readDrafts(file) {
+  const documentRows = file.sheets?.find((sheet) => sheet.name === undefined)?.rows ?? [];
+  if (hasVerticalTables(documentRows)) {
+    return readVerticalTables(documentRows);
+  }
   const { tables, unreadSheetNames } = findTables(file, countQuestionColumns);
   if (tables.length === 0 || !isQuestionTable(tables[0])) {
     return readPaperFile(file);
