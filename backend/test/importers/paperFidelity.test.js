@@ -2,7 +2,7 @@
 
 import assert from "node:assert/strict";
 import { describe, test } from "node:test";
-import { readQuestionErrors, readQuestionField } from "./support/questionFiles.js";
+import { readQuestionContents, readQuestionErrors, readQuestionField } from "./support/questionFiles.js";
 
 const BODY = ["(a) p (b) q", "Ans: a"];
 
@@ -41,6 +41,18 @@ describe("question text", () => {
     });
   }
 
+  for (const line of ["[08/01/27, 10:15 am] Meera: 1. Which is *red*?", "**1.** Which is *red*?"]) {
+    test(`the asterisks in ${JSON.stringify(line)} are markup`, async () => {
+      assert.deepEqual(await readQuestionField([line, ...BODY], "text"), ["Which is red?"]);
+    });
+  }
+
+  test("method calls on a and b are not the options of a numerical question", async () => {
+    const text = "What is printed?\na.append(1)\nb.append(2)\nprint(len(a + b))";
+
+    assert.deepEqual(await readQuestionContents([`1. ${text}`, "Ans: 2"]), [[text, [], { min: 2, max: 2 }]]);
+  });
+
   test("marks before a line for the answer are read", async () => {
     assert.deepEqual(await readQuestionField(["1. Find x. [2 marks]", "____________", "Ans: 4"], "marks"), [2]);
   });
@@ -51,14 +63,27 @@ describe("options", () => {
     ["*\n**\n***", "***\n**\n*"],
     ["*****", "***"],
     ["10\n20", "20\n10"],
+    ["x y", "x  y"],
     ["for i in x:\n    print(i)", "for i in x:\nprint(i)"],
   ]) {
-    test(`${JSON.stringify(options)} keep their lines`, async () => {
+    test(`${JSON.stringify(options)} keep their lines and spaces`, async () => {
       const lines = ["1. Which?", "(a)", options[0], "(b)", options[1], "Ans: a"];
 
       assert.deepEqual(await readQuestionField(lines, "options"), [options]);
     });
   }
+
+  for (const ending of ["ans: b", "Ans: Venus", "(2 marks)\nAns: b"]) {
+    test(`${JSON.stringify(ending)} stays out of the last option`, async () => {
+      assert.deepEqual(await readQuestionContents(["1. Hottest?", `a) Mars b) Venus ${ending}`]), [
+        ["Hottest?", ["Mars", "Venus"], [1]],
+      ]);
+    });
+  }
+
+  test("marks after the last option are read", async () => {
+    assert.deepEqual(await readQuestionField(["1. Which?", `${BODY[0]} (2 marks)`, "Ans: a"], "marks"), [2]);
+  });
 
   test("a separator after the last option stays out of it", async () => {
     const lines = ["1. First?", BODY[0], "*****", "2. Second?", BODY[0], "____________", "Answers: a, b"];
@@ -115,6 +140,22 @@ describe("passage", () => {
   ]) {
     test(`${JSON.stringify(directionLines)} applies to two questions`, async () => {
       assert.deepEqual(await readQuestionField([...directionLines, ...QUESTIONS], "text"), EXPECTED_TEXTS);
+    });
+  }
+
+  test("its numbered paragraphs are not questions", async () => {
+    const passage = "(1) Ravi has five pens.\n(2) He gave two away.";
+
+    assert.deepEqual(await readQuestionField(["Read the passage.", passage, "Q1. Who?", ...BODY], "text"), [
+      `${passage}\n\nWho?`,
+    ]);
+  });
+
+  for (const text of [PASSAGE, `Case 1: ${PASSAGE}`, "In the following questions, choose the antonym."]) {
+    test(`the question after the skipped text "${text}" has a warning`, async () => {
+      const lines = ["1. Who?", ...BODY, "", text, "", "2. How many?", ...BODY];
+
+      assert.deepEqual(await readQuestionField(lines, "warningCode"), [undefined, "TEXT_SKIPPED"]);
     });
   }
 

@@ -85,6 +85,12 @@ describe("columns for the correct and the wrong answers", () => {
     });
   }
 
+  test("the headings may end in letters", async () => {
+    const lines = ["Question,Right Answer,Wrong Answer A,Wrong Answer B", "Red?,Mars,Earth,Venus"];
+
+    assert.deepEqual(await readQuestionField(lines, "options"), [["Earth", "Mars", "Venus"]]);
+  });
+
   test("an empty correct answer is reported", async () => {
     assert.deepEqual(await readRowErrors([HEADER, "Which?,,Mars,Earth,Venus"]), [[2, "OPTION_TEXT_MISSING"]]);
   });
@@ -109,6 +115,14 @@ describe("a Word table for each question", () => {
     assert.deepEqual(await readQuestionContents(file), [
       ["Largest planet?", ["Mars", "Jupiter"], [1]],
       ["How many planets?", [], { min: 8, max: 8 }],
+    ]);
+  });
+
+  test("the options may be lettered, with the key on its own row", async () => {
+    const rows = [...PLANET_ROWS.slice(0, 2), ["Option B", "Jupiter"], ["Option A", "Mars"], ["Answer", "B"]];
+
+    assert.deepEqual(await readQuestionContents(createDocument([buildTable(rows)])), [
+      ["Largest planet?", ["Mars", "Jupiter"], [1]],
     ]);
   });
 

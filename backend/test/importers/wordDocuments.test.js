@@ -10,7 +10,7 @@ import {
   buildTable,
   createDocument,
 } from "./support/officeFiles.js";
-import { readQuestionContents, readQuestionFile } from "./support/questionFiles.js";
+import { readQuestionContents, readQuestionField, readQuestionFile } from "./support/questionFiles.js";
 
 const ANSWER_LINES = ["(a) p\t(b) q", "Ans: b"];
 const SUPERSCRIPT = '<w:vertAlign w:val="superscript"/>';
@@ -190,3 +190,13 @@ test("an empty cell in a question's table keeps the later values in their column
 
   assert.equal(questions[0].text, "Find the missing value.\nx    10    20\ny    __    40");
 });
+
+for (const whitespace of ["      ", "\t"]) {
+  test(`underlined ${JSON.stringify(whitespace)} is a blank`, async () => {
+    const paragraph = buildParagraph("1. Water boils at", buildRun(whitespace, '<w:u w:val="single"/>'), "degrees.");
+
+    assert.deepEqual(await readQuestionField(createDocument([paragraph, "Ans: 100"]), "text"), [
+      "Water boils at _____ degrees.",
+    ]);
+  });
+}

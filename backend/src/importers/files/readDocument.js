@@ -33,6 +33,7 @@ const WRAPPER_NAMES = [
 const NOTE_NAMES = ["footnoteReference", "endnoteReference"];
 // These fields are drawn from their instructions, and store no text.
 const DRAWN_FIELD_PATTERN = /^\s*(EQ|SYMBOL)\b/i;
+const BLANK_TEXT = " _____ ";
 const MIN_SCRIPT_OFFSET_HALF_POINTS = 4;
 
 /** Returns the children of `element`, with the content of each wrapper in its place. */
@@ -65,6 +66,10 @@ function inferVerticalAlignment(text, offsetHalfPoints) {
   return undefined;
 }
 
+function isGap(run) {
+  return run.textContent.trim() === "" && (run.textContent.length > 2 || findChild(run, "tab") !== undefined);
+}
+
 function readRunFormat(run, paragraphStyles, source) {
   const owners = [run, ...listStyles(source, findValue(run, "rPr", "rStyle")), ...paragraphStyles];
   const properties = owners.flatMap((owner) => listChildren(owner, "rPr"));
@@ -73,6 +78,7 @@ function readRunFormat(run, paragraphStyles, source) {
     fontName: properties.map((element) => findChild(element, "rFonts")?.getAttribute("w:ascii")).find(Boolean),
     verticalAlignment: getValue("vertAlign") ?? inferVerticalAlignment(run.textContent, Number(getValue("position"))),
     isUnderlined: source.keepsUnderlining && isToggleOn(getValue("u")),
+    isBlank: isToggleOn(getValue("u")) && isGap(run),
     isStruckOut: isToggleOn(getValue("strike")) || isToggleOn(getValue("dstrike")),
     isUpperCase: isToggleOn(getValue("caps")),
     isHidden: isToggleOn(getValue("vanish")),
@@ -130,7 +136,13 @@ function readRuns(element, paragraphStyles, source) {
     return [];
   }
   const format = readRunFormat(element, paragraphStyles, source);
-  return format.isHidden ? [] : listChildren(element).flatMap((child) => readRunContent(child, format, source));
+  if (format.isHidden) {
+    return [];
+  }
+  const runs = listChildren(element).flatMap((child) => readRunContent(child, format, source));
+  return format.isBlank
+    ? runs.map((run) => ({ ...run, text: run.text.replace(/^[^\S\n]+$/, BLANK_TEXT), isUnderlined: false }))
+    : runs;
 }
 
 function readListLabel(paragraph, styles, source) {

@@ -1,13 +1,17 @@
 // Reads what the lines between two questions give to the questions after them: a passage, or common options.
 // Directions are {passageLines, optionSet?, range?, questionCount?, isAnnounced, isForSubQuestions}.
 
+import { removeMarkers } from "../files/markers.js";
 import { findOptionSets } from "../questions/optionSets.js";
 import {
   announcesPassage,
+  endsSentence,
   findQuestionCount,
   findQuestionRange,
   isDirections,
   isHeading,
+  isInstruction,
+  isTitle,
   mentionsAssertion,
   mentionsPassage,
 } from "./headings.js";
@@ -72,6 +76,13 @@ export function addPassageWarning(section) {
   return section.textLines.some((line) => mentionsPassage(line.text))
     ? section
     : { ...section, warningCode: section.warningCode ?? "PASSAGE_RANGE_MISSING" };
+}
+
+/** Whether a skipped line may hold the task, the data or the picture of the question after it. */
+export function mayIntroduceQuestion({ text, labels }) {
+  const isAboutPaper = isDirections(text) ? PASSAGE_INSTRUCTION_PATTERN.test(text) : isInstruction(text);
+  const isListItem = labels[0]?.startOffset === 0;
+  return removeMarkers(text) !== text || (endsSentence(text) && !isTitle(text) && !isAboutPaper && !isListItem);
 }
 
 /** Questions are shown one at a time, and may be shuffled, so each gets its own copy. */

@@ -37,13 +37,13 @@ function removePairs(text, isEmphasis) {
     .replaceAll(PAIR_PATTERN, replacePair);
 }
 
-/** Where one of `lines` certainly uses asterisks for emphasis, every pair of the same mark is emphasis. */
-export function removeEmphasis(lines) {
-  const asteriskMarks = new Set();
+/** In a chat, and where one of `lines` certainly uses asterisks for emphasis, every such pair is emphasis. */
+export function removeEmphasis(lines, isChat) {
+  const asteriskMarks = new Set(isChat ? ["*"] : []);
   const recordCertainPair = (pair) => {
     const isCertain = isCertainEmphasis(pair);
     if (isCertain && pair.mark !== "_") {
-      asteriskMarks.add(pair.mark);
+      asteriskMarks.add(pair.mark).add("*");
     }
     return isCertain;
   };

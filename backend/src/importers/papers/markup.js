@@ -48,7 +48,7 @@ function convertTableRow(line, lineIndex, lines) {
 
 /** Returns the text that a reader of each line sees. Its indentation stays, because a program's code depends on it. */
 export function removeMarkup(lines) {
-  return removeEmphasis(lines.map(removeChatMarkup).map(convertTexDelimiters))
+  return removeEmphasis(lines.map(removeChatMarkup).map(convertTexDelimiters), lines.some(startsMessage))
     .map(removeHeadingMarks)
     .map(convertTableRow)
     .map((line) => (IGNORED_LINE_PATTERN.test(line) || TABLE_BORDER_PATTERN.test(line) ? "" : line));

@@ -86,6 +86,12 @@ function readAnswer(answerLines, section) {
   return { keys, explanation };
 }
 
+/** A question's marks may follow its last option. Returns -1 unless only that option ends with marks. */
+function findMarksOptionIndex(options) {
+  const index = options.findIndex((option) => MARKS_SUFFIX_PATTERN.test(option));
+  return index === options.length - 1 ? index : -1;
+}
+
 function createPaperDraft(section, usesAsterisks = false) {
   const { textLines, alphabet, questionNumber, entries = [], warningCode, fault } = section;
   const labelling = { alphabet, hasPrintedLabels: alphabet !== undefined };
@@ -95,8 +101,11 @@ function createPaperDraft(section, usesAsterisks = false) {
   ]);
   const answerLines = [...section.answerLines, ...entryLines];
   const { keys, explanation } = readAnswer(answerLines, section);
-  // Items (i), (ii) with a number as the key are statements to count, not options.
-  if (alphabet === "roman" && keys.some((key) => parseNumericKey(key.text))) {
+  // With a number as the key, (i), (ii) are statements to count, and "a.sort()", "b.sort()" are code.
+  const mayBeText =
+    alphabet === "roman" ||
+    section.bodyLines?.some(({ text }) => /^a\.\w+\(/.test(text) && text === `a.${section.options[0]}`);
+  if (mayBeText && keys.some((key) => parseNumericKey(key.text))) {
     return createPaperDraft({
       ...section,
       textLines: section.bodyLines ?? textLines,
@@ -104,8 +113,12 @@ function createPaperDraft(section, usesAsterisks = false) {
       alphabet: undefined,
     });
   }
+  const marksOptionIndex = findMarksOptionIndex(section.options);
   const isAsteriskKey = usesAsterisks && keys.length === 0 && hasOneAsterisk(section);
-  const marked = readMarkedOptions(section.options, isAsteriskKey ? ASTERISK_PATTERN : TICK_PATTERN);
+  const options = section.options.map((option, index) =>
+    index === marksOptionIndex ? option.replace(MARKS_SUFFIX_PATTERN, "") : option,
+  );
+  const marked = readMarkedOptions(options, isAsteriskKey ? ASTERISK_PATTERN : TICK_PATTERN);
   const text = joinTextLines(textLines);
   const findField = (name) => answerLines.find((line) => line.field?.name === name)?.field.text;
   const { rowNumber } = textLines[0] ?? answerLines[0];
@@ -118,7 +131,7 @@ function createPaperDraft(section, usesAsterisks = false) {
     ...labelling,
     keys: [...keys, ...marked.keys],
     explanation,
-    marksText: findField("marks") ?? MARKS_SUFFIX_PATTERN.exec(text)?.[1],
+    marksText: findField("marks") ?? MARKS_SUFFIX_PATTERN.exec(section.options[marksOptionIndex] ?? text)?.[1],
     negativeText: findField("negative"),
     warningCode,
     fault,

@@ -28,7 +28,8 @@ const FIELD_PATTERN = /^(?:(negative)(?: mark(?:s|ing)?)?|marks?|अंक)\s*[:
 const DECORATION_PATTERN = /^(?:[\p{Extended_Pictographic}\uFE0F►▸➢➤→⇒✓•●○▪·]|[-*>](?= ))+\s*/u;
 // A key may follow the last option on its line, and a solution may follow the key.
 const INLINE_KEY_PATTERN = new RegExp(
-  `(?<=\\S)\\s+(?=[([]?(?:Correct Answer|(?<!(?:[Cc]orrect|CORRECT|Right|Final|सही) )(?:Ans(?:wer)?|ANS(?:WER)?|उत्तर)) ?[:.–-]+ ?\\(?(?:${LABEL_SOURCE}|[A-E])(?:[.)\\]]*$|\\) ))`,
+  `(?<=\\S)\\s+(?=[([]?(?:Correct Answer|(?<!(?:[Cc]orrect|CORRECT|Right|Final|सही) )(?:Ans(?:wer)?|ANS(?:WER)?|उत्तर)) ?[:.–-]+ ?\\(?(?:${LABEL_SOURCE}|[A-E])(?:[.)\\]]*$|\\) ))` +
+    "|(?<=\\S)\\s+(?=(?<!(?:[Cc]orrect|Right) )(?:[Aa]ns|Answer) ?:)(?<=[b-eB-E]\\) .+)",
 );
 // Text that was copied from a PDF may have the next question on the line of a key.
 const INLINE_QUESTION_PATTERN = /(?<=\bAns(?:wer)?[:.] ?\(?[a-e]\)?) +(?=(?:Q\.? ?)?\d+[.)] )/i;

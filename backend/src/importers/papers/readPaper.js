@@ -2,7 +2,14 @@
 
 import { removeMarkers } from "../files/markers.js";
 import { findOptionSets } from "../questions/optionSets.js";
-import { addPassageWarning, applyDirections, coversQuestion, lacksRange, readDirections } from "./directions.js";
+import {
+  addPassageWarning,
+  applyDirections,
+  coversQuestion,
+  lacksRange,
+  mayIntroduceQuestion,
+  readDirections,
+} from "./directions.js";
 import { isDirections, mentionsPassage } from "./headings.js";
 import { assignEntries, distributeOrderedKeys } from "./keyAssignment.js";
 import { splitKeyLists } from "./keyLists.js";
@@ -41,6 +48,18 @@ function readDirectedBlock(block, directions, numbers) {
   };
 }
 
+function warnOfSkippedText(sections, skippedLines, lines) {
+  const introductions = new Set(skippedLines.filter(mayIntroduceQuestion));
+  const nextRowNumbers = new Set(
+    lines.filter((_line, index) => introductions.has(lines[index - 1])).map((line) => line.rowNumber),
+  );
+  return sections.map((section) =>
+    nextRowNumbers.has(section.textLines[0]?.rowNumber) && !section.passageLines?.length
+      ? { ...section, warningCode: "TEXT_SKIPPED" }
+      : section,
+  );
+}
+
 function readPart(lines) {
   markSubQuestions(lines);
   const blocks = splitBlocks(lines);
@@ -61,12 +80,10 @@ function readPart(lines) {
   const sections = results.flatMap((result) => result.sections);
   const passages = new Set(sections.map((section) => section.passageLines));
   const passageRowNumbers = new Set([...passages].flatMap((passage = []) => passage.map((line) => line.rowNumber)));
-  return {
-    sections,
-    skippedLines: results
-      .flatMap((result) => result.skippedLines)
-      .filter((line) => !passageRowNumbers.has(line.rowNumber)),
-  };
+  const skippedLines = results
+    .flatMap((result) => result.skippedLines)
+    .filter((line) => !passageRowNumbers.has(line.rowNumber));
+  return { sections: warnOfSkippedText(sections, skippedLines, lines), skippedLines };
 }
 
 function createMissingQuestionDraft({ value, rowNumber }) {

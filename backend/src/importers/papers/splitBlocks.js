@@ -5,6 +5,7 @@
 import { USUAL_OPTION_COUNT } from "../questions/optionLabels.js";
 import { findStartedAlphabet } from "../questions/optionSets.js";
 import {
+  announcesPassage,
   endsSentence,
   isDirections,
   isHeading,
@@ -82,7 +83,7 @@ function excludeNextQuestion(lines, items, block) {
   return value > USUAL_OPTION_COUNT || hasOwnList || hasOwnOptions ? items.slice(0, itemIndex) : items;
 }
 
-/** Outside a numbered question, a list holds instructions, or belongs to a question without a number. */
+/** Outside a numbered question, a list holds instructions or a passage, or belongs to an unnumbered question. */
 function isUnownedList(items, block) {
   const { value, lastValue, style, nextNumber, hasBody } = items.at(-1);
   const introduction = block.lines.at(-1)?.text ?? "";
@@ -94,6 +95,10 @@ function isUnownedList(items, block) {
     nextNumber &&
     (/instruction|^note|निर्देश/i.test(introduction) || items.some(({ text }) => isInstruction(text)))
   ) {
+    return true;
+  }
+  const hasPassage = block.lines.some((line) => announcesPassage(line.text));
+  if (hasPassage && !hasBody && nextNumber && !items.at(-1).hasBreak && !items.some(({ text }) => text.endsWith("?"))) {
     return true;
   }
   const isIntroduced = introduction.endsWith("?") || (hasBody && (endsSentence(introduction) || style.endsWith(")")));

@@ -16,7 +16,7 @@ export function joinOptionLines(text, laterLines) {
   return [text, ...laterLines.map((line) => (line.indentation ?? "").slice(commonLength) + line.text)]
     .join("\n")
     .replaceAll(WRAPPED_SENTENCE_PATTERN, " ")
-    .replaceAll(/(?<=\S)[^\S\n]+/g, " ")
+    .replaceAll(/(?<=\S) *\t[\t ]*/g, " ")
     .trim();
 }
 

@@ -43,7 +43,7 @@ const HEADING_PATTERNS = Object.entries(HEADING_SOURCES_BY_FIELD).flatMap(([fiel
   sources.map((source) => ({ field, pattern: new RegExp(`^(?:${source})$`) })),
 );
 const WRONG_ANSWER_PATTERN =
-  /^(?:(?:wrong|incorrect|गलत)(?:answer|ans|option|choice|उत्तर|विकल्प|(?=\d))|distract[oe]r)\d?$/;
+  /^(?:(?:wrong|incorrect|गलत)(?:answer|ans|option|choice|उत्तर|विकल्प|(?=\d))|distract[oe]r)[\da-e]?$/;
 
 /** Drops a hint, as in "Correct answer (A/B/C/D)" or "Answer 1 - max 75 characters". */
 function removeHint(heading) {

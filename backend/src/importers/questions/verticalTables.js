@@ -6,9 +6,12 @@
 //   Marks    | 4       | 1
 
 import { normalizeHeading } from "../headerRows.js";
+import { listFilledCells } from "../readTables.js";
+import { parseOptionName } from "./optionLabels.js";
 
 const QUESTION_NAME_PATTERN = /^question\d*$/;
 const OPTION_NAME_PATTERN = /^option[a-j\d]?$/;
+const OPTION_CELL_COUNT = 3;
 const CORRECT_PATTERN = /^(?:correct|right|true|yes)$/i;
 const INCORRECT_PATTERN = /^(?:incorrect|wrong|false|no|)$/i;
 
@@ -16,10 +19,9 @@ function hasName({ cells }, namePattern) {
   return cells.length > 1 && namePattern.test(normalizeHeading(cells[0]));
 }
 
-/** Rows such as "Option A | Mars", with the key on a row of its own, are read as a paper instead. */
+/** A table with several options on each row is read as a paper instead. */
 export function hasVerticalTables(rows) {
-  const isOptionRow = (row) =>
-    hasName(row, /^option$/) || (hasName(row, OPTION_NAME_PATTERN) && CORRECT_PATTERN.test(row.cells.at(-1)));
+  const isOptionRow = (row) => hasName(row, OPTION_NAME_PATTERN) && listFilledCells(row).length <= OPTION_CELL_COUNT;
   return rows.some((row) => hasName(row, QUESTION_NAME_PATTERN)) && rows.some(isOptionRow);
 }
 
@@ -36,7 +38,7 @@ function listFields([questionRow, ...otherRows]) {
         [hasName(row, /^marks?$/) ? "Negative marks" : "", remark],
       ];
     }
-    const heading = `Option ${optionRows.indexOf(row) + 1}`;
+    const heading = `Option ${(parseOptionName(normalizeHeading(name)) ?? optionRows.indexOf(row)) + 1}`;
     if (CORRECT_PATTERN.test(remark)) {
       correctHeadings.push(heading);
     }
