@@ -162,6 +162,26 @@ test("an admin moves a session and the later ones", async () => {
   ]);
 });
 
+test("the schedule shows every moved session, in order, before it is fetched again", async () => {
+  const { school, device } = await openSeriesSession();
+  await backend.scheduleSession(school, { startAt: "2027-01-21T11:00:00.000Z" });
+  await openPath("/sessions");
+  await screen.findByText("Laws of motion");
+  fireEvent.press(screen.getAllByText("Physics")[1]);
+  await pressButton("Move or edit");
+  await pressButton(/^Date and time.*Jan/);
+  fireEvent(screen.getByTestId("date-time-picker"), "valueChange", {}, new Date("2027-01-22T11:00:00.000Z"));
+  await pressButton("This and later classes", { role: "radio" });
+  await pressButton("Save");
+  await screen.findByText("Every week");
+  await act(async () => device.setOnline(false));
+
+  await pressButton("Back");
+
+  const dayTitles = (await screen.findAllByText(/^\w+, \d+ Jan$/)).map((element) => element.props.children);
+  expect(dayTitles).toEqual(["Wed, 13 Jan", "Thu, 21 Jan", "Fri, 22 Jan", "Fri, 29 Jan"]);
+});
+
 test("an admin cancels a session and the later ones", async () => {
   const { school, device } = await openSeriesSession();
 

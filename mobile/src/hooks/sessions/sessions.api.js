@@ -1,3 +1,5 @@
+import { DAY_MS, toTimestamp } from "@frontbench/shared/time.js";
+import { getStartOfDay } from "../../i18n/dates.js";
 import { setCachedData, updateCachedData, updateCachedItem, updateCachedPages } from "../../services/cacheUpdates.js";
 import { prefetchUnansweredHands } from "../hands/hands.api.js";
 import { updateCachedHome } from "../home.api.js";
@@ -8,6 +10,9 @@ const resource = "sessions";
 const getListQuery = (params) => ({ resource, path: "/sessions", params });
 const getFilteredQuery = (filter) => getListQuery({ subjects: "own", ...filter });
 const getSessionQuery = (id) => ({ resource, path: `/sessions/${id}` });
+const UPCOMING_LISTS = getListQuery({ period: "upcoming" });
+
+const compareStarts = (first, second) => Date.parse(first.startAt) - Date.parse(second.startAt);
 
 /** `filter` is {period, studentId, batchId, subjects}. */
 export const useSessions = (filter) => useServerPages(getFilteredQuery(filter));
@@ -43,10 +48,17 @@ function cacheSession(queryClient, session) {
   }));
 }
 
+/** Replaces each upcoming list's sessions with `getNextSessions(sessions)`. Its pages keep their sizes. */
+function updateUpcomingLists(queryClient, getNextSessions) {
+  updateCachedData(queryClient, UPCOMING_LISTS, (data) => {
+    const sessions = getNextSessions(data.pages.flatMap((page) => page.items));
+    return { ...data, pages: data.pages.map((page) => ({ ...page, items: sessions.splice(0, page.items.length) })) };
+  });
+}
+
 /** Adds `session` to the cached page of each upcoming list that its start falls in. */
 function insertCachedSession(queryClient, session) {
-  const compareStarts = (first, second) => Date.parse(first.startAt) - Date.parse(second.startAt);
-  updateCachedData(queryClient, getListQuery({ period: "upcoming" }), (data, { batchId = session.batchId }) => {
+  updateCachedData(queryClient, UPCOMING_LISTS, (data, { batchId = session.batchId }) => {
     const isListed = data.pages.some(({ items }) => items.some(({ id }) => id === session.id));
     if (isListed || batchId !== session.batchId) {
       return data;
@@ -57,11 +69,37 @@ function insertCachedSession(queryClient, session) {
   });
 }
 
-function cancelLaterSessions(queryClient, { seriesId, startAt }) {
-  const isLater = (session) =>
-    session.seriesId === seriesId && session.status === "scheduled" && session.startAt >= startAt;
+function isLaterInSeries(session, { seriesId, startAt }) {
+  return session.seriesId === seriesId && session.status === "scheduled" && session.startAt >= startAt;
+}
+
+/** Returns the fields of `session` after `changes` to `origin`, an earlier session of its series, have reached it. */
+function getSeriesChanges(session, origin, changes) {
+  const { title = session.title, subject = session.subject, durationMin = session.durationMin } = changes;
+  const dayCount = Math.round((getStartOfDay(session.startAt) - getStartOfDay(origin.startAt)) / DAY_MS);
+  const startAt = changes.startAt ? toTimestamp(Date.parse(changes.startAt) + dayCount * DAY_MS) : session.startAt;
+  return { title, subject, durationMin, startAt };
+}
+
+/** The response holds only the edited session. Each list's own copy of it says where the series was before. */
+function editLaterSessions(queryClient, { id, ...changes }) {
+  function editSession(session, origin) {
+    const seriesChanges = getSeriesChanges(session, origin, changes);
+    updateCachedData(queryClient, getSessionQuery(session.id), (details) => ({ ...details, ...seriesChanges }));
+    return { ...session, ...seriesChanges };
+  }
+
+  updateUpcomingLists(queryClient, (sessions) => {
+    const origin = sessions.find((session) => session.id === id);
+    return sessions.map((session) =>
+      origin && isLaterInSeries(session, origin) ? editSession(session, origin) : session,
+    );
+  });
+}
+
+function cancelLaterSessions(queryClient, origin) {
   updateCachedPages(queryClient, getListQuery(), (sessions) =>
-    sessions.map((session) => (isLater(session) ? { ...session, status: "cancelled" } : session)),
+    sessions.map((session) => (isLaterInSeries(session, origin) ? { ...session, status: "cancelled" } : session)),
   );
 }
 
@@ -88,7 +126,13 @@ export const CREATE_SESSIONS = {
 export const UPDATE_SESSION = {
   resources: [resource],
   sendRequest: (client, { id, ...changes }) => client.patch(`/sessions/${id}`, changes),
-  updateCache: cacheSession,
+  updateCache(queryClient, session, variables) {
+    if (variables.scope === "following") {
+      editLaterSessions(queryClient, variables);
+    }
+    cacheSession(queryClient, session);
+    updateUpcomingLists(queryClient, (sessions) => sessions.sort(compareStarts));
+  },
 };
 
 export const START_SESSION = defineSessionAction("start");
