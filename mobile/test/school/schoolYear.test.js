@@ -72,6 +72,36 @@ describe("New year", () => {
     expect(await backend.listBatchNames(admin)).toEqual(["Class 9 B"]);
   });
 
+  test("only the batches and Home are fetched after the write", async () => {
+    const { device } = await openNewYear();
+
+    await confirmNewYear(device);
+
+    await screen.findByText("Class 9 B");
+    const laterRequests = device.requests.slice(device.requests.indexOf("POST /promotions") + 1);
+    expect(laterRequests.sort()).toEqual(["GET /batches", "GET /home"]);
+  });
+
+  test("an open list of students stops offering reports when its batch is archived", async () => {
+    const school = await startSchool();
+    await launchApp(school, { user: school.admin, path: `/students?batchId=${school.batch.id}` });
+    await pressButton("Filter by batch");
+
+    await backend.startNewYear(school).expect(201);
+
+    await pressButton("Class 10 A (archived)", { role: "radio" });
+    expect(screen.queryByText("Reports for a whole batch")).not.toBeOnTheScreen();
+  });
+
+  test("a teacher with no batch left is told why no student is listed", async () => {
+    const school = await startSchool();
+    await backend.startNewYear(school).expect(201);
+
+    await launchApp(school, { user: school.teacher, path: "/students" });
+
+    expect(await screen.findByText("No batches yet")).toBeOnTheScreen();
+  });
+
   test("an unticked student repeats the class", async () => {
     const { device, students } = await openNewYear();
     await pressButton(/Finishes school/);

@@ -3,7 +3,7 @@ import { router } from "expo-router";
 import { useState } from "react";
 import { useStudentSearch } from "../../hooks/results/performance.api.js";
 import { useBatchReportFetcher } from "../../hooks/results/reports.api.js";
-import { useBatchFilter } from "../../hooks/school/batches.api.js";
+import { useBatches, useBatchFilter } from "../../hooks/school/batches.api.js";
 import { useDebouncedValue } from "../../hooks/useDebouncedValue.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { UserSearchBox } from "../admin/UserSearchBox.js";
@@ -15,6 +15,7 @@ import {
   ChipGroup,
   EmptyState,
   ListRow,
+  NoBatchesState,
   PagedList,
   Screen,
   Sheet,
@@ -36,10 +37,11 @@ function StudentRow({ student }) {
   );
 }
 
-function BatchReportsSheet({ batches, onClose }) {
+function BatchReportsSheet({ initialBatchId, onClose }) {
   const { t } = useTranslation();
+  const batches = useBatches();
   const fetchBatchReports = useBatchReportFetcher();
-  const [batchId, setBatchId] = useState(batches.batchId ?? batches.items[0].id);
+  const [batchId, setBatchId] = useState(initialBatchId);
   const [period, setPeriod] = useState("all");
   return (
     <Sheet isOpen title={t("students.batchReports")} onClose={onClose}>
@@ -65,6 +67,12 @@ export function StudentsScreen() {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const search = useDebouncedValue(searchText.trim());
   const query = useStudentSearch({ search, batchId: batches.batchId });
+  // The server refuses an archived batch's reports.
+  const reportBatch = (batches.batch ? [batches.batch] : batches.items).find(({ isArchived }) => !isArchived);
+  const hasNoBatches = batches.isSuccess && batches.items.length === 0;
+  const noMatchState = (
+    <EmptyState icon="search" title={t("students.emptyTitle")} message={search && t("students.emptyMessage")} />
+  );
   const reportsButton = (
     <Button icon="documents-outline" label={t("students.batchReports")} onPress={() => setIsSheetOpen(true)} />
   );
@@ -75,7 +83,7 @@ export function StudentsScreen() {
       headerRight={
         <BatchFilterButton options={batches.options} value={batches.batchId} onChange={batches.setBatchId} />
       }
-      footer={batches.items.length > 0 && searchText === "" && reportsButton}
+      footer={reportBatch && searchText === "" && reportsButton}
     >
       <UserSearchBox
         label={t("students.search")}
@@ -87,9 +95,11 @@ export function StudentsScreen() {
         query={query}
         getKey={(student) => student.studentId}
         renderItem={(student) => <StudentRow student={student} />}
-        empty={<EmptyState icon="search" title={t("students.emptyTitle")} message={t("students.emptyMessage")} />}
+        empty={hasNoBatches ? <NoBatchesState /> : noMatchState}
       />
-      {isSheetOpen && <BatchReportsSheet batches={batches} onClose={() => setIsSheetOpen(false)} />}
+      {isSheetOpen && reportBatch && (
+        <BatchReportsSheet initialBatchId={reportBatch.id} onClose={() => setIsSheetOpen(false)} />
+      )}
     </Screen>
   );
 }

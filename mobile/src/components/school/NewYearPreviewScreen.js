@@ -55,13 +55,21 @@ function PromotionPreview({ initialPromotion, onComplete }) {
   const { t } = useTranslation();
   // If another admin starts the year meanwhile, the plan becomes that of the following year. This one is then refused.
   const [promotion] = useState(initialPromotion);
+  const [isApplied, setIsApplied] = useState(false);
   const confirmation = {
     title: t("newYear.confirmTitle"),
     message: t("newYear.confirmMessage"),
     confirmLabel: t("newYear.start"),
   };
-  const { mutate, isPending } = useServerMutation(PROMOTE_BATCHES, { confirmation, onSuccess: onComplete });
-  const query = usePromotionPreview(promotion, { enabled: !isPending });
+  const { mutate, isPending } = useServerMutation(PROMOTE_BATCHES, {
+    confirmation,
+    onSuccess() {
+      setIsApplied(true);
+      onComplete();
+    },
+  });
+  // The server refuses to preview a promotion that it has applied.
+  const query = usePromotionPreview(promotion, { enabled: !isPending && !isApplied });
   const startButton = (
     <Button
       label={t("newYear.start")}
@@ -80,7 +88,8 @@ function PromotionPreview({ initialPromotion, onComplete }) {
 export function NewYearPreviewScreen() {
   const { t } = useTranslation();
   const showToast = useToast();
-  const { query, promotion, clearChoices } = usePromotionPlan();
+  // PromotionPreview keeps its initial promotion, so the plan's lists are not fetched again.
+  const { query, promotion, clearChoices } = usePromotionPlan({ staleTime: "static" });
 
   function completePromotion() {
     showToast(t("newYear.started"));

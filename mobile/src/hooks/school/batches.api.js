@@ -28,8 +28,8 @@ function listBatchOptions(batches) {
 }
 
 /** The user's current batches, for a picker. */
-export function useBatches() {
-  const query = useAllServerPages(getListQuery(false), "name");
+export function useBatches(queryOptions) {
+  const query = useAllServerPages({ ...getListQuery(false), ...queryOptions }, "name");
   return { ...query, options: listBatchOptions(query.items) };
 }
 

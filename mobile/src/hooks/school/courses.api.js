@@ -7,8 +7,8 @@ const resource = "batches";
 const COURSES = { resource, path: "/courses" };
 const getCourseQuery = (id) => ({ resource, path: `/courses/${id}` });
 
-export function useCourses() {
-  const query = useAllServerPages(COURSES, "title");
+export function useCourses(queryOptions) {
+  const query = useAllServerPages({ ...COURSES, ...queryOptions }, "title");
   return { ...query, options: query.items.map((course) => ({ value: course.id, label: course.title })) };
 }
 

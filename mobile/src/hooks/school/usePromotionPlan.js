@@ -20,9 +20,9 @@ function buildEntry({ batch, outcome, name, courseId, outcomesByStudentId }) {
  * Each of `plans` is a batch's suggestion with the admin's choices applied. Its `entry` is its part of the request,
  * or null when the batch is unchanged. `query` is whichever of the two lists is still loading.
  */
-export function usePromotionPlan() {
-  const batchQuery = useBatches();
-  const courseQuery = useCourses();
+export function usePromotionPlan(queryOptions) {
+  const batchQuery = useBatches(queryOptions);
+  const courseQuery = useCourses(queryOptions);
   const { choicesByBatchId, ...actions } = useStore(useAccountInstance(createPromotionStore));
 
   const plans = batchQuery.items.map((batch, index) => {
