@@ -1,6 +1,6 @@
 import { MINUTE_MS } from "@frontbench/shared/time.js";
 import { screen, waitFor } from "@testing-library/react-native";
-import { backend, launchApp, openPath, pressAlertButton, pressButton, typeText } from "../support/app.js";
+import { backend, launchApp, openPath, pressAlertButton, pressButton, startSchool, typeText } from "../support/app.js";
 import { startLiveClass } from "../support/liveClass.js";
 
 describe("a teacher", () => {
@@ -219,5 +219,28 @@ describe("after a class, a teacher", () => {
 
     await screen.findByText("Every question has an answer");
     expect((await getHand()).resolution).toBe("cleared");
+  });
+
+  test("reads an archived batch's questions without Reply and Clear", async () => {
+    const { school, path } = await openUnansweredHands();
+    await backend.startNewYear(school).expect(201);
+    await screen.findByText("Every question has an answer");
+
+    await openPath(path);
+
+    await screen.findByText("What is inertia?");
+    await waitFor(() => expect(screen.queryAllByLabelText(/Aarav Sharma/).length).toBe(0));
+  });
+
+  test("can reply from the summary of another subject's class", async () => {
+    const school = await startSchool();
+    const mathsTeacher = await backend.enrolSubjectTeacher(school, ["Mathematics"]);
+    const session = await backend.startLiveSession(school, { subject: "Physics" });
+    await (await backend.joinSession(school.server, school.student, session)).raiseHand("What is inertia?");
+    await school.teacher.api.post(`/sessions/${session.id}/end`).expect(200);
+
+    await launchApp(school, { user: mathsTeacher, path: `/sessions/${session.id}` });
+
+    expect(await screen.findByLabelText("Reply to Aarav Sharma")).toBeOnTheScreen();
   });
 });

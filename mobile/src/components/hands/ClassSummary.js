@@ -1,5 +1,6 @@
 import { router } from "expo-router";
 import { useClassSummary } from "../../hooks/hands/hands.api.js";
+import { useBatches } from "../../hooks/school/batches.api.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { AppText, Banner, Card, DetailRow, FigureCard, StatisticRow } from "../base/index.js";
 import { PollBars } from "../polls/PollBars.js";
@@ -52,10 +53,14 @@ function SummaryFigures({ session, summary }) {
 export function ClassSummary({ session }) {
   const { t } = useTranslation();
   const query = useClassSummary(session.id);
+  // Any teacher of a current batch may reply, whereas `canEdit` also needs the session's subject.
+  const currentBatches = useBatches({ enabled: !session.canEdit }).items;
+  const canReply = session.canEdit || currentBatches.some(({ id }) => id === session.batchId);
   return (
     <UnansweredHandList
       query={query}
       hands={query.data?.unansweredHands ?? []}
+      canReply={canReply}
       header={query.data && <SummaryFigures session={session} summary={query.data} />}
       getSectionTitle={() => t("classSummary.unanswered")}
       getCaption={(hand) => t(`classSummary.reasons.${hand.dismissalReason}`)}
