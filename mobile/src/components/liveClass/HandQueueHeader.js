@@ -74,12 +74,12 @@ export function HandQueueHeader({ store, session, queue }) {
       <View style={layout.fill}>
         <AppText variant="bodyStrong">{t("queue.handCount", { count: queue.handCount })}</AppText>
         {hasWarning && (
-          <AppText variant="captionStrong" tone="warning" numberOfLines={1}>
+          <AppText variant="captionStrong" tone="warning">
             {t(isJoined ? "hand.paused.title" : "queue.reconnecting")}
           </AppText>
         )}
         {!hasWarning && oldestWaitingHand && (
-          <AppText variant="caption" tone="neutral" numberOfLines={1}>
+          <AppText variant="caption" tone="neutral">
             {t("queue.longestWait")} <WaitTime raisedAt={oldestWaitingHand.raisedAt} />
           </AppText>
         )}
