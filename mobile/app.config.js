@@ -11,14 +11,7 @@ const HINDI_PERMISSION_TEXTS = {
 };
 const PRIMARY_COLOR = "#2563EB";
 
-// Expo sets NODE_ENV before it reads this file for a release bundle.
-if (process.env.NODE_ENV === "production" && !URL.canParse(process.env.SERVER_URL)) {
-  throw new Error(
-    `SERVER_URL must be the server's URL in a release build, got ${JSON.stringify(process.env.SERVER_URL)}`,
-  );
-}
-
-module.exports = {
+const APP_CONFIG = {
   name: "Frontbench",
   slug: "frontbench",
   scheme: "frontbench",
@@ -26,8 +19,6 @@ module.exports = {
   platforms: ["android", "ios"],
   userInterfaceStyle: "light",
   icon: "./assets/icon.png",
-  // The origin of the school's backend, fixed when the app is built.
-  extra: { serverUrl: process.env.SERVER_URL },
   locales: { hi: { ios: HINDI_PERMISSION_TEXTS } },
   ios: {
     bundleIdentifier: "app.frontbench",
@@ -70,4 +61,13 @@ module.exports = {
     "expo-video",
     "@react-native-community/datetimepicker",
   ],
+};
+
+// A function, because Expo loads this file before it sets NODE_ENV for a release bundle.
+module.exports = () => {
+  if (process.env.NODE_ENV === "production" && !URL.canParse(process.env.SERVER_URL)) {
+    throw new Error(`SERVER_URL must be a URL in a release build, got ${JSON.stringify(process.env.SERVER_URL)}`);
+  }
+  // The origin of the school's backend, fixed when the app is built.
+  return { ...APP_CONFIG, extra: { serverUrl: process.env.SERVER_URL } };
 };
