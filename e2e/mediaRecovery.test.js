@@ -1,7 +1,10 @@
 // Faults in the middle of a class, with the real backend, MediaMTX and FFmpeg.
 
 import assert from "node:assert/strict";
+import fs from "node:fs/promises";
+import path from "node:path";
 import { test } from "node:test";
+import { getSegmentDirectory, openSegmentIndex } from "../backend/src/streaming/segmentIndex.js";
 import { startSchool } from "../backend/test/support/school.js";
 import { createFakeClock } from "../dev/fakes/fakeClock.js";
 import { getLatestSequenceNumber, inspectVideo, waitForSegments, waitUntil } from "./support/mediaAnalysis.js";
@@ -13,7 +16,7 @@ async function startStreaming(testContext, sourceOptions) {
   const pipeline = await startMediaPipeline(testContext, school);
   pipeline.publishTestPattern(sourceOptions);
   await waitForSegments(pipeline.hlsUrl, 3);
-  return pipeline;
+  return { ...pipeline, segmentDirectory: getSegmentDirectory(school.server.config, pipeline.session.id) };
 }
 
 const CRASHES = {
@@ -68,6 +71,22 @@ test("a recording has the frame size of the orientation that lasted longest", as
 
   const { frameSizes, decodingErrors } = await inspectVideo(await pipeline.endClass());
   assert.deepEqual({ frameSizes, decodingErrors }, { frameSizes: ["480x854"], decodingErrors: "" });
+});
+
+test("a run that a power cut left empty does not end the recording", async (testContext) => {
+  const pipeline = await startStreaming(testContext);
+  pipeline.killEncoder();
+  await waitForSegments(pipeline.hlsUrl, 2);
+  await pipeline.killBackend();
+  const segments = await openSegmentIndex(pipeline.segmentDirectory);
+  const lostSegments = segments.filter((segment) => segment.runId === segments.at(-1).runId);
+  await Promise.all(lostSegments.map(({ fileName }) => fs.truncate(path.join(pipeline.segmentDirectory, fileName))));
+  await pipeline.startBackend();
+  await waitUntil(async () => (await getLatestSequenceNumber(pipeline.hlsUrl)) >= segments.length + 2);
+
+  const { durationSeconds } = await inspectVideo(await pipeline.endClass());
+
+  assert.ok(durationSeconds > segments.length - lostSegments.length + 2, `durationSeconds is ${durationSeconds}`);
 });
 
 test("a source without audio is recorded", async (testContext) => {

@@ -55,7 +55,7 @@ export class LivePlaylist {
   async loadSegments() {
     for (const segment of (await openSegmentIndex(this.directory)).slice(-this.#retainedCount)) {
       this.#lastSegment = segment;
-      const bytes = segment.hasFile ? await fs.readFile(this.#getFilePath(segment)) : null;
+      const bytes = segment.byteCount > 0 ? await fs.readFile(this.#getFilePath(segment)) : null;
       this.#publishSegments(bytes ? [...this.#segments, { ...segment, bytes }] : []);
     }
   }

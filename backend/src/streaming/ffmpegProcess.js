@@ -60,16 +60,20 @@ export function startFfmpegProcess(ffmpegArguments, { workingDirectory, onLogLin
 /** Runs a file conversion, and rejects unless its output is complete. An abort of `signal` stops it. */
 export async function runFfmpeg({ startFfmpeg }, ffmpegArguments, { signal, ...options }) {
   signal?.throwIfAborted();
-  let writeError = null;
-  // FFmpeg 5 exits with code 0 when the disk fills while it writes the end of a file.
-  function detectWriteError(line) {
-    if (/Error (writing trailer|closing file)/.test(line)) {
-      writeError = new Error(`ffmpeg did not finish its output: ${line}`);
+  const inputPath = ffmpegArguments[ffmpegArguments.indexOf("-i") + 1];
+  let truncationError = null;
+  // FFmpeg exits with code 0 after a read error in the middle of its input, and on a disk that fills at the very end.
+  function detectTruncation(line) {
+    if (
+      /Error (writing trailer|closing file|during demuxing)/.test(line) ||
+      line.startsWith(`[error] ${inputPath}: `)
+    ) {
+      truncationError = new Error(`ffmpeg did not finish its output: ${line}`);
     }
   }
-  const conversion = startFfmpeg(ffmpegArguments, { ...options, onLogLine: detectWriteError });
+  const conversion = startFfmpeg(ffmpegArguments, { ...options, onLogLine: detectTruncation });
   signal?.addEventListener("abort", conversion.stopProcess);
-  const error = (await conversion.exited) ?? writeError;
+  const error = (await conversion.exited) ?? truncationError;
   signal?.throwIfAborted();
   if (error) {
     throw error;

@@ -20,6 +20,12 @@ function getRecordingPath(config, sessionId, version) {
   return path.join(getRecordingDirectory(config), getRecordingFileName(sessionId, version));
 }
 
+/** Makes a rename into `directory` survive a power cut, before the caller deletes the file's source. */
+async function syncDirectory(directory) {
+  const directoryHandle = await fs.open(directory);
+  await directoryHandle.sync().finally(() => directoryHandle.close());
+}
+
 /** Calls `writeFile(workingDirectory, fileName)` and moves that file to `filePath`. A failure leaves no file behind. */
 async function createRecordingFile(config, filePath, writeFile) {
   const fileName = path.basename(filePath);
@@ -29,6 +35,7 @@ async function createRecordingFile(config, filePath, writeFile) {
     await syncToDisk(path.join(workingDirectory, fileName));
     await fs.mkdir(getRecordingDirectory(config), { recursive: true });
     await fs.rename(path.join(workingDirectory, fileName), filePath);
+    await syncDirectory(getRecordingDirectory(config));
   } finally {
     await fs.rm(workingDirectory, { recursive: true, force: true });
   }
@@ -54,14 +61,6 @@ function groupIntoRuns(directory, segments) {
 function getMajorityOrientation(runs) {
   const portraitMs = sumDurations(runs.filter((run) => run.orientation === "portrait"));
   return portraitMs > sumDurations(runs) / 2 ? "portrait" : "landscape";
-}
-
-async function sumFileSizes(filePaths) {
-  let byteCount = 0;
-  for (const filePath of filePaths) {
-    byteCount += (await fs.stat(filePath)).size;
-  }
-  return byteCount;
 }
 
 async function* readFiles(filePaths) {
@@ -100,13 +99,13 @@ async function joinRuns(context, runs, { workingDirectory, outputFileName }) {
 export async function assembleRecording(context, sessionId) {
   const { config } = context;
   const directory = getSegmentDirectory(config, sessionId);
-  const recordedSegments = (await openSegmentIndex(directory)).filter((segment) => segment.hasFile);
+  const recordedSegments = (await openSegmentIndex(directory)).filter((segment) => segment.byteCount > 0);
   const runs = groupIntoRuns(directory, recordedSegments);
   if (runs.length === 0) {
     return null;
   }
   // The joined runs and the MP4 are each as large as the segments.
-  assertFreeSpace(config, 2 * (await sumFileSizes(runs.flatMap((run) => run.filePaths))));
+  assertFreeSpace(config, 2 * recordedSegments.reduce((sum, segment) => sum + segment.byteCount, 0));
   const outputPath = getRecordingPath(config, sessionId, { isCompacted: false });
   await createRecordingFile(config, outputPath, (workingDirectory, outputFileName) =>
     joinRuns(context, runs, { workingDirectory, outputFileName }),
@@ -119,7 +118,7 @@ export async function compactRecording(context, sessionId, signal) {
   const { config } = context;
   const inputPath = path.resolve(getRecordingPath(config, sessionId, { isCompacted: false }));
   const outputPath = getRecordingPath(config, sessionId, { isCompacted: true });
-  assertFreeSpace(config, await sumFileSizes([inputPath]));
+  assertFreeSpace(config, (await fs.stat(inputPath)).size);
   await createRecordingFile(config, outputPath, (workingDirectory, outputFileName) => {
     const ffmpegArguments = buildCompactionArguments({ inputPath, outputFileName });
     return runFfmpeg(context, ffmpegArguments, { workingDirectory, signal, isLowPriority: true });

@@ -16,14 +16,21 @@ export function appendToSegmentIndex(directory, segment) {
   return fs.appendFile(path.join(directory, INDEX_FILE_NAME), `\n${JSON.stringify(segment)}`);
 }
 
-/** Creates `directory` if it is missing, and resolves with the complete entries, each with `hasFile`. */
+/**
+ * Creates `directory` if it is missing, and resolves with the complete entries, each with its file's `byteCount`.
+ * That is 0 for a deleted file, and for one whose content a power cut lost.
+ */
 export async function openSegmentIndex(directory) {
   await fs.mkdir(directory, { recursive: true });
   const fileNames = new Set(await fs.readdir(directory));
   const text = await fs.readFile(path.join(directory, INDEX_FILE_NAME), { encoding: "utf8", flag: "a+" });
-  return text
+  const segments = text
     .split("\n")
     .filter((line) => line.endsWith("}"))
-    .map((line) => JSON.parse(line))
-    .map((segment) => ({ ...segment, hasFile: fileNames.has(segment.fileName) }));
+    .map((line) => JSON.parse(line));
+  for (const segment of segments) {
+    const { fileName } = segment;
+    segment.byteCount = fileNames.has(fileName) ? (await fs.stat(path.join(directory, fileName))).size : 0;
+  }
+  return segments;
 }

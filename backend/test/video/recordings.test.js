@@ -91,17 +91,23 @@ test("a failed assembly leaves only the segments and their index", async (testCo
   assert.deepEqual(await listDataFiles("temporary"), []);
 });
 
-test("an MP4 whose end was not written is not published", async (testContext) => {
-  const { ffmpeg, getRecording, endAndAssemble } = await startRecordedClass(testContext, SILENT_OVERRIDES);
-  ffmpeg.holdNextConversion().then((conversion) => {
-    conversion.logLine("[error] Error writing trailer of recording.mp4: No space left on device");
-    conversion.exitProcess(null);
+for (const logLine of [
+  "[error] Error writing trailer of recording.mp4: No space left on device",
+  "[error] runs.txt: Invalid data found when processing input",
+  "[in#0/concat @ 0x1] [error] Error during demuxing: Input/output error",
+]) {
+  test(`an MP4 is not published after exit code 0 and "${logLine}"`, async (testContext) => {
+    const { ffmpeg, getRecording, endAndAssemble } = await startRecordedClass(testContext, SILENT_OVERRIDES);
+    ffmpeg.holdNextConversion().then((conversion) => {
+      conversion.logLine(logLine);
+      conversion.exitProcess(null);
+    });
+
+    await endAndAssemble();
+
+    assert.equal((await getRecording()).recordingStatus, "preparing");
   });
-
-  await endAndAssemble();
-
-  assert.equal((await getRecording()).recordingStatus, "preparing");
-});
+}
 
 test("an assembly does not use the reserve of free space", async (testContext) => {
   const { server, getRecording, endAndAssemble } = await startRecordedClass(testContext, SILENT_OVERRIDES);
