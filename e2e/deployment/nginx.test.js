@@ -9,7 +9,7 @@ import tls from "node:tls";
 import { LIMITS } from "@frontbench/shared/limits.js";
 import supertest from "supertest";
 import { startStreamingClass } from "../../backend/test/support/media.js";
-import { startSchool } from "../../backend/test/support/school.js";
+import { startLiveSession, startSchool } from "../../backend/test/support/school.js";
 import { connectTestSocket } from "../../backend/test/support/testSocket.js";
 import { startNginx } from "../support/nginx.js";
 
@@ -63,14 +63,29 @@ test("a cached segment is not served as the other rendition's", async (testConte
   await player.get(segmentUrl.replace("/2.ts", "/data-saver/2.ts")).expect(404);
 });
 
-test("a cached segment is refused 4 s after its viewer signs out", async (testContext) => {
-  const { student, player, segmentUrl } = await startProxiedClass(testContext);
+test("a token that was approved for another class does not open a cached segment", async (testContext) => {
+  const videoClass = await startProxiedClass(testContext);
+  const { session, student, player } = videoClass;
+  const otherSession = await startLiveSession(videoClass);
+  const { hlsUrl } = (await student.api.get(`/sessions/${otherSession.id}/media`).expect(200)).body;
+  await player.get(hlsUrl).expect(404);
 
-  await student.api.post("/auth/logout").expect(204);
-  await sleep(4000);
-
-  await player.get(segmentUrl).expect(403);
+  await player.get(hlsUrl.replace(otherSession.id, session.id).replace("index.m3u8", "2.ts")).expect(403);
 });
+
+for (const [cause, revokeToken] of [
+  ["its viewer signs out", ({ student }) => student.api.post("/auth/logout").expect(204)],
+  ["its class ends", ({ endClass }) => endClass()],
+]) {
+  test(`a cached segment is refused 4 s after ${cause}`, async (testContext) => {
+    const videoClass = await startProxiedClass(testContext);
+
+    await revokeToken(videoClass);
+    await sleep(4000);
+
+    await videoClass.player.get(videoClass.segmentUrl).expect(403);
+  });
+}
 
 test("a cached playlist lists a new segment after 100 ms", async (testContext) => {
   const { player, hlsUrl, encodeSegments } = await startProxiedClass(testContext);

@@ -35,10 +35,12 @@ const REAL_TIME_VIDEO = [
 const STANDARD_VIDEO = [...REAL_TIME_VIDEO, ...splitOptions("-mbtree 1 -rc-lookahead 3")];
 
 // The data saver keeps the pixels and drops frames. Its keyframes are sharp, so writing stays legible, and the frames
-// between them are coarse. x264 scales CRF with a frame's duration, hence the high value.
+// between them are coarse. x264 scales CRF with a frame's duration, hence the high value. With `-psy 0` it spends
+// no bits on keeping the camera's noise.
 const DATA_SAVER_VIDEO = [
   ...buildH264Options(DATA_SAVER_FRAME_RATE, RENDITIONS.dataSaver.segmentSeconds),
-  ...splitOptions("-preset medium -tune zerolatency -threads 1 -crf 43 -i_qfactor 0.38 -maxrate 36k -bufsize 160k"),
+  ...splitOptions("-preset medium -tune zerolatency -threads 1 -psy 0"),
+  ...splitOptions("-crf 43 -i_qfactor 0.38 -maxrate 36k -bufsize 160k"),
 ];
 
 const ENCODINGS_BY_RENDITION = {
@@ -74,7 +76,7 @@ export function parseFrameOrientation(logLine) {
 
 /**
  * Without `flush_packets`, FFmpeg lists a segment before its last bytes are written. The periods limit the MPEG-TS
- * tables to the start of each segment.
+ * tables to the start of each segment. `max_delay` puts up to 1 s of audio into one PES packet, which saves padding.
  */
 function buildSegmentOutput(renditionName, pathPattern) {
   const { segmentSeconds } = RENDITIONS[renditionName];
@@ -83,7 +85,7 @@ function buildSegmentOutput(renditionName, pathPattern) {
     ...ENCODINGS_BY_RENDITION[renditionName],
     ...splitOptions(`
       -f segment -segment_format mpegts -individual_header_trailer 0
-      -segment_format_options flush_packets=1:pat_period=60:sdt_period=60
+      -segment_format_options flush_packets=1:pat_period=60:sdt_period=60:max_delay=2000000
       -segment_time ${segmentSeconds} -segment_time_delta 0.05 -segment_list pipe:1 -segment_list_type csv`),
     pathPattern,
   ];
