@@ -26,9 +26,9 @@ function createConfiguration({ directory, proxyHost, backendHost }) {
     http { access_log off; ${temporaryPaths.join(" ")} ${site} }`;
 }
 
-/** Resolves with {url, ca, readFile}: the proxy's URL, its certificate, and a reader of its logs. */
-export async function startNginx(testContext, backendUrl) {
-  const directory = fs.mkdtempSync(path.join(os.tmpdir(), "frontbench-nginx-"));
+/** Resolves with {url, ca, readFile, processId}. `ca` is the certificate, and `readFile` reads a log. */
+export async function startNginx(testContext, backendUrl, { parentDirectory = os.tmpdir() } = {}) {
+  const directory = fs.mkdtempSync(path.join(parentDirectory, "frontbench-nginx-"));
   // Under root, the workers run as another user and have to reach the cache.
   fs.chmodSync(directory, 0o711);
   const proxyHost = `127.0.0.1:${(await findFreePorts(1))[0]}`;
@@ -48,5 +48,5 @@ export async function startNginx(testContext, backendUrl) {
   if (nginx.exitCode !== null) {
     throw new Error(`nginx exited with code ${nginx.exitCode}: ${readFile("error.log")}`);
   }
-  return { url: `https://${proxyHost}`, ca: readFile("fullchain.pem"), readFile };
+  return { url: `https://${proxyHost}`, ca: readFile("fullchain.pem"), readFile, processId: nginx.pid };
 }
