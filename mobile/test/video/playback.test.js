@@ -107,10 +107,20 @@ describe("a download transfer", () => {
 
   test("resumes the same task after a stall", async () => {
     const { transfer, downloadTasks } = startTransfer();
+    downloadTasks[0].reportProgress(1000);
     await jest.advanceTimersByTimeAsync(30_000);
 
     transfer.runTransfer("https://school.example/lesson.mp4");
 
     expect(downloadTasks.map((task) => task.state)).toEqual(["active"]);
+  });
+
+  test("starts a new task after a stall before the first byte", async () => {
+    const { transfer, downloadTasks } = startTransfer();
+    await jest.advanceTimersByTimeAsync(30_000);
+
+    transfer.runTransfer("https://school.example/lesson.mp4");
+
+    expect(downloadTasks.map((task) => task.state)).toEqual(["paused", "active"]);
   });
 });

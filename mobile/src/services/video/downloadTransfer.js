@@ -10,6 +10,7 @@ const STALL_TIMEOUT_MS = 30 * SECOND_MS;
 export function createDownloadTransfer({ createDownloadTask }, fileName, onProgress) {
   let task = null;
   let stallTimer = null;
+  let hasProgress = false;
 
   function restartStallTimer() {
     clearTimeout(stallTimer);
@@ -17,14 +18,17 @@ export function createDownloadTransfer({ createDownloadTask }, fileName, onProgr
   }
 
   function handleProgress({ bytesWritten }) {
+    hasProgress = true;
     restartStallTimer();
     onProgress(bytesWritten);
   }
 
   function startTask(url) {
-    if (task?.state === "paused") {
+    // iOS has no resume data for a task that was paused before its first byte.
+    if (task?.state === "paused" && hasProgress) {
       return task.resumeAsync();
     }
+    hasProgress = false;
     task = createDownloadTask(url, fileName, { onProgress: handleProgress });
     return task.downloadAsync();
   }
