@@ -65,10 +65,7 @@ class BrowserVideoPlayer {
       return;
     }
     this.#hlsClient = new HlsClient({ enableWorker: false });
-    this.#hlsClient.on(
-      HlsClient.Events.ERROR,
-      (_event, { fatal }) => fatal && this.#emitEvent("statusChange", { status: "error" }),
-    );
+    this.#hlsClient.on(HlsClient.Events.ERROR, (_event, { fatal }) => fatal && this.#reportLoadError());
     this.#hlsClient.loadSource(uri);
     this.#hlsClient.attachMedia(this.element);
   }
@@ -84,6 +81,7 @@ class BrowserVideoPlayer {
   unloadSource() {
     this.#hlsClient?.destroy();
     this.#hlsClient = null;
+    this.element.onwaiting = null;
     this.element.removeAttribute("src");
     this.element.load();
   }
@@ -94,6 +92,16 @@ class BrowserVideoPlayer {
     container.append(this.element);
     if (this.#hlsClient) {
       this.play();
+    }
+  }
+
+  /** As on Android, a failed request becomes an error only when the buffer has been played. */
+  #reportLoadError() {
+    const emitError = () => this.#emitEvent("statusChange", { status: "error" });
+    if (this.element.readyState < this.element.HAVE_FUTURE_DATA) {
+      emitError();
+    } else {
+      this.element.onwaiting = emitError;
     }
   }
 

@@ -90,6 +90,33 @@ describe("a student in a live class", () => {
     await waitFor(() => expect(device.getPeerConnection("recvonly")?.kinds).toEqual(["audio"]));
   });
 
+  describe("when the class ends", () => {
+    async function watchUntilEnd() {
+      const { school, device, player } = await startWatching();
+      await act(async () => void (await school.endClass()));
+      await screen.findByText("You are watching its last few seconds.");
+      return { device, player };
+    }
+
+    test("keeps the player and its buffer", async () => {
+      const { device, player } = await watchUntilEnd();
+
+      expect(device.getPlayer()).toBe(player);
+      expect(player.replaceAsync).toHaveBeenCalledTimes(1);
+    });
+
+    test.each([
+      ["the buffer is empty", (player) => act(async () => player.emitEvent("statusChange", { status: "loading" }))],
+      ["Skip is pressed", () => pressButton("Skip")],
+    ])("releases the player when %s", async (_description, endPlayback) => {
+      const { device, player } = await watchUntilEnd();
+
+      await endPlayback(player);
+
+      await waitFor(() => expect(device.getPlayer()).toBeUndefined());
+    });
+  });
+
   describe("the data saver", () => {
     async function chooseRendition(name) {
       await pressButton(/^Video quality/);

@@ -7,7 +7,7 @@ import { useOwnHand } from "../../hooks/hands/useOwnHand.js";
 import { useStableCallback } from "../../hooks/useStableCallback.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { layout, spacing } from "../../theme/index.js";
-import { ScrollContent } from "../base/index.js";
+import { EmptyState, ScrollContent } from "../base/index.js";
 import { LiveReplies } from "../hands/OwnQuestions.js";
 import { PollCard } from "../polls/PollCard.js";
 import { StudentVideo } from "../video/StudentVideo.js";
@@ -17,7 +17,22 @@ import { InvitationPrompt } from "./InvitationPrompt.js";
 import { LiveClassLayout, WaitingRoom } from "./LiveClassLayout.js";
 import { ProblemButtons } from "./ProblemReports.js";
 
-export function StudentLiveClass({ session }) {
+function ClassEndedNotice({ onSkip }) {
+  const { t } = useTranslation();
+  return (
+    <ScrollContent>
+      <EmptyState
+        icon="checkmark-circle-outline"
+        title={t("video.classEnded")}
+        message={t("video.lastSecondsPlaying")}
+        actionLabel={t("video.skip")}
+        onAction={onSkip}
+      />
+    </ScrollContent>
+  );
+}
+
+export function StudentLiveClass({ session, onPlayingChange }) {
   const { t } = useTranslation();
   const store = useLiveClass(session.id);
   const ownHand = useOwnHand(store, session);
@@ -47,13 +62,14 @@ export function StudentLiveClass({ session }) {
   });
 
   const isRaised = ownHand.handRaiseId !== null;
-  useLeaveConfirmation(isRaised || (ownHand.hasUnsentText && ownHand.questionText !== ""), {
+  const hasEnded = session.status === "ended";
+  useLeaveConfirmation(!hasEnded && (isRaised || (ownHand.hasUnsentText && ownHand.questionText !== "")), {
     title: t("liveClass.leaveTitle"),
     message: t(isRaised ? "liveClass.studentLeaveMessage" : "liveClass.unsentTextMessage"),
     confirmLabel: t("liveClass.leave"),
   });
 
-  if (session.status !== "live") {
+  if (session.status === "scheduled") {
     return <WaitingRoom store={store} session={session} title={t("liveClass.waitingTitle")} />;
   }
   const video = (
@@ -63,10 +79,18 @@ export function StudentLiveClass({ session }) {
         isInvited={isInvited || isVoteAwaited}
         isSpeaking={isSpeaking}
         onMicrophoneStateChange={handleMicrophoneState}
+        onPlayingChange={onPlayingChange}
       />
-      <ProblemButtons store={store} />
+      {!hasEnded && <ProblemButtons store={store} />}
     </>
   );
+  if (hasEnded) {
+    return (
+      <LiveClassLayout store={store} session={session} video={video}>
+        <ClassEndedNotice onSkip={() => onPlayingChange(false)} />
+      </LiveClassLayout>
+    );
+  }
   return (
     <LiveClassLayout store={store} session={session} video={video}>
       {/* A new key scrolls back to the top, where a new poll is. */}

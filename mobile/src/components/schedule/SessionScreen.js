@@ -1,4 +1,5 @@
 import { useLocalSearchParams } from "expo-router";
+import { useState } from "react";
 import { useHandPhotoRecovery } from "../../hooks/hands/useHandPhoto.js";
 import { useSession } from "../../hooks/sessions/sessions.api.js";
 import { useUser } from "../../hooks/useAccount.js";
@@ -22,9 +23,15 @@ function SessionContent({ query }) {
   const { role } = useUser();
   const LiveClass = LIVE_CLASS_COMPONENTS_BY_ROLE[role];
   const canJoin = useCanJoinSession(session);
+  // A student's video is behind the class, so it plays what it has downloaded before the screen changes.
+  const [isVideoPlaying, setIsVideoPlaying] = useState(false);
   return (
     <>
-      {canJoin && LiveClass ? <LiveClass session={session} /> : <SessionDetails query={query} />}
+      {(canJoin || isVideoPlaying) && LiveClass ? (
+        <LiveClass session={session} onPlayingChange={setIsVideoPlaying} />
+      ) : (
+        <SessionDetails query={query} />
+      )}
       {role === "student" && <HandPhotoRecovery session={session} />}
     </>
   );

@@ -13,9 +13,9 @@ import { VideoStage } from "./VideoStage.js";
 
 /**
  * Plays the class over HLS. After an interruption it loads the playlist again, which returns to the live edge.
- * With `thumbnailHeight`, it is that high and has no buttons.
+ * With `thumbnailHeight`, it is that high and has no buttons. `onPlayingChange` receives whether it plays.
  */
-export function LivePlayer({ sessionId, media, allowsFullScreen = true, thumbnailHeight }) {
+export function LivePlayer({ sessionId, media, allowsFullScreen = true, thumbnailHeight, onPlayingChange }) {
   const { useVideoPlayer, VideoView } = useAdapters();
   const resolveUrl = useUrlResolver();
   const player = useVideoPlayer(null);
@@ -34,6 +34,12 @@ export function LivePlayer({ sessionId, media, allowsFullScreen = true, thumbnai
       return startLivePlayback(player, uri, { segmentSeconds, onStateChange: setPlaybackState, onRepeatedStalls });
     }
   }, [player, uri, renditionName, onRepeatedStalls, resumeCount]);
+
+  const isPlaying = canPlay && playbackState === "playing";
+  useEffect(() => {
+    onPlayingChange?.(isPlaying);
+    return () => onPlayingChange?.(false);
+  }, [isPlaying, onPlayingChange]);
 
   const isThumbnail = thumbnailHeight !== undefined;
   const hasStream = ["live", "reconnecting"].includes(media.streamStatus);

@@ -7,7 +7,13 @@ import { SpeakerCall } from "./SpeakerCall.js";
  * A live class as a student or parent sees it. While `isSpeaking`, `onMicrophoneStateChange` receives "connecting",
  * "on", "denied" or "failed".
  */
-export function StudentVideo({ sessionId, isInvited = false, isSpeaking = false, onMicrophoneStateChange }) {
+export function StudentVideo({
+  sessionId,
+  isInvited = false,
+  isSpeaking = false,
+  onMicrophoneStateChange,
+  onPlayingChange,
+}) {
   const media = useStreamState(sessionId);
   // incall-manager clears the keep-awake flag at the end of a call.
   useKeepAwake(isSpeaking);
@@ -16,6 +22,6 @@ export function StudentVideo({ sessionId, isInvited = false, isSpeaking = false,
   return isSpeaking ? (
     <SpeakerCall sessionId={sessionId} media={media} onMicrophoneStateChange={onMicrophoneStateChange} />
   ) : (
-    <LivePlayer sessionId={sessionId} media={media} allowsFullScreen={!isInvited} />
+    <LivePlayer sessionId={sessionId} media={media} allowsFullScreen={!isInvited} onPlayingChange={onPlayingChange} />
   );
 }
