@@ -1,3 +1,4 @@
+import { mock } from "node:test";
 import { pressButton } from "../support/preview.js";
 
 const getLivePath = ({ sessions }) => `/sessions/${sessions.live.id}`;
@@ -27,6 +28,19 @@ async function publishFromPhone({ page, preview }) {
   await teacherPage.evaluate(installPortraitCamera);
   await pressButton(teacherPage, "Use this phone");
   await page.waitForFunction(() => document.querySelector("video")?.videoHeight === 854);
+}
+
+/** Reports an overloaded server with a full disk until `page` closes. */
+async function showServerWarnings({ page, t, preview }) {
+  const { streams } = preview.backend.context;
+  const state = streams.getStreamState(preview.school.sessions.live.id);
+  const getStreamState = mock.method(streams, "getStreamState", () => ({
+    ...state,
+    isOverloaded: true,
+    isDiskFull: true,
+  }));
+  page.on("close", () => getStreamState.mock.restore());
+  await page.getByText(t("video.notRecording")).waitFor();
 }
 
 async function downloadItem({ page, t }) {
@@ -99,6 +113,12 @@ export const SCREENS = [
       await pressAfterPicture({ page, t }, "video.turnMicrophoneOff");
       await page.getByText(t("video.broadcastStatus.live")).waitFor();
     },
+  },
+  {
+    name: "teacher-server-warnings",
+    login: "teacher",
+    getPath: getLivePath,
+    preparePage: showServerWarnings,
   },
   {
     name: "student-reconnecting",

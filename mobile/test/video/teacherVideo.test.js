@@ -154,7 +154,7 @@ describe("a teacher", () => {
 
     await act(() => school.encodeSegments(4, { encodingMs: 2000 }));
 
-    await screen.findByText(/The class hears you but cannot see you/);
+    await screen.findByText("Server busy: the class gets sound only.");
   });
 });
 

@@ -1,6 +1,5 @@
 import { SECOND_MS } from "@frontbench/shared/time.js";
 import { useEffect, useRef } from "react";
-import { StyleSheet } from "react-native";
 import { useAdapters } from "../../hooks/useApp.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { useDownload, useDownloads } from "../../hooks/video/useDownloads.js";
@@ -20,10 +19,9 @@ function VideoWithQuestions({ item: { url, positionKey, questions }, localUri, i
   }, [initialSeconds]);
 
   return (
-    <>
-      <VideoPlayer ref={playerRef} url={url} localUri={localUri} positionKey={positionKey} onRetry={onRetry} />
+    <VideoPlayer ref={playerRef} url={url} localUri={localUri} positionKey={positionKey} onRetry={onRetry}>
       {questions.length > 0 && (
-        <ScrollContent style={styles.questions}>
+        <ScrollContent>
           {questions.map(({ handRaiseId, questionText, positionSeconds }) => (
             <ListRow
               key={handRaiseId}
@@ -39,7 +37,7 @@ function VideoWithQuestions({ item: { url, positionKey, questions }, localUri, i
           ))}
         </ScrollContent>
       )}
-    </>
+    </VideoPlayer>
   );
 }
 
@@ -69,7 +67,3 @@ export function DownloadBoundary({ query, itemId, children }) {
   }
   return <QueryBoundary query={query}>{children}</QueryBoundary>;
 }
-
-const styles = StyleSheet.create({
-  questions: { flexGrow: 0, maxHeight: "35%" },
-});

@@ -1,4 +1,4 @@
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useStore } from "zustand";
 import { useIsOnline } from "../../hooks/useIsOnline.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
@@ -14,6 +14,7 @@ export function LiveClassLayout({ store, session, video, headerButtons, children
   const participantCount = useStore(store, (state) => state.participantCount);
   const hasColumns = width > height && Boolean(video);
   const connectionText = t(isOnline ? "liveClass.connecting" : "common.offline");
+  const presenceText = isJoined ? t("liveClass.participantCount", { count: participantCount }) : connectionText;
   const livePill = session.status === "live" && (
     <Pill tone="live" label={t("schedule.status.live")} style={styles.pill} />
   );
@@ -21,12 +22,16 @@ export function LiveClassLayout({ store, session, video, headerButtons, children
   return (
     <Screen
       title={session.title}
-      subtitle={isJoined ? t("liveClass.participantCount", { count: participantCount }) : connectionText}
+      subtitle={session.status === "ended" ? session.batchName : presenceText}
       hasOfflineBanner={false}
       headerRight={headerButtons ?? livePill}
     >
       <View style={[layout.fill, hasColumns && styles.columns]}>
-        <View style={hasColumns && styles.videoColumn}>{video}</View>
+        <View style={hasColumns && styles.videoColumn}>
+          <ScrollView scrollEnabled={hasColumns} keyboardShouldPersistTaps="handled">
+            {video}
+          </ScrollView>
+        </View>
         <View style={[layout.fill, hasColumns && styles.sideColumn]}>{children}</View>
       </View>
     </Screen>

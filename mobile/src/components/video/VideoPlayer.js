@@ -1,6 +1,6 @@
 import { useIsFocused } from "expo-router";
 import { useEffect, useImperativeHandle, useRef, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useAccount } from "../../hooks/useAccount.js";
 import { useAdapters } from "../../hooks/useApp.js";
 import { useIsOnline } from "../../hooks/useIsOnline.js";
@@ -25,10 +25,12 @@ function SpeedChips({ player }) {
 
 /**
  * Fills its parent with the video at the signed `url`, or with its download at `localUri`, resumed where this account
- * left the one named by `positionKey`. `ref` receives {seekTo(positionSeconds)}.
+ * left the one named by `positionKey`. `ref` receives {seekTo(positionSeconds)}. `children` go under the video, or beside
+ * it in a landscape window.
  */
-export function VideoPlayer({ url, localUri, positionKey, onRetry, ref }) {
+export function VideoPlayer({ url, localUri, positionKey, onRetry, ref, children }) {
   const { t } = useTranslation();
+  const window = useWindowDimensions();
   const { useVideoPlayer, VideoView } = useAdapters();
   const { storage } = useAccount();
   const resolveUrl = useUrlResolver();
@@ -68,8 +70,9 @@ export function VideoPlayer({ url, localUri, positionKey, onRetry, ref }) {
     setRetryCount(retryCount + 1);
   }
 
+  const isLandscape = window.width > window.height;
   return (
-    <>
+    <View style={[layout.fill, isLandscape && styles.columns]}>
       <View style={styles.frame}>
         <VideoView player={player} nativeControls contentFit="contain" style={layout.fill} />
         {hasFailed && (
@@ -81,11 +84,17 @@ export function VideoPlayer({ url, localUri, positionKey, onRetry, ref }) {
           />
         )}
       </View>
-      <SpeedChips player={player} />
-    </>
+      <View style={isLandscape ? styles.sidePanel : styles.bottomPanel}>
+        <SpeedChips player={player} />
+        {children}
+      </View>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   frame: { flex: 1, backgroundColor: colors.mediaBackground },
+  columns: { flexDirection: "row" },
+  sidePanel: { width: "40%" },
+  bottomPanel: { maxHeight: "48%" },
 });
