@@ -206,6 +206,34 @@ test("the schedule shows every cancelled session before it is fetched again", as
   expect(await screen.findAllByText("Cancelled")).toHaveLength(3);
 });
 
+test("Home shows the class after a cancelled one before it is fetched again", async () => {
+  const school = await startSchool();
+  await backend.scheduleSession(school, { startAt: "2027-01-20T11:00:00.000Z" });
+  await backend.scheduleSession(school, { startAt: "2027-01-21T11:00:00.000Z", title: "Optics" });
+  const device = await launchApp(school, { user: school.teacher });
+  await pressButton(/Laws of motion/);
+  await pressButton("Cancel this class");
+  await pressAlertButton(device, "Yes, cancel");
+  await screen.findByText("This class was cancelled.");
+  await act(async () => device.setOnline(false));
+
+  await pressButton("Back");
+
+  expect(await screen.findByText("Optics")).toBeOnTheScreen();
+});
+
+test("a teacher's Home puts the next class before the counts and the ended classes", async () => {
+  const school = await startSchool();
+  const endedSession = await backend.startLiveSession(school);
+  await school.teacher.api.post(`/sessions/${endedSession.id}/end`).expect(200);
+  await backend.scheduleSession(school, { startAt: school.server.clock.getTimestamp(60 * MINUTE_MS), title: "Optics" });
+
+  await launchApp(school, { user: school.teacher });
+
+  const elements = await screen.findAllByText(/^(Laws of motion|Optics|To grade)$/);
+  expect(elements.map((element) => element.props.children)).toEqual(["Optics", "To grade", "Laws of motion"]);
+});
+
 test("Join becomes enabled when the join window opens", async () => {
   const school = await startSchool();
   await backend.scheduleSession(school, { startAt: school.server.clock.getTimestamp(11 * MINUTE_MS) });

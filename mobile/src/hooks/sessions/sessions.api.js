@@ -1,6 +1,12 @@
 import { DAY_MS, toTimestamp } from "@frontbench/shared/time.js";
 import { getStartOfDay } from "../../i18n/dates.js";
-import { setCachedData, updateCachedData, updateCachedItem, updateCachedPages } from "../../services/cacheUpdates.js";
+import {
+  listCachedItems,
+  setCachedData,
+  updateCachedData,
+  updateCachedItem,
+  updateCachedPages,
+} from "../../services/cacheUpdates.js";
 import { prefetchUnansweredHands } from "../hands/hands.api.js";
 import { updateCachedHome } from "../home.api.js";
 import { useAccount } from "../useAccount.js";
@@ -12,6 +18,7 @@ const getFilteredQuery = (filter) => getListQuery({ subjects: "own", ...filter }
 const getSessionQuery = (id) => ({ resource, path: `/sessions/${id}` });
 const UPCOMING_LISTS = getListQuery({ period: "upcoming" });
 
+const isUnfinished = ({ status }) => status === "scheduled" || status === "live";
 const compareStarts = (first, second) => Date.parse(first.startAt) - Date.parse(second.startAt);
 
 /** `filter` is {period, studentId, batchId, subjects}. */
@@ -38,12 +45,19 @@ export function useClashPreview() {
   return (plan) => httpClient.post("/session-clashes/preview", plan);
 }
 
+/** Searches the list that has no batch filter, which Home keeps cached. */
+function findNextCachedSession(queryClient) {
+  const sessions = listCachedItems(queryClient, getFilteredQuery({ period: "upcoming", batchId: undefined }));
+  return sessions.find(isUnfinished) ?? null;
+}
+
 function cacheSession(queryClient, session) {
   const replaceSession = (cachedSession) => (cachedSession?.id === session.id ? session : cachedSession);
   setCachedData(queryClient, getSessionQuery(session.id), session);
   updateCachedItem(queryClient, getListQuery(), session);
+  const nextSession = isUnfinished(session) ? session : findNextCachedSession(queryClient);
   updateCachedHome(queryClient, (home) => ({
-    nextSession: replaceSession(home.nextSession),
+    nextSession: home.nextSession?.id === session.id ? nextSession : home.nextSession,
     todaySessions: home.todaySessions?.map(replaceSession),
   }));
 }
@@ -142,9 +156,9 @@ export const END_SESSION = defineSessionAction("end");
 export const CANCEL_SESSION = {
   ...defineSessionAction("cancel"),
   updateCache(queryClient, session, { scope }) {
-    cacheSession(queryClient, session);
     if (scope === "following") {
       cancelLaterSessions(queryClient, session);
     }
+    cacheSession(queryClient, session);
   },
 };
