@@ -49,6 +49,7 @@ export const typography = {
   captionStrong: { fontSize: 12, lineHeight: 18, fontWeight: "600", color: colors.textSecondary },
 };
 
+export const MAX_FONT_SCALE = 1.6;
 export const TOUCH_TARGET_SIZE = 44;
 
 export const layout = {

@@ -1,11 +1,11 @@
 import { Text } from "react-native";
-import { tones, typography } from "../../theme/index.js";
+import { MAX_FONT_SCALE, tones, typography } from "../../theme/index.js";
 
 /** `variant` is a key of `typography`, and `tone` a key of `tones`. */
 export function AppText({ variant = "body", tone, align, style, ...props }) {
   return (
     <Text
-      maxFontSizeMultiplier={1.6}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[typography[variant], tone && { color: tones[tone].color }, align && { textAlign: align }, style]}
       {...props}
     />

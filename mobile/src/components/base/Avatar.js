@@ -1,10 +1,11 @@
+import { removeHonorifics } from "@frontbench/shared/accounts.js";
 import { StyleSheet, View } from "react-native";
 import { radii, tones } from "../../theme/index.js";
 import { AppText } from "./AppText.js";
 import { RemoteImage } from "./RemoteImage.js";
 
 function getInitials(name) {
-  const words = name.trim().split(/\s+/);
+  const words = removeHonorifics(name.trim()).split(/\s+/);
   const firstAndLastWords = words.length > 1 ? [words[0], words.at(-1)] : words;
   return firstAndLastWords
     .map((word) => [...word][0])

@@ -9,6 +9,9 @@ import { AppText } from "./AppText.js";
 import { Banner } from "./Banner.js";
 import { IconButton } from "./Button.js";
 
+// Home's title says whose account is open on a shared phone, so it must not be truncated.
+const TAB_TITLE_PROPS = { variant: "title", numberOfLines: 2, maxFontSizeMultiplier: 1.2 };
+
 /** True inside the bottom tabs, where there is no back button and the tab bar covers the bottom inset. */
 export const IsTabContext = createContext(false);
 
@@ -46,7 +49,7 @@ export function Screen({ title, subtitle, headerRight, footer, hasOfflineBanner 
       <View style={[styles.header, isTab && styles.tabHeader]}>
         {!isTab && <IconButton icon="arrow-back" label={t("common.back")} onPress={navigateBack} />}
         <View style={layout.fill}>
-          <AppText variant={isTab ? "title" : "heading"} role="heading" numberOfLines={1}>
+          <AppText variant="heading" role="heading" numberOfLines={1} {...(isTab && TAB_TITLE_PROPS)}>
             {title}
           </AppText>
           {Boolean(subtitle) && (

@@ -18,8 +18,9 @@ export function StudentHome({ home }) {
       {isStudent && <OwnHandCards />}
       <SectionTitle>{t("home.nextClass")}</SectionTitle>
       {nextSession ? <SessionCard session={nextSession} showsDay /> : <NoSessionsRow />}
-      <PendingTests tests={pendingTests} />
+      {isStudent && <PendingTests tests={pendingTests} />}
       {latestResult && <LatestResultCard result={latestResult} />}
+      {!isStudent && <PendingTests tests={pendingTests} />}
       <TileGrid>
         {isStudent && <Tile area="practice" caption={t("practice.due", { count: home.duePracticeCount })} />}
         <Tile area="assignments" caption={t("home.pendingAssignments", { count: home.pendingAssignmentCount })} />

@@ -9,9 +9,15 @@ import { CountTile, Tile, TileGrid } from "./Tiles.js";
 export function TeacherHome({ home }) {
   const { t } = useTranslation();
   const { todaySessions, nextSession } = home;
-  const isNextSessionListed = todaySessions.some((session) => session.id === nextSession?.id);
+  const otherSessions = todaySessions.filter((session) => session.id !== nextSession?.id);
   return (
     <>
+      <SectionTitle>{t("home.nextClass")}</SectionTitle>
+      {nextSession ? (
+        <SessionCard session={nextSession} showsDay />
+      ) : (
+        <NoSessionsRow subtitle={t("home.scheduleClass")} onPress={() => router.push("/sessions/new")} />
+      )}
       <TileGrid>
         <CountTile
           count={home.ungradedSubmissionCount}
@@ -22,16 +28,11 @@ export function TeacherHome({ home }) {
         <CountTile count={home.openDoubtCount} label={t("home.openDoubts")} tone="doubts" path="/teacher/doubts" />
         <CountTile count={home.unreadChatCount} label={t("home.unreadChats")} tone="messages" path="/teacher/chat" />
       </TileGrid>
-      {todaySessions.length > 0 && <SectionTitle>{t("home.todaysClasses")}</SectionTitle>}
-      {todaySessions.map((session) => (
+      <UnansweredHandsCard home={home} />
+      {otherSessions.length > 0 && <SectionTitle>{t("home.otherClassesToday")}</SectionTitle>}
+      {otherSessions.map((session) => (
         <SessionCard key={session.id} session={session} />
       ))}
-      {!isNextSessionListed && <SectionTitle>{t("home.nextClass")}</SectionTitle>}
-      {!isNextSessionListed && nextSession && <SessionCard session={nextSession} showsDay />}
-      {!nextSession && (
-        <NoSessionsRow subtitle={t("home.scheduleClass")} onPress={() => router.push("/sessions/new")} />
-      )}
-      <UnansweredHandsCard home={home} />
       <TileGrid>
         <Tile area="batchPerformance" />
         <Tile area="students" />

@@ -1,7 +1,7 @@
 import { router } from "expo-router";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useTranslation } from "../../hooks/useTranslation.js";
-import { colors, radii, spacing, tones } from "../../theme/index.js";
+import { colors, MAX_FONT_SCALE, radii, spacing, tones } from "../../theme/index.js";
 import { AppText, IconSquare, Touchable } from "../base/index.js";
 
 const AREAS = {
@@ -22,12 +22,24 @@ const AREAS = {
   deletionRequests: { path: "/deletion-requests", icon: "shield-checkmark", tone: "doubts" },
 };
 
+// In points, at the default font scale.
+const LONGEST_AREA_WORD_WIDTH = 122;
+const LONGEST_COUNT_WORD_WIDTH = 56;
+
+/** With large text, a row holds fewer tiles, so that no word of a label is broken. */
+function useTileStyle(tone, wordWidth) {
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const minWidth = wordWidth * fontScale + 2 * (styles.tile.padding + styles.tile.borderWidth);
+  return [styles.tile, { minWidth, backgroundColor: tones[tone].tint }];
+}
+
 /** `area` is a key of AREAS. */
 export function Tile({ area, caption }) {
   const { t } = useTranslation();
   const { path, icon, tone } = AREAS[area];
+  const style = useTileStyle(tone, LONGEST_AREA_WORD_WIDTH);
   return (
-    <Touchable onPress={() => router.push(path)} style={[styles.tile, { backgroundColor: tones[tone].tint }]}>
+    <Touchable onPress={() => router.push(path)} style={style}>
       <IconSquare name={icon} tone={tone} isSolid />
       <View>
         <AppText variant="bodyStrong">{t(`home.areas.${area}`)}</AppText>
@@ -43,11 +55,12 @@ export function Tile({ area, caption }) {
 
 /** A count of work that is waiting. Three fit in one row of a TileGrid. */
 export function CountTile({ count, label, tone, path }) {
+  const style = useTileStyle(tone, LONGEST_COUNT_WORD_WIDTH);
   return (
     <Touchable
       aria-label={`${label}: ${count}`}
       onPress={() => router.navigate(path)}
-      style={[styles.tile, styles.countTile, { backgroundColor: tones[tone].tint }]}
+      style={[style, styles.countTile]}
     >
       <AppText variant="figure" tone={tone} numberOfLines={1} adjustsFontSizeToFit>
         {count}

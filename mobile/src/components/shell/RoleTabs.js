@@ -47,6 +47,8 @@ function TabNavigator({ tabNames }) {
     headerShown: false,
     tabBarActiveTintColor: colors.primary,
     tabBarInactiveTintColor: colors.textSecondary,
+    // Scaled labels overlap. This is already the default on iOS.
+    tabBarAllowFontScaling: false,
     tabBarLabelPosition: "below-icon",
     tabBarLabelStyle: styles.label,
     tabBarBadgeStyle: styles.badge,
