@@ -5,13 +5,14 @@ import importPlugin from "eslint-plugin-import";
 import globals from "globals";
 
 const APP_FILES = ["mobile/**/*.js", "dev/preview/**/*.js"];
+const SHARED_FILES = ["shared/*.js", "shared/!(test)/*.js"];
 const PRODUCTION_PATHS = [
   "backend/src",
   "backend/scripts",
   "mobile/app",
   "mobile/src",
   "mobile/index.js",
-  "shared/*.js",
+  ...SHARED_FILES,
 ];
 const TOOLING_PATHS = ["dev", "e2e", "bench", "backend/test", "mobile/test", "shared/test"];
 
@@ -100,7 +101,7 @@ export default defineConfig([
     ignores: ["mobile/src/components/shell/AppProvider.js"],
   },
   {
-    files: ["shared/*.js"],
+    files: SHARED_FILES,
     rules: {
       "no-restricted-imports": ["error", { patterns: ["node:*", "luxon"] }],
       "no-restricted-properties": ["error", ...HERMES_RESTRICTIONS, ...INJECTION_RESTRICTIONS],

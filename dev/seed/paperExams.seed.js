@@ -1,4 +1,4 @@
-import { ABSENT } from "@frontbench/shared/paperExams.js";
+import { ABSENT } from "@frontbench/shared/results/paperExams.js";
 import { DAY_MS } from "@frontbench/shared/time.js";
 import { DateTime } from "luxon";
 import { createPaperExam } from "../../backend/src/services/results/paperExams.service.js";

@@ -1,4 +1,4 @@
-import { PRACTICE_ROUND_SIZE } from "@frontbench/shared/practice.js";
+import { PRACTICE_ROUND_SIZE } from "@frontbench/shared/results/practice.js";
 import { startAttempt, submitAttempt } from "../../backend/src/services/attempts/attempts.service.js";
 import { pressButton } from "../support/preview.js";
 

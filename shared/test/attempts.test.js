@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { calculateAvailableTime } from "../attempts.js";
+import { calculateAvailableTime } from "../attempts/attempts.js";
 import { MINUTE_MS } from "../time.js";
 
 const TEST = { opensAt: 0, closesAt: 60 * MINUTE_MS, durationMin: 30, extraTimeMin: 0 };

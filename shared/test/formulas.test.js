@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { listFormulas, splitFormulas } from "../formulas.js";
+import { listFormulas, splitFormulas } from "../tests/formulas.js";
 
 const tex = String.raw;
 

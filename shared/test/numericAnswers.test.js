@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { formatNumericAnswer, parseNumericAnswer } from "../numericAnswers.js";
+import { formatNumericAnswer, parseNumericAnswer } from "../tests/numericAnswers.js";
 import { classifyAnswer } from "../scoring.js";
 
 for (const [text, expectedValue] of [

@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { listAttentionReasons, subtractPercents, summarizePercents } from "../performance.js";
+import { listAttentionReasons, subtractPercents, summarizePercents } from "../results/performance.js";
 
 test("subtractPercents leaves no floating-point residue", () => {
   assert.equal(subtractPercents(66.7, 25.1), 41.6);

@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { suggestPromotion } from "../promotions.js";
+import { suggestPromotion } from "../school/promotions.js";
 
 const buildCourses = (...titles) => titles.map((title) => ({ id: title, title }));
 

@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { getTestStatus, parseMarks, validateQuestion } from "../tests.js";
+import { getTestStatus, parseMarks, validateQuestion } from "../tests/tests.js";
 
 const VALID_QUESTION = { text: "Unit of force?", options: ["joule", "newton"], correct: [1], marks: 4, negative: 0.25 };
 

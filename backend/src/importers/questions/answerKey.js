@@ -1,7 +1,7 @@
 // Finds every way to read an answer key, so that the caller can report a key with two readings instead of guessing.
 // A reading is an ascending array of option indexes.
 
-import { TEST_LIMITS } from "@frontbench/shared/tests.js";
+import { TEST_LIMITS } from "@frontbench/shared/tests/tests.js";
 import { ALPHABETS, LABEL_SOURCE, parseOptionLabel, parseOptionName } from "./optionLabels.js";
 
 const KEY_WORD_SOURCE =

@@ -3,7 +3,7 @@
 // isMultiSelect, marksText, negativeText, subject, topic, imageFields, warningCode, fault, keyFault}.
 // A key is {text, rowNumber?}, and a fault {code, message, rowNumber?}.
 
-import { validateQuestion } from "@frontbench/shared/tests.js";
+import { validateQuestion } from "@frontbench/shared/tests/tests.js";
 import { findFaultCode, removeMarkers } from "../files/markers.js";
 import { readChoiceKey, selectDistinctReadings } from "./answerKey.js";
 import { readMarking } from "./marking.js";

@@ -1,6 +1,6 @@
 // Reads a question's marks and negative marks.
 
-import { parseMarks, parseNegativeMarks } from "@frontbench/shared/tests.js";
+import { parseMarks, parseNegativeMarks } from "@frontbench/shared/tests/tests.js";
 
 /** Rewrites a proper fraction, such as "-1/4" or "½", as a decimal. */
 function convertFraction(text) {

@@ -1,6 +1,6 @@
 // Reads the key of a numerical question.
 
-import { parseNumericAnswer } from "@frontbench/shared/numericAnswers.js";
+import { parseNumericAnswer } from "@frontbench/shared/tests/numericAnswers.js";
 
 const NUMBER_SOURCE = "([-+−–]?(?:\\d+(?:\\.\\d+)?|\\.\\d+))";
 // Any other text after the number may change its value, as in "2π", "3 lakh" or "2 or 5".

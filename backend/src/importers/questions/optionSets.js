@@ -1,6 +1,6 @@
 // Finds labelled options in lines of text, whether they have a line each, share a line or stand in two columns.
 
-import { splitFormulas } from "@frontbench/shared/formulas.js";
+import { splitFormulas } from "@frontbench/shared/tests/formulas.js";
 import { ALPHABETS, getLabelIndex, LABEL_SOURCE, USUAL_OPTION_COUNT } from "./optionLabels.js";
 import { holdsNextLabel, joinOptionLines } from "./optionTexts.js";
 

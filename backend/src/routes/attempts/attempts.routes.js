@@ -1,4 +1,8 @@
-import { ATTEMPT_STATES, MAX_DECISION_REPORT_COUNT, MAX_EXTRA_TIME_GRANT_MIN } from "@frontbench/shared/attempts.js";
+import {
+  ATTEMPT_STATES,
+  MAX_DECISION_REPORT_COUNT,
+  MAX_EXTRA_TIME_GRANT_MIN,
+} from "@frontbench/shared/attempts/attempts.js";
 import { LIMITS } from "@frontbench/shared/limits.js";
 import { z } from "zod";
 import { requireRole } from "../../middleware/authentication.js";

@@ -1,4 +1,4 @@
-import { NOTIFICATION_GROUPS_BY_ROLE } from "@frontbench/shared/notifications.js";
+import { NOTIFICATION_GROUPS_BY_ROLE } from "@frontbench/shared/messaging/notifications.js";
 import { z } from "zod";
 import { runRequestOnce } from "../../middleware/idempotency.js";
 import { createTextSchema, pageQuerySchema } from "../../schemas.js";

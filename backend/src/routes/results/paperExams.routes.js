@@ -1,5 +1,5 @@
-import { ABSENT, isValidTotalMarks, MAX_TOTAL_MARKS } from "@frontbench/shared/paperExams.js";
-import { REGRADE_REASON_LENGTH } from "@frontbench/shared/performance.js";
+import { ABSENT, isValidTotalMarks, MAX_TOTAL_MARKS } from "@frontbench/shared/results/paperExams.js";
+import { REGRADE_REASON_LENGTH } from "@frontbench/shared/results/performance.js";
 import { z } from "zod";
 import { runRequestOnce } from "../../middleware/idempotency.js";
 import { receiveImportFile } from "../../middleware/multipart.js";

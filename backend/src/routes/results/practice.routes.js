@@ -1,5 +1,5 @@
 import { LIMITS } from "@frontbench/shared/limits.js";
-import { TEST_LIMITS } from "@frontbench/shared/tests.js";
+import { TEST_LIMITS } from "@frontbench/shared/tests/tests.js";
 import { z } from "zod";
 import { requireRole } from "../../middleware/authentication.js";
 import { waitForRanks } from "../../middleware/currentRanks.js";

@@ -1,4 +1,4 @@
-import { REMARK_LENGTH } from "@frontbench/shared/performance.js";
+import { REMARK_LENGTH } from "@frontbench/shared/results/performance.js";
 import { z } from "zod";
 import { waitForRanks } from "../../middleware/currentRanks.js";
 import { runRequestOnce } from "../../middleware/idempotency.js";

@@ -1,4 +1,4 @@
-import { DAY_COUNTS_BY_PERIOD } from "@frontbench/shared/performance.js";
+import { DAY_COUNTS_BY_PERIOD } from "@frontbench/shared/results/performance.js";
 import { z } from "zod";
 import { requireRole } from "../../middleware/authentication.js";
 import { subjectSchema } from "../../schemas.js";

@@ -1,6 +1,6 @@
 import { LIMITS } from "@frontbench/shared/limits.js";
-import { REGRADE_REASON_LENGTH } from "@frontbench/shared/performance.js";
-import { TEST_LIMITS } from "@frontbench/shared/tests.js";
+import { REGRADE_REASON_LENGTH } from "@frontbench/shared/results/performance.js";
+import { TEST_LIMITS } from "@frontbench/shared/tests/tests.js";
 import { z } from "zod";
 import { waitForRanks } from "../../middleware/currentRanks.js";
 import { runRequestOnce } from "../../middleware/idempotency.js";

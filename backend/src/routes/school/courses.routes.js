@@ -1,5 +1,5 @@
 import { LIMITS } from "@frontbench/shared/limits.js";
-import { hasRenameChain, listDistinctSubjects } from "@frontbench/shared/subjects.js";
+import { hasRenameChain, listDistinctSubjects } from "@frontbench/shared/school/subjects.js";
 import { z } from "zod";
 import { requireRole } from "../../middleware/authentication.js";
 import { getWriteIdentity, runRequestOnce } from "../../middleware/idempotency.js";

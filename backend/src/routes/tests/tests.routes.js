@@ -5,7 +5,7 @@ import {
   QUESTION_KINDS,
   TEST_LIMITS,
   validateQuestion,
-} from "@frontbench/shared/tests.js";
+} from "@frontbench/shared/tests/tests.js";
 import { z } from "zod";
 import { requireRole } from "../../middleware/authentication.js";
 import { runRequestOnce } from "../../middleware/idempotency.js";

@@ -1,4 +1,4 @@
-import { getTestStatus } from "@frontbench/shared/tests.js";
+import { getTestStatus } from "@frontbench/shared/tests/tests.js";
 import { findAttempt } from "../../db/queries/attempts/attempts.queries.js";
 import { ApiError, createNotFoundError } from "../../errors.js";
 import { canManageBatch, canViewStudent } from "../access.service.js";

@@ -1,4 +1,4 @@
-import { calculateDeadline } from "@frontbench/shared/attempts.js";
+import { calculateDeadline } from "@frontbench/shared/attempts/attempts.js";
 import { toTimestamp } from "@frontbench/shared/time.js";
 import {
   findExtraTimeMin,

@@ -1,4 +1,4 @@
-import { canExtendAttempt } from "@frontbench/shared/attempts.js";
+import { canExtendAttempt } from "@frontbench/shared/attempts/attempts.js";
 import { toTimestamp } from "@frontbench/shared/time.js";
 import { countStudentsByState, selectMonitorPage } from "../../db/queries/attempts/attemptMonitor.queries.js";
 import { buildPage } from "../../pagination.js";

@@ -1,4 +1,4 @@
-import { hasDeadlinePassed } from "@frontbench/shared/attempts.js";
+import { hasDeadlinePassed } from "@frontbench/shared/attempts/attempts.js";
 import { calculateScoreHundredths } from "@frontbench/shared/scoring.js";
 import { findSelections } from "../../db/queries/attempts/answers.queries.js";
 import {

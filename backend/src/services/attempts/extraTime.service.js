@@ -1,4 +1,4 @@
-import { canExtendAttempt, planExtraTime } from "@frontbench/shared/attempts.js";
+import { canExtendAttempt, planExtraTime } from "@frontbench/shared/attempts/attempts.js";
 import { toTimestamp } from "@frontbench/shared/time.js";
 import { isBatchStudent } from "../../db/queries/access.queries.js";
 import { addExtraTime, findExtraTimeMin, findStudentAttempt } from "../../db/queries/attempts/attempts.queries.js";

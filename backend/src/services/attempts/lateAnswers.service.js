@@ -1,6 +1,6 @@
 // Answers that a phone could not deliver in time are stored apart, and count only by a teacher's recorded decision.
 
-import { LATE_ANSWER_WINDOW_MS } from "@frontbench/shared/attempts.js";
+import { LATE_ANSWER_WINDOW_MS } from "@frontbench/shared/attempts/attempts.js";
 import { fromHundredths } from "@frontbench/shared/scoring.js";
 import { selectBatchTeacherIds } from "../../db/queries/access.queries.js";
 import { findAttempt } from "../../db/queries/attempts/attempts.queries.js";

@@ -1,4 +1,4 @@
-import { NOTIFICATION_GROUPS_BY_ROLE } from "@frontbench/shared/notifications.js";
+import { NOTIFICATION_GROUPS_BY_ROLE } from "@frontbench/shared/messaging/notifications.js";
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from "@frontbench/shared/time.js";
 import { selectNotificationsDueForPush, updatePushState } from "../../db/queries/notifications.queries.js";
 import { deleteMutedGroup, insertMutedGroup, selectMutedGroups } from "../../db/queries/messaging/push.queries.js";

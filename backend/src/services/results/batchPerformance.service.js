@@ -5,7 +5,7 @@ import {
   listAttentionReasons,
   rankTopics,
   summarizePercents,
-} from "@frontbench/shared/performance.js";
+} from "@frontbench/shared/results/performance.js";
 import { fromHundredths, toHundredths } from "@frontbench/shared/scoring.js";
 import {
   selectBatchSubjectParts,

@@ -1,6 +1,6 @@
 // Matches the rows of an uploaded sheet to a paper exam's students. A row that is in any doubt is reported, not guessed.
 
-import { isValidMarksEntry, parseMarksEntry } from "@frontbench/shared/paperExams.js";
+import { isValidMarksEntry, parseMarksEntry } from "@frontbench/shared/results/paperExams.js";
 import { fromHundredths } from "@frontbench/shared/scoring.js";
 import { parseImportFile } from "../../importers/importProcess.js";
 import { createNameKey } from "../../importers/roster/rosterStudents.js";

@@ -1,4 +1,4 @@
-import { ABSENT, isValidMarksEntry } from "@frontbench/shared/paperExams.js";
+import { ABSENT, isValidMarksEntry } from "@frontbench/shared/results/paperExams.js";
 import { fromHundredths, toHundredths } from "@frontbench/shared/scoring.js";
 import { deleteScore, insertMarkCorrection, updatePaperExamRow } from "../../db/queries/results/paperExams.queries.js";
 import { insertScore } from "../../db/queries/results/ranking.queries.js";

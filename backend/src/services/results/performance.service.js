@@ -1,6 +1,6 @@
 // One student's results over time.
 
-import { calculateAveragePercent, rankTopics, summarizePercents } from "@frontbench/shared/performance.js";
+import { calculateAveragePercent, rankTopics, summarizePercents } from "@frontbench/shared/results/performance.js";
 import { selectStudentSubjectParts, selectStudentTopicTotals } from "../../db/queries/results/performance.queries.js";
 import { selectStudentResults } from "../../db/queries/results/results.queries.js";
 import { findStudent, selectStudentPage } from "../../db/queries/results/students.queries.js";

@@ -1,6 +1,6 @@
 // Narrows a student's or a batch's tests to a subject and a period.
 
-import { DAY_COUNTS_BY_PERIOD, getNameKey, listDistinctNames } from "@frontbench/shared/performance.js";
+import { DAY_COUNTS_BY_PERIOD, getNameKey, listDistinctNames } from "@frontbench/shared/results/performance.js";
 import { DAY_MS } from "@frontbench/shared/time.js";
 
 export function buildFilter({ clock }, { subject = null, period = "all" }) {

@@ -1,7 +1,7 @@
 // A student's mistakes, and further tries at them. A try never changes a score or a rank.
 
-import { getNameKey } from "@frontbench/shared/performance.js";
-import { scheduleNextTry } from "@frontbench/shared/practice.js";
+import { getNameKey } from "@frontbench/shared/results/performance.js";
+import { scheduleNextTry } from "@frontbench/shared/results/practice.js";
 import { classifyAnswer } from "@frontbench/shared/scoring.js";
 import { toTimestamp } from "@frontbench/shared/time.js";
 import {

@@ -4,7 +4,7 @@
 
 import { isDeepStrictEqual } from "node:util";
 import { calculateAnswerHundredths, calculateScoreHundredths } from "@frontbench/shared/scoring.js";
-import { validateQuestion } from "@frontbench/shared/tests.js";
+import { validateQuestion } from "@frontbench/shared/tests/tests.js";
 import { isBatchArchived } from "../../db/queries/access.queries.js";
 import { findSelections } from "../../db/queries/attempts/answers.queries.js";
 import { deleteQuestionProgress } from "../../db/queries/results/mistakes.queries.js";

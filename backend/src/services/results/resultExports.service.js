@@ -2,7 +2,7 @@
 // An export resolves to {fileName, bytes}.
 
 import { buildFileName } from "@frontbench/shared/fileNames.js";
-import { getOptionLetter } from "@frontbench/shared/tests.js";
+import { getOptionLetter } from "@frontbench/shared/tests/tests.js";
 import { SECOND_MS } from "@frontbench/shared/time.js";
 import { DateTime } from "luxon";
 import { getBatchPerformance, mapRosterResults } from "./batchPerformance.service.js";

@@ -1,6 +1,6 @@
 // Response shapes that the result, performance and analysis services share.
 
-import { ABSENT } from "@frontbench/shared/paperExams.js";
+import { ABSENT } from "@frontbench/shared/results/paperExams.js";
 import {
   calculateAnswerHundredths,
   calculatePercent,

@@ -1,7 +1,7 @@
 // One student's result in one test or paper exam.
 
-import { summarizeAnswers } from "@frontbench/shared/answerSummary.js";
-import { subtractPercents } from "@frontbench/shared/performance.js";
+import { summarizeAnswers } from "@frontbench/shared/attempts/answerSummary.js";
+import { subtractPercents } from "@frontbench/shared/results/performance.js";
 import { calculatePercent, fromHundredths } from "@frontbench/shared/scoring.js";
 import { toTimestamp } from "@frontbench/shared/time.js";
 import { findUser } from "../../db/queries/accounts/users.queries.js";

@@ -1,6 +1,6 @@
 // Every current batch by subject, for the head of the school.
 
-import { calculateAveragePercent, listDistinctNames } from "@frontbench/shared/performance.js";
+import { calculateAveragePercent, listDistinctNames } from "@frontbench/shared/results/performance.js";
 import { calculatePercent } from "@frontbench/shared/scoring.js";
 import { toTimestamp } from "@frontbench/shared/time.js";
 import {

@@ -1,6 +1,6 @@
 // A response's `formulas` is {items, glyphs}: all that a phone needs to draw its formulae offline.
 
-import { listFormulas, listQuestionFormulas } from "@frontbench/shared/formulas.js";
+import { listFormulas, listQuestionFormulas } from "@frontbench/shared/tests/formulas.js";
 import { LIMITS } from "@frontbench/shared/limits.js";
 import {
   findUnrenderedTestId,

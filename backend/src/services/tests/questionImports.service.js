@@ -4,7 +4,7 @@ import { randomUUID } from "node:crypto";
 import fs from "node:fs/promises";
 import path from "node:path";
 import { setImmediate as yieldToEventLoop } from "node:timers/promises";
-import { listFormulas, listQuestionFormulas } from "@frontbench/shared/formulas.js";
+import { listFormulas, listQuestionFormulas } from "@frontbench/shared/tests/formulas.js";
 import { LIMITS } from "@frontbench/shared/limits.js";
 import { parseImportFile } from "../../importers/importProcess.js";
 import { createRowError, UNREADABLE_EXPLANATION_FIELDS } from "../../importers/questions/importEntries.js";

@@ -1,4 +1,4 @@
-import { getTestStatus } from "@frontbench/shared/tests.js";
+import { getTestStatus } from "@frontbench/shared/tests/tests.js";
 import { selectChildIds } from "../../db/queries/access.queries.js";
 import { findTest, isTestVisibleToStudents, selectTaughtBatchIds } from "../../db/queries/tests/tests.queries.js";
 import { ApiError, createNotFoundError } from "../../errors.js";

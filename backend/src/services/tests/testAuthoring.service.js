@@ -3,7 +3,7 @@
 
 import { randomUUID } from "node:crypto";
 import { fromHundredths, toHundredths } from "@frontbench/shared/scoring.js";
-import { getLockedTestFields } from "@frontbench/shared/tests.js";
+import { getLockedTestFields } from "@frontbench/shared/tests/tests.js";
 import { toTimestamp } from "@frontbench/shared/time.js";
 import { selectBatchTeacherIds } from "../../db/queries/access.queries.js";
 import { insertTestCopy } from "../../db/queries/results/testCopies.queries.js";

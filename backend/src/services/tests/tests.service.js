@@ -1,7 +1,7 @@
 // Reads tests for every role. Only staff receive questions here; a student gets them through an attempt.
 
 import { calculatePercent, fromHundredths } from "@frontbench/shared/scoring.js";
-import { getTestStatus } from "@frontbench/shared/tests.js";
+import { getTestStatus } from "@frontbench/shared/tests/tests.js";
 import { toTimestamp } from "@frontbench/shared/time.js";
 import { isBatchArchived } from "../../db/queries/access.queries.js";
 import { countStudentsByState } from "../../db/queries/attempts/attemptMonitor.queries.js";

@@ -1,5 +1,5 @@
 import { LIMITS } from "@frontbench/shared/limits.js";
-import { applySubjectEdits, findSubjectMerge, listRenamedSubjects } from "@frontbench/shared/subjects.js";
+import { applySubjectEdits, findSubjectMerge, listRenamedSubjects } from "@frontbench/shared/school/subjects.js";
 import { useLocalSearchParams } from "expo-router";
 import { useEditForm } from "../../hooks/forms/useEditForm.js";
 import { useServerForm } from "../../hooks/forms/useServerForm.js";

@@ -1,5 +1,5 @@
 import { LIMITS } from "@frontbench/shared/limits.js";
-import { hasRenameChain, listRenamedSubjects } from "@frontbench/shared/subjects.js";
+import { hasRenameChain, listRenamedSubjects } from "@frontbench/shared/school/subjects.js";
 import { View } from "react-native";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { layout } from "../../theme/index.js";

@@ -1,4 +1,4 @@
-import { isStrongPercent } from "@frontbench/shared/performance.js";
+import { isStrongPercent } from "@frontbench/shared/results/performance.js";
 import { useState } from "react";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { Card, EmptyState, FigureCard, SectionTitle, Sheet, StatisticRow } from "../base/index.js";

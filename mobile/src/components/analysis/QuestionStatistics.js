@@ -1,4 +1,4 @@
-import { isStrongPercent } from "@frontbench/shared/performance.js";
+import { isStrongPercent } from "@frontbench/shared/results/performance.js";
 import { router } from "expo-router";
 import { StyleSheet, View } from "react-native";
 import { useTranslation } from "../../hooks/useTranslation.js";

@@ -1,7 +1,7 @@
-import { listFormulas } from "@frontbench/shared/formulas.js";
-import { isValidAnswerRange } from "@frontbench/shared/numericAnswers.js";
-import { REGRADE_REASON_LENGTH } from "@frontbench/shared/performance.js";
-import { getOptionLetter, TEST_LIMITS } from "@frontbench/shared/tests.js";
+import { listFormulas } from "@frontbench/shared/tests/formulas.js";
+import { isValidAnswerRange } from "@frontbench/shared/tests/numericAnswers.js";
+import { REGRADE_REASON_LENGTH } from "@frontbench/shared/results/performance.js";
+import { getOptionLetter, TEST_LIMITS } from "@frontbench/shared/tests/tests.js";
 import { useLocalSearchParams } from "expo-router";
 import { useState } from "react";
 import { useWatch } from "react-hook-form";

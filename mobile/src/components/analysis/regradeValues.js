@@ -1,6 +1,10 @@
 // Converts between a question of the analysis, the regrade form's values and the request.
 
-import { formatNumericAnswer, isValidAnswerRange, parseNumericAnswer } from "@frontbench/shared/numericAnswers.js";
+import {
+  formatNumericAnswer,
+  isValidAnswerRange,
+  parseNumericAnswer,
+} from "@frontbench/shared/tests/numericAnswers.js";
 import { classifyAnswer } from "@frontbench/shared/scoring.js";
 
 export function getRegradeValues({ isAwardedToAll, isMultiSelect, correct, correctRange, explanation }) {

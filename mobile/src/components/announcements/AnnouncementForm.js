@@ -1,4 +1,4 @@
-import { ANNOUNCEMENT_KINDS, ANNOUNCEMENT_LIMITS } from "@frontbench/shared/announcements.js";
+import { ANNOUNCEMENT_KINDS, ANNOUNCEMENT_LIMITS } from "@frontbench/shared/messaging/announcements.js";
 import { LIMITS } from "@frontbench/shared/limits.js";
 import { useLocalSearchParams } from "expo-router";
 import { useWatch } from "react-hook-form";

@@ -1,6 +1,6 @@
 // The attempt screen once no more answers can be chosen.
 
-import { LATE_ANSWER_WINDOW_MS } from "@frontbench/shared/attempts.js";
+import { LATE_ANSWER_WINDOW_MS } from "@frontbench/shared/attempts/attempts.js";
 import { Redirect, router } from "expo-router";
 import { useEffect } from "react";
 import { ActivityIndicator } from "react-native";

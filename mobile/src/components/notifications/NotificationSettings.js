@@ -1,4 +1,4 @@
-import { NOTIFICATION_GROUPS_BY_ROLE } from "@frontbench/shared/notifications.js";
+import { NOTIFICATION_GROUPS_BY_ROLE } from "@frontbench/shared/messaging/notifications.js";
 import { useState } from "react";
 import { View } from "react-native";
 import { UPDATE_NOTIFICATION_SETTINGS, useNotificationSettings } from "../../hooks/messaging/notifications.api.js";

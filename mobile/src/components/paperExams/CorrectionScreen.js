@@ -1,4 +1,4 @@
-import { REGRADE_REASON_LENGTH } from "@frontbench/shared/performance.js";
+import { REGRADE_REASON_LENGTH } from "@frontbench/shared/results/performance.js";
 import { useServerForm } from "../../hooks/forms/useServerForm.js";
 import { SAVE_PAPER_MARKS } from "../../hooks/results/paperExams.api.js";
 import { useMarksDraft } from "../../hooks/results/useMarksDraft.js";

@@ -1,4 +1,4 @@
-import { ABSENT } from "@frontbench/shared/paperExams.js";
+import { ABSENT } from "@frontbench/shared/results/paperExams.js";
 import { memo, useEffect, useRef } from "react";
 import { FlatList, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useStableCallback } from "../../hooks/useStableCallback.js";

@@ -1,4 +1,4 @@
-import { ABSENT } from "@frontbench/shared/paperExams.js";
+import { ABSENT } from "@frontbench/shared/results/paperExams.js";
 import { router } from "expo-router";
 import { useCallback, useState } from "react";
 import { StyleSheet, View } from "react-native";

@@ -1,5 +1,5 @@
 import { LIMITS } from "@frontbench/shared/limits.js";
-import { isValidTotalMarks, MAX_TOTAL_MARKS, parseMarksEntry } from "@frontbench/shared/paperExams.js";
+import { isValidTotalMarks, MAX_TOTAL_MARKS, parseMarksEntry } from "@frontbench/shared/results/paperExams.js";
 import { router, useLocalSearchParams } from "expo-router";
 import { useWatch } from "react-hook-form";
 import { useEditForm } from "../../hooks/forms/useEditForm.js";

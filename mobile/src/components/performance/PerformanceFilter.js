@@ -1,6 +1,6 @@
 // `performance` is the result of useStudentPerformance or useBatchPerformance.
 
-import { DAY_COUNTS_BY_PERIOD } from "@frontbench/shared/performance.js";
+import { DAY_COUNTS_BY_PERIOD } from "@frontbench/shared/results/performance.js";
 import { useState } from "react";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { Button, ChipGroup, EmptyState, IconButton, Sheet } from "../base/index.js";

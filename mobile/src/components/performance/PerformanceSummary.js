@@ -1,4 +1,4 @@
-import { MIN_TOPIC_QUESTION_COUNT } from "@frontbench/shared/performance.js";
+import { MIN_TOPIC_QUESTION_COUNT } from "@frontbench/shared/results/performance.js";
 import { router } from "expo-router";
 import { StyleSheet, View } from "react-native";
 import { useUser } from "../../hooks/useAccount.js";

@@ -1,4 +1,4 @@
-import { listFormulas } from "@frontbench/shared/formulas.js";
+import { listFormulas } from "@frontbench/shared/tests/formulas.js";
 import { useState } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 import { useErrorText } from "../../hooks/useErrorText.js";

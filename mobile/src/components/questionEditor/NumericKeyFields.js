@@ -1,4 +1,4 @@
-import { MAX_NUMERIC_DIGIT_COUNT } from "@frontbench/shared/numericAnswers.js";
+import { MAX_NUMERIC_DIGIT_COUNT } from "@frontbench/shared/tests/numericAnswers.js";
 import { Platform, StyleSheet, View } from "react-native";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { layout, spacing } from "../../theme/index.js";

@@ -1,5 +1,5 @@
 import { LIMITS } from "@frontbench/shared/limits.js";
-import { getOptionLetter, TEST_LIMITS } from "@frontbench/shared/tests.js";
+import { getOptionLetter, TEST_LIMITS } from "@frontbench/shared/tests/tests.js";
 import { useFieldArray, useWatch } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 import { useTranslation } from "../../hooks/useTranslation.js";

@@ -1,5 +1,5 @@
 import { LIMITS } from "@frontbench/shared/limits.js";
-import { QUESTION_KINDS, TEST_LIMITS } from "@frontbench/shared/tests.js";
+import { QUESTION_KINDS, TEST_LIMITS } from "@frontbench/shared/tests/tests.js";
 import { Redirect, router, useLocalSearchParams } from "expo-router";
 import { useState } from "react";
 import { useWatch } from "react-hook-form";

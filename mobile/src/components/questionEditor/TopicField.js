@@ -1,4 +1,4 @@
-import { TEST_LIMITS } from "@frontbench/shared/tests.js";
+import { TEST_LIMITS } from "@frontbench/shared/tests/tests.js";
 import { useWatch } from "react-hook-form";
 import { View } from "react-native";
 import { useTranslation } from "../../hooks/useTranslation.js";

@@ -1,4 +1,4 @@
-import { getOptionLetter, TEST_LIMITS } from "@frontbench/shared/tests.js";
+import { getOptionLetter, TEST_LIMITS } from "@frontbench/shared/tests/tests.js";
 import { StyleSheet, View } from "react-native";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { formatMarking } from "../../services/tests/testValues.js";

@@ -1,6 +1,10 @@
 // The inputs that complete an imported question. `onChange` receives the changed fields of its key.
 
-import { formatNumericAnswer, isValidAnswerRange, parseNumericAnswer } from "@frontbench/shared/numericAnswers.js";
+import {
+  formatNumericAnswer,
+  isValidAnswerRange,
+  parseNumericAnswer,
+} from "@frontbench/shared/tests/numericAnswers.js";
 import { useState } from "react";
 import { Platform } from "react-native";
 import { useTranslation } from "../../hooks/useTranslation.js";

@@ -1,6 +1,6 @@
 // A view inside a Text cannot make its line taller on Android, so text with formulae is a wrapping row of words.
 
-import { splitFormulas } from "@frontbench/shared/formulas.js";
+import { splitFormulas } from "@frontbench/shared/tests/formulas.js";
 import { memo, useState } from "react";
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useTranslation } from "../../hooks/useTranslation.js";

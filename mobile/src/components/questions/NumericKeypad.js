@@ -1,6 +1,10 @@
 // The system's decimal keypad has no minus sign on iOS and on some Android phones, and would cover the question.
 
-import { formatNumericAnswer, MAX_NUMERIC_DIGIT_COUNT, parseNumericAnswer } from "@frontbench/shared/numericAnswers.js";
+import {
+  formatNumericAnswer,
+  MAX_NUMERIC_DIGIT_COUNT,
+  parseNumericAnswer,
+} from "@frontbench/shared/tests/numericAnswers.js";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useTranslation } from "../../hooks/useTranslation.js";

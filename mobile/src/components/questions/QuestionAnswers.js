@@ -1,4 +1,4 @@
-import { isValidAnswerRange } from "@frontbench/shared/numericAnswers.js";
+import { isValidAnswerRange } from "@frontbench/shared/tests/numericAnswers.js";
 import { classifyAnswer } from "@frontbench/shared/scoring.js";
 import { StyleSheet, View } from "react-native";
 import { useStableCallback } from "../../hooks/useStableCallback.js";

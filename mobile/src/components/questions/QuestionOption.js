@@ -1,4 +1,4 @@
-import { getOptionLetter } from "@frontbench/shared/tests.js";
+import { getOptionLetter } from "@frontbench/shared/tests/tests.js";
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { useTranslation } from "../../hooks/useTranslation.js";

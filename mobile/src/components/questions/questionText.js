@@ -1,5 +1,5 @@
-import { formatNumericAnswer } from "@frontbench/shared/numericAnswers.js";
-import { getOptionLetter } from "@frontbench/shared/tests.js";
+import { formatNumericAnswer } from "@frontbench/shared/tests/numericAnswers.js";
+import { getOptionLetter } from "@frontbench/shared/tests/tests.js";
 
 /** Returns "−2.5", with a true minus sign. */
 export function formatNumericValue(value) {

@@ -1,4 +1,4 @@
-import { REMARK_LENGTH } from "@frontbench/shared/performance.js";
+import { REMARK_LENGTH } from "@frontbench/shared/results/performance.js";
 import { useLocalSearchParams } from "expo-router";
 import { useEditForm } from "../../hooks/forms/useEditForm.js";
 import { UPDATE_REMARK, useReport } from "../../hooks/results/reports.api.js";

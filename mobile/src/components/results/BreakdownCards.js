@@ -1,4 +1,4 @@
-import { isStrongPercent } from "@frontbench/shared/performance.js";
+import { isStrongPercent } from "@frontbench/shared/results/performance.js";
 import { calculatePercent } from "@frontbench/shared/scoring.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { Card } from "../base/index.js";

@@ -1,6 +1,6 @@
 // Texts that the screens and the PDF report share. `translator` is the result of useTranslation.
 
-import { ABSENT } from "@frontbench/shared/paperExams.js";
+import { ABSENT } from "@frontbench/shared/results/paperExams.js";
 
 export const NO_VALUE = "–";
 

@@ -1,5 +1,5 @@
-import { listQuestionFormulas, splitFormulas } from "@frontbench/shared/formulas.js";
-import { TEST_LIMITS } from "@frontbench/shared/tests.js";
+import { listQuestionFormulas, splitFormulas } from "@frontbench/shared/tests/formulas.js";
+import { TEST_LIMITS } from "@frontbench/shared/tests/tests.js";
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { useTranslation } from "../../hooks/useTranslation.js";

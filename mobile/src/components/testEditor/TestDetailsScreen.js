@@ -1,5 +1,5 @@
 import { LIMITS } from "@frontbench/shared/limits.js";
-import { TEST_LIMITS } from "@frontbench/shared/tests.js";
+import { TEST_LIMITS } from "@frontbench/shared/tests/tests.js";
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "@frontbench/shared/time.js";
 import { router } from "expo-router";
 import { useState } from "react";

@@ -1,4 +1,4 @@
-import { planExtraTime } from "@frontbench/shared/attempts.js";
+import { planExtraTime } from "@frontbench/shared/attempts/attempts.js";
 import { MINUTE_MS, SECOND_MS } from "@frontbench/shared/time.js";
 import { router } from "expo-router";
 import { useState } from "react";

@@ -1,4 +1,4 @@
-import { MAX_DECISION_REPORT_COUNT } from "@frontbench/shared/attempts.js";
+import { MAX_DECISION_REPORT_COUNT } from "@frontbench/shared/attempts/attempts.js";
 import { useLocalSearchParams } from "expo-router";
 import { useState } from "react";
 import { View } from "react-native";

@@ -1,4 +1,4 @@
-import { calculateAvailableTime } from "@frontbench/shared/attempts.js";
+import { calculateAvailableTime } from "@frontbench/shared/attempts/attempts.js";
 import { MINUTE_MS, SECOND_MS } from "@frontbench/shared/time.js";
 import { router } from "expo-router";
 import { useUser } from "../../hooks/useAccount.js";

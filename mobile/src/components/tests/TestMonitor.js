@@ -1,5 +1,5 @@
-import { ATTEMPT_STATES } from "@frontbench/shared/attempts.js";
-import { getTestStatus } from "@frontbench/shared/tests.js";
+import { ATTEMPT_STATES } from "@frontbench/shared/attempts/attempts.js";
+import { getTestStatus } from "@frontbench/shared/tests/tests.js";
 import { SECOND_MS } from "@frontbench/shared/time.js";
 import { router } from "expo-router";
 import { useState } from "react";

@@ -1,4 +1,4 @@
-import { LATE_ANSWER_WINDOW_MS } from "@frontbench/shared/attempts.js";
+import { LATE_ANSWER_WINDOW_MS } from "@frontbench/shared/attempts/attempts.js";
 import { holdsLateAnswers, isAttemptInProgress } from "../../services/attempts/localAttempt.js";
 import { createAttemptStore } from "../../store/attempts.store.js";
 import { useAccount, useAccountInstance } from "../useAccount.js";

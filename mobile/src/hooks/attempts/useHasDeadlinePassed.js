@@ -1,4 +1,4 @@
-import { hasDeadlinePassed } from "@frontbench/shared/attempts.js";
+import { hasDeadlinePassed } from "@frontbench/shared/attempts/attempts.js";
 import { useCallback, useSyncExternalStore } from "react";
 import { useApp } from "../useApp.js";
 

@@ -1,4 +1,4 @@
-import { getTestStatus } from "@frontbench/shared/tests.js";
+import { getTestStatus } from "@frontbench/shared/tests/tests.js";
 import { isAttemptInProgress } from "../../services/attempts/localAttempt.js";
 import { useAttemptStore } from "./useAttempts.js";
 

@@ -1,4 +1,4 @@
-import { NOTIFICATION_GROUPS_BY_ROLE } from "@frontbench/shared/notifications.js";
+import { NOTIFICATION_GROUPS_BY_ROLE } from "@frontbench/shared/messaging/notifications.js";
 import { useEffect } from "react";
 import { useStore } from "zustand";
 import { createNotificationPermissionStore } from "../../store/notificationPermission.store.js";

@@ -1,6 +1,6 @@
 // A `scope` narrows the mistakes: {subject, period, topicSubject, topic, testId}, each optional.
 
-import { PRACTICE_ROUND_SIZE } from "@frontbench/shared/practice.js";
+import { PRACTICE_ROUND_SIZE } from "@frontbench/shared/results/practice.js";
 import { updateCachedHome } from "../home.api.js";
 import { useServerPages, useServerQuery } from "../useServerQuery.js";
 

@@ -1,4 +1,4 @@
-import { isValidMarksEntry, parseMarksEntry } from "@frontbench/shared/paperExams.js";
+import { isValidMarksEntry, parseMarksEntry } from "@frontbench/shared/results/paperExams.js";
 import { useEffect } from "react";
 import { useStore } from "zustand";
 import { createMarksDraftsStore } from "../../store/marksDrafts.store.js";

@@ -1,4 +1,4 @@
-import { suggestPromotion } from "@frontbench/shared/promotions.js";
+import { suggestPromotion } from "@frontbench/shared/school/promotions.js";
 import { useStore } from "zustand";
 import { createPromotionStore } from "../../store/promotion.store.js";
 import { useAccountInstance } from "../useAccount.js";

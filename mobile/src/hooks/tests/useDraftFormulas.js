@@ -1,4 +1,4 @@
-import { listQuestionFormulas } from "@frontbench/shared/formulas.js";
+import { listQuestionFormulas } from "@frontbench/shared/tests/formulas.js";
 import { useMemo } from "react";
 import { toQuestionInput } from "../../services/tests/testValues.js";
 import { useFormulaPreview } from "./formulas.api.js";

@@ -1,4 +1,4 @@
-import { getLockedTestFields } from "@frontbench/shared/tests.js";
+import { getLockedTestFields } from "@frontbench/shared/tests/tests.js";
 import { MINUTE_MS } from "@frontbench/shared/time.js";
 import { useMemo } from "react";
 import { useStore } from "zustand";

@@ -1,7 +1,7 @@
 // The phone's copy of an attempt, as pure functions. Every time is epoch milliseconds on the server's clock.
 // An answer is unsaved while its `revision` is above its `savedRevision`; both are stored, so a restart keeps that.
 
-import { hasDeadlinePassed } from "@frontbench/shared/attempts.js";
+import { hasDeadlinePassed } from "@frontbench/shared/attempts/attempts.js";
 
 const BLANK_ANSWER = Object.freeze({
   selection: [],

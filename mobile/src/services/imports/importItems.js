@@ -1,6 +1,6 @@
 // Compares the questions of an import with those of the test, because a corrected file is imported again as a whole.
 
-import { isValidAnswerRange } from "@frontbench/shared/numericAnswers.js";
+import { isValidAnswerRange } from "@frontbench/shared/tests/numericAnswers.js";
 
 export function hasAnswerKey({ correct, correctRange }) {
   return correct.length > 0 || isValidAnswerRange(correctRange);

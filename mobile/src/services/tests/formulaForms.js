@@ -1,6 +1,6 @@
 // The editor's row of common forms. The cursor, or the selected text, goes between `prefix` and `suffix`.
 
-import { findFormulaRanges } from "@frontbench/shared/formulas.js";
+import { findFormulaRanges } from "@frontbench/shared/tests/formulas.js";
 
 const COMMANDS_BY_SYMBOL = {
   π: "pi",

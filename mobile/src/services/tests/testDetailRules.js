@@ -1,4 +1,4 @@
-import { isValidMarks, isValidNegativeMarks, TEST_LIMITS } from "@frontbench/shared/tests.js";
+import { isValidMarks, isValidNegativeMarks, TEST_LIMITS } from "@frontbench/shared/tests/tests.js";
 import { toDefaultMarksInput } from "./testValues.js";
 
 function isValidDuration(text) {

@@ -2,9 +2,9 @@
 // question may be incomplete. Times are epoch milliseconds.
 // An image is null or {url, storedName}. `storedName` names a photo on the phone, whose `url` is null until its upload.
 
-import { formatNumericAnswer, parseNumericAnswer } from "@frontbench/shared/numericAnswers.js";
+import { formatNumericAnswer, parseNumericAnswer } from "@frontbench/shared/tests/numericAnswers.js";
 import { fromHundredths, toHundredths } from "@frontbench/shared/scoring.js";
-import { parseMarks, parseNegativeMarks, validateQuestion } from "@frontbench/shared/tests.js";
+import { parseMarks, parseNegativeMarks, validateQuestion } from "@frontbench/shared/tests/tests.js";
 import { toTimestamp } from "@frontbench/shared/time.js";
 
 export const BLANK_TEST_VALUES = {

@@ -1,7 +1,7 @@
 // Totals of one attempt. An answer here is {subject, topic, marks, outcome, score, isAwardedToAll}, in decimal marks.
 
-import { getNameKey, listDistinctNames } from "./performance.js";
-import { fromHundredths, toHundredths } from "./scoring.js";
+import { getNameKey, listDistinctNames } from "../results/performance.js";
+import { fromHundredths, toHundredths } from "../scoring.js";
 
 function sumMarks(answers, field) {
   return fromHundredths(answers.reduce((sum, answer) => sum + toHundredths(answer[field]), 0));

@@ -1,6 +1,6 @@
 // A student's entry in a paper exam is a number of marks, ABSENT, or null while there is none.
 
-import { fromHundredths, toHundredths } from "./scoring.js";
+import { fromHundredths, toHundredths } from "../scoring.js";
 
 export const ABSENT = "absent";
 export const MAX_TOTAL_MARKS = 1000;

@@ -1,8 +1,8 @@
 // Rules for writing a test. The API, the question importer and the app's editor all apply this one copy.
 
-import { LIMITS } from "./limits.js";
+import { LIMITS } from "../limits.js";
 import { isValidAnswerRange } from "./numericAnswers.js";
-import { fromHundredths, toHundredths } from "./scoring.js";
+import { fromHundredths, toHundredths } from "../scoring.js";
 
 export const TEST_LIMITS = Object.freeze({
   durationMin: 24 * 60,

@@ -1,6 +1,6 @@
 // The timing rules of a test attempt. Every time is epoch milliseconds on the server's clock.
 
-import { DAY_MS, MINUTE_MS } from "./time.js";
+import { DAY_MS, MINUTE_MS } from "../time.js";
 
 export const MAX_EXTRA_TIME_GRANT_MIN = 180;
 

@@ -1,6 +1,6 @@
 // When a student's mistake comes back for another try.
 
-import { DAY_MS } from "./time.js";
+import { DAY_MS } from "../time.js";
 
 export const PRACTICE_ROUND_SIZE = 10;
 

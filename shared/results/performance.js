@@ -1,6 +1,6 @@
 // Rules that interpret a series of results. A percent has one decimal, so sums are taken in integer tenths.
 
-import { calculatePercent } from "./scoring.js";
+import { calculatePercent } from "../scoring.js";
 
 export const REGRADE_REASON_LENGTH = 500;
 export const REMARK_LENGTH = 400;
