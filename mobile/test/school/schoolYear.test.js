@@ -1,3 +1,4 @@
+import { MINUTE_MS } from "@frontbench/shared/time.js";
 import { screen } from "@testing-library/react-native";
 import { backend, launchApp, pressAlertButton, pressButton, startSchool, typeText } from "../support/app.js";
 
@@ -63,6 +64,33 @@ describe("New year", () => {
     await screen.findByText("The new year has started.");
   }
 
+  async function addLateReport(school) {
+    const schoolTest = await backend.createOpenTest(school, { durationMin: 30 });
+    const attempt = await backend.startTestAttempt(school.student, schoolTest);
+    school.server.clock.advanceTime(31 * MINUTE_MS);
+    await backend.reportLateSelections(school.student, attempt, [[0]]).expect(201);
+    return schoolTest;
+  }
+
+  test("the preview warns of undecided late answers", async () => {
+    await addLateReport(await openNewYear());
+
+    await pressButton("Preview");
+
+    expect(await screen.findByText(/^The late answers of 1 student/)).toBeOnTheScreen();
+  });
+
+  test("an archived batch's late answers cannot be selected", async () => {
+    const school = await startSchool();
+    const { id } = await addLateReport(school);
+    await backend.startNewYear(school).expect(201);
+
+    await launchApp(school, { user: school.teacher, path: `/tests/${id}/late-answers` });
+
+    await screen.findByText("Aarav Sharma");
+    expect(screen.queryByRole("checkbox")).not.toBeOnTheScreen();
+  });
+
   test("the suggested plan is applied once, although its response is lost", async () => {
     const { device, admin } = await openNewYear();
     device.dropNextResponse(/POST \/promotions$/);
@@ -93,11 +121,11 @@ describe("New year", () => {
     expect(screen.queryByText("Reports for a whole batch")).not.toBeOnTheScreen();
   });
 
-  test("a teacher with no batch left is told why no student is listed", async () => {
+  test.each(["/students", "/tests/new"])("%s tells a teacher that no batch is left", async (path) => {
     const school = await startSchool();
     await backend.startNewYear(school).expect(201);
 
-    await launchApp(school, { user: school.teacher, path: "/students" });
+    await launchApp(school, { user: school.teacher, path });
 
     expect(await screen.findByText("No batches yet")).toBeOnTheScreen();
   });

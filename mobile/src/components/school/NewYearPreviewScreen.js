@@ -9,7 +9,14 @@ import { QueryScreen } from "../admin/QueryScreen.js";
 import { Banner, Button, Card, DetailRow, ListRow, Pill, QueryContent, Screen, SectionTitle } from "../base/index.js";
 
 const TOTAL_FIELDS = ["promotedCount", "repeatingCount", "leavingCount", "archivedBatchCount"];
-const WARNING_FIELDS = ["scheduledSessionCount", "openTestCount", "ungradedSubmissionCount", "unpublishedExamCount"];
+const WARNING_FIELDS = [
+  "scheduledSessionCount",
+  "openTestCount",
+  "ungradedSubmissionCount",
+  "unpublishedExamCount",
+  "pendingLateReportCount",
+  "unansweredHandCount",
+];
 
 function NextBatchRow({ batch: { name, courseTitle, joiningStudentCount, existingStudentCount, teacherCount } }) {
   const { t } = useTranslation();

@@ -27,7 +27,6 @@ export function BatchFields({ draft, form, getFieldProps }) {
             <ChoiceField
               {...getFieldProps("batchId")}
               options={[...foreignBatches.map(toOption), ...ownBatches.options]}
-              hint={ownBatches.items.length === 0 ? t("common.noBatchesMessage") : null}
             />
           )}
         </QueryBoundary>

@@ -7,9 +7,10 @@ import { useWatch } from "react-hook-form";
 import { useApp } from "../../hooks/useApp.js";
 import { useFormChanges } from "../../hooks/forms/useFormChanges.js";
 import { useRequestForm } from "../../hooks/forms/useRequestForm.js";
+import { useBatches } from "../../hooks/school/batches.api.js";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { findDetailViolations } from "../../services/tests/testDetailRules.js";
-import { Banner, navigateBack } from "../base/index.js";
+import { Banner, navigateBack, NoBatchesState, Screen } from "../base/index.js";
 import { DateTimeField, FormScreen, SwitchField, TextField } from "../forms/index.js";
 import { SubjectField } from "../school/SubjectField.js";
 import { BatchFields } from "./BatchFields.js";
@@ -98,6 +99,14 @@ function TestDetailsForm({ draft, onDone, ...screenProps }) {
 
 export function NewTestScreen() {
   const { t } = useTranslation();
+  const batchQuery = useBatches();
+  if (batchQuery.isSuccess && batchQuery.items.length === 0) {
+    return (
+      <Screen title={t("testEditor.newTest")}>
+        <NoBatchesState />
+      </Screen>
+    );
+  }
   return (
     <TestDraftBoundary>
       {(draft) => (

@@ -3,7 +3,7 @@ import { router } from "expo-router";
 import { useTranslation } from "../../hooks/useTranslation.js";
 import { AppText, Icon, ListRow, Pill } from "../base/index.js";
 
-/** A pending report is a checkbox. A decided one is the record of its decision, and opens the result. */
+/** With `onToggle`, a pending report is a checkbox. A decided one is the record of its decision, and opens the result. */
 export function LateAnswerRow({ report, batchName, isSelected, onToggle }) {
   const { t, formatDateTime, formatDuration, formatNumber } = useTranslation();
   const subtitle = [
@@ -18,6 +18,9 @@ export function LateAnswerRow({ report, batchName, isSelected, onToggle }) {
     <Pill icon="lock-closed-outline" label={t("lateAnswers.keyHidden")} />
   );
 
+  if (report.state === "pending" && !onToggle) {
+    return <ListRow {...rowProps}>{keyPill}</ListRow>;
+  }
   if (report.state === "pending") {
     return (
       <ListRow

@@ -58,6 +58,7 @@ export function LateAnswersScreen() {
     .filter(({ id }) => selectedIds.includes(id))
     .slice(0, MAX_DECISION_REPORT_COUNT);
   const hasSelection = selectedReports.length > 0;
+  const explanationKey = test?.canEdit === false ? "lateAnswers.readOnly" : "lateAnswers.explanation";
 
   function toggleReport({ id }) {
     setSelectedIds(selectedIds.includes(id) ? selectedIds.filter((otherId) => otherId !== id) : [...selectedIds, id]);
@@ -75,7 +76,7 @@ export function LateAnswersScreen() {
     <Screen
       title={t("lateAnswers.title")}
       subtitle={test?.title}
-      headerRight={pendingReports.length > 1 && selectionButton}
+      headerRight={pendingReports.length > 1 && test?.canEdit && selectionButton}
       footer={
         pendingReports.length > 0 && test?.canEdit && <DecisionButtons testId={testId} reports={selectedReports} />
       }
@@ -83,14 +84,14 @@ export function LateAnswersScreen() {
       <PagedList
         query={query}
         items={[...pendingReports, ...decidedReports]}
-        header={pendingReports.length > 0 && <AppText variant="secondary">{t("lateAnswers.explanation")}</AppText>}
+        header={pendingReports.length > 0 && <AppText variant="secondary">{t(explanationKey)}</AppText>}
         getSectionTitle={(report) => report.state !== "pending" && t("lateAnswers.decided")}
         renderItem={(report) => (
           <LateAnswerRow
             report={report}
             batchName={test && getSharedBatchName(test, report.batchId)}
             isSelected={selectedReports.includes(report)}
-            onToggle={() => toggleReport(report)}
+            onToggle={test?.canEdit ? () => toggleReport(report) : undefined}
           />
         )}
         empty={
