@@ -21,7 +21,7 @@ const KILL_COUNT = 20;
 const RETRY_DELAY_MS = 20;
 const KEY_SECRET = "secret";
 
-/** An answer other than success is a test failure; a lost connection is retried. */
+/** An answer other than success is a test failure; a lost connection or a rate limit is retried. */
 async function retryUntilAcknowledged(sendWrite) {
   for (;;) {
     try {
@@ -61,8 +61,9 @@ function createClient(url) {
           client.sendRequest(type, payload, `${requestId}:${type}`),
           client.waitForClose().then(() => null),
         ]);
-        if (!reply) {
-          throw new Error("socket closed before the reply");
+        if (!reply || reply.payload.code === "RATE_LIMITED") {
+          await client.closeSocket();
+          throw new Error("socket closed before the reply, or the frame was rate limited");
         }
         assert.equal(reply.type, "ack", reply.payload.message);
       }
@@ -168,8 +169,11 @@ test(`the backend is killed ${KILL_COUNT} times during an exam and a live class`
     isFinished = true;
   }
 
-  await Promise.all([killBackendRepeatedly(), ...workloads.map(runWorkload)]).finally(() => {
+  const killLoop = killBackendRepeatedly();
+  await Promise.all([killLoop, ...workloads.map(runWorkload)]).finally(() => {
     isFinished = true;
+    // A backend that started after a failed test's teardown would keep the process alive.
+    return killLoop;
   });
   await backend.stopProcess("SIGKILL");
 
