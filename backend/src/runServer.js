@@ -1,4 +1,5 @@
 import { createServer } from "./createServer.js";
+import { startCheckpointer } from "./db/checkpointer.js";
 
 const SHUTDOWN_GRACE_PERIOD_MS = 5000;
 
@@ -7,6 +8,7 @@ export async function runServer(dependencies) {
   const { config, database, logger } = dependencies;
   const server = createServer(dependencies);
   const port = await server.startListening();
+  const stopCheckpointer = startCheckpointer(database, logger);
   server.startJobs();
   logger.info({ host: config.host, port }, "server listening");
 
@@ -17,6 +19,7 @@ export async function runServer(dependencies) {
   const stopped = signalReceived.then(async (signal) => {
     logger.info({ signal }, "server stopping");
     await server.stopServer({ gracePeriodMs: SHUTDOWN_GRACE_PERIOD_MS });
+    await stopCheckpointer();
     database.close();
   });
   return { port, context: server.context, stopped };

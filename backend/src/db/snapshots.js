@@ -19,8 +19,6 @@ export async function writeDatabaseSnapshot(databasePath, snapshotPath, beforeSt
         return PAGES_PER_STEP;
       },
     });
-    // The write-ahead log has grown meanwhile. Without this, the server's next commit would block while it moves it all.
-    source.exec("COMMIT; PRAGMA wal_checkpoint(PASSIVE)");
   } finally {
     source.close();
     fs.closeSync(snapshotDescriptor);

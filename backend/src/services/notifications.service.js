@@ -10,11 +10,13 @@ import {
   insertNotifications,
   selectFamilyRecipients,
 } from "../db/queries/notifications.queries.js";
+import { runInSteps } from "../steps.js";
 import { publishChange } from "./changes.service.js";
 import { NOTIFICATION_TYPES } from "./notificationTypes.js";
 
 // Each recipient's row changes another index page, so thousands in one commit would block the event loop.
-const RECIPIENTS_PER_CHUNK = 250;
+const IMMEDIATE_RECIPIENT_COUNT = 250;
+const RECIPIENTS_PER_QUEUED_CHUNK = 50;
 
 function writeChunk(context, chunk) {
   insertNotifications(context.database, chunk);
@@ -32,7 +34,7 @@ function mergeRecipientsByUser(recipients) {
 }
 
 /**
- * Writes the first chunk of `recipients` to their inboxes, and queues the other chunks for writeQueuedChunk.
+ * Writes the first chunk of `recipients` to their inboxes, and queues the other chunks for writeQueuedChunks.
  * `isDeferred` queues the first one too, for a transaction that causes many notifications.
  */
 function storeNotification(context, recipients, { type, entityId, parameters = {}, isDeferred = false }) {
@@ -43,13 +45,16 @@ function storeNotification(context, recipients, { type, entityId, parameters = {
   const createdAt = clock.getTime();
   const pushDueAt = pushSender ? createdAt : null;
   const columns = { type, entityId, parameters: JSON.stringify(parameters), createdAt, pushDueAt };
-  for (let offset = 0; offset < recipients.length; offset += RECIPIENTS_PER_CHUNK) {
-    const chunk = { ...columns, recipients: JSON.stringify(recipients.slice(offset, offset + RECIPIENTS_PER_CHUNK)) };
-    if (offset === 0 && !isDeferred) {
-      writeChunk(context, chunk);
-    } else {
-      insertNotificationChunk(database, chunk);
-    }
+  const buildChunk = (offset, count) => ({
+    ...columns,
+    recipients: JSON.stringify(recipients.slice(offset, offset + count)),
+  });
+  const immediateCount = isDeferred ? 0 : Math.min(recipients.length, IMMEDIATE_RECIPIENT_COUNT);
+  if (immediateCount > 0) {
+    writeChunk(context, buildChunk(0, immediateCount));
+  }
+  for (let offset = immediateCount; offset < recipients.length; offset += RECIPIENTS_PER_QUEUED_CHUNK) {
+    insertNotificationChunk(database, buildChunk(offset, RECIPIENTS_PER_QUEUED_CHUNK));
   }
 }
 
@@ -89,13 +94,16 @@ export function deleteEntityNotifications(context, entityId) {
   publishChange(context, deleteEntityNotificationRows(context.database, entityId), ["notifications"]);
 }
 
-export function writeQueuedChunk(context) {
+export function writeQueuedChunks(context) {
   const { database } = context;
-  const chunk = findOldestNotificationChunk(database);
-  if (chunk) {
-    database.runInTransaction(() => {
-      writeChunk(context, chunk);
-      deleteNotificationChunk(database, chunk.id);
-    });
-  }
+  return runInSteps(() => {
+    const chunk = findOldestNotificationChunk(database);
+    if (chunk) {
+      database.runInTransaction(() => {
+        writeChunk(context, chunk);
+        deleteNotificationChunk(database, chunk.id);
+      });
+    }
+    return chunk === undefined;
+  });
 }

@@ -16,7 +16,7 @@ import { deleteUploadedFiles, getUploadDirectory, storeUploadedFile } from "../s
 import { isStaff } from "./access.service.js";
 
 const UNREFERENCED_UPLOAD_LIFETIME_MS = 30 * DAY_MS;
-const FILES_PER_STEP = 200;
+const FILES_PER_STEP = 50;
 // The smallest file still takes a disk block, an inode and index entries.
 const MIN_QUOTA_BYTES = 16 * 1024;
 

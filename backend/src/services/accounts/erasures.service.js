@@ -1,14 +1,18 @@
 // Erases deleted users' data in short transactions, so that other requests run between them.
 
+import fs from "node:fs";
 import {
   deleteFinishedErasures,
   iterateErasureSteps,
+  isClassOrExamInProgress,
   selectPendingErasures,
   truncateWriteAheadLog,
 } from "../../db/queries/accounts/erasures.queries.js";
 import { discardUnreferencedUploads } from "../../db/queries/uploads.queries.js";
 import { runInSteps } from "../../steps.js";
 import { deleteDiscardedFiles } from "../uploads.service.js";
+
+const LARGE_LOG_BYTES = 32 * 2 ** 20;
 
 async function erasePersonalData({ database }, erasure) {
   const steps = iterateErasureSteps(database, erasure);
@@ -24,7 +28,13 @@ async function erasePersonalData({ database }, erasure) {
   await runInSteps(() => database.runInTransaction(runNextStep));
 }
 
-/** A job runs this too, for an erasure that a crash interrupted or whose last step a backup blocked. */
+/** Freeing a log that grew during a backup blocks for over 100 ms, which a class or an exam must not wait for. */
+function shouldPostponeTruncation(database) {
+  const logBytes = fs.statSync(`${database.connection.name}-wal`, { throwIfNoEntry: false })?.size ?? 0;
+  return logBytes > LARGE_LOG_BYTES && isClassOrExamInProgress(database);
+}
+
+/** A job runs this too, for an erasure that a crash interrupted or whose last step had to wait. */
 export async function completePendingErasures(context) {
   const { database } = context;
   const erasures = selectPendingErasures(database);
@@ -36,7 +46,7 @@ export async function completePendingErasures(context) {
   }
   await deleteDiscardedFiles(context);
   // The write-ahead log holds earlier versions of the erased rows.
-  if (truncateWriteAheadLog(database)) {
+  if (!shouldPostponeTruncation(database) && truncateWriteAheadLog(database)) {
     deleteFinishedErasures(database);
   }
 }

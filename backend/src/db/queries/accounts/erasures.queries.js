@@ -17,7 +17,7 @@ const SCANNED_TABLES = [
       OR instr(result_json, :phone)
       OR (instr(result_json, '"threadId"') AND result_json ->> 'threadId' IN (${THREAD_IDS_SQL}))`,
   },
-  { tableName: "notifications", rangeSize: 10_000, condition: "+user_id = :userId OR student_id = :userId" },
+  { tableName: "notifications", rangeSize: 2000, condition: "+user_id = :userId OR student_id = :userId" },
 ];
 
 // Each is repeated until it matches no row, and returns the name of the file that a row held, or NULL.
@@ -102,6 +102,12 @@ export function selectPendingErasures(database) {
 
 export function deleteFinishedErasures(database) {
   database.runStatement("DELETE FROM pending_erasures WHERE name IS NULL");
+}
+
+export function isClassOrExamInProgress(database) {
+  return database.hasRow(
+    "SELECT 1 FROM sessions WHERE status = 'live' UNION ALL SELECT 1 FROM attempts WHERE submitted_at IS NULL",
+  );
 }
 
 /** Returns whether the log was truncated. It does not wait for a reader, such as a backup. */
