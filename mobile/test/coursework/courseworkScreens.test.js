@@ -134,9 +134,13 @@ describe("assignments", () => {
 
   test("work that was due before the student joined is not shown as overdue", async () => {
     const school = await startSchool();
-    await backend.addAssignment(school, { dueAt: school.server.clock.getTimestamp(-DAY_MS) });
+    await backend.addAssignment(school, { dueAt: school.server.clock.getTimestamp(DAY_MS) });
+    school.server.clock.advanceTime(2 * DAY_MS);
+    await school.admin.api
+      .post(`/batches/${school.batch.id}/members`, { studentIds: [school.otherStudent.id] })
+      .expect(204);
 
-    await launchApp(school, { user: school.student, path: "/assignments" });
+    await launchApp(school, { user: school.otherStudent, path: "/assignments" });
 
     expect(await screen.findByText("Due before joining")).toBeOnTheScreen();
   });
